@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { registrationProblem } from './registration';
+
+export const MAX_NOTES_LENGTH = 500;
+export const MAX_OPERATOR_NAME_LENGTH = 60;
+export const MAX_FLIGHT_NUMBER_LENGTH = 16;
+export const MAX_REGISTRATION_LENGTH = 40;
+const MAX_HOURS_AHEAD = 48;
+
+export const ENTRY_KINDS = ['spotted', 'flown'] as const;
+export type EntryKind = (typeof ENTRY_KINDS)[number];
+
+const text = (label: string, limit: number) =>
+  z.string(`${label} must be text.`).max(limit, `${label} can have at most ${limit} characters.`);
+
+const code = (pattern: RegExp, message: string) => z.string(message).regex(pattern, message);
+
+export const airportCodeSchema = code(/^[A-Z0-9]{4}$/, 'Choose an airport, or "Unlisted place".');
+export const airlineIdSchema = code(/^[A-Z0-9]{3}$/, 'An airline is its three-letter ICAO code.');
+export const aircraftTypeCodeSchema = code(
+  /^[A-Z0-9]{2,4}$/,
+  'Choose an aircraft type, or enter its designator of 2 to 4 characters.',
+);
+
+/** What a spotter enters. The editor, the importer and the server all check against this. */
+export const entryFieldsSchema = z.object({
+  kind: z.enum(ENTRY_KINDS, 'The kind is "spotted" or "flown".'),
+  registrationRaw: text('A registration', MAX_REGISTRATION_LENGTH).check((context) => {
+    const message = registrationProblem(context.value);
+    if (message) context.issues.push({ code: 'custom', message, input: context.value });
+  }),
+  airlineId: airlineIdSchema.optional(),
+  operatorName: text('The operator', MAX_OPERATOR_NAME_LENGTH).optional(),
+  aircraftTypeCode: aircraftTypeCodeSchema,
+  airportIcao: airportCodeSchema,
+  originIcao: airportCodeSchema.optional(),
+  destIcao: airportCodeSchema.optional(),
+  flightNumber: text('A flight number', MAX_FLIGHT_NUMBER_LENGTH).optional(),
+  /** Wall-clock time at the place, with that place's UTC offset. Kept exactly. */
+  observedAt: z.iso.datetime({
+    offset: true,
+    error: 'Enter a real date and time, such as 2024-09-08T23:30:00-07:00.',
+  }),
+  /** The time is unknown, and `observedAt` holds local noon. */
+  dateOnly: z.boolean().optional(),
+  notes: text('Notes', MAX_NOTES_LENGTH).optional(),
+});
+
+export type EntryFields = z.infer<typeof entryFieldsSchema>;
+export type FieldProblems = Partial<Record<keyof EntryFields, string>>;
+
+export const ENTRY_FIELD_NAMES = entryFieldsSchema.keyof().options;
+
+export function futureDateProblem(observedAt: string, now: number): string | undefined {
+  return Date.parse(observedAt) - now > MAX_HOURS_AHEAD * 3_600_000
+    ? `The date is more than ${MAX_HOURS_AHEAD} hours ahead.`
+    : undefined;
+}
+
+/** The checked fields, or the first problem with each field that has one. */
+export function checkEntryFields(
+  input: Partial<EntryFields>,
+  now: number,
+): { fields: EntryFields; problems?: undefined } | { fields?: undefined; problems: FieldProblems } {
+  const parsed = entryFieldsSchema.safeParse(input);
+  const tooFarAhead = futureDateProblem(input.observedAt ?? '', now);
+  if (parsed.success && !tooFarAhead) return { fields: parsed.data };
+
+  const problems: FieldProblems = tooFarAhead ? { observedAt: tooFarAhead } : {};
+  for (const issue of parsed.error?.issues ?? []) {
+    problems[issue.path[0] as keyof EntryFields] ??= issue.message;
+  }
+  return { problems };
+}

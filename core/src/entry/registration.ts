@@ -1,0 +1,23 @@
+const SEPARATORS = /[\s.\-\u00ad\u058a\u200b-\u2015\u2043\u2060\u2212\u2e3a\u2e3b\u30fc]/g;
+// German military serials are written 10+27.
+const PLUS_BETWEEN_DIGITS = /(\d)\+(?=\d)/g;
+const ALPHANUMERIC = /^[A-Z0-9]*$/;
+
+/** The form in which registrations are compared, however they were typed. */
+export function registrationKey(raw: string): string {
+  return raw
+    .normalize('NFKC')
+    .replace(SEPARATORS, '')
+    .replace(PLUS_BETWEEN_DIGITS, '$1')
+    .toUpperCase();
+}
+
+/** Why `raw` is not a registration, or undefined when it is one. */
+export function registrationProblem(raw: string): string | undefined {
+  const key = registrationKey(raw);
+  if (key === '') return 'Enter the registration, such as G-EUOA.';
+  if (!ALPHANUMERIC.test(key)) return 'A registration has only the letters A to Z and digits.';
+  if (key.length < 2) return 'A registration has at least 2 letters or digits.';
+  if (key.length > 10) return 'A registration has at most 10 letters or digits.';
+  return undefined;
+}

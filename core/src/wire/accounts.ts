@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { airportCodeSchema } from '../entry/fields';
+
+export const emailSchema = z
+  .string('Enter your e-mail address.')
+  .trim()
+  .toLowerCase()
+  .max(254, 'That e-mail address is too long.')
+  .pipe(z.email('Enter an e-mail address, such as name@example.com.'));
+
+const passwordSchema = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .max(200, 'A password has at most 200 characters.');
+
+export const newPasswordSchema = passwordSchema.min(8, 'A password has at least 8 characters.');
+
+export const displayNameSchema = z
+  .string('Choose a display name.')
+  .trim()
+  .normalize('NFC')
+  .min(3, 'A display name has at least 3 characters.')
+  .max(24, 'A display name has at most 24 characters.')
+  .refine((name) => !/[\p{Cc}\p{Cs}]/u.test(name), 'A display name has only visible characters.');
+
+export const userSchema = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  /** Absent for Google and Apple accounts. */
+  email: z.string().optional(),
+  homeAirportIcao: z.string().optional(),
+  createdAt: z.string(),
+  isPro: z.boolean(),
+  /** Null for someone who has never had Pro. */
+  proExpiresAt: z.string().nullable(),
+  currentStreak: z.number(),
+  bestStreak: z.number(),
+});
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+
+export const signUpSchema = z.object({
+  email: emailSchema,
+  password: newPasswordSchema,
+  displayName: displayNameSchema,
+});
+
+export const emailSignInSchema = z.object({
+  method: z.literal('email'),
+  email: emailSchema,
+  password: passwordSchema,
+});
+
+export const socialSignInSchema = z.object({
+  method: z.enum(['google', 'apple']),
+  idToken: z.string().max(8192),
+  /** Names a new account. */
+  displayName: displayNameSchema.optional(),
+});
+
+export const signInSchema = z.discriminatedUnion('method', [emailSignInSchema, socialSignInSchema]);
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+
+export const resetSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string('Enter the code from the e-mail.')
+    .trim()
+    .regex(/^\d{8}$/, 'Enter the 8-digit code from the e-mail.'),
+  password: newPasswordSchema,
+});
+
+export const profileChangeSchema = z.object({
+  displayName: displayNameSchema.optional(),
+  homeAirportIcao: airportCodeSchema.nullable().optional(),
+});
+
+/** The reply of a call that has nothing to return. It tells our server from a Wi-Fi portal. */
+export const doneSchema = z.object({ done: z.literal(true) });
+
+export type User = z.infer<typeof userSchema>;
+export type Session = z.infer<typeof sessionSchema>;
+export type SignUp = z.infer<typeof signUpSchema>;
+export type SignIn = z.infer<typeof signInSchema>;
+export type PasswordReset = z.infer<typeof resetSchema>;
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
