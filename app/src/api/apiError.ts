@@ -1,0 +1,69 @@
+import { errorReplySchema, PRO_REQUIRED } from '@spotting/core/wire/errors';
+import { isAxiosError } from 'axios';
+
+export type ApiFailure =
+  /** No connection, or an answer that did not come from our server, such as a Wi-Fi portal. */
+  | 'unreachable'
+  | 'timedOut'
+  /** A 5xx or a 429: worth trying again later. */
+  | 'unavailable'
+  | 'unauthorized'
+  | 'needsPro'
+  /** Any other 4xx: the same request would be refused again. */
+  | 'refused';
+
+interface Details {
+  status?: number;
+  code?: string;
+  field?: string;
+  retryAfterMs?: number;
+}
+
+/** Every call in `api/` rejects with this and nothing else. */
+export class ApiError extends Error {
+  constructor(
+    readonly failure: ApiFailure,
+    message: string,
+    readonly details: Details = {},
+  ) {
+    super(message);
+    this.name = 'ApiError';
+  }
+
+  get isOffline(): boolean {
+    return this.failure === 'unreachable' || this.failure === 'timedOut';
+  }
+}
+
+export const isApiFailure = (error: unknown, failure: ApiFailure): error is ApiError =>
+  error instanceof ApiError && error.failure === failure;
+
+function retryAfterMs(header: unknown): number | undefined {
+  const seconds = Number(header);
+  const wait = Number.isNaN(seconds) ? Date.parse(String(header)) - Date.now() : seconds * 1000;
+  return wait > 0 ? wait : undefined;
+}
+
+function failureOf(status: number, code: string | undefined): ApiFailure {
+  if (status >= 500 || status === 429) return 'unavailable';
+  // A 401 or 403 without our error body is a portal or a proxy, and must not end the session.
+  if (code === undefined) return 'unreachable';
+  if (status === 401) return 'unauthorized';
+  return code === PRO_REQUIRED ? 'needsPro' : 'refused';
+}
+
+export function toApiError(error: unknown): ApiError {
+  if (!isAxiosError(error)) return new ApiError('unreachable', String(error));
+  if (!error.response) {
+    const timedOut = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
+    return new ApiError(timedOut ? 'timedOut' : 'unreachable', error.message);
+  }
+  const { status, headers, data } = error.response;
+  const body = errorReplySchema.safeParse(data).data;
+  return new ApiError(failureOf(status, body?.code), body?.message ?? error.message, {
+    status,
+    code: body?.code,
+    field: body?.field,
+    retryAfterMs: retryAfterMs(headers['retry-after']),
+  });
+}
