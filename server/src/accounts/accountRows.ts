@@ -1,0 +1,35 @@
+import type { Context } from '../context';
+import { driverErrorOf } from '../db/driverError';
+import { HttpError } from '../http/httpError';
+import { users, type Account } from './tables';
+
+/** Upper case first, so that ß and SS, or σ and ς, are one name. */
+export const displayNameKey = (name: string) => name.normalize('NFKC').toUpperCase().toLowerCase();
+
+/** Rethrows a broken uniqueness rule as a 409 that names the field. */
+export function explainClash(error: unknown): never {
+  switch (driverErrorOf(error)?.constraint) {
+    case 'users_email_unique':
+      throw new HttpError(409, 'email_taken', 'That address already has an account. Sign in.', {
+        field: 'email',
+      });
+    case 'users_display_name_unique':
+      throw new HttpError(409, 'display_name_taken', 'That display name is taken.', {
+        field: 'displayName',
+      });
+    default:
+      throw error;
+  }
+}
+
+export async function createAccount(
+  { db, now }: Context,
+  fields: Omit<typeof users.$inferInsert, 'displayNameKey'>,
+): Promise<Account> {
+  const [account] = await db
+    .insert(users)
+    .values({ ...fields, displayNameKey: displayNameKey(fields.displayName), createdAt: now() })
+    .returning()
+    .catch(explainClash);
+  return account as Account;
+}

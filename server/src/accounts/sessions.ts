@@ -1,0 +1,52 @@
+import type { Session, User } from '@spotting/core/wire/accounts';
+import { ACCOUNT_UNKNOWN } from '@spotting/core/wire/errors';
+import { eq } from 'drizzle-orm';
+import { jwtVerify, SignJWT } from 'jose';
+import { isPro } from '../billing/entitlements';
+import type { Context } from '../context';
+import { HttpError } from '../http/httpError';
+import { users, type Account } from './tables';
+
+/** Long enough for a season with no signal. The app renews its token while in use. */
+const TOKEN_LIFETIME = 90 * 24 * 3600;
+
+export const describeUser = (account: Account, now: Date): User => ({
+  id: account.id,
+  displayName: account.displayName,
+  email: account.email ?? undefined,
+  homeAirportIcao: account.homeAirportIcao ?? undefined,
+  createdAt: account.createdAt.toISOString(),
+  isPro: isPro(account, now),
+  proExpiresAt: account.proExpiresAt?.toISOString() ?? null,
+  currentStreak: account.currentStreak,
+  bestStreak: account.bestStreak,
+});
+
+export async function openSession({ now, tokenKey }: Context, account: Account): Promise<Session> {
+  const issuedAt = Math.floor(now().getTime() / 1000);
+  const token = await new SignJWT({ epoch: account.sessionEpoch })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(account.id)
+    .setIssuedAt(issuedAt)
+    .setExpirationTime(issuedAt + TOKEN_LIFETIME)
+    .sign(tokenKey);
+  return { token, user: describeUser(account, now()) };
+}
+
+const signInAgain = () => new HttpError(401, 'unauthorized', 'Sign in to continue.');
+
+/** The account that an Authorization header speaks for. */
+export async function authenticate({ db, now, tokenKey }: Context, header = ''): Promise<Account> {
+  const token = header.replace(/^Bearer /i, '');
+  const { payload } = await jwtVerify<{ sub: string; epoch: number }>(token, tokenKey, {
+    algorithms: ['HS256'],
+    currentDate: now(),
+  }).catch(() => {
+    throw signInAgain();
+  });
+
+  const [account] = await db.select().from(users).where(eq(users.id, payload.sub));
+  if (!account) throw new HttpError(401, ACCOUNT_UNKNOWN, 'This account no longer exists.');
+  if (account.sessionEpoch !== payload.epoch) throw signInAgain();
+  return account;
+}

@@ -1,0 +1,34 @@
+import { integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../db/columns';
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    displayName: text().notNull(),
+    /** The name without its case. Folded here, since SQL's `lower` depends on the locale. */
+    displayNameKey: text().notNull().unique('users_display_name_unique'),
+    /** An account has an e-mail address and a password, or a provider and a subject. */
+    email: text().unique('users_email_unique'),
+    passwordHash: text(),
+    provider: text({ enum: ['google', 'apple'] }),
+    providerSubject: text(),
+    /** Tokens carry this number, so raising it ends every session. */
+    sessionEpoch: integer().notNull().default(0),
+    homeAirportIcao: text(),
+    createdAt: instant().notNull().defaultNow(),
+    /** The latest expiry among the account's entitlements. */
+    proExpiresAt: instant(),
+    currentStreak: integer().notNull().default(0),
+    bestStreak: integer().notNull().default(0),
+  },
+  (table) => [unique('users_provider_subject_unique').on(table.provider, table.providerSubject)],
+);
+
+export type Account = typeof users.$inferSelect;
+
+/** The column of a row that belongs to an account, and goes when the account does. */
+export const ownerId = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });

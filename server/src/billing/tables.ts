@@ -1,0 +1,16 @@
+import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { ownerId } from '../accounts/tables';
+import { instant } from '../db/columns';
+
+/** Each reason that an account has, or had, for being Pro. */
+export const entitlements = pgTable(
+  'entitlements',
+  {
+    source: text({ enum: ['local', 'operator', 'apple', 'google'] }).notNull(),
+    /** Apple's original transaction id, Google's purchase token, or else the account's id. */
+    purchaseId: text().notNull(),
+    userId: ownerId(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.source, table.purchaseId] }), index().on(table.userId)],
+);

@@ -1,0 +1,14 @@
+import type { Database } from './db/database';
+import type { Settings } from './settings';
+
+/** What every feature is handed. */
+export interface Context {
+  db: Database;
+  settings: Settings;
+  /** The clock. Tests move it. */
+  now: () => Date;
+  /** Signs and checks session tokens. */
+  tokenKey: Uint8Array;
+  /** A feature that keeps an account's data outside the database adds its removal here. */
+  beforeAccountDeletion: ((userId: string) => Promise<void>)[];
+}

@@ -1,0 +1,49 @@
+import type { ErrorReply } from '@spotting/core/wire/errors';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { driverErrorOf } from '../db/driverError';
+import { HttpError } from './httpError';
+
+const CODE_OF_STATUS: Record<number, string> = {
+  401: 'unauthorized',
+  403: 'forbidden',
+  404: 'not_found',
+  413: 'too_large',
+  415: 'unsupported_type',
+};
+
+/** SQLSTATE class 22, such as a NUL in text or a date out of range. */
+const isUnstorable = (error: unknown) => driverErrorOf(error)?.code?.startsWith('22');
+
+function asHttpError(error: FastifyError): HttpError {
+  if (error instanceof HttpError) return error;
+
+  const [issue] = error.validation ?? [];
+  if (issue) {
+    const field = issue.instancePath.slice(1).replaceAll('/', '.') || undefined;
+    return new HttpError(400, 'invalid_request', issue.message ?? error.message, { field });
+  }
+  if (isUnstorable(error)) {
+    return new HttpError(
+      400,
+      'invalid_request',
+      'The request holds a value that cannot be stored.',
+    );
+  }
+  const status = error.statusCode ?? 500;
+  return status >= 400 && status < 500
+    ? new HttpError(status, CODE_OF_STATUS[status] ?? 'invalid_request', error.message)
+    : new HttpError(500, 'server_error', 'The server had a problem. Try again shortly.');
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { statusCode, code, message, details } = asHttpError(error);
+  const driverError = driverErrorOf(error);
+  if (driverError) {
+    request.log.error({ code: driverError.code }, `Query failed: ${driverError.message}`);
+  } else if (code === 'server_error') {
+    request.log.error(error);
+  }
+  if (details.retryAfterSeconds) reply.header('retry-after', Math.ceil(details.retryAfterSeconds));
+  const body: ErrorReply = { code, message, field: details.field };
+  void reply.status(statusCode).type('application/json').send(JSON.stringify(body));
+}

@@ -1,0 +1,55 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { WEB_BUILD_DIR } from './paths';
+import { StartupError } from './startupError';
+
+const PORT_RANGE = 'must be a number from 0 to 65535';
+
+/** Every setting, by the name of its environment variable. A feature adds its own here. */
+const environmentSchema = z.object({
+  NODE_ENV: z.string().optional(),
+  HOST: z.string().optional(),
+  PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0).max(65535, PORT_RANGE).default(3000),
+  DATA_DIR: z.string().default('.data'),
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
+    .optional(),
+  TOKEN_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).optional(),
+  WEB_DIR: z.string().default(WEB_BUILD_DIR),
+});
+
+type Environment = z.infer<typeof environmentSchema>;
+
+/** What production refuses to start without, and what each is. */
+const REQUIRED_IN_PRODUCTION: Partial<Record<keyof Environment, string>> = {
+  DATABASE_URL: 'the postgres:// address of the database',
+  TOKEN_SECRET: 'at least 32 random characters that sign session tokens',
+};
+
+export interface Settings extends Environment {
+  HOST: string;
+  mode: 'local' | 'production';
+}
+
+export function readSettings(variables: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
+  const isProduction = given.NODE_ENV === 'production';
+  const { data, error } = environmentSchema.safeParse(given);
+
+  const problems = [
+    ...(error?.issues ?? []).map(({ path, message }) => `${path.join('.')}: ${message}.`),
+    ...Object.entries(isProduction ? REQUIRED_IN_PRODUCTION : {})
+      .filter(([name]) => !given[name])
+      .map(([name, meaning]) => `Production needs ${name}: ${meaning}.`),
+  ];
+  if (!data || problems.length > 0) throw new StartupError(problems.join('\n'));
+
+  return {
+    ...data,
+    mode: isProduction ? 'production' : 'local',
+    HOST: data.HOST ?? (isProduction ? '0.0.0.0' : '127.0.0.1'),
+    DATA_DIR: resolve(data.DATA_DIR),
+    WEB_DIR: resolve(data.WEB_DIR),
+  };
+}
