@@ -1,0 +1,29 @@
+import { createFleetIndex, type FleetIndex } from '@spotting/core/fleets/fleetIndex';
+import type { PackedFleet } from '@spotting/core/fleets/packedFleet';
+import type { FleetAircraft } from '@spotting/core/wire/fleets';
+import { packedStarterFleets } from '@spotting/data/starterFleets';
+import { create } from 'zustand';
+
+interface FleetState {
+  /** The newest list of each airline that this phone has, by airline name. */
+  fleets: readonly PackedFleet[];
+}
+
+export const useFleetStore = create<FleetState>(() => ({ fleets: packedStarterFleets }));
+
+let indexed: { fleets: readonly PackedFleet[]; index: FleetIndex } | undefined;
+
+function currentIndex(): FleetIndex {
+  const { fleets } = useFleetStore.getState();
+  if (indexed?.fleets !== fleets) indexed = { fleets, index: createFleetIndex(fleets) };
+  return indexed.index;
+}
+
+export function findFleetAircraft(registrationKey: string): FleetAircraft | undefined {
+  return currentIndex().find(registrationKey);
+}
+
+/** Prefix matches first, then matches without the country prefix, as in "EUOA". */
+export function suggestFleetAircraft(typedKey: string, limit: number): FleetAircraft[] {
+  return currentIndex().suggest(typedKey, limit);
+}
