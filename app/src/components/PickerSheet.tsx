@@ -1,0 +1,130 @@
+import { useMemo, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { t } from '../i18n/t';
+import { themedStyles } from '../theme/themedStyles';
+import { row, space } from '../theme/tokens';
+import AppText from './AppText';
+import Icon from './Icon';
+import RegistrationText from './RegistrationText';
+import SearchField from './SearchField';
+import Sheet, { type SheetProps } from './Sheet';
+import Touchable from './Touchable';
+
+export interface PickerRow {
+  key: string;
+  title: string;
+  subtitle?: string;
+  /** A short code, shown at the right. */
+  code?: string;
+}
+
+interface Choices<Item> {
+  searchLabel: string;
+  /** Best first. The empty query gives what to offer before anything is typed. */
+  search: (query: string) => readonly Item[];
+  describe: (item: Item) => PickerRow;
+  selectedKey?: string;
+  onPick: (item: Item) => void;
+}
+
+/** A searchable list in a sheet. It closes itself after a pick. */
+export default function PickerSheet<Item>({
+  visible,
+  title,
+  onClose,
+  onPick,
+  ...choices
+}: SheetProps & Choices<Item>) {
+  const pick = (item: Item) => {
+    onClose();
+    onPick(item);
+  };
+  return (
+    <Sheet visible={visible} title={title} onClose={onClose} scroll={false}>
+      <SearchableList {...choices} onPick={pick} />
+    </Sheet>
+  );
+}
+
+function SearchableList<Item>({
+  searchLabel,
+  search,
+  describe,
+  selectedKey,
+  onPick,
+}: Choices<Item>) {
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const items = useMemo(() => search(query), [search, query]);
+  const pickFirst = () => {
+    if (query.trim() && items[0] !== undefined) onPick(items[0]);
+  };
+
+  const renderItem = ({ item }: { item: Item }) => {
+    const { key, title, subtitle, code } = describe(item);
+    return (
+      <Touchable onPress={() => onPick(item)} style={styles.row}>
+        <View style={styles.names}>
+          <AppText variant="strong" color={key === selectedKey ? 'accent' : 'text'}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="small" color="muted">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {key === selectedKey && <Icon name="check" size={14} color="accent" />}
+        {code ? (
+          <RegistrationText variant="small" color="muted">
+            {code}
+          </RegistrationText>
+        ) : null}
+      </Touchable>
+    );
+  };
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          autoFocus
+          label={searchLabel}
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={pickFirst}
+        />
+      </View>
+      <FlatList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => describe(item).key}
+        initialNumToRender={12}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          query.trim() ? (
+            <AppText color="muted" center style={styles.empty}>
+              {t('common.noMatches', { query })}
+            </AppText>
+          ) : null
+        }
+      />
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  search: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  row: {
+    ...row,
+    gap: space.md,
+    minHeight: 56,
+    marginHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.border,
+  },
+  names: { flex: 1 },
+  empty: { padding: space.lg },
+}));

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../i18n/t';
+import { column, row, space } from '../theme/tokens';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+interface Props {
+  title: string;
+  actions?: ReactNode;
+  /** A tab has a large title and no way back. */
+  isTab: boolean;
+}
+
+export default function ScreenHeader({ title, actions, isTab }: Props) {
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.header, isTab && styles.tabHeader]}>
+      {!isTab && (
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      <AppText
+        role="heading"
+        variant={isTab ? 'heading' : 'title'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { ...column, ...row, minHeight: 56, gap: space.xs, paddingHorizontal: space.xs },
+  tabHeader: { paddingLeft: space.gutter, paddingRight: space.sm },
+  title: { flex: 1 },
+});

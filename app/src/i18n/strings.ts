@@ -1,0 +1,8 @@
+import { common } from './en/common';
+import { profile } from './en/profile';
+
+/** One file per feature, each with its own key prefix and declared `as const`. */
+export const STRINGS = {
+  ...common,
+  ...profile,
+};

@@ -1,0 +1,15 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ProfileScreen from '../screens/profile/ProfileScreen';
+import type { TabRoutes } from './routes';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+/** In the order of `TabRoutes`. */
+export default function MainTabs() {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,21 @@
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import MainTabs from './MainTabs';
+import type { StackRoutes } from './routes';
+
+const Stack = createStackNavigator<StackRoutes>();
+
+const SCREEN_OPTIONS: StackNavigationOptions = {
+  // Each screen draws its own header, through `Screen`.
+  headerShown: false,
+  // Without these two, a list in a browser has no height limit and mounts every row.
+  cardStyle: { flex: 1 },
+  detachPreviousScreen: false,
+};
+
+export default function RootStack() {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+    </Stack.Navigator>
+  );
+}

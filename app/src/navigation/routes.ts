@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { EntryFields } from '@spotting/core/entry/fields';
+
+export type TabRoutes = {
+  Logbook: undefined;
+  Fleets: undefined;
+  Live: undefined;
+  Map: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  SignIn: undefined;
+  PasswordReset: { email?: string } | undefined;
+  EntryEditor: { entryId?: string; prefill?: Partial<EntryFields> } | undefined;
+  EntryDetail: { entryId: string };
+  RecentlyDeleted: undefined;
+  Conflicts: undefined;
+  FleetDetail: { airlineId: string };
+  Paywall: undefined;
+  Badges: undefined;
+  Leaderboard: undefined;
+  Locations: { airportIcao?: string } | undefined;
+  EditProfile: undefined;
+  About: undefined;
+  Import: undefined;
+  Export: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // React Navigation reads this name to type `useNavigation()`.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,43 @@
+import { create } from 'zustand';
+
+interface Choice<Value> {
+  value: Value;
+  label: string;
+  destructive?: boolean;
+}
+
+interface Question {
+  title: string;
+  message?: string;
+  cancelLabel?: string;
+}
+
+interface OpenDialog extends Question {
+  choices: readonly Choice<string>[];
+  answer: (value?: string) => void;
+}
+
+export const useDialogStore = create<{ dialog?: OpenDialog }>(() => ({}));
+
+/** Resolves to the chosen value, or to undefined on Cancel or when another dialog replaces it. */
+export function choose<const Value extends string>(
+  question: Question & { choices: readonly Choice<Value>[] },
+): Promise<Value | undefined> {
+  useDialogStore.getState().dialog?.answer();
+  return new Promise((resolve) => {
+    const answer = (value?: string) => {
+      useDialogStore.setState({ dialog: undefined });
+      resolve(value as Value | undefined);
+    };
+    useDialogStore.setState({ dialog: { ...question, answer } });
+  });
+}
+
+export async function confirm({
+  confirmLabel,
+  destructive,
+  ...question
+}: Question & { confirmLabel: string; destructive?: boolean }): Promise<boolean> {
+  const choices = [{ value: 'yes', label: confirmLabel, destructive }];
+  return (await choose({ ...question, choices })) !== undefined;
+}

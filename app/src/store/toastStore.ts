@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+import type { Tone } from '../theme/palettes';
+
+export interface Toast {
+  message: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+}
+
+const BRIEF_MS = 3500;
+const LONG_MS = 8000;
+
+export const useToastStore = create<{ toast?: Toast }>(() => ({}));
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function dismissToast(): void {
+  clearTimeout(timer);
+  useToastStore.setState({ toast: undefined });
+}
+
+/** Replaces the toast on show. Errors and toasts with an action stay longer. */
+export function showToast(toast: Toast): void {
+  clearTimeout(timer);
+  timer = setTimeout(dismissToast, toast.action || toast.tone === 'error' ? LONG_MS : BRIEF_MS);
+  useToastStore.setState({ toast });
+}
