@@ -15,6 +15,16 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/__tests__/**/*.test.{ts,tsx}'],
+  // The per-platform presets name no Babel preset, and the app has no Babel config of its own.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['expo/internal/babel-preset'],
+        caller: { name: 'metro', bundler: 'jest', platform },
+      },
+    ],
+  },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/libraryMocks.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/afterEach.ts'],
