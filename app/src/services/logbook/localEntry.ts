@@ -1,0 +1,60 @@
+import type { Entry } from '@spotting/core/entry/entry';
+
+export const RESTORE_WINDOW_DAYS = 30;
+
+/**
+ * An entry as this phone stores it. The queue is part of the record, because storage is atomic for
+ * one key only: an entry can never be saved without being queued.
+ */
+export interface LocalEntry extends Entry {
+  syncState: 'pending' | 'synced' | 'failed';
+  /** Why the server refused it. */
+  syncError?: string;
+  /** While not synced: the server version that it was edited from. */
+  baseUpdatedAt?: string;
+  unsentPhotoIds?: string[];
+  /** Why each of these photos could not be backed up, by id. */
+  refusedPhotos?: Record<string, string>;
+  /** Edits that lost a conflict, kept until the user chooses. */
+  lostEdits?: Entry[];
+}
+
+export type BackupState = 'backedUp' | 'waiting' | 'failed';
+
+/** An entry is backed up only when its photos are too. */
+export function backupStateOf(entry: LocalEntry): BackupState {
+  if (entry.syncState === 'failed' || entry.refusedPhotos) return 'failed';
+  return entry.syncState === 'pending' || entry.unsentPhotoIds ? 'waiting' : 'backedUp';
+}
+
+export const backupErrorOf = (entry: LocalEntry): string | undefined =>
+  entry.syncError ?? Object.values(entry.refusedPhotos ?? {})[0];
+
+/** A deleted entry that holds a lost edit stays restorable until the user has chosen. */
+export function isPastRestoring({ deletedAt, lostEdits }: LocalEntry, now: number): boolean {
+  if (!deletedAt || lostEdits) return false;
+  return now - Date.parse(deletedAt) > RESTORE_WINDOW_DAYS * 86_400_000;
+}
+
+/** Empty lists are left out of the record. */
+export const unlessEmpty = <Item>(items: Item[]): Item[] | undefined =>
+  items.length > 0 ? items : undefined;
+
+/** The record of `version`, queued for upload, with what `previous` still had to send or show. */
+export function queued(version: Entry, previous?: LocalEntry, newPhotoIds: string[] = []) {
+  const toSend = new Set([
+    ...(previous?.unsentPhotoIds ?? []),
+    ...Object.keys(previous?.refusedPhotos ?? {}),
+    ...newPhotoIds,
+  ]);
+  const record: LocalEntry = {
+    ...version,
+    syncState: 'pending',
+    syncError: undefined,
+    baseUpdatedAt: previous?.syncState === 'synced' ? previous.updatedAt : previous?.baseUpdatedAt,
+    unsentPhotoIds: unlessEmpty(version.photoIds.filter((id) => toSend.has(id))),
+    refusedPhotos: undefined,
+    lostEdits: previous?.lostEdits,
+  };
+  return record;
+}

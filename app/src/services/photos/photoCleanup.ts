@@ -1,0 +1,31 @@
+import { isPastRestoring } from '../logbook/localEntry';
+import type { Logbook } from '../logbook/logbook';
+import type { PhotoFileStore } from './photoFileStore';
+
+export async function removePhotoFiles(files: PhotoFileStore, ids: string[]): Promise<void> {
+  try {
+    for (const id of ids) await files.remove(id);
+  } catch (error) {
+    // A file left behind costs only space.
+    console.warn('Could not remove a photo file', error);
+  }
+}
+
+/** Frees the files of photos as they are removed, and of entries that can no longer be restored. */
+export function cleanUpPhotoFiles(logbook: Logbook, files: PhotoFileStore, now: number): void {
+  const expired: string[] = [];
+  logbook.forEach((entry) => {
+    if (entry.deletedAt && !entry.unsentPhotoIds && isPastRestoring(entry, now)) {
+      expired.push(...entry.photoIds);
+    }
+  });
+  void removePhotoFiles(files, expired);
+
+  logbook.subscribe((changes) => {
+    for (const { before, after } of changes) {
+      if (!before || !after.removedPhotoIds) continue;
+      const removed = before.photoIds.filter((id) => !after.photoIds.includes(id));
+      void removePhotoFiles(files, removed);
+    }
+  });
+}
