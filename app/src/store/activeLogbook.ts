@@ -1,0 +1,83 @@
+import { randomUUID } from 'expo-crypto';
+import { isApiFailure } from '../api/apiError';
+import { connection } from '../api/connection';
+import { openLogbook, type LogbookHost } from '../services/logbook/openLogbook';
+import { releaseLogbook } from '../services/logbook/releaseLogbook';
+import { photoFiles } from '../services/photos/photoFiles';
+import { deviceStorage } from '../services/storage/deviceStorage';
+import { useLogbook } from './logbookStore';
+import { getIsPro, onTokenRefused, renewSession, signOut, useSession } from './sessionStore';
+import { refreshSyncStatus, runSyncTasks } from './syncStore';
+
+// Keeps the open logbook that of whoever is signed in.
+
+const host: LogbookHost = {
+  storage: deviceStorage,
+  photoFiles,
+  connection,
+  now: () => Date.now(),
+  newId: randomUUID,
+  credentials() {
+    const { user, token } = useSession.getState();
+    return user && token ? { userId: user.id, token, isPro: getIsPro() } : undefined;
+  },
+  onUnauthorized: onTokenRefused,
+  onSyncActivity({ running, error }) {
+    refreshSyncStatus();
+    // The cached entitlement is out of date.
+    if (!running && isApiFailure(error, 'needsPro')) renewSession().catch(console.warn);
+  },
+};
+
+let lastSwitch: Promise<unknown> = Promise.resolve();
+
+/** Closes the open logbook, runs `meanwhile`, and opens the one that the session calls for. */
+function switchLogbook(meanwhile?: () => Promise<void>): Promise<void> {
+  const switching = lastSwitch.then(async () => {
+    const { open, phase } = useLogbook.getState();
+    const isCurrent = phase === 'ready' && open?.userId === useSession.getState().user?.id;
+    if (isCurrent && !meanwhile) return;
+    useLogbook.setState({ phase: phase === 'ready' ? 'switching' : 'loading', entries: [] });
+    await open?.close();
+    try {
+      await meanwhile?.();
+    } finally {
+      await openForSession();
+    }
+  });
+  lastSwitch = Promise.allSettled([switching]);
+  return switching;
+}
+
+export function reportLoadFailure(error: unknown): void {
+  const message = error instanceof Error ? error.message : String(error);
+  useLogbook.setState({ phase: 'failed', error: message, entries: [] });
+}
+
+async function openForSession(): Promise<void> {
+  const open = await openLogbook(host, useSession.getState().user?.id).catch(reportLoadFailure);
+  if (!open) return;
+  const publish = () => {
+    useLogbook.setState({ phase: 'ready', error: undefined, open, entries: open.index.entries });
+    refreshSyncStatus();
+  };
+  open.logbook.subscribe(() => {
+    const shown = useLogbook.getState();
+    if (shown.phase === 'ready' && shown.open === open) publish();
+  });
+  publish();
+  open.engine?.start();
+  void runSyncTasks();
+}
+
+/** Resolves once the logbook of whoever is signed in is open, or has failed to open. */
+export const followSession = (): Promise<void> => switchLogbook();
+
+/** For the status `accountGone`: signs out, keeping the entries as the signed-out logbook or not. */
+export function leaveGoneAccount(choice: { keepEntries: boolean }): Promise<void> {
+  const userId = useSession.getState().user?.id;
+  return switchLogbook(async () => {
+    if (userId) await releaseLogbook(host, userId, choice);
+    await signOut();
+  });
+}

@@ -1,0 +1,91 @@
+import type { Entry } from '@spotting/core/entry/entry';
+import type { EntryFields } from '@spotting/core/entry/fields';
+import { roomForEntries } from '@spotting/core/entry/freeLimit';
+import type { NewEntry } from '@spotting/core/sync/edit';
+import type { LogbookTally } from '@spotting/core/tally/logbookTally';
+import type { PhotoSize } from '@spotting/core/wire/photos';
+import { create } from 'zustand';
+import { isPastRestoring, type LocalEntry } from '../services/logbook/localEntry';
+import type { OpenLogbook } from '../services/logbook/openLogbook';
+import { getIsPro } from './sessionStore';
+
+interface LogbookState {
+  /** `switching` is between two accounts, while the screens stay up. */
+  phase: 'loading' | 'openElsewhere' | 'failed' | 'switching' | 'ready';
+  /** Why the phase is `failed`. */
+  error?: string;
+  open?: OpenLogbook;
+  /** The entries that are not deleted, newest first. A new array after every change of any kind. */
+  entries: readonly LocalEntry[];
+}
+
+export const useLogbook = create<LogbookState>(() => ({ phase: 'loading', entries: [] }));
+
+type OnProgress = (share: number) => void;
+
+export class FreeLimitError extends Error {}
+
+function opened(): OpenLogbook {
+  const { open } = useLogbook.getState();
+  if (!open) throw new Error('The logbook is not open yet.');
+  return open;
+}
+
+export const getEntry = (id: string): LocalEntry | undefined =>
+  useLogbook.getState().open?.logbook.get(id);
+
+/** Deleted entries are found too. */
+export const useEntry = (id: string): LocalEntry | undefined => useLogbook(() => getEntry(id));
+
+/** Running totals. The object is updated in place, so derive from it whenever `entries` changes. */
+export const getTally = (): LogbookTally => opened().index.tally;
+
+/** The entries of each aircraft, by registration key, newest first. */
+export const getSightings = () => opened().index.sightings;
+
+export function getRecentlyDeleted(): LocalEntry[] {
+  const now = Date.now();
+  return opened()
+    .logbook.filter((entry) => entry.deletedAt && !isPastRestoring(entry, now))
+    .sort((a, b) => Date.parse(b.deletedAt ?? '') - Date.parse(a.deletedAt ?? ''));
+}
+
+/** Entries, deleted or not, that hold `lostEdits`. */
+export const getConflicts = (): LocalEntry[] =>
+  [...opened().outbox.conflicted].flatMap((id) => getEntry(id) ?? []);
+
+export const getRoomForEntries = (): number =>
+  roomForEntries(useLogbook.getState().entries.length, getIsPro());
+
+function claimRoom(count: number): void {
+  if (count > getRoomForEntries()) throw new FreeLimitError('The free logbook is full.');
+}
+
+// Each of these resolves once the change is stored, and rejects if it was not.
+
+/** The photos' files must be stored first. An id that is already there is left alone. */
+export async function addEntries(entries: readonly NewEntry[], onProgress?: OnProgress) {
+  claimRoom(entries.filter(({ id }) => !getEntry(id)).length);
+  await opened().writer.add(entries, onProgress);
+}
+
+/** `original` is the version that the editor opened. */
+export const editEntry = async (original: Entry, fields: EntryFields, photoIds: string[]) =>
+  opened().writer.edit(original, fields, photoIds);
+
+export const deleteEntries = async (ids: readonly string[], onProgress?: OnProgress) =>
+  opened().writer.setDeleted(ids, true, onProgress);
+
+export async function restoreEntry(id: string): Promise<void> {
+  claimRoom(1);
+  await opened().writer.setDeleted([id], false);
+}
+
+/** `chosen` is the entry itself or one of its `lostEdits`. */
+export async function settleConflict(entry: LocalEntry, chosen: Entry): Promise<void> {
+  if (entry.deletedAt && !chosen.deletedAt) claimRoom(1);
+  await opened().writer.settleConflict(entry, chosen);
+}
+
+/** The photo's address on this phone, downloading it first if need be. */
+export const loadPhoto = async (id: string, size: PhotoSize) => opened().loadPhoto(id, size);

@@ -1,0 +1,126 @@
+import type {
+  PasswordReset,
+  ProfileChange,
+  Session,
+  SignIn,
+  SignUp,
+  User,
+} from '@spotting/core/wire/accounts';
+import { ACCOUNT_UNKNOWN } from '@spotting/core/wire/errors';
+import { create } from 'zustand';
+import { accountsApi } from '../api/accounts';
+import type { ApiError } from '../api/apiError';
+import { createApiClient, type ApiClient } from '../api/client';
+import { connection } from '../api/connection';
+import { storedSession } from '../services/session/storedSession';
+
+interface SessionState {
+  /**
+   * With `expired` (sign in again) and `accountGone` (the server no longer has the account), the
+   * user's logbook stays open and logging still works.
+   */
+  status: 'signedOut' | 'signedIn' | 'expired' | 'accountGone';
+  user?: User;
+  token?: string;
+}
+
+const SIGNED_OUT: SessionState = { status: 'signedOut', user: undefined, token: undefined };
+
+export const useSession = create<SessionState>(() => SIGNED_OUT);
+
+/** The cached entitlement holds offline until it runs out. */
+function hasPro({ user }: SessionState): boolean {
+  if (!user?.isPro) return false;
+  return user.proExpiresAt === null || Date.parse(user.proExpiresAt) > Date.now();
+}
+
+export const useIsPro = (): boolean => useSession(hasPro);
+export const getIsPro = (): boolean => hasPro(useSession.getState());
+
+export function onTokenRefused(token: string, error: ApiError): void {
+  if (token !== useSession.getState().token) return;
+  const status = error.details.code === ACCOUNT_UNKNOWN ? 'accountGone' : 'expired';
+  useSession.setState({ status, token: undefined });
+}
+
+const clientWith = (getToken: () => string | undefined): ApiClient =>
+  createApiClient({ ...connection, getToken, onUnauthorized: onTokenRefused });
+
+/** Calls as whoever is signed in. */
+export const api = clientWith(() => useSession.getState().token);
+
+/** Calls as one account only, for queued work that may outlive its session. */
+export const apiFor = (userId: string): ApiClient =>
+  clientWith(() => {
+    const { user, token } = useSession.getState();
+    return user?.id === userId ? token : undefined;
+  });
+
+// A wrong password is a 401 too, and must not end a session.
+const publicAccounts = accountsApi(clientWith(() => undefined));
+const accounts = accountsApi(api);
+
+// One change at a time, so that a slow renewal cannot be stored over a sign-out.
+let lastChange: Promise<unknown> = Promise.resolve();
+function inTurn(change: () => Promise<void>): Promise<void> {
+  const changing = lastChange.then(change);
+  lastChange = Promise.allSettled([changing]);
+  return changing;
+}
+
+async function keep(session: Session): Promise<void> {
+  await storedSession.write(session);
+  useSession.setState({ status: 'signedIn', ...session });
+}
+
+const begin = (session: Session) => inTurn(() => keep(session));
+
+/** Applies a reply about `user`, unless someone else has signed in or they have left meanwhile. */
+const refresh = (user: User, newToken?: string) =>
+  inTurn(async () => {
+    const { user: current, token } = useSession.getState();
+    if (token && current?.id === user.id) await keep({ user, token: newToken ?? token });
+  });
+
+export async function loadSession(): Promise<void> {
+  const { user, token } = await storedSession.read();
+  useSession.setState(user ? { status: token ? 'signedIn' : 'expired', user, token } : SIGNED_OUT);
+}
+
+export const signUp = async (details: SignUp) => begin(await publicAccounts.signUp(details));
+export const signIn = async (details: SignIn) => begin(await publicAccounts.signIn(details));
+export const requestResetCode = publicAccounts.requestResetCode;
+export const resetPassword = async (details: PasswordReset) =>
+  begin(await publicAccounts.resetPassword(details));
+
+export const changeProfile = async (change: ProfileChange) =>
+  refresh(await accounts.changeProfile(change));
+
+/** Gets a fresh token and the user's current details, Pro included. */
+export async function renewSession(): Promise<void> {
+  if (useSession.getState().status !== 'signedIn') return;
+  const { user, token } = await accounts.renew();
+  await refresh(user, token);
+}
+
+/** Takes what the server answered about a purchase, so that Pro unlocks at once. */
+export async function setEntitlement(
+  userId: string,
+  { isPro, expiresAt }: { isPro: boolean; expiresAt: string | null },
+): Promise<void> {
+  const { user } = useSession.getState();
+  if (user?.id === userId) await refresh({ ...user, isPro, proExpiresAt: expiresAt });
+}
+
+/** The account's entries stay on this phone, and are there when it next signs in. */
+export const signOut = (): Promise<void> =>
+  inTurn(async () => {
+    await storedSession.erase();
+    useSession.setState(SIGNED_OUT);
+  });
+
+/** Deletes it on the server. The status becomes `accountGone`; then call `leaveGoneAccount`. */
+export async function deleteAccount(): Promise<void> {
+  await accounts.deleteAccount();
+  useSession.setState({ status: 'accountGone', token: undefined });
+}

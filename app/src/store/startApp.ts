@@ -1,0 +1,46 @@
+import { becomeOnlyWriter } from '../services/logbook/writerLock';
+import { watchSyncTriggers } from '../services/sync/syncTriggers';
+import { followSession, reportLoadFailure } from './activeLogbook';
+import { useLogbook } from './logbookStore';
+import { useNetwork } from './networkStore';
+import { getIsPro, loadSession, useSession } from './sessionStore';
+import { refreshSyncStatus, runSyncTasks, syncNow } from './syncStore';
+
+const SYNC_TASKS_EVERY_MS = 5 * 60_000;
+
+function watchSession(): void {
+  let wasPro = getIsPro();
+  useSession.subscribe((session, previous) => {
+    const gainedPro = getIsPro() && !wasPro;
+    wasPro = getIsPro();
+    if (session.user?.id !== previous.user?.id) return void followSession();
+    refreshSyncStatus();
+    if (gainedPro || (session.token && !previous.token)) void syncNow();
+  });
+}
+
+let isOnlyWriter = false;
+let isWatching = false;
+
+/** Call at launch, and again to retry when the logbook's phase is `failed`. Never rejects. */
+export async function startApp(): Promise<void> {
+  try {
+    if (!isOnlyWriter)
+      await becomeOnlyWriter(() => useLogbook.setState({ phase: 'openElsewhere' }));
+    isOnlyWriter = true;
+    await loadSession();
+  } catch (error) {
+    return reportLoadFailure(error);
+  }
+
+  if (!isWatching) {
+    isWatching = true;
+    watchSession();
+    watchSyncTriggers({
+      onChanceToSync: () => void syncNow(),
+      onConnectivity: (online) => useNetwork.setState({ online }),
+    });
+    setInterval(() => void runSyncTasks(), SYNC_TASKS_EVERY_MS);
+  }
+  await followSession();
+}
