@@ -1,4 +1,5 @@
 import type { Database } from './db/database';
+import type { SendMail } from './mail';
 import type { Settings } from './settings';
 
 /** What every feature is handed. */
@@ -9,6 +10,8 @@ export interface Context {
   now: () => Date;
   /** Signs and checks session tokens. */
   tokenKey: Uint8Array;
+  /** Absent when this server has no way to send mail. */
+  sendMail?: SendMail;
   /** A feature that keeps an account's data outside the database adds its removal here. */
   beforeAccountDeletion: ((userId: string) => Promise<void>)[];
 }

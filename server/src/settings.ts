@@ -4,6 +4,9 @@ import { WEB_BUILD_DIR } from './paths';
 import { StartupError } from './startupError';
 
 const PORT_RANGE = 'must be a number from 0 to 65535';
+const MIN_SECRET_LENGTH = 32;
+
+const listSchema = z.string().transform((list) => list.split(/[\s,]+/).filter(Boolean));
 
 /** Every setting, by the name of its environment variable. A feature adds its own here. */
 const environmentSchema = z.object({
@@ -14,9 +17,14 @@ const environmentSchema = z.object({
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
     .optional(),
-  TOKEN_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
+  TOKEN_SECRET: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).optional(),
   WEB_DIR: z.string().default(WEB_BUILD_DIR),
+  API_ONLY: z.stringbool('must be true or false').default(false),
+  TRUST_PROXY: listSchema.optional(),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number('must be a number').int().positive().default(30_000),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s):// address' }).optional(),
+  MAIL_FROM: z.string().optional(),
 });
 
 type Environment = z.infer<typeof environmentSchema>;
@@ -24,8 +32,11 @@ type Environment = z.infer<typeof environmentSchema>;
 /** What production refuses to start without, and what each is. */
 const REQUIRED_IN_PRODUCTION: Partial<Record<keyof Environment, string>> = {
   DATABASE_URL: 'the postgres:// address of the database',
-  TOKEN_SECRET: 'at least 32 random characters that sign session tokens',
+  TOKEN_SECRET: `at least ${MIN_SECRET_LENGTH} random characters that sign session tokens`,
 };
+
+/** Settings that are of no use without each other. */
+const SET_TOGETHER: (keyof Environment)[][] = [['SMTP_URL', 'MAIL_FROM']];
 
 export interface Settings extends Environment {
   HOST: string;
@@ -35,6 +46,7 @@ export interface Settings extends Environment {
 export function readSettings(variables: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
   const isProduction = given.NODE_ENV === 'production';
+  if (isProduction && `${given.TOKEN_SECRET}`.length < MIN_SECRET_LENGTH) delete given.TOKEN_SECRET;
   const { data, error } = environmentSchema.safeParse(given);
 
   const problems = [
@@ -42,6 +54,11 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     ...Object.entries(isProduction ? REQUIRED_IN_PRODUCTION : {})
       .filter(([name]) => !given[name])
       .map(([name, meaning]) => `Production needs ${name}: ${meaning}.`),
+    ...SET_TOGETHER.flatMap((names) => {
+      const present = names.find((name) => given[name]);
+      const missing = present ? names.filter((name) => !given[name]) : [];
+      return missing.map((name) => `${present} is set, so ${name} must be too.`);
+    }),
   ];
   if (!data || problems.length > 0) throw new StartupError(problems.join('\n'));
 

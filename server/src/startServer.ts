@@ -9,6 +9,7 @@ import { FEATURE_ROUTES, SEEDS } from './features';
 import { buildApp } from './http/buildApp';
 import type { App } from './http/routes';
 import { createLogger } from './logger';
+import { createMailer } from './mail';
 import type { Settings } from './settings';
 import { StartupError } from './startupError';
 
@@ -20,6 +21,8 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
+const STOP_DEADLINE_MS = 10_000;
+
 function listen(app: App, { HOST, PORT }: Settings): Promise<string> {
   return app.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(
@@ -28,6 +31,15 @@ function listen(app: App, { HOST, PORT }: Settings): Promise<string> {
         : `Cannot listen on ${HOST}:${PORT}: ${error.message}`,
     );
   });
+}
+
+/** A connection that was busy when the stop began would otherwise be kept alive for a minute. */
+async function drain(app: App) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), STOP_DEADLINE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
 }
 
 export async function startServer(
@@ -48,13 +60,15 @@ export async function startServer(
       settings,
       now: () => new Date(),
       tokenKey: await loadTokenKey(settings),
+      sendMail: createMailer(settings),
       beforeAccountDeletion: [],
       ...overrides,
     };
+    if (!context.sendMail) log.warn('SMTP_URL is not set, so passwords cannot be reset.');
     const app = await buildApp(context, FEATURE_ROUTES, log);
     await app.ready();
     const url = await listen(app, settings);
-    return { url, app, context, stop: () => app.close().then(close) };
+    return { url, app, context, stop: () => drain(app).then(close) };
   } catch (error) {
     await close();
     throw error;

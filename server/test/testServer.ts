@@ -1,4 +1,5 @@
 import type { Context } from '../src/context';
+import type { SendMail } from '../src/mail';
 import { readSettings } from '../src/settings';
 import { startServer } from '../src/startServer';
 import { apiAt } from './testClient';
@@ -12,10 +13,12 @@ export interface TestServerOptions {
 /** The real server, in this process, on data of its own. Call `close` when done. */
 export async function startTestServer({ env, overrides }: TestServerOptions = {}) {
   const data = await createTestData();
+  const mailbox: Parameters<SendMail>[0][] = [];
+  const sendMail: SendMail = async (mail) => mailbox.push(mail);
   let clockOffsetMs = 0;
   const now = () => new Date(Date.now() + clockOffsetMs);
   const start = (extra?: Env) =>
-    startServer(readSettings({ ...data.env, ...env, ...extra }), { now, ...overrides });
+    startServer(readSettings({ ...data.env, ...env, ...extra }), { now, sendMail, ...overrides });
 
   let running = await start();
   const { url } = running;
@@ -32,6 +35,7 @@ export async function startTestServer({ env, overrides }: TestServerOptions = {}
     get db() {
       return running.context.db;
     },
+    mailbox,
     now,
     advanceClock(ms: number) {
       clockOffsetMs += ms;

@@ -1,4 +1,4 @@
-import { integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../db/columns';
 
 export const users = pgTable(
@@ -15,6 +15,8 @@ export const users = pgTable(
     providerSubject: text(),
     /** Tokens carry this number, so raising it ends every session. */
     sessionEpoch: integer().notNull().default(0),
+    resetCodeDigest: text(),
+    resetCodeExpiresAt: instant(),
     homeAirportIcao: text(),
     createdAt: instant().notNull().defaultNow(),
     /** The latest expiry among the account's entitlements. */
@@ -32,3 +34,10 @@ export const ownerId = () =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
+
+/** Recent tries at a password or a code, kept here so that limits hold across server copies. */
+export const attempts = pgTable(
+  'attempts',
+  { key: text().primaryKey(), count: integer().notNull().default(1), endsAt: instant().notNull() },
+  (table) => [index().on(table.endsAt)],
+);

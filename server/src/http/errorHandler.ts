@@ -1,5 +1,7 @@
 import type { ErrorReply } from '@spotting/core/wire/errors';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { driverErrorOf } from '../db/driverError';
 import { HttpError } from './httpError';
 
@@ -46,4 +48,18 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   if (details.retryAfterSeconds) reply.header('retry-after', Math.ceil(details.retryAfterSeconds));
   const body: ErrorReply = { code, message, field: details.field };
   void reply.status(statusCode).type('application/json').send(JSON.stringify(body));
+}
+
+/** A request cut short by a weak signal gets no answer, since a 4xx would read as a refusal. */
+const CUT_SHORT = ['ERR_HTTP_REQUEST_TIMEOUT', 'HPE_INVALID_EOF_STATE'];
+
+/** Answers what Node could not read as HTTP, which never reaches a route. */
+export function sendConnectionError({ code }: ConnectionError, socket: Socket) {
+  const status = code === 'HPE_HEADER_OVERFLOW' ? 431 : 400;
+  const body: ErrorReply = { code: 'invalid_request', message: `${STATUS_CODES[status]}.` };
+  if (socket.writable && !CUT_SHORT.includes(code)) {
+    const head = `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nContent-Type: application/json`;
+    socket.write(`${head}\r\nConnection: close\r\n\r\n${JSON.stringify(body)}`);
+  }
+  socket.destroy();
 }

@@ -20,3 +20,11 @@ export const invalidField = (field: string, message: string) =>
   new HttpError(400, 'invalid_request', message, { field });
 
 export const notFound = (message: string) => new HttpError(404, 'not_found', message);
+
+export function tooManyRequests(waitMs: number) {
+  const minutes = Math.ceil(waitMs / 60_000);
+  const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
+  return new HttpError(429, 'rate_limited', `Too many tries. Try again in ${wait}.`, {
+    retryAfterSeconds: waitMs / 1000,
+  });
+}

@@ -1,0 +1,69 @@
+import { SignJWT } from 'jose';
+import { expect, test } from 'vitest';
+import { useTestServer } from '../../../test/useTestServer';
+
+const server = await useTestServer({ env: { LOG_LEVEL: 'silent' } });
+const DAY = 86_400_000;
+
+test('a token lasts for weeks offline, and renewing gives a new lease', async () => {
+  const user = await server.signUp();
+  server.advanceClock(60 * DAY);
+  const { token } = (await user.post('/auth/renew')).body;
+
+  server.advanceClock(60 * DAY);
+  expect(await user.get('/me')).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
+  expect((await server.withToken(token).get('/me')).body.id).toBe(user.id);
+});
+
+test('no token, a garbled token and one signed with another key are refused', async () => {
+  const { id } = await server.signUp();
+  const foreign = await new SignJWT({ sub: id, epoch: 0 })
+    .setProtectedHeader({ alg: 'HS256' })
+    .sign(Buffer.from('the secret of some other server'));
+
+  for (const caller of [server, server.withToken('a.b.c'), server.withToken(foreign)]) {
+    expect(await caller.get('/me')).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
+  }
+});
+
+test('the profile changes field by field', async () => {
+  const user = await server.signUp({ displayName: 'Myrtle' });
+  await user.patch('/me', { homeAirportIcao: 'EGLL' });
+  await user.patch('/me', { displayName: 'MYRTLE' });
+  expect((await user.patch('/me', {})).body).toMatchObject({
+    displayName: 'MYRTLE',
+    homeAirportIcao: 'EGLL',
+  });
+  expect((await user.patch('/me', { homeAirportIcao: null })).body).not.toHaveProperty(
+    'homeAirportIcao',
+  );
+});
+
+test('a taken name and an unknown airport are refused by field', async () => {
+  await server.signUp({ displayName: 'Émile' });
+  const user = await server.signUp();
+  expect(await user.patch('/me', { displayName: 'éMILE' })).toMatchObject({
+    status: 409,
+    body: { field: 'displayName' },
+  });
+  expect(await user.patch('/me', { homeAirportIcao: 'QQQQ' })).toMatchObject({
+    status: 400,
+    body: { field: 'homeAirportIcao' },
+  });
+});
+
+test('deleting an account removes its files first, and frees its address and name', async () => {
+  const user = await server.signUpPro();
+  const removals: string[] = [];
+  server.context.beforeAccountDeletion.push(async (id) => {
+    if (removals.push(id) === 1) throw new Error('The file store is down.');
+  });
+
+  expect((await user.delete('/me')).status).toBe(500);
+  expect((await user.delete('/me')).body).toEqual({ done: true });
+  expect(removals).toEqual([user.id, user.id]);
+  expect(await user.get('/me')).toMatchObject({ status: 401, body: { code: 'account_unknown' } });
+
+  const again = await server.signUp({ email: user.email, displayName: user.displayName });
+  expect((await again.get('/me')).body.isPro).toBe(false);
+});

@@ -1,0 +1,39 @@
+import { doneSchema, profileChangeSchema, userSchema } from '@spotting/core/wire/accounts';
+import { eq } from 'drizzle-orm';
+import type { Routes } from '../http/routes';
+import { requireAirport } from '../reference/requireAirport';
+import { displayNameKey, explainClash } from './accountRows';
+import { describeUser } from './sessions';
+import { users } from './tables';
+
+export const profileRoutes: Routes = (app, { db, now, beforeAccountDeletion }) => {
+  const response = { 200: userSchema };
+
+  app.get('/me', { schema: { response } }, ({ account }) => describeUser(account, now()));
+
+  app.patch(
+    '/me',
+    { schema: { body: profileChangeSchema, response } },
+    async ({ account, body }) => {
+      const { displayName, homeAirportIcao } = body;
+      if (homeAirportIcao) await requireAirport(db, 'homeAirportIcao', homeAirportIcao);
+      if (displayName === undefined && homeAirportIcao === undefined)
+        return describeUser(account, now());
+
+      const [changed = account] = await db
+        .update(users)
+        .set({ ...body, displayNameKey: displayName && displayNameKey(displayName) })
+        .where(eq(users.id, account.id))
+        .returning()
+        .catch(explainClash);
+      return describeUser(changed, now());
+    },
+  );
+
+  app.delete('/me', { schema: { response: { 200: doneSchema } } }, async ({ account }) => {
+    // Files go first: if that fails, the account is still there to be deleted again.
+    for (const remove of beforeAccountDeletion) await remove(account.id);
+    await db.delete(users).where(eq(users.id, account.id));
+    return { done: true as const };
+  });
+};
