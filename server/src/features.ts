@@ -2,6 +2,8 @@ import { profileRoutes } from './accounts/profileRoutes';
 import { signInRoutes } from './accounts/signInRoutes';
 import { billingRoutes } from './billing/routes';
 import type { Seed } from './db/seeding';
+import { fleetRoutes } from './fleets/routes';
+import { fleetSeed } from './fleets/seed';
 import type { Routes } from './http/routes';
 import { statusRoutes } from './http/statusRoutes';
 import { referenceSeeds } from './reference/seeds';
@@ -12,10 +14,12 @@ export const FEATURE_ROUTES: Routes[] = [
   signInRoutes,
   profileRoutes,
   billingRoutes,
+  fleetRoutes,
 ];
 
 /** Applied in this order at start-up. */
 // prettier-ignore
 export const SEEDS: Seed[] = [
   ...referenceSeeds,
+  fleetSeed,
 ];

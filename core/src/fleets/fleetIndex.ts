@@ -1,4 +1,5 @@
 import type { FleetAircraft } from '../wire/fleets';
+import { compareLists } from './listOrder';
 import { unpackGroups, withoutHyphens, type PackedFleet, type PackedGroup } from './packedFleet';
 
 export interface FleetIndex {
@@ -17,10 +18,9 @@ const COUNTRY_PREFIX = '(?:[A-Z0-9]+-|N|JA|HL)';
 
 function groupsByKey(fleets: readonly PackedFleet[]): Map<string, [IndexedGroup, number]> {
   const places = new Map<string, [IndexedGroup, number]>();
-  // Where two lists hold one aircraft, an operator's list and then the newer list is believed.
-  const rank = ({ airline }: PackedFleet) =>
-    `${Number(airline.fleetSource === 'operator')}${airline.fleetUpdatedAt}`;
-  for (const { airline, packed } of [...fleets].sort((a, b) => (rank(a) < rank(b) ? -1 : 1))) {
+  // Where two lists hold one aircraft, the better list is written last.
+  const worstFirst = [...fleets].sort((a, b) => compareLists(a.airline, b.airline));
+  for (const { airline, packed } of worstFirst) {
     const keys = unpackGroups(withoutHyphens(packed));
     unpackGroups(packed).forEach((listed, position) => {
       const group = { ...listed, airlineId: airline.id };

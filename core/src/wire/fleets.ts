@@ -13,8 +13,8 @@ export const fleetAirlineSchema = z.object({
 export const fleetAircraftSchema = z.object({
   airlineId: z.string(),
   registrationKey: z.string(),
-  registrationDisplay: z.string(),
-  aircraftTypeCode: z.string(),
+  registrationDisplay: z.string().regex(/^[A-Z0-9-]+$/),
+  aircraftTypeCode: z.string().regex(/^[A-Z0-9]+$/),
   status: z.enum(['active', 'stored']),
 });
 
@@ -23,6 +23,23 @@ export const fleetSchema = z.object({
   aircraft: z.array(fleetAircraftSchema),
 });
 
+export const fleetAirlinesSchema = z.object({ airlines: z.array(fleetAirlineSchema) });
+
+/** A star set or cleared. Cleared ones are kept, so that they reach the user's other phones. */
+export const trackingChoiceSchema = z.object({
+  airlineId: z.string(),
+  tracked: z.boolean(),
+  updatedAt: z.iso.datetime({ offset: true }),
+});
+
+export const trackingRequestSchema = z.object({ changes: z.array(trackingChoiceSchema).max(1000) });
+
+export const trackingReplySchema = z.object({
+  airlineIds: z.array(z.string()),
+  choices: z.array(trackingChoiceSchema),
+});
+
+export type TrackingChoice = z.infer<typeof trackingChoiceSchema>;
 export type FleetAirline = z.infer<typeof fleetAirlineSchema>;
 export type FleetAircraft = z.infer<typeof fleetAircraftSchema>;
 export type Fleet = z.infer<typeof fleetSchema>;

@@ -2,6 +2,7 @@ import { registrationKey } from '@spotting/core/entry/registration';
 import { fleetSchema } from '@spotting/core/wire/fleets';
 import { describe, expect, it } from 'vitest';
 
+import { catalog } from '../catalog';
 import { starterAirlines, starterFleet } from '../starterFleets';
 
 const THE_48 = `BAW VIR EIN EZY RYR WZZ DLH AUA SWR AFR KLM IBE TAP ITY SAS FIN THY AAL DAL UAL SWA
@@ -28,6 +29,15 @@ describe('the starter fleets', () => {
     expect(
       aircraft.filter((one) => one.registrationKey !== registrationKey(one.registrationDisplay)),
     ).toEqual([]);
+  });
+
+  it('use only types of the type table', () => {
+    const codes = new Set(aircraft.map((one) => one.aircraftTypeCode));
+    expect([...codes].filter((code) => !catalog.aircraftType(code))).toEqual([]);
+  });
+
+  it('name each airline as the airline table does', () => {
+    for (const { airline } of fleets) expect(airline).toMatchObject(catalog.airline(airline.id)!);
   });
 
   it('have no Q on the UK register', () => {
