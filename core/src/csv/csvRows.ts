@@ -1,0 +1,82 @@
+import Papa from 'papaparse';
+import { CsvError } from './csvError';
+
+/** How much is parsed at a time, which is also the most that one row may hold. */
+const BATCH_CHARACTERS = 64 * 1024;
+const MAX_BROKEN_QUOTES = 200;
+const BROKEN_QUOTE =
+  'A quotation mark is not closed, or the row is too long. Check its " characters.';
+
+export interface CsvRow {
+  /** Where the row starts in the file, counting from 1 as a text editor does. */
+  line: number;
+  /** As written: not trimmed. */
+  cells: string[];
+  /** Why the cells cannot be trusted, if they cannot. */
+  problem?: string;
+}
+
+export interface CsvDialect {
+  separator: string;
+  /** A CRLF file is split at its LFs, so that files with mixed line ends read too. */
+  newline: '\n' | '\r';
+}
+
+export interface CsvBatch {
+  rows: CsvRow[];
+  /** How much of the file has been read, from 0 to 1. */
+  progress: number;
+}
+
+const hasContent = (cells: string[]) => cells.some((cell) => cell.trim() !== '');
+
+function countNewlines(text: string, newline: string, from: number, to: number): number {
+  let count = 0;
+  for (let at = text.indexOf(newline, from); at >= 0 && at < to; count++) {
+    at = at + 1 < to ? text.indexOf(newline, at + 1) : -1;
+  }
+  return count;
+}
+
+/** Every row that is not empty, in batches small enough to handle between two frames. */
+export function* csvBatches(text: string, { separator, newline }: CsvDialect): Generator<CsvBatch> {
+  let position = 0;
+  let line = 1;
+  let brokenQuotes = 0;
+
+  while (position < text.length) {
+    const window = text.slice(position, position + BATCH_CHARACTERS);
+    const isLast = position + window.length === text.length;
+    const rows: CsvRow[] = [];
+    let used = 0;
+
+    Papa.parse<string[]>(window, {
+      delimiter: separator,
+      newline,
+      fastMode: false,
+      step: ({ data: cells, errors, meta }, parser) => {
+        if (errors.length > 0 || (!isLast && meta.cursor >= window.length)) return parser.abort();
+        const last = cells[cells.length - 1];
+        if (last?.endsWith('\r')) cells[cells.length - 1] = last.slice(0, -1);
+        if (hasContent(cells)) rows.push({ line, cells });
+        line += countNewlines(window, newline, used, meta.cursor);
+        used = meta.cursor;
+      },
+    });
+    position += used;
+
+    // A stray quote would swallow the rows after it, so its own line is set aside instead.
+    if (used === 0) {
+      if (++brokenQuotes > MAX_BROKEN_QUOTES) {
+        throw new CsvError(
+          `This is not a CSV file: line ${line} and many others have stray quotes.`,
+        );
+      }
+      const end = text.indexOf(newline, position);
+      const cells = window.split(newline, 1).join('').trimEnd().split(separator);
+      rows.push({ line: line++, cells, problem: BROKEN_QUOTE });
+      position = end < 0 ? text.length : end + 1;
+    }
+    yield { rows, progress: position / text.length };
+  }
+}

@@ -1,0 +1,32 @@
+import { CsvError, HOW_TO_SAVE } from './csvError';
+
+const MEGABYTE = 1024 * 1024;
+export const MAX_CSV_BYTES = 50 * MEGABYTE;
+
+// The first bytes of a zip (.xlsx, .ods, .numbers) and of an old .xls file.
+const WORKBOOK_SIGNATURES = [
+  [0x50, 0x4b, 0x03, 0x04],
+  [0xd0, 0xcf, 0x11, 0xe0],
+];
+
+/** Call this with a file's size before reading it. */
+export function checkCsvSize(byteCount: number, maxBytes = MAX_CSV_BYTES): void {
+  if (byteCount <= maxBytes) return;
+  throw new CsvError(`The file is over ${maxBytes / MEGABYTE} MB. Split it into smaller files.`);
+}
+
+/** The text of a UTF-8 file. Anything else is refused, since a guess would garble names. */
+export function decodeCsv(bytes: Uint8Array, maxBytes = MAX_CSV_BYTES): string {
+  checkCsvSize(bytes.length, maxBytes);
+  if (WORKBOOK_SIGNATURES.some((signature) => signature.every((byte, at) => bytes[at] === byte))) {
+    throw new CsvError(`This is an Excel workbook or a zip file, not a CSV file. ${HOW_TO_SAVE}`);
+  }
+  const notUtf8 = new CsvError(`This file is not UTF-8 text. ${HOW_TO_SAVE}`);
+  // UTF-16 with no byte-order mark would pass for UTF-8 full of NULs.
+  if (bytes.includes(0)) throw notUtf8;
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw notUtf8;
+  }
+}
