@@ -3,14 +3,16 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import type { PackedTable } from '@spotting/core/reference/packedTable';
 import { UNLISTED, type Airport } from '@spotting/core/reference/records';
+import { zoneOfAirport, type ZoneAt } from './airportZone';
 import { listIn, packTable, readSource } from './packTable';
 
 interface Draft extends Omit<Airport, 'timeZone'> {
-  timeZone?: string;
+  listedZone?: string;
   size: string;
   scheduled?: boolean;
   runwayFeet?: number;
-  otherNames?: string[];
+  otherName?: string;
+  otherIcao?: string;
 }
 
 interface NewerAirport {
@@ -27,6 +29,8 @@ interface NewerAirport {
 }
 
 const SIZES = ['large_airport', 'medium_airport', 'former_major', 'small_airport'];
+// Codes that the first source still has in their old form: Lima's and Bishkek's.
+const RENUMBERED = new Set(['SPJC', 'UCFM']);
 const MAX_DEGREES_APART = 0.5;
 const load = createRequire(import.meta.url);
 const isIcao = (code: string) => /^[A-Z]{4}$/.test(code) && code !== UNLISTED;
@@ -38,48 +42,50 @@ function readAirportDb(folder: string): Draft[] {
     encoding: 'utf8',
     maxBuffer: 2 ** 28,
   });
-  return (JSON.parse(json) as Draft[]).filter(({ icao }) => isIcao(icao));
+  return JSON.parse(json) as Draft[];
 }
 
-function mergeNewer(drafts: Map<string, Draft>, newer: NewerAirport[]): void {
-  const takenIata = new Set([...drafts.values()].map(({ iata }) => iata));
+function mergeSources(base: Draft[], newer: NewerAirport[]): Map<string, Draft> {
+  const drafts = new Map(base.filter(({ icao }) => isIcao(icao)).map((row) => [row.icao, row]));
+  const byIata = new Map(base.filter(({ iata }) => iata).map((row) => [row.iata, row]));
+
   for (const row of newer.filter(({ icao }) => isIcao(icao))) {
     const [lat, lon] = [Number(row.latitude), Number(row.longitude)];
-    const draft = drafts.get(row.icao) ?? {
-      icao: row.icao,
-      name: row.airport,
-      city: '',
-      country: row.country_code,
-      lat,
-      lon,
-      // This source lists closed airports as large.
-      size: row.scheduled_service === 'TRUE' ? row.type : 'small_airport',
-    };
-    if (Math.hypot(draft.lat - lat, draft.lon - lon) > MAX_DEGREES_APART) continue;
-    if (!draft.iata && /^[A-Z]{3}$/.test(row.iata) && !takenIata.has(row.iata)) {
-      draft.iata = row.iata;
-      takenIata.add(row.iata);
-    }
-    drafts.set(row.icao, {
-      ...draft,
-      timeZone: row.time,
-      scheduled: row.scheduled_service === 'TRUE',
-      runwayFeet: Number(row.runway_length),
-      // The sources often give a name in different languages.
-      otherNames: draft.iata ? [row.airport] : [],
-    });
-  }
-}
+    const scheduled = row.scheduled_service === 'TRUE';
+    const draft = drafts.get(row.icao) ??
+      byIata.get(row.iata) ?? {
+        icao: row.icao,
+        name: row.airport,
+        city: '',
+        country: row.country_code,
+        lat,
+        lon,
+        // This source lists closed airports as large.
+        size: scheduled ? row.type : 'small_airport',
+      };
+    const near = Math.hypot(draft.lat - lat, draft.lon - lon) <= MAX_DEGREES_APART;
+    // A new airport may have no ICAO code in one source and a rough position in the other.
+    if (!near && (isIcao(draft.icao) || draft.country !== row.country_code)) continue;
 
-/** The long-standing spelling of a zone, which older phones know too. */
-function knownZone(timeZone: string | undefined): string | undefined {
-  if (!timeZone) return undefined;
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-  } catch {
-    console.warn(`Unknown zone ${timeZone}; using the airport's position instead.`);
-    return undefined;
+    // Where the sources give one airport two codes, either finds it.
+    if (draft.icao !== row.icao) {
+      const renumber = !isIcao(draft.icao) || RENUMBERED.has(row.icao);
+      if (isIcao(draft.icao)) draft.otherIcao = renumber ? draft.icao : row.icao;
+      drafts.delete(draft.icao);
+      if (renumber) draft.icao = row.icao;
+    }
+    if (!draft.iata && /^[A-Z]{3}$/.test(row.iata) && !byIata.has(row.iata)) {
+      draft.iata = row.iata;
+      byIata.set(row.iata, draft);
+    }
+    draft.listedZone = row.time;
+    draft.scheduled = scheduled;
+    draft.runwayFeet = Number(row.runway_length);
+    // The sources often give a name in different languages.
+    if (draft.iata) draft.otherName = row.airport;
+    drafts.set(draft.icao, draft);
   }
+  return drafts;
 }
 
 function bySize(a: Draft, b: Draft): number {
@@ -99,13 +105,12 @@ export async function buildAirports(
   const newer = load(unpack('airport-data-js@3.1.0')) as {
     findAirports(filters: object): Promise<NewerAirport[]>;
   };
-  const zoneAt = load(unpack('@photostructure/tz-lookup@11.8.0')) as (...at: number[]) => string;
+  const zoneAt = load(unpack('@photostructure/tz-lookup@11.8.0')) as ZoneAt;
 
-  const drafts = new Map(base.map((draft) => [draft.icao, draft]));
-  mergeNewer(drafts, await newer.findAirports({}));
+  const drafts = mergeSources(base, await newer.findAirports({}));
   for (const row of readSource('closedAirports')) {
-    const [icao = '', iata, name = '', city = '', country = '', lat, lon, timeZone] = row;
-    const place = { lat: Number(lat), lon: Number(lon), timeZone };
+    const [icao = '', iata, name = '', city = '', country = '', lat, lon, listedZone] = row;
+    const place = { lat: Number(lat), lon: Number(lon), listedZone };
     drafts.set(icao, { icao, iata, name, city, country, ...place, size: 'former_major' });
   }
 
@@ -121,16 +126,15 @@ export async function buildAirports(
 
   const timeZones: string[] = [];
   const records = [...new Set([...shortNames.keys(), ...sorted])].map((draft) => {
-    const { icao, iata, name, city, country, lat, lon, otherNames = [] } = draft;
-    const zone = knownZone(draft.timeZone) ?? knownZone(zoneAt(lat, lon));
-    if (!zone) throw new Error(`${icao} has no time zone.`);
+    const { icao, iata, name, city, country, lat, lon, otherName = '', otherIcao = '' } = draft;
+    const zone = zoneOfAirport(draft, zoneAt);
     if (!timeZones.includes(zone)) timeZones.push(zone);
     const position = [lat, lon].map((degrees) => Number(degrees.toFixed(4)));
     return {
       code: icao,
       cells: [iata ?? '', name, city, country, ...position, timeZones.indexOf(zone)],
-      keys: [iata ?? ''],
-      texts: [name, city, ...otherNames, ...(shortNames.get(draft) ?? [])],
+      keys: [iata ?? '', drafts.has(otherIcao) ? '' : otherIcao],
+      texts: [name, city, otherName, ...(shortNames.get(draft) ?? [])],
     };
   });
   return { ...packTable(records, shortNames.size), timeZones };

@@ -92,7 +92,7 @@ export function searchIndex(
     if (found.size === 0 && telling.length > 0 && telling.length < words.length) {
       collectWords(telling);
     }
-  } else if (match === 'prefix') {
+  } else if (match === 'prefix' && query.trim() === '') {
     collectRecent([]);
     collect(['|']);
   }
