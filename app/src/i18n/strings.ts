@@ -1,8 +1,10 @@
 import { common } from './en/common';
+import { pickers } from './en/pickers';
 import { profile } from './en/profile';
 
 /** One file per feature, each with its own key prefix and declared `as const`. */
 export const STRINGS = {
   ...common,
+  ...pickers,
   ...profile,
 };

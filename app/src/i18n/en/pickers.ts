@@ -1,0 +1,18 @@
+export const pickers = {
+  'pickers.airport': 'Airport',
+  'pickers.chooseAirport': 'Choose an airport',
+  'pickers.searchAirports': 'Search by name, city or code',
+  'pickers.unlistedPlace': 'Unlisted place',
+  'pickers.unlistedPlaceHint': 'A farm strip, a museum, or anywhere else',
+  'pickers.airline': 'Airline',
+  'pickers.searchAirlines': 'Search airlines, or type an operator',
+  'pickers.noAirline': 'No airline',
+  'pickers.noAirlineHint': 'Private, or not known',
+  'pickers.otherOperator': 'Other operator',
+  'pickers.type': 'Aircraft type',
+  'pickers.searchTypes': 'Search by name or designator',
+  'pickers.unlistedType': 'Unlisted type',
+  'pickers.unlistedTypeHint': 'Not in the list, or not known',
+  'pickers.otherDesignator': 'Other designator',
+  'pickers.useTyped': 'Use “{{text}}”',
+} as const;

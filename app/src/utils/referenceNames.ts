@@ -1,0 +1,28 @@
+import type { EntryFields } from '@spotting/core/entry/fields';
+import { UNLISTED } from '@spotting/core/reference/records';
+import { catalog } from '@spotting/data/catalog';
+import { t } from '../i18n/t';
+
+// A code that the bundled tables lack is shown as it is.
+
+/** "British Airways", the operator as typed, or undefined when the entry has neither. */
+export function operatorLabel({
+  airlineId,
+  operatorName,
+}: Pick<EntryFields, 'airlineId' | 'operatorName'>): string | undefined {
+  return airlineId ? (catalog.airline(airlineId)?.name ?? airlineId) : operatorName;
+}
+
+/** "Airbus A319". */
+export const aircraftTypeLabel = (code: string): string =>
+  code === UNLISTED ? t('pickers.unlistedType') : (catalog.aircraftType(code)?.name ?? code);
+
+/** "LHR", or the ICAO code where there is no IATA one. */
+export const airportShortLabel = (icao: string): string =>
+  icao === UNLISTED ? t('pickers.unlistedPlace') : (catalog.airport(icao)?.iata ?? icao);
+
+/** "LHR · London Heathrow Airport". */
+export function airportLabel(icao: string): string {
+  const name = catalog.airport(icao)?.name;
+  return name ? `${airportShortLabel(icao)} · ${name}` : airportShortLabel(icao);
+}
