@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import LogbookScreen from '../screens/logbook/LogbookScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
 import type { TabRoutes } from './routes';
 import TabBar from './TabBar';
@@ -9,6 +10,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export default function MainTabs() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Logbook" component={LogbookScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

@@ -1,4 +1,7 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import ConflictsScreen from '../screens/logbook/ConflictsScreen';
+import EntryDetailScreen from '../screens/logbook/EntryDetailScreen';
+import RecentlyDeletedScreen from '../screens/logbook/RecentlyDeletedScreen';
 import MainTabs from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -16,6 +19,9 @@ export default function RootStack() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen name="Conflicts" component={ConflictsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import IconButton from '../../components/IconButton';
+import LogButton from '../../components/LogButton';
+import Screen from '../../components/Screen';
+import StateCard from '../../components/StateCard';
+import { t } from '../../i18n/t';
+import type { EntryFilter } from '../../services/logbook/entrySearch';
+import { useLogbook } from '../../store/logbookStore';
+import { useSyncStatus } from '../../store/syncStore';
+import EmptyLogbook from './EmptyLogbook';
+import EntryList from './EntryList';
+import LogbookFilters from './LogbookFilters';
+import LogbookNotices from './LogbookNotices';
+
+const NO_FILTER: EntryFilter = { query: '' };
+
+export default function LogbookScreen() {
+  const navigation = useNavigation();
+  const isEmpty = useLogbook(({ entries }) => entries.length === 0);
+  const hasRefused = useSyncStatus(({ failedEntries }) => failedEntries > 0);
+  const [filter, setFilter] = useState(NO_FILTER);
+  // A filter that has outlived its entries would hide the next ones.
+  if (filter !== NO_FILTER && (isEmpty || (filter.refusedOnly && !hasRefused))) {
+    setFilter(NO_FILTER);
+  }
+
+  const showRefused = () => setFilter({ ...NO_FILTER, refusedOnly: true });
+  const noMatches = (
+    <StateCard
+      icon="search"
+      tone="neutral"
+      title={t('logbook.noMatches')}
+      message={t('logbook.noMatchesHint')}
+      action={{ label: t('logbook.clearFilters'), onPress: () => setFilter(NO_FILTER) }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('tabs.Logbook')}
+      scroll={false}
+      actions={
+        <IconButton
+          icon="trash-restore"
+          color="muted"
+          label={t('deleted.title')}
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
+      }
+    >
+      <LogbookNotices onShowRefused={filter.refusedOnly ? undefined : showRefused} />
+      {!isEmpty && <LogbookFilters filter={filter} onChange={setFilter} />}
+      <EntryList filter={filter} empty={isEmpty ? <EmptyLogbook /> : noMatches} />
+      <LogButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useEffect, useMemo, useState } from 'react';
+import { continueSearch, startSearch, type EntryFilter } from '../../services/logbook/entrySearch';
+import { useLogbook } from '../../store/logbookStore';
+
+export const FIRST_WINDOW = 60;
+
+/** The first entries that match, and more on request, so the list never holds the whole logbook. */
+export function useEntrySearch(filter: EntryFilter) {
+  const entries = useLogbook((logbook) => logbook.entries);
+  const [grown, setGrown] = useState({ filter, limit: FIRST_WINDOW });
+  const limit = grown.filter === filter ? grown.limit : FIRST_WINDOW;
+
+  const started = useMemo(() => startSearch({ entries, filter, limit }), [entries, filter, limit]);
+  const [continued, setContinued] = useState(started);
+  const search = continued.request === started.request ? continued : started;
+  useEffect(() => {
+    if (search.finished) return;
+    const timer = setTimeout(() => setContinued(continueSearch(search)));
+    return () => clearTimeout(timer);
+  }, [search]);
+
+  // While the same filter is run again, its last rows stay up, or the list would jump.
+  const [lastFinished, setLastFinished] = useState(search);
+  if (search.finished && lastFinished !== search) setLastFinished(search);
+  const { found } =
+    !search.finished && lastFinished.request.filter === filter ? lastFinished : search;
+
+  return {
+    found,
+    searching: !search.finished,
+    showMore() {
+      if (found.length === limit) setGrown({ filter, limit: limit * 2 });
+    },
+  };
+}

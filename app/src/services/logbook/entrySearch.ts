@@ -1,0 +1,59 @@
+import type { EntryKind } from '@spotting/core/entry/fields';
+import { backupStateOf, type LocalEntry } from './localEntry';
+import { hasTerms, searchTermsOf } from './searchText';
+
+// Half a frame, so that typing stays smooth however large the logbook is.
+const SLICE_MS = 8;
+const ENTRIES_PER_CLOCK_READ = 16;
+
+export interface EntryFilter {
+  query: string;
+  kind?: EntryKind;
+  airlineId?: string;
+  refusedOnly?: boolean;
+}
+
+export interface SearchRequest {
+  entries: readonly LocalEntry[];
+  filter: EntryFilter;
+  /** The search stops once it has this many. */
+  limit: number;
+}
+
+export interface Search {
+  request: SearchRequest;
+  found: readonly LocalEntry[];
+  /** How many entries have been looked at. */
+  position: number;
+  finished: boolean;
+}
+
+/** Looks further for one slice of time. */
+export function continueSearch({ request, ...soFar }: Search): Search {
+  const { entries, filter, limit } = request;
+  const { kind, airlineId, refusedOnly } = filter;
+  const deadline = performance.now() + SLICE_MS;
+  const terms = searchTermsOf(filter.query);
+  const found = soFar.found.slice();
+  let { position } = soFar;
+
+  while (position < entries.length && found.length < limit) {
+    const entry = entries[position++] as LocalEntry;
+    const matches =
+      (!kind || entry.kind === kind) &&
+      (!airlineId || entry.airlineId === airlineId) &&
+      (!refusedOnly || backupStateOf(entry) === 'failed') &&
+      (terms.length === 0 || hasTerms(entry, terms));
+    if (matches) found.push(entry);
+    if (position % ENTRIES_PER_CLOCK_READ === 0 && performance.now() > deadline) break;
+  }
+  return {
+    request,
+    found,
+    position,
+    finished: position === entries.length || found.length === limit,
+  };
+}
+
+export const startSearch = (request: SearchRequest): Search =>
+  continueSearch({ request, found: [], position: 0, finished: false });

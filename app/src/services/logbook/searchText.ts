@@ -1,0 +1,97 @@
+import type { Entry } from '@spotting/core/entry/entry';
+import { foldText } from '@spotting/core/text/foldText';
+import { catalog } from '@spotting/data/catalog';
+
+/*
+ * An entry is searched as one line of folded text:
+ *
+ *     geuoa ba117| baw ba british airways a319 airbus a319 egll lhr london heathrow airport
+ *
+ * Before the bar come the registration and flight number, which match anywhere. The words after it
+ * match from their start, so that "ana" does not find Canada.
+ */
+const WORDS_MARK = '|';
+const PUNCTUATION = /[!-/:-@[-`{-~\u00ad\u058a\u200b-\u2027\u2043\u2060\u2212\u2e3a\u2e3b\u30fc]/g;
+const SPACES = /\s+/g;
+
+export interface SearchTerm {
+  anywhere: string;
+  /** What must be found among the words. */
+  asWord: string;
+}
+
+/** Both ways of reading punctuation, so that "orly" and "paris-orly" find Paris-Orly. */
+function searchable(text: string): string {
+  const folded = foldText(text).replace(SPACES, ' ');
+  const joined = folded.replace(PUNCTUATION, '');
+  return joined === folded ? ` ${folded}` : ` ${joined} ${folded.replace(PUNCTUATION, ' ')}`;
+}
+
+const unpunctuated = (text: string) => foldText(text).replace(PUNCTUATION, '');
+
+export function searchTermsOf(query: string): SearchTerm[] {
+  const words = [...new Set(unpunctuated(query).split(SPACES))].filter(Boolean);
+  // The longest is the likeliest to rule an entry out. Numbers, and scripts that are written
+  // without spaces, may start in the middle of a word.
+  return words
+    .sort((a, b) => b.length - a.length)
+    .map((word) => ({ anywhere: word, asWord: /^[a-z]/.test(word) ? ` ${word}` : word }));
+}
+
+function wordsByCode(namesOf: (code: string) => (string | undefined)[]) {
+  const known = new Map<string, string>();
+  return (code: string): string => {
+    let words = known.get(code);
+    if (words === undefined) known.set(code, (words = searchable(namesOf(code).join(' '))));
+    return words;
+  };
+}
+
+const airlineWords = wordsByCode((id) => {
+  const airline = catalog.airline(id);
+  return [id, airline?.iata, airline?.name];
+});
+
+const airportWords = wordsByCode((icao) => {
+  const airport = catalog.airport(icao);
+  return [icao, airport?.iata, airport?.city, airport?.name];
+});
+
+const typeWords = wordsByCode((code) => {
+  const name = catalog.aircraftType(code)?.name;
+  // Spotters write a Boeing 787 as B787.
+  return [
+    code,
+    name,
+    name
+      ?.match(/^(\w)\w* (\d\S*)/)
+      ?.slice(1)
+      .join(''),
+  ];
+});
+
+function lineOf(entry: Entry): string {
+  const { flightNumber, airlineId, operatorName, originIcao, destIcao, notes } = entry;
+  let line = entry.registrationKey.toLowerCase();
+  if (flightNumber) line += ` ${unpunctuated(flightNumber).replace(SPACES, '')}`;
+  line += WORDS_MARK + typeWords(entry.aircraftTypeCode) + airportWords(entry.airportIcao);
+  if (airlineId) line += airlineWords(airlineId);
+  if (operatorName) line += searchable(operatorName);
+  if (originIcao && originIcao !== entry.airportIcao) line += airportWords(originIcao);
+  if (destIcao) line += airportWords(destIcao);
+  return notes ? line + searchable(notes) : line;
+}
+
+// A changed entry is a new object, so a line never goes stale.
+const lines = new WeakMap<Entry, string>();
+
+export function hasTerms(entry: Entry, terms: readonly SearchTerm[]): boolean {
+  let line = lines.get(entry);
+  if (line === undefined) lines.set(entry, (line = lineOf(entry)));
+  for (let index = 0; index < terms.length; index++) {
+    const term = terms[index] as SearchTerm;
+    const at = line.indexOf(term.anywhere);
+    if (at < 0 || (at > line.indexOf(WORDS_MARK) && !line.includes(term.asWord))) return false;
+  }
+  return true;
+}
