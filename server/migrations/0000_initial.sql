@@ -38,6 +38,45 @@ CREATE TABLE "seed_versions" (
 	"digest" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "fleet_aircraft" (
+	"airline_id" text NOT NULL,
+	"registration_key" text PRIMARY KEY NOT NULL,
+	"registration_display" text NOT NULL,
+	"aircraft_type_code" text NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "fleet_airlines" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"iata" text,
+	"country" text NOT NULL,
+	"fleet_updated_at" timestamp (3) with time zone NOT NULL,
+	"fleet_source" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tracked_fleets" (
+	"user_id" uuid NOT NULL,
+	"airline_id" text NOT NULL,
+	"tracked" boolean NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "tracked_fleets_user_id_airline_id_pk" PRIMARY KEY("user_id","airline_id")
+);
+--> statement-breakpoint
+CREATE TABLE "photo_folders" (
+	"user_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"released_at" timestamp (3) with time zone,
+	CONSTRAINT "photos_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "aircraft_types" (
 	"code" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -62,6 +101,37 @@ CREATE TABLE "airports" (
 	"time_zone" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "entries" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	"json" text NOT NULL,
+	CONSTRAINT "entries_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_heads" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint NOT NULL,
+	"token" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sync_history" (
+	"user_id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "sync_history_user_id_seq_pk" PRIMARY KEY("user_id","seq")
+);
+--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fleet_aircraft" ADD CONSTRAINT "fleet_aircraft_airline_id_fleet_airlines_id_fk" FOREIGN KEY ("airline_id") REFERENCES "public"."fleet_airlines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracked_fleets" ADD CONSTRAINT "tracked_fleets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracked_fleets" ADD CONSTRAINT "tracked_fleets_airline_id_fleet_airlines_id_fk" FOREIGN KEY ("airline_id") REFERENCES "public"."fleet_airlines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_heads" ADD CONSTRAINT "sync_heads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_history" ADD CONSTRAINT "sync_history_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attempts_ends_at_index" ON "attempts" USING btree ("ends_at");--> statement-breakpoint
-CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");
+CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "fleet_aircraft_airline_id_index" ON "fleet_aircraft" USING btree ("airline_id");--> statement-breakpoint
+CREATE INDEX "photos_released" ON "photos" USING btree ("released_at") WHERE "photos"."released_at" is not null;--> statement-breakpoint
+CREATE INDEX "entries_by_seq" ON "entries" USING btree ("user_id","seq");

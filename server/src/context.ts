@@ -13,5 +13,5 @@ export interface Context {
   /** Absent when this server has no way to send mail. */
   sendMail?: SendMail;
   /** A feature that keeps an account's data outside the database adds its removal here. */
-  beforeAccountDeletion: ((userId: string) => Promise<void>)[];
+  afterAccountDeletion: ((userId: string) => Promise<void>)[];
 }

@@ -6,7 +6,9 @@ import { fleetRoutes } from './fleets/routes';
 import { fleetSeed } from './fleets/seed';
 import type { Routes } from './http/routes';
 import { statusRoutes } from './http/statusRoutes';
+import { photoRoutes } from './photos/routes';
 import { referenceSeeds } from './reference/seeds';
+import { syncRoutes } from './sync/routes';
 
 // prettier-ignore
 export const FEATURE_ROUTES: Routes[] = [
@@ -15,6 +17,8 @@ export const FEATURE_ROUTES: Routes[] = [
   profileRoutes,
   billingRoutes,
   fleetRoutes,
+  syncRoutes,
+  photoRoutes,
 ];
 
 /** Applied in this order at start-up. */

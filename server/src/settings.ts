@@ -25,6 +25,11 @@ const environmentSchema = z.object({
   RATE_LIMIT_PER_MINUTE: z.coerce.number('must be a number').int().positive().default(30_000),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s):// address' }).optional(),
   MAIL_FROM: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be an http(s):// address' }).optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY: z.string().optional(),
+  S3_SECRET_KEY: z.string().optional(),
 });
 
 type Environment = z.infer<typeof environmentSchema>;
@@ -36,7 +41,10 @@ const REQUIRED_IN_PRODUCTION: Partial<Record<keyof Environment, string>> = {
 };
 
 /** Settings that are of no use without each other. */
-const SET_TOGETHER: (keyof Environment)[][] = [['SMTP_URL', 'MAIL_FROM']];
+const SET_TOGETHER: (keyof Environment)[][] = [
+  ['SMTP_URL', 'MAIL_FROM'],
+  ['S3_BUCKET', 'S3_ACCESS_KEY', 'S3_SECRET_KEY'],
+];
 
 export interface Settings extends Environment {
   HOST: string;

@@ -61,7 +61,7 @@ export async function startServer(
       now: () => new Date(),
       tokenKey: await loadTokenKey(settings),
       sendMail: createMailer(settings),
-      beforeAccountDeletion: [],
+      afterAccountDeletion: [],
       ...overrides,
     };
     if (!context.sendMail) log.warn('SMTP_URL is not set, so passwords cannot be reset.');

@@ -4,7 +4,7 @@ import { ENTRY_FIELD_NAMES, entryFieldsSchema, type EntryFields } from './fields
 /** How many photos the editor lets a user add. A merge may leave more. */
 export const MAX_PHOTOS_PER_ENTRY = 6;
 export const MAX_REVISIONS = 100;
-const MAX_PHOTO_IDS = 1000;
+export const MAX_PHOTO_IDS = 1000;
 
 export const idSchema = z.guid('An id is a UUID.').toLowerCase();
 export const stampSchema = z.iso.datetime({ offset: true, error: 'Expected an ISO 8601 time.' });

@@ -6,7 +6,7 @@ import { displayNameKey, explainClash } from './accountRows';
 import { describeUser } from './sessions';
 import { users } from './tables';
 
-export const profileRoutes: Routes = (app, { db, now, beforeAccountDeletion }) => {
+export const profileRoutes: Routes = (app, { db, now, afterAccountDeletion }) => {
   const response = { 200: userSchema };
 
   app.get('/me', { schema: { response } }, ({ account }) => describeUser(account, now()));
@@ -31,9 +31,8 @@ export const profileRoutes: Routes = (app, { db, now, beforeAccountDeletion }) =
   );
 
   app.delete('/me', { schema: { response: { 200: doneSchema } } }, async ({ account }) => {
-    // Files go first: if that fails, the account is still there to be deleted again.
-    for (const remove of beforeAccountDeletion) await remove(account.id);
     await db.delete(users).where(eq(users.id, account.id));
+    for (const remove of afterAccountDeletion) await remove(account.id);
     return { done: true as const };
   });
 };

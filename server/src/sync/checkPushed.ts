@@ -1,0 +1,38 @@
+import type { Entry } from '@spotting/core/entry/entry';
+import { futureDateProblem } from '@spotting/core/entry/fields';
+import { registrationKey } from '@spotting/core/entry/registration';
+import { pushedEntrySchema, type PushResult } from '@spotting/core/wire/sync';
+
+export interface Pushed {
+  /** As the client wrote it, for its result. */
+  sentId: string;
+  entry: Entry;
+  baseUpdatedAt: string | undefined;
+}
+
+export const refusal = (id: unknown, reason: string): PushResult => ({
+  id: typeof id === 'string' ? id.slice(0, 64) : null,
+  status: 'refused',
+  reason,
+});
+
+/** The entry as it would be stored, or its refusal. */
+export function checkPushed(sent: unknown, now: number): Pushed | PushResult {
+  if (typeof sent !== 'object' || sent === null) return refusal(null, 'An entry is a JSON object.');
+  const fields = sent as Record<string, unknown>;
+  for (const name in fields) fields[name] ??= undefined;
+
+  const { data, error } = pushedEntrySchema.safeParse(fields);
+  if (!data) {
+    const [issue] = error.issues;
+    return refusal(fields.id, `${issue?.message} (${issue?.path.join('.')})`);
+  }
+  // Deleting must work even on an entry that was refused for its date.
+  const tooFarAhead = data.deletedAt ? undefined : futureDateProblem(data.observedAt, now);
+  if (tooFarAhead) return refusal(fields.id, tooFarAhead);
+
+  const { baseUpdatedAt } = data;
+  data.baseUpdatedAt = undefined;
+  data.registrationKey = registrationKey(data.registrationRaw);
+  return { sentId: fields.id as string, entry: data as Entry, baseUpdatedAt };
+}

@@ -1,0 +1,34 @@
+import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { ownerId } from '../accounts/tables';
+
+const counter = () => bigint({ mode: 'number' }).notNull();
+
+export const entries = pgTable(
+  'entries',
+  {
+    userId: ownerId(),
+    id: uuid().notNull(),
+    /** The owner's counter when this version was written. */
+    seq: counter(),
+    /** Text, not jsonb: it is served unparsed, and its escapes carry what jsonb rejects, as NUL. */
+    json: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('entries_by_seq').on(table.userId, table.seq),
+  ],
+);
+
+/** Each account's counter. Every write locks this row, so writes commit in counter order. */
+export const syncHeads = pgTable('sync_heads', {
+  userId: ownerId().primaryKey(),
+  seq: counter(),
+  token: text().notNull(),
+});
+
+/** Every head that the account has had. A restored database lacks the later ones. */
+export const syncHistory = pgTable(
+  'sync_history',
+  { userId: ownerId(), seq: counter(), token: text().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.seq] })],
+);
