@@ -10,6 +10,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: NIGHT_NAVY,
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -17,16 +18,25 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: NIGHT_NAVY,
+    },
     // Libraries and the native template ask for these; the app uses none of them.
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
-  web: { output: 'single', themeColor: NIGHT_NAVY },
+  web: { output: 'single', themeColor: NIGHT_NAVY, favicon: './assets/favicon.png' },
   plugins: [
     './plugins/withLargeStorage',
     '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: NIGHT_NAVY },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

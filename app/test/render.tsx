@@ -13,6 +13,7 @@ const Blank = () => null;
 const ROUTES: RouteName[] = [
   'Tabs',
   'SignIn',
+  'EmailSignIn',
   'PasswordReset',
   'EntryEditor',
   'EntryDetail',

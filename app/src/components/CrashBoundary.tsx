@@ -1,3 +1,4 @@
+import { hide as hideSplash } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { t } from '../i18n/t';
 import CenteredPage from './CenteredPage';
@@ -9,6 +10,10 @@ export default class CrashBoundary extends Component<{ children: ReactNode }> {
 
   static getDerivedStateFromError() {
     return { crashed: true };
+  }
+
+  override componentDidCatch() {
+    hideSplash();
   }
 
   override render() {

@@ -17,10 +17,12 @@ export interface ScreenFrameProps {
 interface Props extends ScreenFrameProps {
   /** False for a screen that brings its own list or map: it gets the whole area, unpadded. */
   scroll?: boolean;
+  /** Drawn behind everything, out to the edges. */
+  backdrop?: ReactNode;
 }
 
 /** The frame of every screen: safe areas, the header and a column at most 720 wide. */
-export default function Screen({ title, actions, scroll = true, children }: Props) {
+export default function Screen({ title, actions, scroll = true, backdrop, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
@@ -32,6 +34,7 @@ export default function Screen({ title, actions, scroll = true, children }: Prop
   };
   return (
     <View style={[styles.screen, safeArea]}>
+      {backdrop}
       {title !== undefined && <ScreenHeader title={title} actions={actions} isTab={isTab} />}
       {scroll ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={SCROLL_CONTENT}>

@@ -23,7 +23,7 @@ export default function ToastHost() {
     action?.onPress();
   };
   return (
-    <View style={[styles.layer, { top }]}>
+    <View testID="toast" style={[styles.layer, { top }]}>
       <Notice
         message={message}
         tone={tone}

@@ -1,12 +1,18 @@
+import { auth } from './en/auth';
 import { common } from './en/common';
 import { logbook } from './en/logbook';
 import { pickers } from './en/pickers';
 import { profile } from './en/profile';
+import { shell } from './en/shell';
+import { syncStatus } from './en/syncStatus';
 
 /** One file per feature, each with its own key prefix and declared `as const`. */
 export const STRINGS = {
+  ...auth,
   ...common,
   ...logbook,
   ...pickers,
   ...profile,
+  ...shell,
+  ...syncStatus,
 };

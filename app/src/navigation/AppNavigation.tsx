@@ -1,11 +1,27 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { usePreferences } from '../store/preferencesStore';
+import { useSession } from '../store/sessionStore';
 import { usePalette, useScheme } from '../theme/themedStyles';
 import RootStack from './RootStack';
+import { useAppNotices } from './useAppNotices';
+
+/** Sign-in always sits above the tabs, so that leaving it in any way leads to the logbook. */
+function firstRoutes() {
+  const isFirstLaunch = !usePreferences.getState().welcomed && !useSession.getState().user;
+  return { routes: [{ name: 'Tabs' }, ...(isFirstLaunch ? [{ name: 'SignIn' }] : [])] };
+}
+
+function AppNotices() {
+  useAppNotices();
+  return null;
+}
 
 export default function AppNavigation() {
   const palette = usePalette();
   const dark = useScheme() === 'dark';
+  const [initialState] = useState(firstRoutes);
+  const [ready, setReady] = useState(false);
   const theme = useMemo<Theme>(
     () => ({
       ...DarkTheme,
@@ -15,8 +31,14 @@ export default function AppNavigation() {
     [dark, palette],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
       <RootStack />
+      {ready && <AppNotices />}
     </NavigationContainer>
   );
 }

@@ -2,6 +2,9 @@ import { createStackNavigator, type StackNavigationOptions } from '@react-naviga
 import ConflictsScreen from '../screens/logbook/ConflictsScreen';
 import EntryDetailScreen from '../screens/logbook/EntryDetailScreen';
 import RecentlyDeletedScreen from '../screens/logbook/RecentlyDeletedScreen';
+import EmailSignInScreen from '../screens/auth/EmailSignInScreen';
+import PasswordResetScreen from '../screens/auth/PasswordResetScreen';
+import SignInScreen from '../screens/auth/SignInScreen';
 import MainTabs from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -22,6 +25,9 @@ export default function RootStack() {
       <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="Conflicts" component={ConflictsScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="EmailSignIn" component={EmailSignInScreen} />
+      <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
     </Stack.Navigator>
   );
 }

@@ -13,6 +13,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SignIn: undefined;
+  EmailSignIn: { newAccount: boolean };
   PasswordReset: { email?: string } | undefined;
   EntryEditor: { entryId?: string; prefill?: Partial<EntryFields> } | undefined;
   EntryDetail: { entryId: string };

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { explainError } from '../api/explainError';
 import type { Tone } from '../theme/palettes';
 
 export interface Toast {
@@ -25,3 +26,7 @@ export function showToast(toast: Toast): void {
   timer = setTimeout(dismissToast, toast.action || toast.tone === 'error' ? LONG_MS : BRIEF_MS);
   useToastStore.setState({ toast });
 }
+
+/** For `.catch(showError)`. */
+export const showError = (error: unknown): void =>
+  showToast({ tone: 'error', message: explainError(error) });

@@ -26,6 +26,9 @@ export const common = {
   'common.hoursAgo': { one: '{{count}} hour ago', other: '{{count}} hours ago' },
   'common.onDate': 'on {{date}}',
   'common.failed': 'Something went wrong',
+  'common.unexpected': 'That did not work: {{reason}}',
+  'common.unreachable': 'The server cannot be reached. Check your connection and try again.',
+  'common.unavailable': 'The server has a problem. Try again shortly.',
   'common.crashed': 'The screen could not be shown. Your saved entries are not affected.',
 
   'tabs.Logbook': 'Logbook',

@@ -1,7 +1,7 @@
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import { t } from '../../i18n/t';
-import { THEME_CHOICES, usePreferences } from '../../store/preferencesStore';
+import { changePreferences, THEME_CHOICES, usePreferences } from '../../store/preferencesStore';
 
 export default function ProfileScreen() {
   const theme = usePreferences((preferences) => preferences.theme);
@@ -11,7 +11,7 @@ export default function ProfileScreen() {
         label={t('profile.appearance')}
         options={THEME_CHOICES.map((value) => ({ value, label: t(`profile.theme.${value}`) }))}
         value={theme}
-        onChange={(choice) => usePreferences.setState({ theme: choice })}
+        onChange={(choice) => void changePreferences({ theme: choice })}
       />
     </Screen>
   );

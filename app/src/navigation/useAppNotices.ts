@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { t } from '../i18n/t';
+import { choose } from '../store/dialogStore';
+import { settleGoneAccount } from '../store/goneAccount';
+import { useLogbook } from '../store/logbookStore';
+import { useNetwork } from '../store/networkStore';
+import { useSession } from '../store/sessionStore';
+import { showToast } from '../store/toastStore';
+
+function announceConnectivity({ online }: { online: boolean }): void {
+  showToast(
+    online ? { message: t('shell.online') } : { tone: 'accent', message: t('shell.offline') },
+  );
+}
+
+/** What the user must hear about, whichever screen they are on. */
+export function useAppNotices(): void {
+  const navigation = useNavigation();
+  const status = useSession((session) => session.status);
+  const damagedLogbook = useLogbook(({ open }) => (open?.logbook.damagedBuckets ? open : null));
+
+  useEffect(() => useNetwork.subscribe(announceConnectivity), []);
+
+  useEffect(() => {
+    if (status === 'expired') navigation.navigate('SignIn');
+    if (status === 'accountGone') void settleGoneAccount();
+  }, [status, navigation]);
+
+  useEffect(() => {
+    if (!damagedLogbook) return;
+    void choose({
+      title: t('shell.damaged'),
+      message: t('shell.damagedDetail'),
+      cancelLabel: t('shell.damagedClose'),
+      choices: [],
+    });
+  }, [damagedLogbook]);
+}

@@ -1,0 +1,65 @@
+import { emailSignInSchema, signUpSchema } from '@spotting/core/wire/accounts';
+import type { ZodType } from 'zod';
+import Button from '../../components/Button';
+import DisplayNameField from '../../components/DisplayNameField';
+import FormScreen from '../../components/FormScreen';
+import Notice from '../../components/Notice';
+import SubmitButton from '../../components/SubmitButton';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n/t';
+import type { ScreenProps } from '../../navigation/routes';
+import { useLogbook } from '../../store/logbookStore';
+import { signIn, signUp, useSession } from '../../store/sessionStore';
+import EmailField from './EmailField';
+import PasswordField from './PasswordField';
+
+interface Details {
+  email: string;
+  password: string;
+  displayName?: string;
+}
+
+const signInFields = emailSignInSchema.omit({ method: true });
+
+const send = ({ displayName, ...credentials }: Details) =>
+  displayName
+    ? signUp({ ...credentials, displayName })
+    : signIn({ ...credentials, method: 'email' });
+
+/** Signs in or creates an account. Switching between the two keeps what was typed. */
+export default function EmailSignInScreen({ navigation, route }: ScreenProps<'EmailSignIn'>) {
+  const { newAccount } = route.params;
+  const user = useSession((session) => session.user);
+  const entryCount = useLogbook((logbook) => logbook.entries.length);
+  const schema: ZodType<Details> = newAccount ? signUpSchema : signInFields;
+  const email = newAccount ? '' : (user?.email ?? '');
+  const form = useForm({ email, password: '', displayName: '' }, schema, send);
+  const title = t(newAccount ? 'auth.createAccount' : 'common.signIn');
+
+  const switchMode = () => {
+    form.clearErrors();
+    navigation.setParams({ newAccount: !newAccount });
+  };
+
+  return (
+    <FormScreen title={title} footer={<SubmitButton label={title} form={form} />}>
+      {!user && entryCount > 0 && <Notice message={t('auth.adopts', { count: entryCount })} />}
+      <EmailField autoFocus={!email} {...form.field('email')} />
+      <PasswordField isNew={newAccount} {...form.field('password')} />
+      {newAccount ? (
+        <DisplayNameField {...form.field('displayName')} />
+      ) : (
+        <Button
+          variant="plain"
+          label={t('auth.forgotPassword')}
+          onPress={() => navigation.navigate('PasswordReset', { email: form.values.email })}
+        />
+      )}
+      <Button
+        variant="plain"
+        label={t(newAccount ? 'auth.haveAccount' : 'auth.needAccount')}
+        onPress={switchMode}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Brand from '../../components/Brand';
+import Button from '../../components/Button';
+import IconDisc from '../../components/IconDisc';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import { t } from '../../i18n/t';
+import type { ScreenProps } from '../../navigation/routes';
+import { changePreferences } from '../../store/preferencesStore';
+import { useSession } from '../../store/sessionStore';
+import { column, space } from '../../theme/tokens';
+import SkyPattern from './SkyPattern';
+import { useCloseWhenSignedIn } from './useCloseWhenSignedIn';
+
+const HIGHLIGHTS = [
+  { icon: 'binoculars', words: 'auth.highlight.log' },
+  { icon: 'plane', words: 'auth.highlight.fleets' },
+  { icon: 'cloud-upload-alt', words: 'auth.highlight.backup' },
+] as const;
+
+const rememberWelcome = () => void changePreferences({ welcomed: true }).catch(console.warn);
+
+export default function SignInScreen(props: ScreenProps<'SignIn'>) {
+  const { navigation } = props;
+  const expired = useSession((session) => session.status === 'expired');
+  useCloseWhenSignedIn(props);
+  useEffect(() => navigation.addListener('beforeRemove', rememberWelcome), [navigation]);
+  const openForm = (newAccount: boolean) => navigation.navigate('EmailSignIn', { newAccount });
+
+  return (
+    <Screen backdrop={<SkyPattern />}>
+      <View style={styles.hero}>
+        <Brand />
+        <View style={styles.highlights}>
+          {HIGHLIGHTS.map(({ icon, words }) => (
+            <View key={icon} style={styles.highlight}>
+              <IconDisc icon={icon} size={44} />
+              <AppText variant="meta" color="muted" center>
+                {t(words)}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      </View>
+      <View style={styles.actions}>
+        {expired ? (
+          <Notice tone="accent" message={t('auth.expired')} />
+        ) : (
+          <Button icon="user-plus" label={t('auth.createAccount')} onPress={() => openForm(true)} />
+        )}
+        <Button
+          icon="envelope"
+          variant={expired ? 'primary' : 'secondary'}
+          label={t('auth.signInWithEmail')}
+          onPress={() => openForm(false)}
+        />
+        <Button variant="plain" label={t('auth.skip')} onPress={() => navigation.goBack()} />
+        {!expired && (
+          <AppText variant="meta" color="muted" center style={styles.hint}>
+            {t('auth.skipHint')}
+          </AppText>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, justifyContent: 'center', gap: space.xl, paddingVertical: space.gutter },
+  highlights: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
+  highlight: { flex: 1, maxWidth: 104, alignItems: 'center', gap: space.sm },
+  actions: { ...column, maxWidth: 440, gap: 10, paddingHorizontal: space.sm },
+  hint: { marginTop: -space.sm },
+});

@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { t } from '../../i18n/t';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSession } from '../../store/sessionStore';
+import { showToast } from '../../store/toastStore';
+
+/** However the user signs in, this closes Sign-in and every screen that was opened from it. */
+export function useCloseWhenSignedIn({ navigation, route }: ScreenProps<'SignIn'>): void {
+  const name = useSession(({ status, user }) => status === 'signedIn' && user?.displayName);
+  useEffect(() => {
+    if (!name) return;
+    const { routes } = navigation.getState();
+    const position = routes.findIndex(({ key }) => key === route.key);
+    if (position < 0) return;
+    Keyboard.dismiss();
+    navigation.pop(routes.length - position);
+    showToast({ message: t('auth.signedIn', { name }) });
+  }, [name, navigation, route.key]);
+}

@@ -1,0 +1,39 @@
+import { changePreferences, usePreferences } from './preferencesStore';
+import { changeProfile, useSession } from './sessionStore';
+import { addSyncTask } from './syncStore';
+
+/** The choice made on this phone, if it counts for whoever is signed in. */
+function unsentChoice() {
+  const { unsentHome } = usePreferences.getState();
+  const { user } = useSession.getState();
+  const isAdoptable = unsentHome?.userId === undefined && !user?.homeAirportIcao;
+  return isAdoptable || unsentHome?.userId === user?.id ? unsentHome : undefined;
+}
+
+/** The home airport's ICAO code. It works signed out and offline. */
+export function getHomeAirport(): string | undefined {
+  const choice = unsentChoice();
+  return choice ? (choice.icao ?? undefined) : useSession.getState().user?.homeAirportIcao;
+}
+
+export function useHomeAirport(): string | undefined {
+  useSession(getHomeAirport);
+  return usePreferences(getHomeAirport);
+}
+
+async function sendHomeAirport(): Promise<void> {
+  const choice = unsentChoice();
+  if (!choice || useSession.getState().status !== 'signedIn') return;
+  await changeProfile({ homeAirportIcao: choice.icao });
+  if (choice === usePreferences.getState().unsentHome) {
+    await changePreferences({ unsentHome: undefined });
+  }
+}
+
+addSyncTask(sendHomeAirport);
+
+/** Resolves once it is kept on the phone. The account gets it when the server can be reached. */
+export async function setHomeAirport(icao: string | null): Promise<void> {
+  await changePreferences({ unsentHome: { icao, userId: useSession.getState().user?.id } });
+  sendHomeAirport().catch(console.warn);
+}

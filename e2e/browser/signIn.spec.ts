@@ -1,0 +1,59 @@
+import { expect, test } from './support/fixtures';
+
+test('Skip opens the app, and Sign-in does not come back at the next launch', async ({ phone }) => {
+  await expect(phone.heading('Spotting Logbook')).toBeVisible();
+  await phone.expectAccessible();
+  await phone.skipSignIn();
+  await phone.setTheme('Light');
+  await phone.page.reload();
+  await phone.openTab('Profile');
+  await expect(phone.page.getByRole('radio', { name: 'Light' })).toBeChecked();
+});
+
+test('sign-up says what is wrong beside each field, and keeps what was typed', async ({
+  phone,
+  server,
+}) => {
+  const taken = await server.signUp();
+  await phone.tap('Create account');
+  await phone.field('E-mail').fill('not an address');
+  await phone.field('Password').fill('short');
+  await phone.field('Display name').fill('ab');
+  await phone.tap('Create account');
+  await expect(phone.page.getByRole('alert')).toHaveText([
+    /such as name@example.com/,
+    /at least 8 characters/,
+    /at least 3 characters/,
+  ]);
+  await expect(phone.field('E-mail')).toBeFocused();
+  await phone.expectAccessible();
+
+  await phone.field('E-mail').fill(`new-${taken.email}`);
+  await phone.field('Password').fill('a longer one');
+  await phone.field('Display name').fill(taken.displayName.toUpperCase());
+  await phone.tap('Create account');
+  await expect(phone.field('Display name')).toHaveAttribute('aria-invalid', 'true');
+  await expect(phone.field('Password')).toHaveValue('a longer one');
+
+  await phone.field('Display name').fill(`new-${taken.displayName}`);
+  await phone.field('Display name').press('Enter');
+  await expect(phone.text(`Signed in as new-${taken.displayName}`)).toBeVisible();
+});
+
+test('sign-in explains a wrong password and a server out of reach', async ({ phone, server }) => {
+  const account = await server.signUp();
+  await phone.tap('Sign in with e-mail');
+  await phone.field('E-mail').fill(account.email);
+  await phone.field('Password').fill('not the password');
+  await phone.tap('Sign in');
+  await expect(phone.page.getByRole('alert')).toContainText(/password/i);
+
+  await phone.blockApi();
+  await phone.field('Password').fill(account.password);
+  await phone.tap('Sign in');
+  await expect(phone.page.getByRole('alert')).toContainText('The server cannot be reached');
+
+  await phone.unblockApi();
+  await phone.tap('Sign in');
+  await expect(phone.page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+});
