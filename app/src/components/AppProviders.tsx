@@ -7,8 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '../hooks/queryClient';
 import { usePreferences } from '../store/preferencesStore';
 import { SchemeContext } from '../theme/themedStyles';
-import DialogHost from './DialogHost';
-import ToastHost from './ToastHost';
+import { Overlays } from './ModalLayer';
 
 export default function AppProviders({ children }: { children: ReactNode }) {
   const choice = usePreferences((preferences) => preferences.theme);
@@ -20,8 +19,7 @@ export default function AppProviders({ children }: { children: ReactNode }) {
           <QueryClientProvider client={queryClient}>
             <SchemeContext value={choice === 'system' ? system : choice}>
               {children}
-              <ToastHost />
-              <DialogHost />
+              <Overlays />
             </SchemeContext>
           </QueryClientProvider>
         </KeyboardProvider>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n/t';
@@ -7,6 +7,7 @@ import { themedStyles } from '../theme/themedStyles';
 import { column, radius, row, space } from '../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import ModalLayer from './ModalLayer';
 
 export interface SheetProps {
   visible: boolean;
@@ -26,13 +27,7 @@ export default function Sheet({ visible, title, onClose, scroll = true, children
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
@@ -57,7 +52,7 @@ export default function Sheet({ visible, title, onClose, scroll = true, children
           )}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import LogbookScreen from '../screens/logbook/LogbookScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
+import { inertWhenCovered } from './InertWhenCovered';
 import type { TabRoutes } from './routes';
 import TabBar from './TabBar';
 
@@ -9,7 +10,11 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 /** In the order of `TabRoutes`. */
 export default function MainTabs() {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={inertWhenCovered}
+    >
       <Tab.Screen name="Logbook" component={LogbookScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

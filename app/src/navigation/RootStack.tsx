@@ -5,6 +5,7 @@ import RecentlyDeletedScreen from '../screens/logbook/RecentlyDeletedScreen';
 import EmailSignInScreen from '../screens/auth/EmailSignInScreen';
 import PasswordResetScreen from '../screens/auth/PasswordResetScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import { inertWhenCovered } from './InertWhenCovered';
 import MainTabs from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -20,7 +21,7 @@ const SCREEN_OPTIONS: StackNavigationOptions = {
 
 export default function RootStack() {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={inertWhenCovered}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />

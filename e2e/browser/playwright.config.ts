@@ -1,9 +1,12 @@
+import { register } from 'node:module';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './e2e/browser/support/findChromium';
+import { findChromium } from './support/findChromium';
+
+register('./support/jsonImports.js', import.meta.url);
 
 // The tests drive the browser build in dist/web, which `npm run test:browser` makes first.
 export default defineConfig({
-  testDir: 'e2e/browser',
+  outputDir: '../../test-results',
   testMatch: '*.spec.ts',
   fullyParallel: true,
   workers: 2,

@@ -1,0 +1,49 @@
+import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { create } from 'zustand';
+import DialogHost from './DialogHost';
+import ToastHost from './ToastHost';
+
+const useOpenLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/**
+ * iOS presents a modal only from the one on top, and a modal covers any toast outside it. So toasts
+ * and dialogs are drawn in the topmost open layer, or at the app's root when there is none.
+ */
+export function Overlays({ layerId }: { layerId?: string }) {
+  const isOnTop = useOpenLayers(({ ids }) => ids[ids.length - 1] === layerId);
+  if (!isOnTop) return null;
+  return (
+    <>
+      <ToastHost />
+      <DialogHost />
+    </>
+  );
+}
+
+interface Props {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Use in place of `Modal`. It is open while it is mounted. */
+export default function ModalLayer({ label, onClose, children }: Props) {
+  const id = useId();
+  useLayoutEffect(() => {
+    useOpenLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useOpenLayers.setState(({ ids }) => ({ ids: ids.filter((it) => it !== id) }));
+  }, [id]);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+      <Overlays layerId={id} />
+    </Modal>
+  );
+}

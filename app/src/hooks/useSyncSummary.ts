@@ -1,0 +1,28 @@
+import { connection } from '../api/connection';
+import { t } from '../i18n/t';
+import type { SyncState } from '../services/sync/syncStatus';
+import { useSyncStatus } from '../store/syncStore';
+
+export type ShownSyncState = SyncState | 'standIn';
+
+const LOOKS = {
+  signedOut: { icon: 'mobile-alt', tone: 'neutral' },
+  needsSignIn: { icon: 'user-lock', tone: 'accent' },
+  needsPro: { icon: 'lock', tone: 'neutral' },
+  offline: { icon: 'wifi', tone: 'accent' },
+  failed: { icon: 'exclamation-triangle', tone: 'error' },
+  syncing: { icon: 'sync-alt', tone: 'info' },
+  waiting: { icon: 'clock', tone: 'info' },
+  backedUp: { icon: 'check-circle', tone: 'success' },
+  standIn: { icon: 'flask', tone: 'accent' },
+} as const satisfies Record<ShownSyncState, unknown>;
+
+/** The sync status, with the words, icon and tone that show it. */
+export function useSyncSummary() {
+  const status = useSyncStatus();
+  const state: ShownSyncState =
+    connection.adapter && status.state === 'backedUp' ? 'standIn' : status.state;
+  return { ...status, state, ...LOOKS[state], title: t(`sync.state.${state}`) };
+}
+
+export type SyncSummary = ReturnType<typeof useSyncSummary>;
