@@ -5,10 +5,10 @@ import AppText from '../../components/AppText';
 import LogButton from '../../components/LogButton';
 import Screen from '../../components/Screen';
 import StateCard, { type StateCardProps } from '../../components/StateCard';
+import { FIRST_WINDOW } from '../../services/logbook/entrySearch';
 import type { LocalEntry } from '../../services/logbook/localEntry';
 import { useLogbook } from '../../store/logbookStore';
 import { listLayout } from './listLayout';
-import { FIRST_WINDOW } from './useEntrySearch';
 
 interface Props {
   title: string;

@@ -1,12 +1,17 @@
 import { useEffect, useMemo, useState } from 'react';
-import { continueSearch, startSearch, type EntryFilter } from '../../services/logbook/entrySearch';
+import {
+  continueSearch,
+  FIRST_WINDOW,
+  prepareSearch,
+  startSearch,
+  type EntryFilter,
+} from '../../services/logbook/entrySearch';
 import { useLogbook } from '../../store/logbookStore';
-
-export const FIRST_WINDOW = 60;
 
 /** The first entries that match, and more on request, so the list never holds the whole logbook. */
 export function useEntrySearch(filter: EntryFilter) {
   const entries = useLogbook((logbook) => logbook.entries);
+  useEffect(() => prepareSearch(entries), [entries]);
   const [grown, setGrown] = useState({ filter, limit: FIRST_WINDOW });
   const limit = grown.filter === filter ? grown.limit : FIRST_WINDOW;
 

@@ -1,10 +1,14 @@
 import type { EntryKind } from '@spotting/core/entry/fields';
 import { backupStateOf, type LocalEntry } from './localEntry';
-import { hasTerms, searchTermsOf } from './searchText';
+import { hasTerms, searchLineOf, searchTermsOf } from './searchText';
+
+/** How many entries a list starts with: several screenfuls. */
+export const FIRST_WINDOW = 60;
 
 // Half a frame, so that typing stays smooth however large the logbook is.
 const SLICE_MS = 8;
-const ENTRIES_PER_CLOCK_READ = 16;
+const ENTRIES_PER_CLOCK_READ = 32;
+const PREPARING = { afterMs: 1000, entriesAtOnce: 500, pauseMs: 16, atMost: 50_000 };
 
 export interface EntryFilter {
   query: string;
@@ -43,7 +47,7 @@ export function continueSearch({ request, ...soFar }: Search): Search {
       (!kind || entry.kind === kind) &&
       (!airlineId || entry.airlineId === airlineId) &&
       (!refusedOnly || backupStateOf(entry) === 'failed') &&
-      (terms.length === 0 || hasTerms(entry, terms));
+      (terms.length === 0 || hasTerms(searchLineOf(entry), terms));
     if (matches) found.push(entry);
     if (position % ENTRIES_PER_CLOCK_READ === 0 && performance.now() > deadline) break;
   }
@@ -57,3 +61,16 @@ export function continueSearch({ request, ...soFar }: Search): Search {
 
 export const startSearch = (request: SearchRequest): Search =>
   continueSearch({ request, found: [], position: 0, finished: false });
+
+/** Builds the search text in the background, ahead of the first search. Returns how to stop. */
+export function prepareSearch(entries: readonly LocalEntry[]): () => void {
+  let position = 0;
+  function prepareSome(): void {
+    entries.slice(position, (position += PREPARING.entriesAtOnce)).forEach(searchLineOf);
+    if (position < Math.min(entries.length, PREPARING.atMost)) {
+      timer = setTimeout(prepareSome, PREPARING.pauseMs);
+    }
+  }
+  let timer = setTimeout(prepareSome, PREPARING.afterMs);
+  return () => clearTimeout(timer);
+}

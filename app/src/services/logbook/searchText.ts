@@ -13,6 +13,8 @@ import { catalog } from '@spotting/data/catalog';
 const WORDS_MARK = '|';
 const PUNCTUATION = /[!-/:-@[-`{-~\u00ad\u058a\u200b-\u2027\u2043\u2060\u2212\u2e3a\u2e3b\u30fc]/g;
 const SPACES = /\s+/g;
+const LINE_BREAKS = /[\t-\r]/g;
+const NOT_PLAIN = /[^a-z0-9 ]/;
 
 export interface SearchTerm {
   anywhere: string;
@@ -22,7 +24,9 @@ export interface SearchTerm {
 
 /** Both ways of reading punctuation, so that "orly" and "paris-orly" find Paris-Orly. */
 function searchable(text: string): string {
-  const folded = foldText(text).replace(SPACES, ' ');
+  const lowered = text.toLowerCase();
+  if (!NOT_PLAIN.test(lowered)) return ` ${lowered}`;
+  const folded = foldText(text).replace(LINE_BREAKS, ' ');
   const joined = folded.replace(PUNCTUATION, '');
   return joined === folded ? ` ${folded}` : ` ${joined} ${folded.replace(PUNCTUATION, ' ')}`;
 }
@@ -70,7 +74,7 @@ const typeWords = wordsByCode((code) => {
   ];
 });
 
-function lineOf(entry: Entry): string {
+function buildLine(entry: Entry): string {
   const { flightNumber, airlineId, operatorName, originIcao, destIcao, notes } = entry;
   let line = entry.registrationKey.toLowerCase();
   if (flightNumber) line += ` ${unpunctuated(flightNumber).replace(SPACES, '')}`;
@@ -85,9 +89,13 @@ function lineOf(entry: Entry): string {
 // A changed entry is a new object, so a line never goes stale.
 const lines = new WeakMap<Entry, string>();
 
-export function hasTerms(entry: Entry, terms: readonly SearchTerm[]): boolean {
+export function searchLineOf(entry: Entry): string {
   let line = lines.get(entry);
-  if (line === undefined) lines.set(entry, (line = lineOf(entry)));
+  if (line === undefined) lines.set(entry, (line = buildLine(entry)));
+  return line;
+}
+
+export function hasTerms(line: string, terms: readonly SearchTerm[]): boolean {
   for (let index = 0; index < terms.length; index++) {
     const term = terms[index] as SearchTerm;
     const at = line.indexOf(term.anywhere);
