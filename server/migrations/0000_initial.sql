@@ -63,6 +63,36 @@ CREATE TABLE "tracked_fleets" (
 	CONSTRAINT "tracked_fleets_user_id_airline_id_pk" PRIMARY KEY("user_id","airline_id")
 );
 --> statement-breakpoint
+CREATE TABLE "live_boards" (
+	"icao" text PRIMARY KEY NOT NULL,
+	"state" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"flights" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "live_calls" (
+	"at" timestamp (3) with time zone NOT NULL,
+	"user_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "location_ratings" (
+	"location_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	"note" text,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "location_ratings_location_id_user_id_pk" PRIMARY KEY("location_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "spotting_locations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"airport_icao" text NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"created_by" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "photo_folders" (
 	"user_id" uuid PRIMARY KEY NOT NULL
 );
@@ -126,6 +156,10 @@ ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOR
 ALTER TABLE "fleet_aircraft" ADD CONSTRAINT "fleet_aircraft_airline_id_fleet_airlines_id_fk" FOREIGN KEY ("airline_id") REFERENCES "public"."fleet_airlines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracked_fleets" ADD CONSTRAINT "tracked_fleets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracked_fleets" ADD CONSTRAINT "tracked_fleets_airline_id_fleet_airlines_id_fk" FOREIGN KEY ("airline_id") REFERENCES "public"."fleet_airlines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_calls" ADD CONSTRAINT "live_calls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "location_ratings" ADD CONSTRAINT "location_ratings_location_id_spotting_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."spotting_locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "location_ratings" ADD CONSTRAINT "location_ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spotting_locations" ADD CONSTRAINT "spotting_locations_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_heads" ADD CONSTRAINT "sync_heads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -133,5 +167,9 @@ ALTER TABLE "sync_history" ADD CONSTRAINT "sync_history_user_id_users_id_fk" FOR
 CREATE INDEX "attempts_ends_at_index" ON "attempts" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "fleet_aircraft_airline_id_index" ON "fleet_aircraft" USING btree ("airline_id");--> statement-breakpoint
+CREATE INDEX "live_calls_at_index" ON "live_calls" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "location_ratings_user_id_index" ON "location_ratings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "spotting_locations_airport_icao_index" ON "spotting_locations" USING btree ("airport_icao");--> statement-breakpoint
+CREATE INDEX "spotting_locations_created_by_index" ON "spotting_locations" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "photos_released" ON "photos" USING btree ("released_at") WHERE "photos"."released_at" is not null;--> statement-breakpoint
 CREATE INDEX "entries_by_seq" ON "entries" USING btree ("user_id","seq");

@@ -7,6 +7,8 @@ import { fleetSeed } from './fleets/seed';
 import type { Routes } from './http/routes';
 import { statusRoutes } from './http/statusRoutes';
 import { photoRoutes } from './photos/routes';
+import { liveRoutes } from './live/routes';
+import { locationRoutes } from './locations/routes';
 import { referenceSeeds } from './reference/seeds';
 import { syncRoutes } from './sync/routes';
 
@@ -19,6 +21,8 @@ export const FEATURE_ROUTES: Routes[] = [
   fleetRoutes,
   syncRoutes,
   photoRoutes,
+  liveRoutes,
+  locationRoutes,
 ];
 
 /** Applied in this order at start-up. */

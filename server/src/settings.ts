@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { liveSettings } from './live/settings';
 import { WEB_BUILD_DIR } from './paths';
 import { StartupError } from './startupError';
 
@@ -30,6 +31,7 @@ const environmentSchema = z.object({
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY: z.string().optional(),
   S3_SECRET_KEY: z.string().optional(),
+  ...liveSettings,
 });
 
 type Environment = z.infer<typeof environmentSchema>;

@@ -1,0 +1,15 @@
+export const HOURS_BEHIND = 2;
+export const HOURS_AHEAD = 12;
+export const HOUR_MS = 3_600_000;
+
+/** Instants in milliseconds. Both ends are included. */
+export interface TimeWindow {
+  from: number;
+  to: number;
+}
+
+/** The stretch of time that a board of live flights covers. */
+export const liveWindowAt = (now: number): TimeWindow => ({
+  from: now - HOURS_BEHIND * HOUR_MS,
+  to: now + HOURS_AHEAD * HOUR_MS,
+});

@@ -1,0 +1,59 @@
+import {
+  MAX_LOCATIONS_LISTED,
+  type LocationsQuery,
+  type SpottingLocation,
+} from '@spotting/core/wire/locations';
+import { and, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Database } from '../db/database';
+import { locationRatings, spottingLocations } from './tables';
+
+// Worked out on each read, so no concurrent rating or deleted account can leave it stale.
+const avgRating = sql`coalesce(round(avg(${locationRatings.stars}), 1), 0)`.mapWith(Number);
+const ratingCount = count(locationRatings.stars);
+const mine = alias(locationRatings, 'mine');
+
+/** Locations as `userId` may see them: no other account's id or note is among the fields. */
+async function readLocations(db: Database, userId: string, which: SQL) {
+  const rows = await db
+    .select({
+      place: spottingLocations,
+      avgRating,
+      ratingCount,
+      stars: mine.stars,
+      note: mine.note,
+    })
+    .from(spottingLocations)
+    .leftJoin(locationRatings, eq(locationRatings.locationId, spottingLocations.id))
+    .leftJoin(mine, and(eq(mine.locationId, spottingLocations.id), eq(mine.userId, userId)))
+    .where(which)
+    .groupBy(spottingLocations.id, mine.stars, mine.note)
+    .orderBy(desc(avgRating), desc(ratingCount), spottingLocations.name)
+    .limit(MAX_LOCATIONS_LISTED);
+
+  return rows.map(({ place, stars, note, ...summary }): SpottingLocation => ({
+    ...place,
+    ...summary,
+    createdBy: place.createdBy === userId ? userId : undefined,
+    myRating: stars === null ? undefined : { stars, note: note ?? undefined },
+  }));
+}
+
+export async function findLocation(db: Database, userId: string, id: string) {
+  const [location] = await readLocations(db, userId, eq(spottingLocations.id, id));
+  return location;
+}
+
+export function listLocations(db: Database, userId: string, query: LocationsQuery) {
+  const { id, airportIcao, lat, lon } = spottingLocations;
+  if (query.airportIcao) return readLocations(db, userId, eq(airportIcao, query.airportIcao));
+
+  const closeness = sql`sind(${lat}) * sind(${query.lat})
+    + cosd(${lat}) * cosd(${query.lat}) * cosd(${lon} - ${query.lon})`;
+  const nearest = db
+    .select({ id })
+    .from(spottingLocations)
+    .orderBy(desc(closeness))
+    .limit(MAX_LOCATIONS_LISTED);
+  return readLocations(db, userId, inArray(id, nearest));
+}
