@@ -28,7 +28,7 @@ export class SyncEngine {
   private running?: Promise<void>;
   private wantedAgain = false;
   private failures = 0;
-  private quietUntil = 0;
+  private retryAfter = { from: 0, until: 0 };
   private timer?: ReturnType<typeof setTimeout>;
   private automatic = false;
   private stopped = false;
@@ -60,8 +60,8 @@ export class SyncEngine {
   }
 
   private async runWhileWanted(): Promise<void> {
-    const { access, now } = this.options;
-    while (this.wantedAgain && !this.stopped && access() !== 'none' && now() >= this.quietUntil) {
+    const { access } = this.options;
+    while (this.wantedAgain && !this.stopped && access() !== 'none' && this.quietMs() === 0) {
       this.wantedAgain = false;
       await this.runRound(access() === 'full');
     }
@@ -80,7 +80,7 @@ export class SyncEngine {
     } catch (error) {
       this.failures++;
       const retryAfterMs = error instanceof ApiError ? error.details.retryAfterMs : undefined;
-      if (retryAfterMs) this.quietUntil = now() + retryAfterMs;
+      if (retryAfterMs) this.retryAfter = { from: now(), until: now() + retryAfterMs };
       this.report({ error });
     }
   }
@@ -88,8 +88,14 @@ export class SyncEngine {
   private schedule(delayMs: number): void {
     clearTimeout(this.timer);
     if (!this.automatic || this.stopped) return;
-    const wait = Math.max(delayMs, this.quietUntil - this.options.now());
-    this.timer = setTimeout(() => void this.syncNow(), wait);
+    this.timer = setTimeout(() => void this.syncNow(), Math.max(delayMs, this.quietMs()));
+  }
+
+  /** What is left of the server's Retry-After. Setting the clock back does not stretch it. */
+  private quietMs(): number {
+    const now = this.options.now();
+    const { from, until } = this.retryAfter;
+    return now >= from && now < until ? until - now : 0;
   }
 
   private report(change: Partial<SyncActivity>): void {
