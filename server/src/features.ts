@@ -1,5 +1,6 @@
 import { profileRoutes } from './accounts/profileRoutes';
 import { signInRoutes } from './accounts/signInRoutes';
+import { adminRoutes } from './admin/routes';
 import { billingRoutes } from './billing/routes';
 import type { Seed } from './db/seeding';
 import { fleetRoutes } from './fleets/routes';
@@ -19,6 +20,7 @@ export const FEATURE_ROUTES: Routes[] = [
   profileRoutes,
   billingRoutes,
   fleetRoutes,
+  adminRoutes,
   syncRoutes,
   photoRoutes,
   liveRoutes,

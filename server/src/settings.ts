@@ -24,6 +24,7 @@ const environmentSchema = z.object({
   API_ONLY: z.stringbool('must be true or false').default(false),
   TRUST_PROXY: listSchema.optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number('must be a number').int().positive().default(30_000),
+  ADMIN_PASSWORD: z.string().min(12, 'must have at least 12 characters').optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s):// address' }).optional(),
   MAIL_FROM: z.string().optional(),
   S3_BUCKET: z.string().optional(),

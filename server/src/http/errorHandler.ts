@@ -16,7 +16,7 @@ const CODE_OF_STATUS: Record<number, string> = {
 /** SQLSTATE class 22, such as a NUL in text or a date out of range. */
 const isUnstorable = (error: unknown) => driverErrorOf(error)?.code?.startsWith('22');
 
-function asHttpError(error: FastifyError): HttpError {
+export function asHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
 
   const [issue] = error.validation ?? [];

@@ -1,0 +1,29 @@
+import formBody from '@fastify/formbody';
+import type { FastifyError } from 'fastify';
+import { asHttpError, sendError } from '../http/errorHandler';
+import type { Routes } from '../http/routes';
+import { fleetEditRoutes } from './fleetEditRoutes';
+import { guardConsole } from './guard';
+import { html } from './html';
+import { sendPage } from './layout';
+import { proRoutes } from './proRoutes';
+import { uploadRoutes } from './uploadRoutes';
+
+/** The operator's console. Without ADMIN_PASSWORD, its addresses do not exist. */
+export const adminRoutes: Routes = async (app, context) => {
+  const password = context.settings.ADMIN_PASSWORD;
+  if (!password) return;
+
+  await guardConsole(app, password);
+  await app.register(formBody);
+  app.setErrorHandler((error: FastifyError, request, reply) => {
+    const { statusCode, message } = asHttpError(error);
+    if (statusCode >= 429) return sendError(error, request, reply);
+    return sendPage(
+      reply,
+      { title: 'Nothing was done', problem: message, body: html`` },
+      statusCode,
+    );
+  });
+  for (const routes of [fleetEditRoutes, uploadRoutes, proRoutes]) await routes(app, context);
+};
