@@ -1,5 +1,6 @@
 import { auth } from './en/auth';
 import { common } from './en/common';
+import { fleets } from './en/fleets';
 import { logbook } from './en/logbook';
 import { pickers } from './en/pickers';
 import { profile } from './en/profile';
@@ -10,6 +11,7 @@ import { syncStatus } from './en/syncStatus';
 export const STRINGS = {
   ...auth,
   ...common,
+  ...fleets,
   ...logbook,
   ...pickers,
   ...profile,

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import FleetsScreen from '../screens/fleets/FleetsScreen';
 import LogbookScreen from '../screens/logbook/LogbookScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
 import { inertWhenCovered } from './InertWhenCovered';
@@ -16,6 +17,7 @@ export default function MainTabs() {
       screenLayout={inertWhenCovered}
     >
       <Tab.Screen name="Logbook" component={LogbookScreen} />
+      <Tab.Screen name="Fleets" component={FleetsScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

@@ -1,4 +1,5 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import FleetDetailScreen from '../screens/fleets/FleetDetailScreen';
 import ConflictsScreen from '../screens/logbook/ConflictsScreen';
 import EntryDetailScreen from '../screens/logbook/EntryDetailScreen';
 import RecentlyDeletedScreen from '../screens/logbook/RecentlyDeletedScreen';
@@ -26,6 +27,7 @@ export default function RootStack() {
       <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="Conflicts" component={ConflictsScreen} />
+      <Stack.Screen name="FleetDetail" component={FleetDetailScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="EmailSignIn" component={EmailSignInScreen} />
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />

@@ -1,0 +1,112 @@
+import { FlashList } from '@shopify/flash-list';
+import { unpackAircraft, type PackedFleet } from '@spotting/core/fleets/packedFleet';
+import { fleetProgress } from '@spotting/core/fleets/progress';
+import type { FleetAircraft } from '@spotting/core/wire/fleets';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Screen from '../../components/Screen';
+import SectionLabel from '../../components/SectionLabel';
+import StateCard from '../../components/StateCard';
+import { t } from '../../i18n/t';
+import type { ScreenProps } from '../../navigation/routes';
+import { useFleetStore } from '../../store/fleetStore';
+import { space } from '../../theme/tokens';
+import AircraftSheet from './AircraftSheet';
+import FleetSummary from './FleetSummary';
+import { gridRows, type GridRow } from './gridRows';
+import TileRow, { useTileColumns } from './TileRow';
+import TrackButton from './TrackButton';
+import TypeChips from './TypeChips';
+import TypeHeading from './TypeHeading';
+import { useSightings } from './useSightings';
+
+function NoAircraft() {
+  return <StateCard icon="plane" title={t('fleets.empty')} message={t('fleets.emptyHint')} />;
+}
+
+function FleetGrid({ fleet }: { fleet: PackedFleet }) {
+  const seen = useSightings();
+  const [chosenType, setChosenType] = useState<string>();
+  const [opened, setOpened] = useState<FleetAircraft>();
+
+  const aircraft = useMemo(() => unpackAircraft(fleet), [fleet]);
+  const { overall, byType } = useMemo(
+    () => fleetProgress(fleet.packed, seen.sightings),
+    [fleet, seen],
+  );
+  // A newer list may no longer have the chosen type.
+  const shownType = chosenType && byType.has(chosenType) ? chosenType : undefined;
+  const columns = useTileColumns(aircraft);
+  const rows = useMemo(
+    () =>
+      gridRows(
+        aircraft.filter((one) => !shownType || one.aircraftTypeCode === shownType),
+        columns,
+      ),
+    [aircraft, shownType, columns],
+  );
+
+  const renderRow = ({ item }: { item: GridRow }) => {
+    if (item.kind === 'tiles') {
+      return (
+        <TileRow
+          aircraft={item.aircraft}
+          columns={columns}
+          sightings={seen.sightings}
+          onPress={setOpened}
+        />
+      );
+    }
+    if (item.kind === 'stored') {
+      return (
+        <View style={styles.stored}>
+          <SectionLabel>{t('fleets.stored')}</SectionLabel>
+        </View>
+      );
+    }
+    const progress = byType.get(item.typeCode);
+    return progress ? <TypeHeading typeCode={item.typeCode} progress={progress} /> : null;
+  };
+
+  return (
+    <>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <>
+            <FleetSummary airline={fleet.airline} progress={overall} />
+            <TypeChips byType={byType} chosen={shownType} onChoose={setChosenType} />
+          </>
+        }
+        ListEmptyComponent={NoAircraft}
+      />
+      {opened && <AircraftSheet aircraft={opened} onClose={() => setOpened(undefined)} />}
+    </>
+  );
+}
+
+export default function FleetDetailScreen({ route }: ScreenProps<'FleetDetail'>) {
+  const { airlineId } = route.params;
+  const fleet = useFleetStore(({ fleets }) =>
+    fleets.find(({ airline }) => airline.id === airlineId),
+  );
+  return (
+    <Screen
+      title={fleet?.airline.name ?? airlineId}
+      actions={fleet && <TrackButton airline={fleet.airline} />}
+      scroll={!fleet}
+    >
+      {fleet ? <FleetGrid fleet={fleet} /> : <NoAircraft />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.gutter, paddingTop: space.xs },
+  stored: { paddingTop: space.gutter, paddingBottom: space.xs },
+});

@@ -1,0 +1,55 @@
+import { progressTotals, type CatchState, type Progress } from '@spotting/core/fleets/progress';
+import type { FleetAirline } from '@spotting/core/wire/fleets';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import StatusTag from '../../components/StatusTag';
+import { t } from '../../i18n/t';
+import { space } from '../../theme/tokens';
+import { formatDate } from '../../utils/formatDate';
+import { formatPercent } from '../../utils/formatNumber';
+import { CATCH_LOOKS } from './catchLooks';
+import FleetProgressBar from './FleetProgressBar';
+
+const STATES = Object.keys(CATCH_LOOKS) as CatchState[];
+
+/** The breakdown doubles as the grid's legend. */
+export default function FleetSummary({
+  airline,
+  progress,
+}: {
+  airline: FleetAirline;
+  progress: Progress;
+}) {
+  const totals = progressTotals(progress);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.figures}>
+        <AppText variant="hero">{formatPercent(totals.caught, totals.size)}</AppText>
+        <AppText color="muted">{t('fleets.aircraftCaught', totals)}</AppText>
+      </View>
+      <FleetProgressBar name={airline.name} totals={totals} />
+      <View style={styles.legend}>
+        {STATES.map((state) => (
+          <StatusTag
+            key={state}
+            {...CATCH_LOOKS[state]}
+            label={t('fleets.legend', {
+              state: t(`fleets.state.${state}`),
+              count: progress[state],
+            })}
+          />
+        ))}
+      </View>
+      <AppText variant="meta" color="muted">
+        {t(`fleets.source.${airline.fleetSource}`, { date: formatDate(airline.fleetUpdatedAt) })}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

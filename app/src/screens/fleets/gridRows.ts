@@ -1,0 +1,30 @@
+import type { FleetAircraft } from '@spotting/core/wire/fleets';
+
+export type GridRow =
+  | { kind: 'type'; key: string; typeCode: string }
+  | { kind: 'stored'; key: string }
+  | { kind: 'tiles'; key: string; aircraft: FleetAircraft[] };
+
+function tileRows(aircraft: FleetAircraft[], columns: number): GridRow[] {
+  return aircraft.flatMap((first, at): GridRow[] =>
+    at % columns === 0
+      ? [{ kind: 'tiles', key: first.registrationKey, aircraft: aircraft.slice(at, at + columns) }]
+      : [],
+  );
+}
+
+/** A heading and its tiles for each type, then the stored aircraft. */
+export function gridRows(aircraft: FleetAircraft[], columns: number): GridRow[] {
+  const active = aircraft.filter(({ status }) => status === 'active');
+  const stored = aircraft.filter(({ status }) => status === 'stored');
+  const typeCodes = new Set(active.map(({ aircraftTypeCode }) => aircraftTypeCode));
+  const rows = [...typeCodes].flatMap((typeCode): GridRow[] => [
+    { kind: 'type', key: `type ${typeCode}`, typeCode },
+    ...tileRows(
+      active.filter(({ aircraftTypeCode }) => aircraftTypeCode === typeCode),
+      columns,
+    ),
+  ]);
+  if (stored.length > 0) rows.push({ kind: 'stored', key: 'stored' }, ...tileRows(stored, columns));
+  return rows;
+}
