@@ -5,6 +5,7 @@ import { t } from '../i18n/t';
 import { usePalette } from '../theme/themedStyles';
 import { centered, column, space } from '../theme/tokens';
 import Notice from './Notice';
+import PinchToZoom from './PinchToZoom';
 
 interface Props {
   photoId: string;
@@ -26,14 +27,16 @@ export default function FullPhoto({ photoId, label, inView }: Props) {
   return (
     <View aria-hidden={!inView} style={styles.page}>
       {uri && (
-        <Image
-          accessible
-          accessibilityLabel={label}
-          source={{ uri }}
-          contentFit="contain"
-          cachePolicy="memory"
-          style={StyleSheet.absoluteFill}
-        />
+        <PinchToZoom>
+          <Image
+            accessible
+            accessibilityLabel={label}
+            source={{ uri }}
+            contentFit="contain"
+            cachePolicy="memory"
+            style={StyleSheet.absoluteFill}
+          />
+        </PinchToZoom>
       )}
       {inView && !full.uri && !full.problem && (
         <ActivityIndicator

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
-import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n/t';
 import { themedStyles } from '../theme/themedStyles';
@@ -8,6 +9,7 @@ import { column, row, space } from '../theme/tokens';
 import AppText from './AppText';
 import FullPhoto from './FullPhoto';
 import IconButton from './IconButton';
+import ModalLayer from './ModalLayer';
 
 interface Props {
   photoIds: readonly string[];
@@ -34,14 +36,12 @@ export default function PhotoViewer({ photoIds, startIndex, onClose, renderActio
   };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('detail.photos')}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={t('detail.photos')} onClose={onClose}>
       <StatusBar style="light" />
-      <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView
+        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
         <IconButton
           icon="times"
           color="onPhoto"
@@ -52,6 +52,7 @@ export default function PhotoViewer({ photoIds, startIndex, onClose, renderActio
         <ScrollView
           ref={pager}
           testID="photo-pager"
+          tabIndex={0}
           horizontal
           pagingEnabled
           showsHorizontalScrollIndicator={false}
@@ -87,8 +88,8 @@ export default function PhotoViewer({ photoIds, startIndex, onClose, renderActio
             onPress={() => turnTo(index + 1)}
           />
         </View>
-      </View>
-    </Modal>
+      </GestureHandlerRootView>
+    </ModalLayer>
   );
 }
 

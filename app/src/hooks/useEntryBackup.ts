@@ -1,3 +1,4 @@
+import { connection } from '../api/connection';
 import { backupStateOf, type BackupState, type LocalEntry } from '../services/logbook/localEntry';
 import { useIsPro, useSession } from '../store/sessionStore';
 
@@ -5,7 +6,9 @@ import { useIsPro, useSession } from '../store/sessionStore';
 export type EntryBackup = BackupState | 'phoneOnly';
 
 export function useEntryBackup(entry: LocalEntry): EntryBackup {
-  const hasBackup = useSession(({ status }) => status === 'signedIn' || status === 'expired');
+  const hasAccount = useSession(({ status }) => status === 'signedIn' || status === 'expired');
+  // The API's stand-in keeps nothing.
+  const hasBackup = hasAccount && !connection.adapter;
   const isPro = useIsPro();
   const state = backupStateOf(entry);
   return !hasBackup || (state === 'waiting' && !isPro) ? 'phoneOnly' : state;

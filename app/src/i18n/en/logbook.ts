@@ -43,7 +43,7 @@ export const logbook = {
   'logbook.filter.allAirlines': 'All airlines',
   'logbook.filter.airlineTitle': 'Filter by airline',
   'logbook.filter.airlineSearch': 'Search your airlines',
-  'logbook.freeCount': '{{count}} of {{limit}} free entries',
+  'logbook.freeLeft': { one: '{{count}} free entry left', other: '{{count}} free entries left' },
   'logbook.refused': {
     one: '{{count}} entry could not be backed up.',
     other: '{{count}} entries could not be backed up.',
@@ -54,9 +54,6 @@ export const logbook = {
     other: '{{count}} entries were changed on two phones.',
   },
   'logbook.reviewConflicts': 'Review',
-  'logbook.progress.backup': 'Backing up {{done}} of {{total}} entries',
-  'logbook.progress.restore': 'Restoring {{done}} of {{total}} entries',
-  'logbook.progress.photos': 'Backing up {{done}} of {{total}} photos',
   'logbook.restore.running': 'Looking for your backup…',
   'logbook.restore.offline': 'Your backup could not be reached',
   'logbook.restore.offlineHint':

@@ -25,13 +25,11 @@ export default function EmptyLogbook() {
       />
     );
   }
-  if (running || (state !== 'offline' && state !== 'failed')) {
-    return <LoadingState label={t('logbook.restore.running')} />;
-  }
+  if (running) return <LoadingState label={t('logbook.restore.running')} />;
   return (
     <ErrorState
-      offline={state === 'offline'}
-      title={t(`logbook.restore.${state}`)}
+      offline={state !== 'failed'}
+      title={t(state === 'failed' ? 'logbook.restore.failed' : 'logbook.restore.offline')}
       message={reason ?? t('logbook.restore.offlineHint')}
       onRetry={() => void syncNow()}
     />

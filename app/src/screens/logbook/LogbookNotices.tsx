@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Notice from '../../components/Notice';
+import SyncProgressBar from '../../components/SyncProgressBar';
 import { t } from '../../i18n/t';
 import { useSyncStatus } from '../../store/syncStore';
-import { space } from '../../theme/tokens';
+import FreeAllowance from './FreeAllowance';
+import { listLayout } from './listLayout';
+import { useRefusedCount } from './useRefusedCount';
 
 /** What needs the user's hand. `onShowRefused` is left out while those entries are on show. */
 export default function LogbookNotices({ onShowRefused }: { onShowRefused?: () => void }) {
   const navigation = useNavigation();
   const conflicts = useSyncStatus((status) => status.conflicts);
-  const refused = useSyncStatus((status) => status.failedEntries);
+  const refused = useRefusedCount();
   return (
     <View>
+      <SyncProgressBar style={listLayout.notice} />
       {conflicts > 0 && (
         <Notice
           tone="accent"
@@ -21,7 +25,7 @@ export default function LogbookNotices({ onShowRefused }: { onShowRefused?: () =
             label: t('logbook.reviewConflicts'),
             onPress: () => navigation.navigate('Conflicts'),
           }}
-          style={styles.notice}
+          style={listLayout.notice}
         />
       )}
       {refused > 0 && onShowRefused && (
@@ -29,13 +33,10 @@ export default function LogbookNotices({ onShowRefused }: { onShowRefused?: () =
           tone="error"
           message={t('logbook.refused', { count: refused })}
           action={{ label: t('logbook.showRefused'), onPress: onShowRefused }}
-          style={styles.notice}
+          style={listLayout.notice}
         />
       )}
+      <FreeAllowance />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: space.gutter, marginBottom: space.sm },
-});

@@ -4,21 +4,22 @@ import IconButton from '../../components/IconButton';
 import LogButton from '../../components/LogButton';
 import Screen from '../../components/Screen';
 import StateCard from '../../components/StateCard';
+import SyncGlance from '../../components/SyncGlance';
 import { t } from '../../i18n/t';
 import type { EntryFilter } from '../../services/logbook/entrySearch';
 import { useLogbook } from '../../store/logbookStore';
-import { useSyncStatus } from '../../store/syncStore';
 import EmptyLogbook from './EmptyLogbook';
 import EntryList from './EntryList';
 import LogbookFilters from './LogbookFilters';
 import LogbookNotices from './LogbookNotices';
+import { useRefusedCount } from './useRefusedCount';
 
 const NO_FILTER: EntryFilter = { query: '' };
 
 export default function LogbookScreen() {
   const navigation = useNavigation();
   const isEmpty = useLogbook(({ entries }) => entries.length === 0);
-  const hasRefused = useSyncStatus(({ failedEntries }) => failedEntries > 0);
+  const hasRefused = useRefusedCount() > 0;
   const [filter, setFilter] = useState(NO_FILTER);
   // A filter that has outlived its entries would hide the next ones.
   if (filter !== NO_FILTER && (isEmpty || (filter.refusedOnly && !hasRefused))) {
@@ -41,12 +42,15 @@ export default function LogbookScreen() {
       title={t('tabs.Logbook')}
       scroll={false}
       actions={
-        <IconButton
-          icon="trash-restore"
-          color="muted"
-          label={t('deleted.title')}
-          onPress={() => navigation.navigate('RecentlyDeleted')}
-        />
+        <>
+          <SyncGlance />
+          <IconButton
+            icon="trash-restore"
+            color="muted"
+            label={t('deleted.title')}
+            onPress={() => navigation.navigate('RecentlyDeleted')}
+          />
+        </>
       }
     >
       <LogbookNotices onShowRefused={filter.refusedOnly ? undefined : showRefused} />

@@ -1,0 +1,25 @@
+import { expect } from '@playwright/test';
+import type { Phone } from './phone';
+
+/** The entry rows of the screen on top, or those that have `text`. */
+export const rowsOn = (phone: Phone, text?: string | RegExp) =>
+  phone.page.getByRole('button').and(phone.page.getByTestId('entry-row')).filter({ hasText: text });
+
+/** The list reuses its rows, so their order on the screen is not their order in the page. */
+export async function expectRegistrations(phone: Phone, registrations: string[]) {
+  const shown = () =>
+    rowsOn(phone).evaluateAll((rows) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => row.getAttribute('aria-label')?.split(',')[0]),
+    );
+  await expect.poll(shown).toEqual(registrations);
+}
+
+/** Starts and ends on the Logbook. */
+export async function deleteEntry(phone: Phone, registration: string) {
+  await rowsOn(phone, registration).click();
+  await phone.tap('Delete');
+  await phone.answer('Delete');
+  await phone.dismissToast(`${registration} deleted`);
+}
