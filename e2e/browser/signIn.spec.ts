@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { seedEntries } from './support/seedEntries';
 
 test('Skip opens the app, and Sign-in does not come back at the next launch', async ({ phone }) => {
   await expect(phone.heading('Spotting Logbook')).toBeVisible();
@@ -56,4 +57,55 @@ test('sign-in explains a wrong password and a server out of reach', async ({ pho
   await phone.unblockApi();
   await phone.tap('Sign in');
   await expect(phone.page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+});
+
+test('check 1: a fresh install that signs in shows the empty logbook and "+"', async ({
+  phone,
+  server,
+}) => {
+  await phone.signIn(await server.signUp());
+  await expect(phone.heading('Logbook')).toBeVisible();
+  await expect(phone.text('No aircraft yet')).toBeVisible();
+  await expect(phone.text('Tap + to log your first')).toBeVisible();
+  await expect(phone.button('Log an aircraft')).toBeVisible();
+});
+
+test('a password reset signs in, and sends the other phone back to Sign-in', async ({
+  newPhone,
+  server,
+}) => {
+  const account = await server.signUpPro();
+  await seedEntries(account, [{ registrationRaw: 'G-EUOA' }]);
+  const other = await newPhone();
+  await other.signIn(account);
+  await expect(other.text('G-EUOA')).toBeVisible();
+
+  const phone = await newPhone();
+  await phone.tap('Sign in with e-mail');
+  await phone.field('E-mail').fill(account.email);
+  await phone.tap('Forgot your password?');
+  await phone.tap('Send code');
+  const mailedCode = () =>
+    server
+      .output()
+      .split(account.email)[1]
+      ?.match(/\b\d{8}\b/)?.[0];
+  await expect.poll(mailedCode).toBeDefined();
+  await phone.field('Code').fill(mailedCode() === '00000000' ? '11111111' : '00000000');
+  await phone.field('New password').fill('a brand new one');
+  await phone.tap('Set password and sign in');
+  await expect(phone.page.getByRole('alert')).toContainText(/code/);
+  await phone.expectAccessible();
+  await phone.field('Code').fill(mailedCode()!);
+  await phone.tap('Set password and sign in');
+  await expect(phone.text('G-EUOA')).toBeVisible();
+
+  await other.page.reload();
+  await expect(other.text('Sign in again to keep backing up')).toBeVisible();
+  await other.skipSignIn();
+  await expect(other.text('G-EUOA')).toBeVisible();
+  await other.openTab('Profile');
+  await other.tap('Sign in');
+  await other.signIn({ ...account, password: 'a brand new one' });
+  await expect(other.page.getByTestId('sync-card')).toContainText('Backed up');
 });

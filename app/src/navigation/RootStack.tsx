@@ -6,6 +6,8 @@ import RecentlyDeletedScreen from '../screens/logbook/RecentlyDeletedScreen';
 import EmailSignInScreen from '../screens/auth/EmailSignInScreen';
 import PasswordResetScreen from '../screens/auth/PasswordResetScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import AboutScreen from '../screens/profile/AboutScreen';
+import EditProfileScreen from '../screens/profile/EditProfileScreen';
 import { inertWhenCovered } from './InertWhenCovered';
 import MainTabs from './MainTabs';
 import type { StackRoutes } from './routes';
@@ -28,6 +30,8 @@ export default function RootStack() {
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="Conflicts" component={ConflictsScreen} />
       <Stack.Screen name="FleetDetail" component={FleetDetailScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="EmailSignIn" component={EmailSignInScreen} />
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />

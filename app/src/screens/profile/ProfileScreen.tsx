@@ -1,18 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
 import Screen from '../../components/Screen';
-import SegmentedControl from '../../components/SegmentedControl';
+import SettingsGroup from '../../components/SettingsGroup';
+import SettingsRow from '../../components/SettingsRow';
 import { t } from '../../i18n/t';
-import { changePreferences, THEME_CHOICES, usePreferences } from '../../store/preferencesStore';
+import AccountRows from './AccountRows';
+import IdentityCard from './IdentityCard';
+import LogbookCounts from './LogbookCounts';
+import PhoneSettings from './PhoneSettings';
+import PlanRow from './PlanRow';
+import { PROFILE_LINKS } from './profileLinks';
+import SyncCard from './SyncCard';
 
 export default function ProfileScreen() {
-  const theme = usePreferences((preferences) => preferences.theme);
+  const navigation = useNavigation();
   return (
     <Screen title={t('tabs.Profile')}>
-      <SegmentedControl
-        label={t('profile.appearance')}
-        options={THEME_CHOICES.map((value) => ({ value, label: t(`profile.theme.${value}`) }))}
-        value={theme}
-        onChange={(choice) => void changePreferences({ theme: choice })}
-      />
+      <IdentityCard>
+        <LogbookCounts />
+      </IdentityCard>
+      <SyncCard />
+      <SettingsGroup title={t('profile.subscription')}>
+        <PlanRow />
+      </SettingsGroup>
+      {PROFILE_LINKS.length > 0 && (
+        <SettingsGroup title={t('profile.explore')}>
+          {PROFILE_LINKS.map(({ route, ...row }) => (
+            <SettingsRow key={route} {...row} onPress={() => navigation.navigate(route)} />
+          ))}
+        </SettingsGroup>
+      )}
+      <PhoneSettings />
+      <SettingsGroup>
+        <SettingsRow
+          icon="info-circle"
+          label={t('about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+        <AccountRows />
+      </SettingsGroup>
     </Screen>
   );
 }

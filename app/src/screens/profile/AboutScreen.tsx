@@ -1,0 +1,44 @@
+import { credits } from '@spotting/data/credits';
+import Constants from 'expo-constants';
+import { Linking, StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Brand from '../../components/Brand';
+import Screen from '../../components/Screen';
+import SettingsGroup from '../../components/SettingsGroup';
+import SettingsRow from '../../components/SettingsRow';
+import { t } from '../../i18n/t';
+import { showError } from '../../store/toastStore';
+import { space } from '../../theme/tokens';
+
+export default function AboutScreen() {
+  const version = Constants.expoConfig?.version;
+  return (
+    <Screen title={t('about.title')}>
+      <View style={styles.brand}>
+        <Brand />
+        {version ? (
+          <AppText variant="meta" color="muted" center>
+            {t('about.version', { version })}
+          </AppText>
+        ) : null}
+      </View>
+      <SettingsGroup title={t('about.data')}>
+        {credits.map(({ subject, source, licence, url }) => (
+          <SettingsRow
+            key={subject}
+            icon="database"
+            label={subject}
+            detail={t('about.credit', { source, licence })}
+            onPress={url ? () => void Linking.openURL(url).catch(showError) : undefined}
+          />
+        ))}
+      </SettingsGroup>
+      <SettingsGroup title={t('about.design')}>
+        <SettingsRow icon="font" label={t('about.typeface')} detail={t('about.typefaceCredit')} />
+        <SettingsRow icon="icons" label={t('about.icons')} detail={t('about.iconsCredit')} />
+      </SettingsGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ brand: { gap: space.sm, paddingVertical: space.md } });

@@ -1,0 +1,44 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { profileChangeSchema } from '@spotting/core/wire/accounts';
+import { useEffect, useState } from 'react';
+import DisplayNameField from '../../components/DisplayNameField';
+import FormScreen from '../../components/FormScreen';
+import SubmitButton from '../../components/SubmitButton';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n/t';
+import type { ScreenProps } from '../../navigation/routes';
+import { confirm } from '../../store/dialogStore';
+import { changeProfile, useSession } from '../../store/sessionStore';
+import { showToast } from '../../store/toastStore';
+
+export default function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
+  const displayName = useSession(({ user }) => user?.displayName ?? '');
+  const [saved, setSaved] = useState(false);
+  const form = useForm({ displayName }, profileChangeSchema, async (change) => {
+    await changeProfile(change);
+    showToast({ message: t('profile.saved') });
+    setSaved(true);
+  });
+
+  usePreventRemove(!saved && form.values.displayName !== displayName, ({ data }) => {
+    void confirm({
+      title: t('profile.discard'),
+      confirmLabel: t('profile.discardYes'),
+      cancelLabel: t('profile.discardNo'),
+      destructive: true,
+    }).then((discard) => discard && navigation.dispatch(data.action));
+  });
+
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+
+  return (
+    <FormScreen
+      title={t('profile.edit')}
+      footer={<SubmitButton label={t('common.save')} form={form} />}
+    >
+      <DisplayNameField autoFocus {...form.field('displayName')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
+import IconDisc from '../../components/IconDisc';
+import StatusTag from '../../components/StatusTag';
+import { t } from '../../i18n/t';
+import { useIsPro, useSession } from '../../store/sessionStore';
+import { radius, row, space } from '../../theme/tokens';
+
+export default function IdentityCard({ children }: { children: ReactNode }) {
+  const navigation = useNavigation();
+  const { user, status } = useSession();
+  const isPro = useIsPro();
+  const detail = user ? user.email : t('profile.guestDetail');
+  return (
+    <Card style={styles.card}>
+      <View style={styles.person}>
+        <IconDisc icon="user" tone={user ? 'accent' : 'neutral'} size={52} />
+        <View style={styles.words}>
+          <View style={styles.name}>
+            <AppText variant="title" style={styles.shrink}>
+              {user?.displayName ?? t('profile.guest')}
+            </AppText>
+            {isPro && <StatusTag tone="accent" icon="crown" label={t('common.pro')} />}
+          </View>
+          {detail ? (
+            <AppText variant="small" color="muted" numberOfLines={user ? 1 : undefined}>
+              {detail}
+            </AppText>
+          ) : null}
+        </View>
+        {status === 'signedIn' && (
+          <IconButton
+            icon="pen"
+            color="muted"
+            label={t('profile.edit')}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        )}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.card, borderRadius: radius.group },
+  person: { ...row, gap: space.md },
+  words: { flex: 1, gap: 2 },
+  name: { ...row, flexWrap: 'wrap', columnGap: space.sm },
+  shrink: { maxWidth: '100%' },
+});

@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { streaksOf } from '@spotting/core/tally/streaks';
+import dayjs from 'dayjs';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import { t } from '../../i18n/t';
+import { getTally, useLogbook } from '../../store/logbookStore';
+import { themedStyles } from '../../theme/themedStyles';
+import { radius, space } from '../../theme/tokens';
+import { formatCount } from '../../utils/formatNumber';
+
+function countsNow() {
+  const { entries, registrations, airlines, days } = getTally();
+  const { current, best } = streaksOf(days.keys(), dayjs().format('YYYY-MM-DD'));
+  return [
+    ['spotted', entries.spotted],
+    ['flown', entries.flown],
+    ['aircraft', registrations.size],
+    ['airlines', airlines.size],
+    ['streak', current],
+    ['bestStreak', best],
+  ] as const;
+}
+
+export default function LogbookCounts() {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  // Out of sight it does not follow the logbook, so that it adds nothing to a save.
+  useLogbook(({ entries }) => isFocused && entries);
+  return (
+    <View style={styles.grid}>
+      {countsNow().map(([name, value]) => {
+        const label = t(`profile.count.${name}`);
+        return (
+          <View
+            key={name}
+            accessible
+            role="group"
+            aria-label={t('profile.count', { label, value })}
+            style={styles.cell}
+          >
+            <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+              {formatCount(value)}
+            </AppText>
+            <AppText variant="meta" color="muted" center>
+              {label}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  cell: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    borderRadius: radius.field,
+    backgroundColor: palette.background,
+  },
+}));

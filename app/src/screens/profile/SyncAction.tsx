@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import Button from '../../components/Button';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import type { ShownSyncState } from '../../hooks/useSyncSummary';
+import { t } from '../../i18n/t';
+import { settleGoneAccount } from '../../store/goneAccount';
+import { useSession } from '../../store/sessionStore';
+import { retrySync, syncNow } from '../../store/syncStore';
+
+/** The one thing that moves the backup on from this state. */
+export default function SyncAction({ state }: { state: ShownSyncState }) {
+  const navigation = useNavigation();
+  const failed = state === 'failed';
+  const sync = useBusyAction(failed ? retrySync : syncNow);
+
+  const signIn = () => {
+    // The entries of a gone account must find a new home before another account takes its place.
+    if (useSession.getState().status === 'accountGone') void settleGoneAccount();
+    else navigation.navigate('SignIn');
+  };
+
+  if (state === 'signedOut' || state === 'needsSignIn') {
+    return <Button icon="sign-in-alt" label={t('common.signIn')} onPress={signIn} />;
+  }
+  if (state === 'needsPro') {
+    return (
+      <Button
+        icon="crown"
+        label={t('common.seePro')}
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    );
+  }
+  return (
+    <Button
+      icon="sync-alt"
+      variant={failed ? 'primary' : 'secondary'}
+      label={t(failed ? 'common.retry' : 'sync.now')}
+      {...sync}
+    />
+  );
+}

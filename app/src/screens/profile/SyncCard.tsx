@@ -1,0 +1,85 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import IconDisc from '../../components/IconDisc';
+import ProgressBar from '../../components/ProgressBar';
+import { useSyncSummary, type SyncSummary } from '../../hooks/useSyncSummary';
+import { t } from '../../i18n/t';
+import type { SyncProgress } from '../../services/sync/syncContext';
+import { radius, row, space } from '../../theme/tokens';
+import { formatAgo } from '../../utils/formatDate';
+import { entriesAndPhotos } from './entriesAndPhotos';
+import SyncAction from './SyncAction';
+
+const CLOCK_TICK_MS = 30_000;
+
+function explain({ state, waitingEntries, waitingPhotos, failedEntries, reason }: SyncSummary) {
+  const things = state !== 'signedOut' && entriesAndPhotos(waitingEntries, waitingPhotos);
+  const hasAdvice = state !== 'failed' && state !== 'syncing' && state !== 'waiting';
+  const sentences = [
+    things && t('sync.waiting', { things }),
+    failedEntries > 0 && t('sync.refused', { count: failedEntries }),
+    hasAdvice ? t(`sync.advice.${state}`) : reason,
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+function LastSynced({ at }: { at: number }) {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const clock = setInterval(() => setNow(Date.now()), CLOCK_TICK_MS);
+    return () => clearInterval(clock);
+  }, []);
+  return (
+    <AppText variant="small" color="muted">
+      {t('sync.last', { when: formatAgo(at, now) })}
+    </AppText>
+  );
+}
+
+function Progress({ task, done, total }: SyncProgress) {
+  const label = t(`sync.progress.${task}`, { done, total });
+  return (
+    <>
+      <ProgressBar label={label} value={done} max={total} />
+      <AppText variant="meta" color="muted">
+        {label}
+      </AppText>
+    </>
+  );
+}
+
+export default function SyncCard() {
+  const summary = useSyncSummary();
+  const { state, icon, tone, title, lastSyncedAt, progress } = summary;
+  const explanation = explain(summary);
+  // Without Pro a sync only downloads, and its time would pass for that of a backup.
+  const showsTime = lastSyncedAt !== undefined && state !== 'needsPro' && state !== 'standIn';
+  return (
+    <Card testID="sync-card" style={styles.card}>
+      <View style={styles.status}>
+        <IconDisc icon={icon} tone={tone} />
+        <View style={styles.words}>
+          <AppText variant="strong" aria-live="polite">
+            {title}
+          </AppText>
+          {showsTime && <LastSynced at={lastSyncedAt} />}
+        </View>
+      </View>
+      {explanation ? (
+        <AppText variant="small" color="muted">
+          {explanation}
+        </AppText>
+      ) : null}
+      {progress && <Progress {...progress} />}
+      <SyncAction state={state} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, borderRadius: radius.group },
+  status: { ...row, gap: space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,10 @@
+import type { IconName } from '../../components/Icon';
+
+interface ProfileLink {
+  route: 'Badges' | 'Leaderboard' | 'Locations' | 'Import' | 'Export';
+  icon: IconName;
+  label: string;
+}
+
+/** The screens that Profile leads to, in the order shown. */
+export const PROFILE_LINKS: ProfileLink[] = [];
