@@ -1,6 +1,7 @@
 import { auth } from './en/auth';
 import { common } from './en/common';
 import { fleets } from './en/fleets';
+import { editor } from './en/editor';
 import { logbook } from './en/logbook';
 import { pickers } from './en/pickers';
 import { profile } from './en/profile';
@@ -12,6 +13,7 @@ export const STRINGS = {
   ...auth,
   ...common,
   ...fleets,
+  ...editor,
   ...logbook,
   ...pickers,
   ...profile,

@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { useInterruptedEditor } from '../screens/editor/useInterruptedEditor';
 import { usePreferences } from '../store/preferencesStore';
 import { useSession } from '../store/sessionStore';
 import { usePalette, useScheme } from '../theme/themedStyles';
@@ -14,6 +15,7 @@ function firstRoutes() {
 
 function AppNotices() {
   useAppNotices();
+  useInterruptedEditor();
   return null;
 }
 

@@ -1,5 +1,6 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import FleetDetailScreen from '../screens/fleets/FleetDetailScreen';
+import EntryEditorScreen from '../screens/editor/EntryEditorScreen';
 import ConflictsScreen from '../screens/logbook/ConflictsScreen';
 import EntryDetailScreen from '../screens/logbook/EntryDetailScreen';
 import RecentlyDeletedScreen from '../screens/logbook/RecentlyDeletedScreen';
@@ -26,6 +27,7 @@ export default function RootStack() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={inertWhenCovered}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
       <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="Conflicts" component={ConflictsScreen} />

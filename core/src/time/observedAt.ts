@@ -46,3 +46,9 @@ export function wallClockAt(instant: number, timeZone?: string): Required<WallCl
 
 export const wallClockNow = (timeZone?: string): Required<WallClock> =>
   wallClockAt(Date.now(), timeZone);
+
+/** The `observedAt` of an instant, to the minute. It is right in the hour that a clock repeats. */
+export function observedAtInstant(instant: number, timeZone?: string): string {
+  const { date, time } = wallClockAt(instant, timeZone);
+  return `${date}T${time}:00${formatOffset(offsetAtInstant(instant, timeZone))}`;
+}

@@ -1,0 +1,43 @@
+import AirportPicker from '../../components/AirportPicker';
+import SegmentedControl from '../../components/SegmentedControl';
+import { t } from '../../i18n/t';
+import { useEditor, useEditorState } from './editorContext';
+
+const ROUTE_ENDS = [
+  { name: 'originIcao', label: 'editor.origin', icon: 'plane-departure' },
+  { name: 'destIcao', label: 'editor.destination', icon: 'plane-arrival' },
+] as const;
+
+export default function KindAndRoute() {
+  const { drafts } = useEditor();
+  const { kind, ...route } = useEditorState(({ values: { kind, originIcao, destIcao } }) => ({
+    kind,
+    originIcao,
+    destIcao,
+  }));
+  return (
+    <>
+      <SegmentedControl
+        label={t('editor.kind')}
+        options={[
+          { value: 'spotted', label: t('entry.kind.spotted'), icon: 'binoculars' },
+          { value: 'flown', label: t('entry.kind.flown'), icon: 'plane' },
+        ]}
+        value={kind}
+        onChange={(chosen) => drafts.choose({ kind: chosen })}
+      />
+      {kind === 'flown' &&
+        ROUTE_ENDS.map(({ name, label, icon }) => (
+          <AirportPicker
+            key={name}
+            allowUnlisted
+            label={t(label)}
+            icon={icon}
+            value={route[name]}
+            onChange={(icao) => drafts.choose({ [name]: icao })}
+            onClear={() => drafts.choose({ [name]: '' })}
+          />
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { ScrollView, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import RegistrationText from '../../components/RegistrationText';
+import Touchable from '../../components/Touchable';
+import { t } from '../../i18n/t';
+import { suggestAircraft, type KnownAircraft } from '../../services/editor/knownAircraft';
+import { aircraftSources } from '../../store/editor/aircraftSources';
+import { themedStyles } from '../../theme/themedStyles';
+import { radius, row, size, space } from '../../theme/tokens';
+import { describeAircraft } from './describeAircraft';
+
+interface Props {
+  typedKey: string;
+  problem?: string;
+  onPick: (registration: string) => void;
+}
+
+/** One row under the registration. It keeps its height, so that nothing moves under a thumb. */
+export default function Suggestions({ typedKey, problem, onPick }: Props) {
+  const styles = useStyles();
+  const suggestions = problem ? [] : suggestAircraft(typedKey, aircraftSources);
+  if (suggestions.length === 0) {
+    return (
+      <View style={styles.note}>
+        <AppText
+          role={problem ? 'alert' : undefined}
+          variant="small"
+          color={problem ? 'error' : 'muted'}
+        >
+          {problem ?? t(typedKey ? 'editor.notListed' : 'editor.registrationHint')}
+        </AppText>
+      </View>
+    );
+  }
+
+  const chip = (aircraft: KnownAircraft) => {
+    const { key, registration, aircraftTypeCode, airlineId, timesSeen } = aircraft;
+    const isTyped = key === typedKey;
+    return (
+      <Touchable
+        key={key}
+        aria-label={t('editor.suggestion', { registration, details: describeAircraft(aircraft) })}
+        onPress={() => onPick(registration)}
+        style={[styles.chip, isTyped && styles.typed]}
+      >
+        <RegistrationText variant="strong" color={isTyped ? 'on:accent' : 'text'}>
+          {registration}
+        </RegistrationText>
+        <View style={styles.details}>
+          {timesSeen > 0 && <Icon name="eye" size={10} color={isTyped ? 'text' : 'success'} />}
+          <AppText variant="meta" color={isTyped ? 'text' : 'muted'}>
+            {[aircraftTypeCode, airlineId].filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
+      </Touchable>
+    );
+  };
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t('editor.suggestions')}
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {suggestions.map(chip)}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  note: { minHeight: size.touch, justifyContent: 'center' },
+  strip: { flexGrow: 0, marginHorizontal: -space.gutter },
+  chips: { gap: 6, paddingHorizontal: space.gutter },
+  chip: {
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: palette.border,
+  },
+  typed: { backgroundColor: palette.tones.accent.tint, borderColor: palette.tones.accent.tint },
+  details: { ...row, gap: space.xs },
+}));

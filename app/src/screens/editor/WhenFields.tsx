@@ -1,0 +1,82 @@
+import { catalog } from '@spotting/data/catalog';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import { t } from '../../i18n/t';
+import { whenOf, type When } from '../../services/editor/draft';
+import { clockAt, withDate } from '../../services/editor/draftTime';
+import { row, space } from '../../theme/tokens';
+import { airportShortLabel } from '../../utils/referenceNames';
+import ClockField from './ClockField';
+import { useEditor, useEditorState } from './editorContext';
+
+const TICK_MS = 10_000;
+
+function useTickingNow(): number {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), TICK_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return now;
+}
+
+function explain(when: When, airport = ''): string {
+  const place = catalog.airport(airport) && airportShortLabel(airport);
+  if (when === 'now') return place ? t('editor.nowAt', { place }) : t('editor.nowHere');
+  if (!when.time) return t('editor.noTime');
+  return place ? t('editor.localTimeAt', { place }) : t('editor.localTime');
+}
+
+export default function WhenFields() {
+  const { drafts } = useEditor();
+  const when = useEditorState(({ draft }) => whenOf(draft));
+  const { airport, problem, isEdit } = useEditorState(({ values, problems, draft }) => ({
+    airport: values.airportIcao,
+    problem: problems.observedAt,
+    isEdit: draft.original !== undefined,
+  }));
+  const clock = clockAt(useTickingNow(), airport);
+  const { date, time } = when === 'now' ? clock : when;
+  const set = (chosen: When) => drafts.choose({ when: chosen });
+
+  return (
+    <View>
+      <View style={styles.fields}>
+        <ClockField
+          mode="date"
+          label={t('editor.date')}
+          value={date}
+          fallback={clock.date}
+          error={problem && (date ? problem : t('editor.enterDate'))}
+          onChange={(picked = '') => set(withDate(when, picked, clock.date))}
+          containerStyle={styles.field}
+        />
+        <ClockField
+          mode="time"
+          label={t('editor.time')}
+          value={time}
+          fallback={clock.time}
+          onChange={(picked) => set({ date, time: picked })}
+          containerStyle={styles.field}
+        />
+      </View>
+      <View style={styles.explanation}>
+        <AppText variant="meta" color="muted" style={styles.text}>
+          {explain(when, airport)}
+        </AppText>
+        {when !== 'now' && !isEdit && (
+          <Button variant="plain" label={t('editor.useNow')} onPress={() => set('now')} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  field: { flexGrow: 1, flexBasis: 136 },
+  explanation: { ...row, marginTop: 6 },
+  text: { flex: 1 },
+});

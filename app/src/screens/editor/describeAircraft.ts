@@ -1,0 +1,6 @@
+import type { KnownAircraft } from '../../services/editor/knownAircraft';
+import { aircraftTypeLabel, operatorLabel } from '../../utils/referenceNames';
+
+/** "British Airways Airbus A319". */
+export const describeAircraft = (aircraft: KnownAircraft): string =>
+  [operatorLabel(aircraft), aircraftTypeLabel(aircraft.aircraftTypeCode)].filter(Boolean).join(' ');

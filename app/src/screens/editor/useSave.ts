@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { registrationKey } from '@spotting/core/entry/registration';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { registrationOf } from '../../hooks/useRegistration';
+import { t } from '../../i18n/t';
+import type { ScreenProps } from '../../navigation/routes';
+import type { EditorSession, Saved } from '../../store/editor/editorSession';
+import { showToast } from '../../store/toastStore';
+import { useEditor } from './editorContext';
+
+export type Save = (then: 'next' | 'close') => void;
+
+const buzz = (type: NotificationFeedbackType) => notificationAsync(type).catch(console.warn);
+
+function announce(session: EditorSession, saved: Saved): void {
+  if (saved.draft.original) return showToast({ message: t('editor.changesSaved') });
+  const { registrationRaw } = saved.fields;
+  const registration = registrationOf({
+    registrationRaw,
+    registrationKey: registrationKey(registrationRaw),
+  });
+  const undo = () =>
+    session.undo(saved).then(
+      () => showToast({ message: t('editor.undone', { registration }), tone: 'neutral' }),
+      () => showToast({ message: t('editor.undoFailed'), tone: 'error' }),
+    );
+  showToast({
+    message: t('editor.logged', { registration }),
+    action: { label: t('common.undo'), onPress: () => void undo() },
+  });
+}
+
+export function useSave({ onNext, onRefused }: Record<'onNext' | 'onRefused', () => void>): Save {
+  const session = useEditor();
+  const navigation = useNavigation<ScreenProps<'EntryEditor'>['navigation']>();
+
+  async function save(then: 'next' | 'close'): Promise<void> {
+    const outcome = await session.save(then);
+    if (outcome.status === 'freeLimit') navigation.navigate('Paywall');
+    if (outcome.status === 'refused') {
+      void buzz(NotificationFeedbackType.Error);
+      onRefused();
+    }
+    if (outcome.status !== 'saved') return;
+
+    void buzz(NotificationFeedbackType.Success);
+    announce(session, outcome);
+    if (then === 'close') return navigation.goBack();
+    navigation.setParams({ prefill: undefined });
+    onNext();
+  }
+  return (then) => void save(then);
+}

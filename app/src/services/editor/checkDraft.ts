@@ -1,0 +1,26 @@
+import { checkEntryFields, type EntryFields } from '@spotting/core/entry/fields';
+import type { Draft } from './draft';
+import { draftTime } from './draftTime';
+import { draftValues, type DraftValues } from './draftValues';
+import type { AircraftSources } from './knownAircraft';
+
+/** The fields to save at `now`, or what is wrong with them. Untouched fields are kept exactly. */
+export function checkDraft(draft: Draft, sources: AircraftSources, now: number) {
+  const values = draftValues(draft, sources);
+  const tidy = (name: Exclude<keyof DraftValues, 'kind'>) =>
+    values[name] === draft.original?.[name] ? values[name] : values[name]?.trim() || undefined;
+  const fields: Partial<EntryFields> = {
+    kind: values.kind,
+    registrationRaw: tidy('registrationRaw') ?? '',
+    airlineId: tidy('airlineId'),
+    operatorName: tidy('operatorName'),
+    aircraftTypeCode: values.aircraftTypeCode,
+    airportIcao: values.airportIcao,
+    originIcao: tidy('originIcao'),
+    destIcao: tidy('destIcao'),
+    flightNumber: tidy('flightNumber'),
+    notes: tidy('notes'),
+    ...draftTime(draft, values.airportIcao, now),
+  };
+  return checkEntryFields(fields, now);
+}

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { SIGNED_OUT_OWNER } from '../logbook/logbook';
+import { storedValue } from '../storage/storedValue';
+import { draftSchema, type Draft } from './draft';
+
+const draftsSchema = z.array(draftSchema);
+
+const storedDrafts = (userId: string | undefined) =>
+  storedValue(`drafts/${userId ?? SIGNED_OUT_OWNER}`, draftsSchema);
+
+// One queue for every shelf, so that an editor that opens reads what the last one wrote.
+let idle: Promise<unknown> = Promise.resolve();
+function inOrder<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = idle.then(work);
+  idle = Promise.allSettled([result]);
+  return result;
+}
+
+/** One account's unfinished entries, latest first. */
+export class DraftShelf {
+  private waitingWrite?: Promise<void>;
+
+  private constructor(
+    private readonly userId: string | undefined,
+    public drafts: readonly Draft[],
+  ) {}
+
+  /** Drafts begun while signed out move to the account, as entries do. */
+  static open(userId: string | undefined): Promise<DraftShelf> {
+    return inOrder(async () => {
+      const own = (await storedDrafts(userId).read()) ?? [];
+      const adopted = userId ? await storedDrafts(undefined).read() : undefined;
+      if (!adopted) return new DraftShelf(userId, own);
+
+      const drafts = [...adopted.filter(({ id }) => !own.some((one) => one.id === id)), ...own];
+      await storedDrafts(userId).write(drafts);
+      await storedDrafts(undefined).erase();
+      return new DraftShelf(userId, drafts);
+    });
+  }
+
+  keep(draft: Draft): Promise<void> {
+    this.drafts = [draft, ...this.without(draft.id)];
+    return this.write();
+  }
+
+  async drop(id: string): Promise<void> {
+    const rest = this.without(id);
+    if (rest.length === this.drafts.length) return;
+    this.drafts = rest;
+    await this.write();
+  }
+
+  private without(id: string): Draft[] {
+    return this.drafts.filter((draft) => draft.id !== id);
+  }
+
+  /** Changes that come faster than storage can take them share one write. */
+  private write(): Promise<void> {
+    return (this.waitingWrite ??= inOrder(() => {
+      this.waitingWrite = undefined;
+      const stored = storedDrafts(this.userId);
+      return this.drafts.length > 0 ? stored.write([...this.drafts]) : stored.erase();
+    }));
+  }
+}

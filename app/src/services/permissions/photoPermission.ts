@@ -1,0 +1,7 @@
+import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+
+/** The system asks only the first time, and only on iOS and on Android 12 or older. */
+export async function askForPhotos(): Promise<boolean> {
+  const { granted, accessPrivileges } = await requestMediaLibraryPermissionsAsync();
+  return granted || accessPrivileges === 'limited';
+}

@@ -1,0 +1,120 @@
+import type { EntryFields, FieldProblems } from '@spotting/core/entry/fields';
+import { createStore, type StoreApi } from 'zustand';
+import { checkDraft } from '../../services/editor/checkDraft';
+import { hasChanges, type Choices, type Draft } from '../../services/editor/draft';
+import type { DraftShelf } from '../../services/editor/draftShelf';
+import { draftValues, type DraftValues } from '../../services/editor/draftValues';
+import { removePhotoFiles } from '../../services/photos/photoCleanup';
+import { photoFiles } from '../../services/photos/photoFiles';
+import { getEntry } from '../logbookStore';
+import { aircraftSources } from './aircraftSources';
+
+/** Why some photos were not added. The numbers count files. */
+export interface PhotoTrouble {
+  denied?: boolean;
+  full?: boolean;
+  pickerFailed?: boolean;
+  leftOut?: number;
+  unreadable?: number;
+  unstored?: number;
+}
+
+export interface EditorState {
+  draft: Draft;
+  values: DraftValues;
+  /** What the last try at saving found, less what has been put right since. */
+  problems: FieldProblems;
+  /** The draft is from an earlier visit. */
+  restored?: boolean;
+  storageTrouble?: 'draft' | 'save';
+  photosInProgress: number;
+  photoTrouble?: PhotoTrouble;
+}
+
+const stateOf = (draft: Draft): EditorState => ({
+  draft,
+  values: draftValues(draft, aircraftSources),
+  problems: {},
+  photosInProgress: 0,
+});
+
+/** The draft on show. Every change to it is also put on the shelf. */
+export class DraftStore {
+  readonly state: StoreApi<EditorState>;
+  /** The editor has been left, and nothing more may be added to the draft. */
+  closed = false;
+
+  constructor(
+    private readonly shelf: DraftShelf,
+    draft: Draft,
+    restored: boolean,
+  ) {
+    this.state = createStore<EditorState>(() => ({ ...stateOf(draft), restored }));
+  }
+
+  get draft(): Draft {
+    return this.state.getState().draft;
+  }
+
+  get hasChanges(): boolean {
+    return hasChanges(this.draft) || this.state.getState().photosInProgress > 0;
+  }
+
+  choose(choices: Choices): void {
+    void this.change({ chosen: { ...this.draft.chosen, ...choices } });
+  }
+
+  /** Shows the change at once, and resolves when it is on the shelf. */
+  async change(change: Partial<Draft>): Promise<void> {
+    if (this.closed) return;
+    const draft = { ...this.draft, ...change };
+    this.state.setState(({ problems }) => ({
+      draft,
+      values: draftValues(draft, aircraftSources),
+      problems: stillWrong(problems, draft),
+    }));
+    await this.shelve(
+      hasChanges(draft) || draft.picking ? this.shelf.keep(draft) : this.shelf.drop(draft.id),
+    );
+  }
+
+  /** Ends the draft on show, saved or not, and moves on to `next` or closes. */
+  async finish(next?: Draft): Promise<void> {
+    const { draft } = this;
+    if (next) this.state.setState(stateOf(next), true);
+    else this.close();
+    await this.shelve(this.shelf.drop(draft.id));
+    await this.removeUnsavedFiles(draft, draft.photoIds);
+  }
+
+  close(): void {
+    this.closed = true;
+  }
+
+  /** The logbook looks after the files of photos that an entry has, or had. */
+  removeUnsavedFiles({ id, original }: Draft, photoIds: string[]): Promise<void> {
+    const saved = [...(original?.photoIds ?? []), ...(getEntry(id)?.photoIds ?? [])];
+    return removePhotoFiles(
+      photoFiles,
+      photoIds.filter((photoId) => !saved.includes(photoId)),
+    );
+  }
+
+  private async shelve(write: Promise<void>): Promise<void> {
+    const failed = await write.then(
+      () => false,
+      () => true,
+    );
+    const { storageTrouble } = this.state.getState();
+    if (storageTrouble !== 'save' && failed !== (storageTrouble === 'draft')) {
+      this.state.setState({ storageTrouble: failed ? 'draft' : undefined });
+    }
+  }
+}
+
+function stillWrong(problems: FieldProblems, draft: Draft): FieldProblems {
+  const names = Object.keys(problems) as (keyof EntryFields)[];
+  if (names.length === 0) return problems;
+  const now = checkDraft(draft, aircraftSources, Date.now()).problems ?? {};
+  return Object.fromEntries(names.filter((name) => now[name]).map((name) => [name, now[name]]));
+}

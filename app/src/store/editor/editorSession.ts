@@ -1,0 +1,96 @@
+import type { EntryFields } from '@spotting/core/entry/fields';
+import { randomUUID } from 'expo-crypto';
+import { carriedAfter } from '../../services/editor/carryOver';
+import { checkDraft } from '../../services/editor/checkDraft';
+import { startDraft, type Draft } from '../../services/editor/draft';
+import { photoFiles } from '../../services/photos/photoFiles';
+import { addEntries, deleteEntries, editEntry, FreeLimitError } from '../logbookStore';
+import { aircraftSources } from './aircraftSources';
+import { DraftPhotos } from './draftPhotos';
+import type { DraftStore } from './draftStore';
+
+const DOUBLE_TAP_MS = 1000;
+
+export interface Saved {
+  status: 'saved';
+  draft: Draft;
+  fields: EntryFields;
+}
+
+export type SaveOutcome = Saved | { status: 'ignored' | 'refused' | 'freeLimit' };
+
+/** One visit to the editor: a run of new entries, or one edit. */
+export class EditorSession {
+  readonly photos: DraftPhotos;
+  private saving = false;
+  private lastSavedAt = -Infinity;
+
+  constructor(
+    readonly drafts: DraftStore,
+    /** The draft as it would be had nothing been restored. */
+    private readonly untouched: Draft,
+  ) {
+    this.photos = new DraftPhotos(drafts);
+  }
+
+  /** Resolves to `saved` only when the entry and its photos are stored. */
+  async save(then: 'next' | 'close'): Promise<SaveOutcome> {
+    const isSecondTap = Date.now() - this.lastSavedAt < DOUBLE_TAP_MS && !this.drafts.hasChanges;
+    if (this.saving || this.drafts.closed || isSecondTap) return { status: 'ignored' };
+    this.saving = true;
+    try {
+      return await this.store(then);
+    } catch (error) {
+      if (error instanceof FreeLimitError) return { status: 'freeLimit' };
+      this.drafts.state.setState({ storageTrouble: 'save' });
+      return { status: 'refused' };
+    } finally {
+      this.saving = false;
+    }
+  }
+
+  /** Deletes a new entry again. An empty form takes it back, so that a slip is quickly put right. */
+  async undo({ draft }: Saved): Promise<void> {
+    await deleteEntries([draft.id]);
+    // The deleted entry keeps its id and its photos, and can still be restored.
+    const uris = await Promise.all(draft.photoIds.map((id) => photoFiles.uri(id, 'full')));
+    if (this.drafts.closed || this.drafts.hasChanges) return;
+    this.lastSavedAt = -Infinity;
+    const { prefill, carried, chosen } = draft;
+    await Promise.all([
+      this.drafts.change({ prefill, carried, chosen }),
+      this.photos.add(uris.flatMap((uri) => (uri ? { uri } : []))),
+    ]);
+  }
+
+  startOver(): Promise<void> {
+    const { untouched } = this;
+    return this.drafts.finish(untouched.original ? untouched : { ...untouched, id: randomUUID() });
+  }
+
+  private async store(then: 'next' | 'close'): Promise<SaveOutcome> {
+    const { state } = this.drafts;
+    const now = Date.now();
+    const troubleBefore = state.getState().photoTrouble;
+    await this.photos.stored;
+    if (this.drafts.closed) return { status: 'ignored' };
+    // The user has not seen that a photo was left out.
+    const { draft, photoTrouble } = state.getState();
+    if (photoTrouble && photoTrouble !== troubleBefore) return { status: 'refused' };
+
+    const { fields, problems } = checkDraft(draft, aircraftSources, now);
+    state.setState({ problems: problems ?? {} });
+    if (!fields) return { status: 'refused' };
+
+    const { id, original, photoIds } = draft;
+    await (original
+      ? editEntry(original, fields, photoIds)
+      : addEntries([{ id, fields, photoIds }]));
+    this.lastSavedAt = Date.now();
+    const carried = carriedAfter(draft, fields, now);
+    void this.drafts.finish(
+      then === 'next' ? startDraft({ id: randomUUID(), carried }) : undefined,
+    );
+    return { status: 'saved', draft, fields };
+  }
+}
