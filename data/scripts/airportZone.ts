@@ -1,3 +1,5 @@
+import { memoize } from '@spotting/core/text/memoize';
+
 export type ZoneAt = (lat: number, lon: number) => string;
 
 interface Place {
@@ -10,17 +12,12 @@ interface Place {
 /** The zone map is coarse, and is trusted only this far from a border. */
 const BORDER_DEGREES = 0.8;
 
-function memo<Value>(compute: (key: string) => Value): (key: string) => Value {
-  const known = new Map<string, Value>();
-  return (key) => known.get(key) ?? (known.set(key, compute(key)).get(key) as Value);
-}
-
 /** The long-standing spelling of a zone, which older phones know too. */
-const canonical = memo(
+const canonical = memoize(
   (timeZone) => new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone,
 );
 
-const zonesOfCountry = memo((country) => {
+const zonesOfCountry = memoize((country) => {
   const locale = new Intl.Locale('und', { region: country }) as Intl.Locale & {
     timeZones?: string[];
     getTimeZones?(): string[];

@@ -9,6 +9,8 @@ export interface SearchOptions {
    * whole words, or exactly one of its codes or known names.
    */
   match?: 'prefix' | 'words' | 'exact';
+  /** Only the busiest airports, or the biggest airlines. */
+  wellKnown?: boolean;
 }
 
 /** Best first. An empty query gives the recent choices, then the biggest. */

@@ -28,6 +28,9 @@ const FILLER_WORDS = new Set(
 export const wordsOf = (text: string): string[] =>
   foldText(text).replace(APOSTROPHES, '').match(WORD) ?? [];
 
+export const withoutFiller = (words: string[]): string[] =>
+  words.filter((word) => !FILLER_WORDS.has(word));
+
 /** One line of an index. `keys` name the record exactly; `texts` only add words. */
 export function indexLine(code: string, keys: string[], texts: string[]): string {
   const exact = new Set(keys.map((key) => wordsOf(key).join('')).filter(Boolean));
@@ -60,10 +63,10 @@ export function searchIndex(
   options: SearchOptions,
   lineOf: (code: string) => string | undefined,
 ): string[] {
-  const { recent = [], limit = DEFAULT_LIMIT, match = 'prefix' } = options;
+  const { recent = [], limit = DEFAULT_LIMIT, match = 'prefix', wellKnown } = options;
   const found = new Set<string>();
   const add = (code: string) => found.add(code).size < limit;
-  const collect = (needles: string[], end = lines.length) => {
+  const collect = (needles: string[], end = wellKnown ? prominentEnd : lines.length) => {
     if (found.size < limit) scan(lines, needles, end, add);
   };
   const collectRecent = (needles: string[]) => {
@@ -88,7 +91,7 @@ export function searchIndex(
   const words = wordsOf(query.slice(0, MAX_QUERY_LENGTH));
   if (words.length > 0) {
     collectWords(words);
-    const telling = words.filter((word) => !FILLER_WORDS.has(word));
+    const telling = withoutFiller(words);
     if (found.size === 0 && telling.length > 0 && telling.length < words.length) {
       collectWords(telling);
     }

@@ -1,0 +1,63 @@
+import type { Catalog } from '../../reference/catalog';
+import { UNLISTED, type Airport } from '../../reference/records';
+import { withoutFiller, wordsOf } from '../../reference/searchIndex';
+import { RETIRED_AIRPORT_CODES } from './movedCodes';
+import { nameAndCodes, resolver, type Resolved } from './resolved';
+
+const CODE = /^(?:[A-Z]{3,4}|[a-z]{3,4})$/;
+const BETWEEN_PARTS = /[/,()]| [-\u2013] /;
+
+// Words that are in the names or codes of airports, but say nothing of which one is meant.
+const ANYWHERE = /^(?:farm|field|strip|home|city|town|park|base|regional|county)?$/i;
+
+const essence = (name: string) => withoutFiller(wordsOf(name)).join(' ');
+
+export function createAirportResolver(catalog: Catalog) {
+  function byCode(text: string): Resolved | undefined {
+    const code = text.toUpperCase();
+    if (code === UNLISTED || catalog.airport(code)) return { code };
+    const icao =
+      RETIRED_AIRPORT_CODES[code] ??
+      catalog.searchAirports(code, { match: 'exact', limit: 1 })[0]?.icao;
+    return icao ? { code: icao, iata: code } : undefined;
+  }
+
+  function byName(text: string): Resolved | undefined {
+    const wanted = essence(text);
+    if (ANYWHERE.test(wanted)) return undefined;
+    const isNamed = ({ name }: Airport) => essence(name) === wanted;
+    const isInCity = ({ city }: Airport) => essence(city.split(/[,(]/)[0] ?? '') === wanted;
+
+    const famous = catalog.searchAirports(text, { match: 'words', wellKnown: true });
+    if (famous[0]) {
+      const airport = famous.find(isNamed) ?? famous[0];
+      // A city's name has moved to its new airport along with the code.
+      const iata = isInCity(airport) ? airport.iata : undefined;
+      return { code: airport.icao, iata, isGuess: famous.length > 1 && !isNamed(airport) };
+    }
+    // Among small fields, a shared word is not enough: "Grass strip" is nowhere in particular.
+    const found = catalog.searchAirports(text, { match: 'words' });
+    const alike = found.filter((airport) => isNamed(airport) || isInCity(airport));
+    const airport = alike[0] ?? (found.length === 1 && found[0]?.iata ? found[0] : undefined);
+    return airport && { code: airport.icao, isGuess: alike.length > 1 };
+  }
+
+  return resolver('places', (text): Resolved | undefined => {
+    if (ANYWHERE.test(text)) return undefined;
+    // Lima is in Peru, and LIMA is in Turin.
+    if (CODE.test(text)) return byCode(text) ?? (text.length > 3 ? byName(text) : undefined);
+    const { name, codes } = nameAndCodes(text);
+    for (const code of codes.reverse()) {
+      const found = CODE.test(code) && text.includes(code) && byCode(code);
+      if (found) return found;
+    }
+    const whole = byName(name) ?? (/^[a-z]{3,4}$/i.test(text) ? byCode(text) : undefined);
+    const parts = name.split(BETWEEN_PARTS).map((part) => part.trim());
+    if (whole || parts.length === 1 || codes.length > 1) return whole;
+
+    // Such as "LHR - Myrtle Avenue" or "Manchester, UK".
+    const code = parts.find((part) => /^[A-Z]{3,4}$/.test(part));
+    const inPart = code ? byCode(code) : byName(parts[0] ?? '');
+    return inPart && { ...inPart, isGuess: true };
+  });
+}
