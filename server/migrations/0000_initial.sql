@@ -18,6 +18,7 @@ CREATE TABLE "users" (
 	"home_airport_icao" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"pro_expires_at" timestamp (3) with time zone,
+	"pro_recheck_at" timestamp (3) with time zone,
 	"current_streak" integer DEFAULT 0 NOT NULL,
 	"best_streak" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "users_display_name_unique" UNIQUE("display_name_key"),
@@ -30,6 +31,7 @@ CREATE TABLE "entitlements" (
 	"purchase_id" text NOT NULL,
 	"user_id" uuid NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
+	"recheck_at" timestamp (3) with time zone,
 	CONSTRAINT "entitlements_source_purchase_id_pk" PRIMARY KEY("source","purchase_id")
 );
 --> statement-breakpoint

@@ -1,3 +1,6 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { IdentityProviders } from './accounts/identityProviders';
+import type { Stores } from './billing/store';
 import type { Database } from './db/database';
 import type { SendMail } from './mail';
 import type { Settings } from './settings';
@@ -6,12 +9,15 @@ import type { Settings } from './settings';
 export interface Context {
   db: Database;
   settings: Settings;
+  log: FastifyBaseLogger;
   /** The clock. Tests move it. */
   now: () => Date;
   /** Signs and checks session tokens. */
   tokenKey: Uint8Array;
   /** Absent when this server has no way to send mail. */
   sendMail?: SendMail;
+  identityProviders: IdentityProviders;
+  stores: Stores;
   /** A feature that keeps an account's data outside the database adds its removal here. */
   afterAccountDeletion: ((userId: string) => Promise<void>)[];
 }

@@ -27,6 +27,16 @@ const environmentSchema = z.object({
   ADMIN_PASSWORD: z.string().min(12, 'must have at least 12 characters').optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s):// address' }).optional(),
   MAIL_FROM: z.string().optional(),
+  GOOGLE_CLIENT_IDS: listSchema.optional(),
+  APPLE_CLIENT_IDS: listSchema.optional(),
+  APPLE_BUNDLE_ID: z.string().optional(),
+  APPLE_APP_ID: z.coerce.number('must be a number').int().positive().optional(),
+  APPLE_ISSUER_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: z.string().optional(),
+  PLAY_PACKAGE_NAME: z.string().optional(),
+  PLAY_SERVICE_ACCOUNT: z.string().optional(),
+  PLAY_PRIVATE_KEY: z.string().optional(),
   S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be an http(s):// address' }).optional(),
   S3_REGION: z.string().default('us-east-1'),
@@ -46,6 +56,8 @@ const REQUIRED_IN_PRODUCTION: Partial<Record<keyof Environment, string>> = {
 /** Settings that are of no use without each other. */
 const SET_TOGETHER: (keyof Environment)[][] = [
   ['SMTP_URL', 'MAIL_FROM'],
+  ['APPLE_BUNDLE_ID', 'APPLE_APP_ID', 'APPLE_ISSUER_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'],
+  ['PLAY_PACKAGE_NAME', 'PLAY_SERVICE_ACCOUNT', 'PLAY_PRIVATE_KEY'],
   ['S3_BUCKET', 'S3_ACCESS_KEY', 'S3_SECRET_KEY'],
 ];
 

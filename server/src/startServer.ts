@@ -1,5 +1,7 @@
 import { mkdir } from 'node:fs/promises';
+import { configuredProviders } from './accounts/identityProviders';
 import { loadTokenKey } from './accounts/tokenKey';
+import { configuredStores } from './billing/configuredStores';
 import type { Context } from './context';
 import type { Database } from './db/database';
 import { openEmbedded } from './db/openEmbedded';
@@ -58,14 +60,17 @@ export async function startServer(
     const context: Context = {
       db,
       settings,
+      log,
       now: () => new Date(),
       tokenKey: await loadTokenKey(settings),
       sendMail: createMailer(settings),
+      identityProviders: configuredProviders(settings),
+      stores: await configuredStores(settings),
       afterAccountDeletion: [],
       ...overrides,
     };
     if (!context.sendMail) log.warn('SMTP_URL is not set, so passwords cannot be reset.');
-    const app = await buildApp(context, FEATURE_ROUTES, log);
+    const app = await buildApp(context, FEATURE_ROUTES);
     await app.ready();
     const url = await listen(app, settings);
     return { url, app, context, stop: () => drain(app).then(close) };

@@ -3,6 +3,7 @@ import { common } from './en/common';
 import { fleets } from './en/fleets';
 import { editor } from './en/editor';
 import { logbook } from './en/logbook';
+import { paywall } from './en/paywall';
 import { pickers } from './en/pickers';
 import { profile } from './en/profile';
 import { shell } from './en/shell';
@@ -15,6 +16,7 @@ export const STRINGS = {
   ...fleets,
   ...editor,
   ...logbook,
+  ...paywall,
   ...pickers,
   ...profile,
   ...shell,

@@ -9,6 +9,7 @@ import PasswordResetScreen from '../screens/auth/PasswordResetScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import AboutScreen from '../screens/profile/AboutScreen';
 import EditProfileScreen from '../screens/profile/EditProfileScreen';
+import PaywallScreen from '../screens/paywall/PaywallScreen';
 import { inertWhenCovered } from './InertWhenCovered';
 import MainTabs from './MainTabs';
 import type { StackRoutes } from './routes';
@@ -34,6 +35,7 @@ export default function RootStack() {
       <Stack.Screen name="FleetDetail" component={FleetDetailScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="EmailSignIn" component={EmailSignInScreen} />
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />

@@ -58,6 +58,9 @@ export const socialSignInSchema = z.object({
   displayName: displayNameSchema.optional(),
 });
 
+/** 400: the Google or Apple sign-in is sound but new. Send it again with a display name. */
+export const DISPLAY_NAME_NEEDED = 'display_name_needed';
+
 export const signInSchema = z.discriminatedUnion('method', [emailSignInSchema, socialSignInSchema]);
 
 export const resetRequestSchema = z.object({ email: emailSchema });
@@ -82,6 +85,7 @@ export const doneSchema = z.object({ done: z.literal(true) });
 export type User = z.infer<typeof userSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type SignUp = z.infer<typeof signUpSchema>;
+export type SocialSignIn = z.infer<typeof socialSignInSchema>;
 export type SignIn = z.infer<typeof signInSchema>;
 export type PasswordReset = z.infer<typeof resetSchema>;
 export type ProfileChange = z.infer<typeof profileChangeSchema>;

@@ -1,6 +1,5 @@
 import type { PasswordReset } from '@spotting/core/wire/accounts';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import type { FastifyBaseLogger } from 'fastify';
 import { createHmac, randomInt } from 'node:crypto';
 import type { Context } from '../context';
 import { HttpError, invalidField } from '../http/httpError';
@@ -15,8 +14,8 @@ const digestOf = ({ tokenKey }: Context, email: string, code: string) =>
   createHmac('sha256', tokenKey).update(`reset ${email} ${code}`).digest('base64');
 
 /** Ends the same way whether or not the address has an account. */
-export async function sendResetCode(context: Context, email: string, log: FastifyBaseLogger) {
-  const { db, now, sendMail } = context;
+export async function sendResetCode(context: Context, email: string) {
+  const { db, log, now, sendMail } = context;
   if (!sendMail) {
     throw new HttpError(403, 'mail_not_offered', 'This server sends no e-mail. Ask its operator.');
   }

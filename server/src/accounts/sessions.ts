@@ -3,6 +3,7 @@ import { ACCOUNT_UNKNOWN } from '@spotting/core/wire/errors';
 import { eq } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { isPro } from '../billing/entitlements';
+import { withCurrentEntitlement } from '../billing/purchases';
 import type { Context } from '../context';
 import { HttpError } from '../http/httpError';
 import { users, type Account } from './tables';
@@ -36,7 +37,8 @@ export async function openSession({ now, tokenKey }: Context, account: Account):
 const signInAgain = () => new HttpError(401, 'unauthorized', 'Sign in to continue.');
 
 /** The account that an Authorization header speaks for. */
-export async function authenticate({ db, now, tokenKey }: Context, header = ''): Promise<Account> {
+export async function authenticate(context: Context, header = ''): Promise<Account> {
+  const { db, now, tokenKey } = context;
   const token = header.replace(/^Bearer /i, '');
   const { payload } = await jwtVerify<{ sub: string; epoch: number }>(token, tokenKey, {
     algorithms: ['HS256'],
@@ -48,5 +50,5 @@ export async function authenticate({ db, now, tokenKey }: Context, header = ''):
   const [account] = await db.select().from(users).where(eq(users.id, payload.sub));
   if (!account) throw new HttpError(401, ACCOUNT_UNKNOWN, 'This account no longer exists.');
   if (account.sessionEpoch !== payload.epoch) throw signInAgain();
-  return account;
+  return withCurrentEntitlement(context, account);
 }

@@ -6,12 +6,14 @@ import {
   signInSchema,
   signUpSchema,
 } from '@spotting/core/wire/accounts';
-import { invalidField } from '../http/httpError';
+import { withCurrentEntitlement } from '../billing/purchases';
 import type { Routes } from '../http/routes';
 import { createAccount } from './accountRows';
 import { resetPassword, sendResetCode } from './passwordReset';
 import { hashPassword, signInWithPassword } from './passwords';
 import { openSession } from './sessions';
+import { signInWithProvider } from './socialSignIn';
+import type { Account } from './tables';
 
 /** For each route, from one address: room for a club on one Wi-Fi, while hashing stays bounded. */
 const CALLS_PER_MINUTE = 600;
@@ -19,6 +21,8 @@ const CALLS_PER_MINUTE = 600;
 export const signInRoutes: Routes = (app, context) => {
   const config = { access: 'public', rateLimit: { max: CALLS_PER_MINUTE } } as const;
   const response = { 200: sessionSchema };
+  const resume = async (account: Account) =>
+    openSession(context, await withCurrentEntitlement(context, account));
 
   app.post(
     '/auth/signup',
@@ -34,9 +38,11 @@ export const signInRoutes: Routes = (app, context) => {
     '/auth/signin',
     { config, schema: { body: signInSchema, response } },
     async ({ body }) => {
-      if (body.method !== 'email')
-        throw invalidField('method', 'This server does not offer that sign-in.');
-      return openSession(context, await signInWithPassword(context, body.email, body.password));
+      const account =
+        body.method === 'email'
+          ? await signInWithPassword(context, body.email, body.password)
+          : await signInWithProvider(context, body);
+      return resume(account);
     },
   );
 
@@ -45,13 +51,13 @@ export const signInRoutes: Routes = (app, context) => {
   app.post(
     '/auth/reset-code',
     { config, schema: { body: resetRequestSchema, response: { 200: doneSchema } } },
-    async ({ body, log }) => {
-      await sendResetCode(context, body.email, log);
+    async ({ body }) => {
+      await sendResetCode(context, body.email);
       return { done: true as const };
     },
   );
 
   app.post('/auth/reset', { config, schema: { body: resetSchema, response } }, async ({ body }) =>
-    openSession(context, await resetPassword(context, body)),
+    resume(await resetPassword(context, body)),
   );
 };

@@ -21,6 +21,8 @@ export const users = pgTable(
     createdAt: instant().notNull().defaultNow(),
     /** The latest expiry among the account's entitlements. */
     proExpiresAt: instant(),
+    /** The earliest time at which one of them is due to be re-read from its store. */
+    proRecheckAt: instant(),
     currentStreak: integer().notNull().default(0),
     bestStreak: integer().notNull().default(0),
   },

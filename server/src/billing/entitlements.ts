@@ -1,44 +1,71 @@
-import { eq, max, sql } from 'drizzle-orm';
+import { and, eq, max, min, sql, type SQL } from 'drizzle-orm';
 import { users, type Account } from '../accounts/tables';
 import type { Database } from '../db/database';
 import { HttpError } from '../http/httpError';
 import { entitlements } from './tables';
 
+type Entitlement = typeof entitlements.$inferInsert;
+type PurchaseKey = Pick<Entitlement, 'source' | 'purchaseId'>;
+
 export const isPro = ({ proExpiresAt }: Pick<Account, 'proExpiresAt'>, now: Date) =>
   proExpiresAt !== null && proExpiresAt > now;
 
-/** Binds a purchase to its account, or changes its expiry, and returns the account as it now is. */
-export function recordEntitlement(
+export const purchaseTaken = () =>
+  new HttpError(
+    409,
+    'purchase_taken',
+    'This purchase belongs to another account. Sign in to that one.',
+  );
+
+const matching = ({ source, purchaseId }: PurchaseKey) =>
+  and(eq(entitlements.source, source), eq(entitlements.purchaseId, purchaseId));
+
+/** Changes an account's entitlements, and with them the summary that its own row caches. */
+function changeEntitlements(
   db: Database,
-  entitlement: typeof entitlements.$inferInsert,
-): Promise<Account> {
-  const theAccount = eq(users.id, entitlement.userId);
-  const ofTheAccount = eq(entitlements.userId, entitlement.userId);
+  userId: string,
+  change: (tx: Database) => Promise<unknown>,
+) {
+  const theAccount = eq(users.id, userId);
   return db.transaction(async (tx) => {
     await tx.select({ id: users.id }).from(users).where(theAccount).for('no key update');
+    await change(tx);
+    const summary = (value: SQL) =>
+      sql`(${tx.select({ value }).from(entitlements).where(eq(entitlements.userId, userId))})`;
+    const [account] = await tx
+      .update(users)
+      .set({
+        proExpiresAt: summary(max(entitlements.expiresAt)),
+        proRecheckAt: summary(min(entitlements.recheckAt)),
+      })
+      .where(theAccount)
+      .returning();
+    return account as Account;
+  });
+}
+
+/** Binds a purchase to its account, or updates it, and returns the account as it now is. */
+export const recordEntitlement = (db: Database, entitlement: Entitlement) =>
+  changeEntitlements(db, entitlement.userId, async (tx) => {
     const [stored] = await tx
       .insert(entitlements)
       .values(entitlement)
       .onConflictDoUpdate({
         target: [entitlements.source, entitlements.purchaseId],
         set: entitlement,
-        setWhere: ofTheAccount,
+        setWhere: eq(entitlements.userId, entitlement.userId),
       })
       .returning();
-    if (!stored) {
-      throw new HttpError(409, 'purchase_taken', 'This purchase belongs to another account.');
-    }
-    const latest = tx
-      .select({ at: max(entitlements.expiresAt) })
-      .from(entitlements)
-      .where(ofTheAccount);
-    const [account] = await tx
-      .update(users)
-      .set({ proExpiresAt: sql`(${latest})` })
-      .where(theAccount)
-      .returning();
-    return account as Account;
+    if (!stored) throw purchaseTaken();
   });
+
+/** Takes a purchase away from the account that holds it, unless that is `keeperId`. */
+export async function releaseEntitlement(db: Database, key: PurchaseKey, keeperId?: string) {
+  const [held] = await db.select().from(entitlements).where(matching(key));
+  if (!held || held.userId === keeperId) return;
+  await changeEntitlements(db, held.userId, (tx) =>
+    tx.delete(entitlements).where(and(matching(key), eq(entitlements.userId, held.userId))),
+  );
 }
 
 /** The operator's gift of Pro, in place of any earlier one. A date in the past withdraws it. */

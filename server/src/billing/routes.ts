@@ -1,28 +1,45 @@
-import { entitlementSchema, purchaseProofSchema } from '@spotting/core/wire/billing';
-import { HttpError } from '../http/httpError';
+import {
+  entitlementSchema,
+  purchaseProofSchema,
+  type Entitlement,
+  type ProductId,
+} from '@spotting/core/wire/billing';
+import type { Account } from '../accounts/tables';
 import type { Routes } from '../http/routes';
 import { isPro, recordEntitlement } from './entitlements';
+import { redeemProof, storeNotOffered } from './purchases';
 
-const LOCAL_PLAN_DAYS = { pro_monthly: 30, pro_yearly: 365 };
+const SIMULATED_DAYS = { pro_monthly: 30, pro_yearly: 365 };
+/** A real proof costs a call to its store, whose quota all accounts share. */
+const PROOFS_PER_MINUTE = 60;
 
-export const billingRoutes: Routes = (app, { db, now, settings }) => {
+export const billingRoutes: Routes = (app, context) => {
+  const { db, now, settings } = context;
+  const response = { 200: entitlementSchema };
+  const describe = (account: Account): Entitlement => ({
+    isPro: isPro(account, now()),
+    expiresAt: account.proExpiresAt?.toISOString() ?? null,
+  });
+
+  function simulatePurchase({ id }: Account, productId: ProductId) {
+    if (settings.mode === 'production') throw storeNotOffered();
+    const expiresAt = new Date(now().getTime() + SIMULATED_DAYS[productId] * 86_400_000);
+    return recordEntitlement(db, { source: 'local', purchaseId: id, userId: id, expiresAt });
+  }
+
+  app.get('/billing/entitlement', { schema: { response } }, ({ account }) => describe(account));
+
   app.post(
     '/billing/entitlement',
-    { schema: { body: purchaseProofSchema, response: { 200: entitlementSchema } } },
-    async ({ account: { id }, body }) => {
-      if (settings.mode === 'production') {
-        throw new HttpError(403, 'store_not_offered', 'This server takes no simulated purchases.');
-      }
-      const account = await recordEntitlement(db, {
-        source: 'local',
-        purchaseId: id,
-        userId: id,
-        expiresAt: new Date(now().getTime() + LOCAL_PLAN_DAYS[body.productId] * 86_400_000),
-      });
-      return {
-        isPro: isPro(account, now()),
-        expiresAt: account.proExpiresAt?.toISOString() ?? null,
-      };
+    {
+      config: { rateLimit: { max: PROOFS_PER_MINUTE } },
+      schema: { body: purchaseProofSchema, response },
     },
+    async ({ account, body }) =>
+      describe(
+        body.store === 'local'
+          ? await simulatePurchase(account, body.productId)
+          : await redeemProof(context, account, body.store, body.proof),
+      ),
   );
 };

@@ -7,10 +7,12 @@ export const entitlements = pgTable(
   'entitlements',
   {
     source: text({ enum: ['local', 'operator', 'apple', 'google'] }).notNull(),
-    /** Apple's original transaction id, Google's purchase token, or else the account's id. */
+    /** Apple's environment and original transaction id, Google's purchase token, or else the account's id. */
     purchaseId: text().notNull(),
     userId: ownerId(),
     expiresAt: instant().notNull(),
+    /** When to ask its store about it again, if ever. */
+    recheckAt: instant(),
   },
   (table) => [primaryKey({ columns: [table.source, table.purchaseId] }), index().on(table.userId)],
 );

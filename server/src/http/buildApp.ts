@@ -1,5 +1,5 @@
 import compress from '@fastify/compress';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
+import Fastify from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -19,12 +19,8 @@ const BODY_LIMIT_BYTES = 256 * 1024;
 /** To receive one request: enough for a photo over a poor signal. */
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
-export async function buildApp(
-  context: Context,
-  features: Routes[],
-  log: FastifyBaseLogger,
-): Promise<App> {
-  const { settings } = context;
+export async function buildApp(context: Context, features: Routes[]): Promise<App> {
+  const { settings, log } = context;
   const app = Fastify({
     loggerInstance: log,
     bodyLimit: BODY_LIMIT_BYTES,

@@ -3,7 +3,7 @@ import { serverConfigSchema } from '@spotting/core/wire/serverConfig';
 import { sql } from 'drizzle-orm';
 import type { Routes } from './routes';
 
-export const statusRoutes: Routes = (app, { db, settings }) => {
+export const statusRoutes: Routes = (app, { db, settings, stores, identityProviders }) => {
   app.get(
     '/health',
     { config: { access: 'public' }, logLevel: 'warn', schema: { response: { 200: doneSchema } } },
@@ -16,6 +16,9 @@ export const statusRoutes: Routes = (app, { db, settings }) => {
   app.get(
     '/config',
     { config: { access: 'public' }, schema: { response: { 200: serverConfigSchema } } },
-    () => ({ stores: settings.mode === 'local' ? ['local'] : [], signInProviders: [] }),
+    () => ({
+      stores: [...Object.keys(stores), ...(settings.mode === 'local' ? ['local'] : [])],
+      signInProviders: Object.keys(identityProviders),
+    }),
   );
 };
