@@ -13,9 +13,10 @@ interface Outcome {
 
 function problemOf(error: unknown): PhotoProblem {
   if (!(error instanceof ApiError)) return 'failed';
-  if (error.isOffline) return 'offline';
-  if (error.failure === 'unauthorized') return 'needsSignIn';
-  return error.details.status === 404 ? 'notUploaded' : 'failed';
+  // A refusal of a download comes as bytes, so only its status tells what it means.
+  if (error.details.status === 404) return 'notUploaded';
+  if (error.details.status === 401) return 'needsSignIn';
+  return error.isOffline ? 'offline' : 'failed';
 }
 
 const attempt = (id: string, size: PhotoSize): Promise<Outcome> =>

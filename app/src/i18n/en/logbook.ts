@@ -94,11 +94,11 @@ export const logbook = {
 
   'conflicts.title': 'Conflicts',
   'conflicts.hint':
-    'These entries were changed on two phones. The latest change is in your logbook, and the other is kept until you choose. Photos from both are kept.',
+    'These entries were changed on two phones. The latest change applies, and the earlier one is kept until you choose. Photos from both are kept.',
   'conflicts.empty': 'No conflicts',
   'conflicts.emptyHint': 'When an entry is changed on two phones at once, you choose here.',
-  'conflicts.current': 'In your logbook',
-  'conflicts.lost': 'The other change',
+  'conflicts.current': 'Latest change',
+  'conflicts.lost': 'Earlier change',
   'conflicts.changed': 'Changed {{when}}',
   'conflicts.status': 'Status',
   'conflicts.isDeleted': 'Deleted',

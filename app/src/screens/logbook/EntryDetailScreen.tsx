@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import LogButton from '../../components/LogButton';
@@ -7,6 +7,7 @@ import StateCard from '../../components/StateCard';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
 import { useEntry } from '../../store/logbookStore';
+import { themedStyles } from '../../theme/themedStyles';
 import { size, space } from '../../theme/tokens';
 import { factsOf } from './entryFacts';
 import EntryGallery from './EntryGallery';
@@ -17,6 +18,7 @@ import OtherSightings from './OtherSightings';
 import { useEntryActions } from './useEntryActions';
 
 export default function EntryDetailScreen({ navigation, route }: ScreenProps<'EntryDetail'>) {
+  const styles = useStyles();
   const entry = useEntry(route.params.entryId);
   const { remove } = useEntryActions();
   const toLogbook = () => navigation.popTo('Tabs', { screen: 'Logbook' });
@@ -39,7 +41,7 @@ export default function EntryDetailScreen({ navigation, route }: ScreenProps<'En
   };
   return (
     <Screen title={t('detail.title')} scroll={false}>
-      <ScrollView contentContainerStyle={[SCROLL_CONTENT, styles.content]}>
+      <ScrollView contentContainerStyle={SCROLL_CONTENT}>
         <EntryHeading entry={entry} />
         <EntryNotices entry={entry} />
         <EntryGallery photoIds={entry.photoIds} />
@@ -59,14 +61,13 @@ export default function EntryDetailScreen({ navigation, route }: ScreenProps<'En
               icon="trash"
               label={t('common.delete')}
               onPress={() => void deleteAndLeave()}
-              style={styles.action}
             />
             <Button
               variant="secondary"
               icon="pen"
               label={t('common.edit')}
               onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
-              style={styles.action}
+              style={styles.edit}
             />
           </>
         )}
@@ -76,8 +77,7 @@ export default function EntryDetailScreen({ navigation, route }: ScreenProps<'En
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingBottom: space.sm },
+const useStyles = themedStyles((palette) => ({
   facts: { paddingVertical: space.xs },
   // The "+" floats at the end of this row.
   actions: {
@@ -89,6 +89,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingLeft: space.gutter,
     paddingRight: size.floatingClearance,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
   },
-  action: { flexGrow: 1 },
-});
+  edit: { flexGrow: 1 },
+}));

@@ -4,19 +4,19 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } 
 import { RefreshControl, View } from 'react-native';
 import EntryRow from '../../components/EntryRow';
 import LoadingState from '../../components/LoadingState';
-import SectionLabel from '../../components/SectionLabel';
 import { t } from '../../i18n/t';
 import type { EntryFilter } from '../../services/logbook/entrySearch';
 import type { LocalEntry } from '../../services/logbook/localEntry';
 import { syncNow } from '../../store/syncStore';
 import { usePalette } from '../../theme/themedStyles';
-import { formatDayHeading } from '../../utils/formatDate';
+import DayHeading from './DayHeading';
 import { withDayHeadings, type DayRow } from './dayRows';
 import { listLayout } from './listLayout';
 import { useEntrySearch } from './useEntrySearch';
 
 interface Props {
   filter: EntryFilter;
+  header: ReactElement;
   empty: ReactElement;
 }
 
@@ -25,7 +25,7 @@ const typeOf = (row: DayRow) => typeof row;
 // FlashList would otherwise hold the old first row in place, and hide a new entry above it.
 const NO_ANCHORING = { disabled: true };
 
-export default function EntryList({ filter, empty }: Props) {
+export default function EntryList({ filter, header, empty }: Props) {
   const navigation = useNavigation();
   const palette = usePalette();
   const { found, searching, showMore } = useEntrySearch(filter);
@@ -49,7 +49,7 @@ export default function EntryList({ filter, empty }: Props) {
     ({ item }: { item: DayRow }) => (
       <View style={listLayout.item}>
         {typeof item === 'string' ? (
-          <SectionLabel>{formatDayHeading(item)}</SectionLabel>
+          <DayHeading day={item} />
         ) : (
           <EntryRow entry={item} onPress={open} />
         )}
@@ -72,6 +72,7 @@ export default function EntryList({ filter, empty }: Props) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={listLayout.content}
+      ListHeaderComponent={header}
       ListEmptyComponent={searching ? null : empty}
       ListFooterComponent={searching ? <LoadingState label={t('logbook.searching')} /> : null}
       refreshControl={

@@ -53,9 +53,12 @@ export default function LogbookScreen() {
         </>
       }
     >
-      <LogbookNotices onShowRefused={filter.refusedOnly ? undefined : showRefused} />
       {!isEmpty && <LogbookFilters filter={filter} onChange={setFilter} />}
-      <EntryList filter={filter} empty={isEmpty ? <EmptyLogbook /> : noMatches} />
+      <EntryList
+        filter={filter}
+        header={<LogbookNotices onShowRefused={filter.refusedOnly ? undefined : showRefused} />}
+        empty={isEmpty ? <EmptyLogbook /> : noMatches}
+      />
       <LogButton />
     </Screen>
   );

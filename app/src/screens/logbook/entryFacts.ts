@@ -12,7 +12,7 @@ export interface Fact {
 
 function typeFact(code: string): string {
   const name = aircraftTypeLabel(code);
-  return name === code || code === UNLISTED ? name : `${code} · ${name}`;
+  return name.endsWith(code) || code === UNLISTED ? name : `${name} (${code})`;
 }
 
 function timeFact(entry: Entry): string {
