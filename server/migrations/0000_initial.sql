@@ -19,11 +19,26 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"pro_expires_at" timestamp (3) with time zone,
 	"pro_recheck_at" timestamp (3) with time zone,
-	"current_streak" integer DEFAULT 0 NOT NULL,
-	"best_streak" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "users_display_name_unique" UNIQUE("display_name_key"),
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_provider_subject_unique" UNIQUE("provider","provider_subject")
+);
+--> statement-breakpoint
+CREATE TABLE "badge_defs" (
+	"id" text PRIMARY KEY NOT NULL,
+	"category" text NOT NULL,
+	"metric" text NOT NULL,
+	"threshold" integer NOT NULL,
+	"title" text NOT NULL,
+	"position" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "user_badges" (
+	"user_id" uuid NOT NULL,
+	"badge_id" text NOT NULL,
+	"earned_at" timestamp (3) with time zone NOT NULL,
+	"confirmed" boolean NOT NULL,
+	CONSTRAINT "user_badges_user_id_badge_id_pk" PRIMARY KEY("user_id","badge_id")
 );
 --> statement-breakpoint
 CREATE TABLE "entitlements" (
@@ -133,6 +148,34 @@ CREATE TABLE "airports" (
 	"time_zone" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "counted_aircraft" (
+	"user_id" uuid NOT NULL,
+	"registration_key" text NOT NULL,
+	"entries" integer NOT NULL,
+	CONSTRAINT "counted_aircraft_user_id_registration_key_pk" PRIMARY KEY("user_id","registration_key")
+);
+--> statement-breakpoint
+CREATE TABLE "standings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"aircraft_count" integer DEFAULT 0 NOT NULL,
+	"airline_count" integer DEFAULT 0 NOT NULL,
+	"best_streak" integer DEFAULT 0 NOT NULL,
+	"badge_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tallies" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"json" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tally_changes" (
+	"user_id" uuid NOT NULL,
+	"id" bigserial NOT NULL,
+	"pushed_at" timestamp (3) with time zone NOT NULL,
+	"json" text NOT NULL,
+	CONSTRAINT "tally_changes_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "entries" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -154,6 +197,8 @@ CREATE TABLE "sync_history" (
 	CONSTRAINT "sync_history_user_id_seq_pk" PRIMARY KEY("user_id","seq")
 );
 --> statement-breakpoint
+ALTER TABLE "user_badges" ADD CONSTRAINT "user_badges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_badges" ADD CONSTRAINT "user_badges_badge_id_badge_defs_id_fk" FOREIGN KEY ("badge_id") REFERENCES "public"."badge_defs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fleet_aircraft" ADD CONSTRAINT "fleet_aircraft_airline_id_fleet_airlines_id_fk" FOREIGN KEY ("airline_id") REFERENCES "public"."fleet_airlines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracked_fleets" ADD CONSTRAINT "tracked_fleets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -163,6 +208,10 @@ ALTER TABLE "location_ratings" ADD CONSTRAINT "location_ratings_location_id_spot
 ALTER TABLE "location_ratings" ADD CONSTRAINT "location_ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spotting_locations" ADD CONSTRAINT "spotting_locations_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "counted_aircraft" ADD CONSTRAINT "counted_aircraft_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "standings" ADD CONSTRAINT "standings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tallies" ADD CONSTRAINT "tallies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tally_changes" ADD CONSTRAINT "tally_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_heads" ADD CONSTRAINT "sync_heads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_history" ADD CONSTRAINT "sync_history_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -174,4 +223,8 @@ CREATE INDEX "location_ratings_user_id_index" ON "location_ratings" USING btree 
 CREATE INDEX "spotting_locations_airport_icao_index" ON "spotting_locations" USING btree ("airport_icao");--> statement-breakpoint
 CREATE INDEX "spotting_locations_created_by_index" ON "spotting_locations" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "photos_released" ON "photos" USING btree ("released_at") WHERE "photos"."released_at" is not null;--> statement-breakpoint
+CREATE INDEX "standings_by_aircraft" ON "standings" USING btree ("aircraft_count" DESC NULLS FIRST,"user_id");--> statement-breakpoint
+CREATE INDEX "standings_by_airlines" ON "standings" USING btree ("airline_count" DESC NULLS FIRST,"user_id");--> statement-breakpoint
+CREATE INDEX "standings_by_streak" ON "standings" USING btree ("best_streak" DESC NULLS FIRST,"user_id");--> statement-breakpoint
+CREATE INDEX "standings_by_badges" ON "standings" USING btree ("badge_count" DESC NULLS FIRST,"user_id");--> statement-breakpoint
 CREATE INDEX "entries_by_seq" ON "entries" USING btree ("user_id","seq");

@@ -1,6 +1,8 @@
 import { profileRoutes } from './accounts/profileRoutes';
 import { signInRoutes } from './accounts/signInRoutes';
 import { adminRoutes } from './admin/routes';
+import { badgeRoutes } from './badges/routes';
+import { badgeSeed } from './badges/seed';
 import { billingRoutes } from './billing/routes';
 import type { Seed } from './db/seeding';
 import { fleetRoutes } from './fleets/routes';
@@ -8,9 +10,11 @@ import { fleetSeed } from './fleets/seed';
 import type { Routes } from './http/routes';
 import { statusRoutes } from './http/statusRoutes';
 import { photoRoutes } from './photos/routes';
+import { leaderboardRoutes } from './leaderboard/routes';
 import { liveRoutes } from './live/routes';
 import { locationRoutes } from './locations/routes';
 import { referenceSeeds } from './reference/seeds';
+import { settleInBackground } from './standings/settleInBackground';
 import { syncRoutes } from './sync/routes';
 
 // prettier-ignore
@@ -19,6 +23,9 @@ export const FEATURE_ROUTES: Routes[] = [
   signInRoutes,
   profileRoutes,
   billingRoutes,
+  badgeRoutes,
+  leaderboardRoutes,
+  settleInBackground,
   fleetRoutes,
   adminRoutes,
   syncRoutes,
@@ -31,5 +38,6 @@ export const FEATURE_ROUTES: Routes[] = [
 // prettier-ignore
 export const SEEDS: Seed[] = [
   ...referenceSeeds,
+  badgeSeed,
   fleetSeed,
 ];

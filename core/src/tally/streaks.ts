@@ -25,3 +25,6 @@ export function streaksOf(days: Iterable<string>, today: string): Streaks {
   }
   return { current, best };
 }
+
+/** The longest run, which is the same whatever today is. */
+export const bestStreakOf = (days: Iterable<string>): number => streaksOf(days, '1970-01-01').best;

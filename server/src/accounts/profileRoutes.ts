@@ -6,10 +6,11 @@ import { displayNameKey, explainClash } from './accountRows';
 import { describeUser } from './sessions';
 import { users } from './tables';
 
-export const profileRoutes: Routes = (app, { db, now, afterAccountDeletion }) => {
+export const profileRoutes: Routes = (app, context) => {
+  const { db, afterAccountDeletion } = context;
   const response = { 200: userSchema };
 
-  app.get('/me', { schema: { response } }, ({ account }) => describeUser(account, now()));
+  app.get('/me', { schema: { response } }, ({ account }) => describeUser(context, account));
 
   app.patch(
     '/me',
@@ -18,7 +19,7 @@ export const profileRoutes: Routes = (app, { db, now, afterAccountDeletion }) =>
       const { displayName, homeAirportIcao } = body;
       if (homeAirportIcao) await requireAirport(db, 'homeAirportIcao', homeAirportIcao);
       if (displayName === undefined && homeAirportIcao === undefined)
-        return describeUser(account, now());
+        return describeUser(context, account);
 
       const [changed = account] = await db
         .update(users)
@@ -26,7 +27,7 @@ export const profileRoutes: Routes = (app, { db, now, afterAccountDeletion }) =>
         .where(eq(users.id, account.id))
         .returning()
         .catch(explainClash);
-      return describeUser(changed, now());
+      return describeUser(context, changed);
     },
   );
 

@@ -6,24 +6,29 @@ import { isPro } from '../billing/entitlements';
 import { withCurrentEntitlement } from '../billing/purchases';
 import type { Context } from '../context';
 import { HttpError } from '../http/httpError';
+import { readStreaks } from '../standings/accountStreaks';
 import { users, type Account } from './tables';
 
 /** Long enough for a season with no signal. The app renews its token while in use. */
 const TOKEN_LIFETIME = 90 * 24 * 3600;
 
-export const describeUser = (account: Account, now: Date): User => ({
-  id: account.id,
-  displayName: account.displayName,
-  email: account.email ?? undefined,
-  homeAirportIcao: account.homeAirportIcao ?? undefined,
-  createdAt: account.createdAt.toISOString(),
-  isPro: isPro(account, now),
-  proExpiresAt: account.proExpiresAt?.toISOString() ?? null,
-  currentStreak: account.currentStreak,
-  bestStreak: account.bestStreak,
-});
+export async function describeUser(context: Context, account: Account): Promise<User> {
+  const streaks = await readStreaks(context, account);
+  return {
+    id: account.id,
+    displayName: account.displayName,
+    email: account.email ?? undefined,
+    homeAirportIcao: account.homeAirportIcao ?? undefined,
+    createdAt: account.createdAt.toISOString(),
+    isPro: isPro(account, context.now()),
+    proExpiresAt: account.proExpiresAt?.toISOString() ?? null,
+    currentStreak: streaks.current,
+    bestStreak: streaks.best,
+  };
+}
 
-export async function openSession({ now, tokenKey }: Context, account: Account): Promise<Session> {
+export async function openSession(context: Context, account: Account): Promise<Session> {
+  const { now, tokenKey } = context;
   const issuedAt = Math.floor(now().getTime() / 1000);
   const token = await new SignJWT({ epoch: account.sessionEpoch })
     .setProtectedHeader({ alg: 'HS256' })
@@ -31,7 +36,7 @@ export async function openSession({ now, tokenKey }: Context, account: Account):
     .setIssuedAt(issuedAt)
     .setExpirationTime(issuedAt + TOKEN_LIFETIME)
     .sign(tokenKey);
-  return { token, user: describeUser(account, now()) };
+  return { token, user: await describeUser(context, account) };
 }
 
 const signInAgain = () => new HttpError(401, 'unauthorized', 'Sign in to continue.');

@@ -23,8 +23,6 @@ export const users = pgTable(
     proExpiresAt: instant(),
     /** The earliest time at which one of them is due to be re-read from its store. */
     proRecheckAt: instant(),
-    currentStreak: integer().notNull().default(0),
-    bestStreak: integer().notNull().default(0),
   },
   (table) => [unique('users_provider_subject_unique').on(table.provider, table.providerSubject)],
 );

@@ -2,6 +2,7 @@ import type { Entry } from '@spotting/core/entry/entry';
 import type { PushReply, PushRequest } from '@spotting/core/wire/sync';
 import type { Context } from '../context';
 import { followEntries } from '../photos/photoRows';
+import { recordTallyChange } from '../standings/tallyChange';
 import { checkPushed } from './checkPushed';
 import { hasEntriesBetween, readEntries, writeEntries } from './entryRows';
 import { advanceHead, cursorOf, locate, lockHead, markOf } from './history';
@@ -34,6 +35,7 @@ export function pushEntries(
 
     if (changed.size > 0) {
       await writeEntries(tx, userId, head.seq, [...changed.values()]);
+      await recordTallyChange(tx, userId, { held, changed }, receivedAt);
       head = await advanceHead(tx, userId, head.seq + changed.size);
     }
     const current = ids.flatMap((id) => changed.get(id) ?? held.get(id) ?? []);

@@ -1,0 +1,16 @@
+import type { PackedFleet } from '../fleets/packedFleet';
+import { fleetProgress, progressTotals, type Sightings } from '../fleets/progress';
+import type { BadgeDef } from '../wire/badges';
+import { measurer, type BadgeTotals, type Share } from './metrics';
+
+/** Those of `candidates` whose threshold the totals reach. The phone and the server both use this. */
+export function badgesReached(candidates: readonly BadgeDef[], totals: BadgeTotals): BadgeDef[] {
+  const valueOf = measurer(totals);
+  return candidates.filter(({ metric, threshold }) => valueOf(metric) >= threshold);
+}
+
+export function fleetShares(fleets: readonly PackedFleet[], sightings: Sightings): Share[][] {
+  return fleets.map(({ packed }) =>
+    [...fleetProgress(packed, sightings).byType.values()].map(progressTotals),
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  LEADERBOARD_LENGTH,
+  RANKED_FIGURE,
+  type Leaderboard,
+  type LeaderboardRow,
+  type LeaderboardTab,
+} from '@spotting/core/wire/leaderboard';
+import { sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { Account } from '../accounts/tables';
+import type { Database } from '../db/database';
+import { settleAccounts } from '../standings/settle';
+
+type Reading = {
+  /** Some push is not yet in these figures. */
+  stale: boolean;
+  top: Omit<LeaderboardRow, 'rank'>[] | null;
+  mine: Omit<LeaderboardRow, 'rank' | 'userId' | 'displayName'> | null;
+  ahead: number;
+};
+
+const FIGURES = sql.raw(
+  Object.values(RANKED_FIGURE)
+    .map((figure) => `${toSnakeCase(figure)} as "${figure}"`)
+    .join(', '),
+);
+
+const NOTHING_SYNCED = { aircraftCount: 0, airlineCount: 0, bestStreak: 0, badgeCount: 0 };
+
+/** One statement, so that all of it comes from one moment and in one round trip. */
+async function read(db: Database, userId: string, tab: LeaderboardTab): Promise<Reading> {
+  const ranked = sql.identifier(toSnakeCase(RANKED_FIGURE[tab]));
+  const { rows } = await db.execute<Reading>(sql`
+    select
+      exists (select from tally_changes) as stale,
+      (select json_agg(top) from (
+        select user_id as "userId", ${FIGURES},
+          (select display_name from users where id = user_id) as "displayName"
+        from standings
+        where aircraft_count > 0 or badge_count > 0
+        order by ${ranked} desc, user_id
+        limit ${LEADERBOARD_LENGTH}
+      ) as top) as top,
+      (select to_json(mine) from (
+        select ${FIGURES} from standings where user_id = ${userId}
+      ) as mine) as mine,
+      (select count(*)::int from standings
+        where ${ranked} > coalesce((select ${ranked} from standings where user_id = ${userId}), 0)
+      ) as ahead`);
+  return rows[0] as Reading;
+}
+
+export async function readLeaderboard(
+  db: Database,
+  { id: userId, displayName }: Account,
+  tab: LeaderboardTab,
+): Promise<Leaderboard> {
+  let reading = await read(db, userId, tab);
+  if (reading.stale) {
+    await settleAccounts(db);
+    reading = await read(db, userId, tab);
+  }
+
+  const figure = RANKED_FIGURE[tab];
+  let rank = 0;
+  const rows = (reading.top ?? []).map((row, place, top) => {
+    if (row[figure] !== top[place - 1]?.[figure]) rank = place + 1;
+    return { rank, ...row };
+  });
+  const me = { rank: reading.ahead + 1, userId, displayName, ...(reading.mine ?? NOTHING_SYNCED) };
+  return { rows, me };
+}

@@ -1,0 +1,61 @@
+import type { BadgeTally } from '@spotting/core/badges/metrics';
+import type { Entry } from '@spotting/core/entry/entry';
+import { LogbookTally } from '@spotting/core/tally/logbookTally';
+import type { Database } from '../db/database';
+import { tallyChanges } from './tables';
+
+/** Entries by key, as stored. In a change a count may be negative. None is 0. */
+export type Counts = [key: string, count: number][];
+
+const LISTS = ['kinds', 'airlines', 'aircraftTypes', 'airports', 'days'] as const;
+
+export type StoredTally = Record<(typeof LISTS)[number], Counts>;
+export type TallyChange = StoredTally & { registrations: Counts };
+
+const eachList = (make: (name: keyof StoredTally) => Counts) =>
+  Object.fromEntries(LISTS.map((name) => [name, make(name)])) as StoredTally;
+
+export const EMPTY_TALLY = eachList(() => []);
+
+function combine(base: Counts, other: Counts, sign: 1 | -1): Counts {
+  if (other.length === 0) return base;
+  const sums = new Map(base);
+  for (const [key, count] of other) sums.set(key, (sums.get(key) ?? 0) + sign * count);
+  return [...sums].filter(([, count]) => count !== 0);
+}
+
+function countsOf(entries: Iterable<Entry>): TallyChange {
+  const tally = new LogbookTally(entries);
+  const registrations: Counts = [];
+  tally.registrations.forEach((seen, key) => registrations.push([key, seen.spotted + seen.flown]));
+  const kinds = Object.entries(tally.entries).filter(([, count]) => count > 0);
+  return { ...eachList((name) => (name === 'kinds' ? kinds : [...tally[name]])), registrations };
+}
+
+export const withChange = (tally: StoredTally, change: TallyChange): StoredTally =>
+  eachList((name) => combine(tally[name], change[name], 1));
+
+export const toBadgeTally = (tally: StoredTally): BadgeTally => ({
+  entries: { spotted: 0, flown: 0, ...Object.fromEntries(tally.kinds) },
+  airlines: new Map(tally.airlines),
+  aircraftTypes: new Map(tally.aircraftTypes),
+  airports: new Map(tally.airports),
+  days: new Map(tally.days),
+});
+
+/** All that a push does for the standings: one row, and none if no count has changed. */
+export async function recordTallyChange(
+  tx: Database,
+  userId: string,
+  { held, changed }: Record<'held' | 'changed', ReadonlyMap<string, Entry>>,
+  pushedAt: Date,
+): Promise<void> {
+  const before = countsOf([...held.values()].filter(({ id }) => changed.has(id)));
+  const after = countsOf(changed.values());
+  const change: TallyChange = {
+    ...eachList((name) => combine(after[name], before[name], -1)),
+    registrations: combine(after.registrations, before.registrations, -1),
+  };
+  if (Object.values(change).every((counts) => counts.length === 0)) return;
+  await tx.insert(tallyChanges).values({ userId, pushedAt, json: JSON.stringify(change) });
+}
