@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { fillEntry, saveEntry, type EntryInput } from './editor';
 import type { Phone } from './phone';
 
 /** The entry rows of the screen on top, or those that have `text`. */
@@ -16,10 +17,26 @@ export async function expectRegistrations(phone: Phone, registrations: string[])
   await expect.poll(shown).toEqual(registrations);
 }
 
-/** Starts and ends on the Logbook. */
+// These start and end on the Logbook.
+
 export async function deleteEntry(phone: Phone, registration: string) {
   await rowsOn(phone, registration).click();
   await phone.tap('Delete');
   await phone.answer('Delete');
   await phone.dismissToast(`${registration} deleted`);
+}
+
+export async function editEntry(phone: Phone, registration: string, change: EntryInput) {
+  await rowsOn(phone, registration).click();
+  await phone.tap('Edit');
+  await fillEntry(phone, change);
+  await saveEntry(phone);
+  await phone.tap('Back');
+}
+
+/** A browser has no pull to refresh, so this goes by Profile. */
+export async function syncByHand(phone: Phone) {
+  await phone.openTab('Profile');
+  await phone.tap(/^(Sync now|Retry)$/);
+  await phone.openTab('Logbook');
 }
