@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n/t';
+import { useToastStore } from '../store/toastStore';
 import { column, row, space } from '../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -15,6 +16,7 @@ interface Props {
 
 export default function ScreenHeader({ title, actions, isTab }: Props) {
   const navigation = useNavigation();
+  useFocusEffect(useCallback(() => useToastStore.setState({ besideBack: !isTab }), [isTab]));
   return (
     <View style={[styles.header, isTab && styles.tabHeader]}>
       {!isTab && (

@@ -3,13 +3,13 @@ import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToastStore } from '../store/toastStore';
 import { themedStyles } from '../theme/themedStyles';
-import { column, space } from '../theme/tokens';
+import { column, size, space } from '../theme/tokens';
 import Notice from './Notice';
 
 export default function ToastHost() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const toast = useToastStore((state) => state.toast);
+  const { toast, besideBack } = useToastStore();
 
   // iOS has no live regions.
   useEffect(() => {
@@ -23,7 +23,7 @@ export default function ToastHost() {
     action?.onPress();
   };
   return (
-    <View testID="toast" style={[styles.layer, { top }]}>
+    <View testID="toast" style={[styles.layer, besideBack && styles.besideBack, { top }]}>
       <Notice
         message={message}
         tone={tone}
@@ -36,13 +36,13 @@ export default function ToastHost() {
 }
 
 const useStyles = themedStyles((palette) => ({
-  // It stops short of Back, which must stay within reach straight after a save.
   layer: {
     position: 'absolute',
-    left: 52,
+    left: space.sm,
     right: space.sm,
     paddingTop: 6,
     pointerEvents: 'box-none',
   },
+  besideBack: { left: size.touch + space.sm },
   toast: { ...column, boxShadow: palette.shadow },
 }));

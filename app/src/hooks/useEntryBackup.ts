@@ -1,4 +1,5 @@
 import { connection } from '../api/connection';
+import { STAND_IN_USER_ID } from '../api/standIn/standInUserId';
 import { backupStateOf, type BackupState, type LocalEntry } from '../services/logbook/localEntry';
 import { useIsPro, useSession } from '../store/sessionStore';
 
@@ -6,7 +7,7 @@ import { useIsPro, useSession } from '../store/sessionStore';
 export type EntryBackup = BackupState | 'phoneOnly';
 
 export function useEntryBackup(entry: LocalEntry): EntryBackup {
-  const hasAccount = useSession(({ status }) => status === 'signedIn' || status === 'expired');
+  const hasAccount = useSession(({ status, user }) => (status === 'signedIn' || status === 'expired') && user?.id !== STAND_IN_USER_ID);
   // The API's stand-in keeps nothing.
   const hasBackup = hasAccount && !connection.adapter;
   const isPro = useIsPro();

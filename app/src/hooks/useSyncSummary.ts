@@ -1,6 +1,7 @@
-import { connection } from '../api/connection';
+import { STAND_IN_USER_ID } from '../api/standIn/standInUserId';
 import { t } from '../i18n/t';
 import type { SyncState } from '../services/sync/syncStatus';
+import { useSession } from '../store/sessionStore';
 import { useSyncStatus } from '../store/syncStore';
 
 export type ShownSyncState = SyncState | 'standIn';
@@ -20,8 +21,9 @@ const LOOKS = {
 /** The sync status, with the words, icon and tone that show it. */
 export function useSyncSummary() {
   const status = useSyncStatus();
+  const isStandIn = useSession(({ user }) => user?.id === STAND_IN_USER_ID);
   const state: ShownSyncState =
-    connection.adapter && status.state === 'backedUp' ? 'standIn' : status.state;
+    isStandIn && status.state === 'backedUp' ? 'standIn' : status.state;
   return { ...status, state, ...LOOKS[state], title: t(`sync.state.${state}`) };
 }
 

@@ -8,10 +8,16 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
+interface ToastState {
+  toast?: Toast;
+  /** The screen on show has a Back button, which must stay within reach straight after a save. */
+  besideBack: boolean;
+}
+
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
 
-export const useToastStore = create<{ toast?: Toast }>(() => ({}));
+export const useToastStore = create<ToastState>(() => ({ besideBack: false }));
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 

@@ -1,0 +1,90 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Modal } from 'react-native';
+import { renderScreen, renderWithProviders } from '../../../test/render';
+import { confirm } from '../../store/dialogStore';
+import AppText from '../AppText';
+import Button from '../Button';
+import CrashBoundary from '../CrashBoundary';
+import PickerSheet from '../PickerSheet';
+import ProLocked from '../ProLocked';
+import Screen from '../Screen';
+
+const FIELDS = ['Duxford', 'Fairford', 'Farnborough'];
+
+function FieldPicker({ onPick }) {
+  const [open, setOpen] = useState(true);
+  return (
+    <PickerSheet
+      visible={open}
+      title="Airfield"
+      searchLabel="Search airfields"
+      search={(query) => FIELDS.filter((name) => name.startsWith(query))}
+      describe={(name) => ({ key: name, title: name })}
+      onPick={onPick}
+      onClose={() => setOpen(false)}
+    />
+  );
+}
+
+it('ignores presses on a busy button', () => {
+  const onPress = jest.fn();
+  renderWithProviders(<Button busy label="Save" onPress={onPress} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Save', busy: true }));
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+it('picks the best match on Enter, and nothing when there is none', () => {
+  const onPick = jest.fn();
+  renderWithProviders(<FieldPicker onPick={onPick} />);
+  const search = screen.getByLabelText('Search airfields');
+  fireEvent(search, 'submitEditing');
+  fireEvent.changeText(search, 'Zz');
+  fireEvent(search, 'submitEditing');
+  expect(screen.getByText(/Nothing matches “Zz”/)).toBeOnTheScreen();
+
+  fireEvent.changeText(search, 'Fa');
+  fireEvent(search, 'submitEditing');
+  expect(onPick.mock.calls).toEqual([['Fairford']]);
+  expect(screen.queryByText('Airfield')).toBeNull();
+});
+
+it('asks from inside an open sheet, since iOS cannot present beside it', () => {
+  renderWithProviders(<FieldPicker onPick={jest.fn()} />);
+  const sheet = screen.UNSAFE_getByType(Modal);
+  act(() => void confirm({ title: 'Sure?', confirmLabel: 'Yes' }));
+  expect(screen.getAllByText('Sure?')).toHaveLength(1);
+  expect(within(sheet).getByText('Sure?')).toBeOnTheScreen();
+});
+
+it('leads from a locked screen to the Paywall, and back from its header', () => {
+  const Locked = () => (
+    <Screen title="Badges">
+      <ProLocked title="Badges are Pro" message="Earn them." />
+    </Screen>
+  );
+  const { currentRoute, navigation } = renderScreen('Badges', Locked);
+  fireEvent.press(screen.getByRole('button', { name: 'See Pro plans' }));
+  expect(currentRoute()?.name).toBe('Paywall');
+  act(() => navigation.goBack());
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(currentRoute()?.name).toBe('Tabs');
+});
+
+it('offers Retry after a crash', () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  let broken = true;
+  const Fragile = () => {
+    if (broken) throw new Error('Broken');
+    return <AppText>Mended</AppText>;
+  };
+  renderWithProviders(
+    <CrashBoundary>
+      <Fragile />
+    </CrashBoundary>,
+  );
+  broken = false;
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(screen.getByText('Mended')).toBeOnTheScreen();
+  logged.mockRestore();
+});
