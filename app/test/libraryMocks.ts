@@ -42,3 +42,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(72),
   };
 });
+
+// React Navigation's stack imports a deprecated module, which would warn in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+  __esModule: true,
+  default(key: string, message: string) {
+    if (key === 'interaction-manager-deprecated') return;
+    jest.requireActual('react-native/Libraries/Utilities/warnOnce').default(key, message);
+  },
+}));

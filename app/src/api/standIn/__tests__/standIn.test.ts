@@ -1,14 +1,14 @@
 import { badgesReplySchema } from '@spotting/core/wire/badges';
-import { entitlementSchema } from '@spotting/core/wire/billing';
 import { leaderboardSchema } from '@spotting/core/wire/leaderboard';
-import { serverConfigSchema } from '@spotting/core/wire/serverConfig';
 import { jwtDecode } from 'jwt-decode';
 import { accountsApi } from '../../accounts';
+import { billingApi } from '../../billing';
 import { createApiClient } from '../../client';
 import { fleetsApi } from '../../fleets';
 import { liveApi } from '../../live';
 import { locationsApi } from '../../locations';
 import { photosApi } from '../../photos';
+import { fetchServerConfig } from '../../serverConfig';
 import { syncApi } from '../../sync';
 import { cannedReplies, STAND_IN_TOKEN } from '../cannedReplies';
 import { standInAdapter } from '../standInAdapter';
@@ -26,7 +26,7 @@ it("has a reply for each of the app's calls, and the schemas accept every one", 
 
   // The client rejects any reply that fails its schema.
   await Promise.all([
-    client.call(serverConfigSchema, { url: '/config' }),
+    fetchServerConfig(client),
     accounts.signUp({ ...LOGIN, displayName: 'Anyone' }),
     accounts.signIn({ ...LOGIN, method: 'email' }),
     accounts.renew(),
@@ -34,14 +34,18 @@ it("has a reply for each of the app's calls, and the schemas accept every one", 
     accounts.resetPassword({ ...LOGIN, code: '12345678' }),
     accounts.changeProfile({ homeAirportIcao: 'EGLL' }),
     accounts.deleteAccount(),
-    client.call(entitlementSchema, { method: 'POST', url: '/billing/entitlement' }),
+    billingApi(client).entitlement(),
+    billingApi(client).redeem({ store: 'local', productId: 'pro_monthly' }),
     syncApi(client).pull({ limit: 100 }),
     syncApi(client).push({ entries: [{ id: ID }] }),
     photosApi(client).upload({ id: ID, entryId: ID }, new Blob([])),
     fleetsApi(client).airlines(),
     fleetsApi(client).fleet('BAW'),
     fleetsApi(client).track([{ airlineId: 'BAW', tracked: true, updatedAt: '2024-01-01T00:00:00Z' }]),
-    LIVE_CALLS
+    liveApi(client).flights('EGLL', { from: 0, to: 1 }),
+    locationsApi(client).list({ airportIcao: 'EGLL' }),
+    locationsApi(client).add({ id: ID, airportIcao: 'EGLL', name: 'Mound', lat: 51, lon: 0 }),
+    locationsApi(client).rate(ID, { stars: 4 }),
     client.call(badgesReplySchema, { url: '/badges' }),
     client.call(badgesReplySchema, { method: 'PUT', url: '/badges', data: { earned: [] } }),
     client.call(leaderboardSchema, { url: '/leaderboard' }),
