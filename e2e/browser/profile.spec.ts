@@ -121,7 +121,10 @@ test('each phone of a deleted account chooses whether to keep its entries', asyn
 });
 
 for (const theme of ['Dark', 'Light'] as const) {
-  test(`Profile and its screens are accessible in the ${theme} theme`, async ({ phone, server }) => {
+  test(`Profile and its screens are accessible in the ${theme} theme`, async ({
+    phone,
+    server,
+  }) => {
     await phone.signIn(await server.signUpPro());
     await phone.setTheme(theme);
     for (const [open, close] of [

@@ -41,7 +41,12 @@ test('a damaged part of the logbook is reported, and comes back from the backup'
     const database = await settled(indexedDB.open('spotting-logbook'));
     const values = database.transaction('values', 'readwrite').objectStore('values');
     const keys: string[] = await settled(values.getAllKeys());
-    await settled(values.put('[{"id":', keys.find((key) => key.includes('/entries/'))));
+    await settled(
+      values.put(
+        '[{"id":',
+        keys.find((key) => key.includes('/entries/')),
+      ),
+    );
   });
   await phone.page.reload();
 

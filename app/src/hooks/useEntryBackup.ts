@@ -7,7 +7,10 @@ import { useIsPro, useSession } from '../store/sessionStore';
 export type EntryBackup = BackupState | 'phoneOnly';
 
 export function useEntryBackup(entry: LocalEntry): EntryBackup {
-  const hasAccount = useSession(({ status, user }) => (status === 'signedIn' || status === 'expired') && user?.id !== STAND_IN_USER_ID);
+  const hasAccount = useSession(
+    ({ status, user }) =>
+      (status === 'signedIn' || status === 'expired') && user?.id !== STAND_IN_USER_ID,
+  );
   // The API's stand-in keeps nothing.
   const hasBackup = hasAccount && !connection.adapter;
   const isPro = useIsPro();

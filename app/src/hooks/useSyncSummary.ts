@@ -22,8 +22,7 @@ const LOOKS = {
 export function useSyncSummary() {
   const status = useSyncStatus();
   const isStandIn = useSession(({ user }) => user?.id === STAND_IN_USER_ID);
-  const state: ShownSyncState =
-    isStandIn && status.state === 'backedUp' ? 'standIn' : status.state;
+  const state: ShownSyncState = isStandIn && status.state === 'backedUp' ? 'standIn' : status.state;
   return { ...status, state, ...LOOKS[state], title: t(`sync.state.${state}`) };
 }
 

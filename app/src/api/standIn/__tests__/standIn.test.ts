@@ -41,7 +41,9 @@ it("has a reply for each of the app's calls, and the schemas accept every one", 
     photosApi(client).upload({ id: ID, entryId: ID }, new Blob([])),
     fleetsApi(client).airlines(),
     fleetsApi(client).fleet('BAW'),
-    fleetsApi(client).track([{ airlineId: 'BAW', tracked: true, updatedAt: '2024-01-01T00:00:00Z' }]),
+    fleetsApi(client).track([
+      { airlineId: 'BAW', tracked: true, updatedAt: '2024-01-01T00:00:00Z' },
+    ]),
     liveApi(client).flights('EGLL', { from: 0, to: 1 }),
     locationsApi(client).list({ airportIcao: 'EGLL' }),
     locationsApi(client).add({ id: ID, airportIcao: 'EGLL', name: 'Mound', lat: 51, lon: 0 }),
@@ -64,13 +66,17 @@ it.each([
   ['offline', 'unreachable'],
   ['error', 'unavailable'],
 ])('fails every call when set to %s', async (mode, failure) => {
-  await expect(accountsApi(clientOf(standInAdapter(mode))).renew()).rejects.toMatchObject({ failure });
+  await expect(accountsApi(clientOf(standInAdapter(mode))).renew()).rejects.toMatchObject({
+    failure,
+  });
 });
 
 it('answers late when set to slow', async () => {
   jest.useFakeTimers();
   const answered = jest.fn();
-  void accountsApi(clientOf(standInAdapter('slow'))).renew().then(answered);
+  void accountsApi(clientOf(standInAdapter('slow')))
+    .renew()
+    .then(answered);
   await jest.advanceTimersByTimeAsync(3000);
   expect(answered).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(2000);
