@@ -86,6 +86,17 @@ export class Phone {
   async setTheme(name: 'Dark' | 'Light' | 'System') {
     await this.openTab('Profile');
     await this.page.getByRole('radio', { name }).click();
+    await expect.poll(() => this.stored('preferences')).toContain(name.toLowerCase());
+  }
+
+  /** What the app has stored under a key. */
+  stored(key: string) {
+    return this.page.evaluate(async (key) => {
+      const settled = (request: IDBRequest) =>
+        new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const database = await settled(indexedDB.open('spotting-logbook'));
+      return (await settled(database.transaction('values').objectStore('values').get(key))) ?? '';
+    }, key);
   }
 
   /** Airplane mode. The page cannot be reloaded meanwhile; `blockApi` allows that. */

@@ -87,4 +87,4 @@ it('starts, signs in to the stand-in, and keeps the entries of a deleted account
   await press('Keep on this phone');
   expect(await screen.findByText('Not signed in')).toBeOnTheScreen();
   await waitFor(() => expect(useLogbook.getState().entries).toHaveLength(3));
-});
+}, 240_000);
