@@ -5,7 +5,7 @@ export const fleets = {
   'fleets.caught': '{{caught}} of {{size}}',
   'fleets.counts': '{{spotted}} spotted · {{flown}} flown',
   'fleets.rowLabel':
-    '{{name}}, {{percent}}, {{caught}} of {{size}}, {{spotted}} spotted, {{flown}} flown',
+    '{{name}}, {{percent}}, {{spotted}} spotted · {{flown}} flown, {{caught}} of {{size}}',
   'fleets.progressOf': '{{name}} progress',
   'fleets.track': 'Track {{name}}',
   'fleets.untrack': 'Stop tracking {{name}}',

@@ -11,6 +11,7 @@ import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFleetStore } from '../../store/fleetStore';
 import { space } from '../../theme/tokens';
+import { aircraftTypeLabel } from '../../utils/referenceNames';
 import AircraftSheet from './AircraftSheet';
 import FleetSummary from './FleetSummary';
 import { gridRows, type GridRow } from './gridRows';
@@ -19,6 +20,8 @@ import TrackButton from './TrackButton';
 import TypeChips from './TypeChips';
 import TypeHeading from './TypeHeading';
 import { useSightings } from './useSightings';
+
+const byName = (a: string, b: string) => (aircraftTypeLabel(a) < aircraftTypeLabel(b) ? -1 : 1);
 
 function NoAircraft() {
   return <StateCard icon="plane" title={t('fleets.empty')} message={t('fleets.emptyHint')} />;
@@ -30,21 +33,18 @@ function FleetGrid({ fleet }: { fleet: PackedFleet }) {
   const [opened, setOpened] = useState<FleetAircraft>();
 
   const aircraft = useMemo(() => unpackAircraft(fleet), [fleet]);
-  const { overall, byType } = useMemo(
-    () => fleetProgress(fleet.packed, seen.sightings),
-    [fleet, seen],
-  );
+  const { overall, byType } = useMemo(() => {
+    const progress = fleetProgress(fleet.packed, seen.sightings);
+    return { ...progress, byType: new Map([...progress.byType].sort(([a], [b]) => byName(a, b))) };
+  }, [fleet, seen]);
   // A newer list may no longer have the chosen type.
   const shownType = chosenType && byType.has(chosenType) ? chosenType : undefined;
   const columns = useTileColumns(aircraft);
-  const rows = useMemo(
-    () =>
-      gridRows(
-        aircraft.filter((one) => !shownType || one.aircraftTypeCode === shownType),
-        columns,
-      ),
-    [aircraft, shownType, columns],
-  );
+  const rows = useMemo(() => {
+    if (!shownType) return gridRows(aircraft, [...byType.keys()], columns);
+    const ofType = aircraft.filter((one) => one.aircraftTypeCode === shownType);
+    return gridRows(ofType, [shownType], columns);
+  }, [aircraft, byType, shownType, columns]);
 
   const renderRow = ({ item }: { item: GridRow }) => {
     if (item.kind === 'tiles') {

@@ -13,12 +13,15 @@ function tileRows(aircraft: FleetAircraft[], columns: number): GridRow[] {
   );
 }
 
-/** A heading and its tiles for each type, then the stored aircraft. */
-export function gridRows(aircraft: FleetAircraft[], columns: number): GridRow[] {
+/** A heading and its tiles for each of these types, then the stored aircraft. */
+export function gridRows(
+  aircraft: FleetAircraft[],
+  typeCodes: string[],
+  columns: number,
+): GridRow[] {
   const active = aircraft.filter(({ status }) => status === 'active');
   const stored = aircraft.filter(({ status }) => status === 'stored');
-  const typeCodes = new Set(active.map(({ aircraftTypeCode }) => aircraftTypeCode));
-  const rows = [...typeCodes].flatMap((typeCode): GridRow[] => [
+  const rows = typeCodes.flatMap((typeCode): GridRow[] => [
     { kind: 'type', key: `type ${typeCode}`, typeCode },
     ...tileRows(
       active.filter(({ aircraftTypeCode }) => aircraftTypeCode === typeCode),
