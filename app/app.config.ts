@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID ?? 'org.example.spottinglogbook';
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 const NIGHT_NAVY = '#0d1527';
 
 const config: ExpoConfig = {
@@ -30,6 +32,12 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', themeColor: NIGHT_NAVY, favicon: './assets/favicon.png' },
+  extra: {
+    hasGoogleMapsKey: {
+      android: Boolean(androidGoogleMapsApiKey),
+      ios: Boolean(iosGoogleMapsApiKey),
+    },
+  },
   plugins: [
     './plugins/withLargeStorage',
     '@react-native-community/datetimepicker',
@@ -37,6 +45,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: NIGHT_NAVY },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

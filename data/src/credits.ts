@@ -46,6 +46,12 @@ export const credits: readonly Credit[] = [
     url: npmPage('@squawk/icao-registry-data'),
   },
   {
+    subject: 'The world map in a browser',
+    source: 'Natural Earth, through world-atlas',
+    licence: 'Public domain (data), ISC (package)',
+    url: npmPage('world-atlas'),
+  },
+  {
     subject: 'Aircraft types, closed airports, short names and the other starter fleets',
     source: 'Model-compiled for this app',
     licence: 'Part of this app',

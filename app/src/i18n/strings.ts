@@ -2,8 +2,10 @@ import { auth } from './en/auth';
 import { common } from './en/common';
 import { fleets } from './en/fleets';
 import { editor } from './en/editor';
+import { live } from './en/live';
 import { logbook } from './en/logbook';
 import { paywall } from './en/paywall';
+import { map } from './en/map';
 import { pickers } from './en/pickers';
 import { profile } from './en/profile';
 import { shell } from './en/shell';
@@ -15,8 +17,10 @@ export const STRINGS = {
   ...common,
   ...fleets,
   ...editor,
+  ...live,
   ...logbook,
   ...paywall,
+  ...map,
   ...pickers,
   ...profile,
   ...shell,

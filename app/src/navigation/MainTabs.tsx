@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import FleetsScreen from '../screens/fleets/FleetsScreen';
+import LiveScreen from '../screens/live/LiveScreen';
 import LogbookScreen from '../screens/logbook/LogbookScreen';
+import MapScreen from '../screens/map/MapScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
 import { inertWhenCovered } from './InertWhenCovered';
 import type { TabRoutes } from './routes';
@@ -18,6 +20,8 @@ export default function MainTabs() {
     >
       <Tab.Screen name="Logbook" component={LogbookScreen} />
       <Tab.Screen name="Fleets" component={FleetsScreen} />
+      <Tab.Screen name="Live" component={LiveScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

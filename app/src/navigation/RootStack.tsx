@@ -1,6 +1,7 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import FleetDetailScreen from '../screens/fleets/FleetDetailScreen';
 import EntryEditorScreen from '../screens/editor/EntryEditorScreen';
+import LocationsScreen from '../screens/locations/LocationsScreen';
 import ConflictsScreen from '../screens/logbook/ConflictsScreen';
 import EntryDetailScreen from '../screens/logbook/EntryDetailScreen';
 import RecentlyDeletedScreen from '../screens/logbook/RecentlyDeletedScreen';
@@ -36,6 +37,7 @@ export default function RootStack() {
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
+      <Stack.Screen name="Locations" component={LocationsScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="EmailSignIn" component={EmailSignInScreen} />
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />

@@ -25,6 +25,8 @@ export interface Palette {
   /** Behind and over a photo, the same in both schemes. */
   photoBackdrop: string;
   onPhoto: string;
+  /** The browser's own world map. */
+  map: { sea: string; land: string; border: string };
   tones: Record<Tone, Ink>;
   fleet: Record<FleetColor, Ink>;
 }
@@ -66,6 +68,7 @@ export const PALETTES: Record<Scheme, Palette> = {
     success: '#22c55e',
     error: '#f87171',
     shadow: '0 6px 16px rgba(0, 0, 0, 0.45)',
+    map: { sea: '#091020', land: '#1f2e50', border: '#3a4f7a' },
     ...withTones(darkTones),
   },
   light: {
@@ -80,6 +83,7 @@ export const PALETTES: Record<Scheme, Palette> = {
     success: '#15803d',
     error: '#b91c1c',
     shadow: '0 6px 16px rgba(17, 24, 39, 0.18)',
+    map: { sea: '#d3e2f2', land: '#ffffff', border: '#b4bfcd' },
     ...withTones(lightTones),
   },
 };

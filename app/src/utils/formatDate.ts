@@ -8,6 +8,9 @@ const calendarDay = (iso: string) => dayjs(`${iso.slice(0, 10)}T12:00:00`);
 /** "8 Sep 2024", from a day or an ISO time. */
 export const formatDate = (iso: string): string => calendarDay(iso).format('D MMM YYYY');
 
+/** "Sun". */
+export const formatWeekday = (iso: string): string => calendarDay(iso).format('ddd');
+
 /** "23:30", the wall-clock time at the place. */
 export const formatTime = (iso: string): string => iso.slice(11, 16);
 

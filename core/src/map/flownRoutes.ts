@@ -48,3 +48,15 @@ export function routesThrough(routes: readonly FlownRoute[], area: MapArea): Flo
   const reach = area.radius * RADIANS_PER_DEGREE;
   return routes.filter(({ arc }) => angleToArc(arc, centre) <= reach);
 }
+
+/** Each is a native view of 64 points on a phone. */
+export const MAX_ROUTES_DRAWN = 400;
+
+/** All the routes if they are few enough, and otherwise the most flown of those in the area. */
+export const routesToDraw = (
+  routes: readonly FlownRoute[],
+  area: MapArea,
+): readonly FlownRoute[] =>
+  routes.length <= MAX_ROUTES_DRAWN
+    ? routes
+    : routesThrough(routes, area).slice(0, MAX_ROUTES_DRAWN);

@@ -1,4 +1,5 @@
 import type { IconName } from '../../components/Icon';
+import { t } from '../../i18n/t';
 
 interface ProfileLink {
   route: 'Badges' | 'Leaderboard' | 'Locations' | 'Import' | 'Export';
@@ -7,4 +8,6 @@ interface ProfileLink {
 }
 
 /** The screens that Profile leads to, in the order shown. */
-export const PROFILE_LINKS: ProfileLink[] = [];
+export const PROFILE_LINKS: ProfileLink[] = [
+  { route: 'Locations', icon: 'binoculars', label: t('locations.title') },
+];

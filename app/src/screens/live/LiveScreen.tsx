@@ -1,0 +1,21 @@
+import ProLocked from '../../components/ProLocked';
+import Screen from '../../components/Screen';
+import SignInNeeded from '../../components/SignInNeeded';
+import { t } from '../../i18n/t';
+import { useIsPro, useSession } from '../../store/sessionStore';
+import LiveBoard from './LiveBoard';
+
+export default function LiveScreen() {
+  const isPro = useIsPro();
+  const isSignedIn = useSession(({ status }) => status === 'signedIn');
+  if (isPro && isSignedIn) return <LiveBoard />;
+  return (
+    <Screen title={t('tabs.Live')}>
+      {isPro ? (
+        <SignInNeeded title={t('live.signIn')} />
+      ) : (
+        <ProLocked title={t('live.locked')} message={t('live.lockedDetail')} />
+      )}
+    </Screen>
+  );
+}

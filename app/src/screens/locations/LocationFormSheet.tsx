@@ -1,0 +1,40 @@
+import type { ComponentProps, ReactNode } from 'react';
+import Notice from '../../components/Notice';
+import Sheet from '../../components/Sheet';
+import SubmitButton from '../../components/SubmitButton';
+import { t } from '../../i18n/t';
+import { confirm } from '../../store/dialogStore';
+import { useNetwork } from '../../store/networkStore';
+
+interface Props extends ComponentProps<typeof SubmitButton> {
+  title: string;
+  /** Closing then asks first. */
+  hasUnsavedText: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A sheet with a small form that only the server can save. */
+export default function LocationFormSheet(props: Props) {
+  const { title, hasUnsavedText, onClose, children, label, form } = props;
+  const online = useNetwork((network) => network.online);
+  const mayDiscard = () =>
+    confirm({
+      title: t('locations.discard'),
+      confirmLabel: t('locations.discardIt'),
+      cancelLabel: t('locations.keepEditing'),
+      destructive: true,
+    });
+  const close = async () => {
+    if (!hasUnsavedText || (await mayDiscard())) onClose();
+  };
+  return (
+    <Sheet visible title={title} onClose={close}>
+      {children}
+      {!online && !form.error && (
+        <Notice tone="neutral" icon="wifi" message={t('locations.offline')} />
+      )}
+      <SubmitButton label={label} form={form} />
+    </Sheet>
+  );
+}

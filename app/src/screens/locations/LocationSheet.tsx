@@ -1,0 +1,56 @@
+import { ratingSchema, type SpottingLocation } from '@spotting/core/wire/locations';
+import { z } from 'zod';
+import AppText from '../../components/AppText';
+import TextField from '../../components/TextField';
+import { useForm } from '../../hooks/useForm';
+import { rateLocation } from '../../hooks/useLocations';
+import { t } from '../../i18n/t';
+import { showToast } from '../../store/toastStore';
+import { airportLabel } from '../../utils/referenceNames';
+import CommunityRating from './CommunityRating';
+import LocationFormSheet from './LocationFormSheet';
+import StarPicker from './StarPicker';
+
+const formSchema = ratingSchema.extend({ stars: z.coerce.number().pipe(ratingSchema.shape.stars) });
+
+interface Props {
+  location: SpottingLocation;
+  onClose: () => void;
+}
+
+/** It stays open after a rating, to show the new average. */
+export default function LocationSheet({ location, onClose }: Props) {
+  const { id, name, airportIcao, avgRating, ratingCount, myRating } = location;
+  const saved = { stars: `${myRating?.stars ?? 0}`, note: myRating?.note ?? '' };
+  const form = useForm(saved, formSchema, async (rating) => {
+    await rateLocation(id, rating);
+    showToast({ message: t('locations.ratingSaved') });
+  });
+  const stars = form.field('stars');
+  return (
+    <LocationFormSheet
+      title={name}
+      label={t('locations.saveRating')}
+      form={form}
+      hasUnsavedText={form.values.note.trim() !== saved.note}
+      onClose={onClose}
+    >
+      <AppText variant="small" color="muted">
+        {airportLabel(airportIcao)}
+      </AppText>
+      <CommunityRating avgRating={avgRating} ratingCount={ratingCount} />
+      <StarPicker
+        label={t('locations.yourRating')}
+        value={Number(stars.value)}
+        error={stars.error}
+        onChange={(count) => stars.onChangeText(`${count}`)}
+      />
+      <TextField
+        label={t('locations.note')}
+        hint={t('locations.noteHint')}
+        multiline
+        {...form.field('note')}
+      />
+    </LocationFormSheet>
+  );
+}

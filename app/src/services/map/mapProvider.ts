@@ -1,0 +1,14 @@
+import Constants, { ExecutionEnvironment } from 'expo-constants';
+import { Platform } from 'react-native';
+
+/** Who draws this build's map. On Android, Google's view ends the app if it has no key. */
+export function mapProvider(): 'google' | 'apple' | 'browser' | undefined {
+  if (Platform.OS === 'web') return 'browser';
+  // Expo Go has its own key on Android, and no Google map on iOS.
+  const hasKey =
+    Constants.executionEnvironment === ExecutionEnvironment.StoreClient
+      ? Platform.OS === 'android'
+      : Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS] === true;
+  if (hasKey) return 'google';
+  return Platform.OS === 'ios' ? 'apple' : undefined;
+}

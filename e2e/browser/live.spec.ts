@@ -1,0 +1,111 @@
+import { starterFleet } from '@spotting/data/starterFleets';
+import { listing, sourceTime, startFlightSource } from '../../server/test/flightSource';
+import { pick, picker, saveEntry } from './support/editor';
+import { expect, test } from './support/fixtures';
+import type { Phone } from './support/phone';
+
+const withSource = test.extend<object, { source: Awaited<ReturnType<typeof startFlightSource>> }>({
+  source: [
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, use) => {
+      const source = await startFlightSource();
+      await use(source);
+      source.close();
+    },
+    { scope: 'worker' },
+  ],
+  serverEnv: [({ source }, use) => use(source.env), { scope: 'worker' }],
+});
+
+const flights = (phone: Phone) => phone.button(/^\d\d:\d\d /);
+
+async function openLive(phone: Phone, icao: string) {
+  await phone.openTab('Live');
+  await pick(phone, 'Airport', icao);
+}
+
+withSource(
+  'check 6: tapping a departure opens the editor filled in, in airport time',
+  async ({ phone, server, source }) => {
+    const aircraft = starterFleet('BAW')!.aircraft.find((it) => it.aircraftTypeCode === 'A319')!;
+    const departure = listing('departures', 45, {
+      number: 'BA 431',
+      airline: { name: 'British Airways', icao: 'BAW' },
+      aircraft: { reg: aircraft.registrationDisplay, model: 'Airbus A319' },
+    });
+    source.listings = [departure, listing('arrivals', 20)];
+    await phone.signIn(await server.signUpPro());
+    await openLive(phone, 'FAOR');
+    await expect(phone.text('Flight data by')).toBeVisible();
+    await expect(phone.text('Sample data')).toBeHidden();
+    await phone.expectAccessible();
+
+    await phone.page.getByRole('radio', { name: 'Arrivals' }).click();
+    await expect(flights(phone)).toHaveText([/FR1020.*from Dublin/]);
+    await phone.page.getByRole('radio', { name: 'Departures' }).click();
+    await phone.tap(/BA431/);
+
+    await expect(phone.field('Registration')).toHaveValue(aircraft.registrationDisplay);
+    await expect(phone.field('Flight number')).toHaveValue('BA431');
+    await expect(picker(phone, 'Airline')).toContainText('British Airways');
+    await expect(picker(phone, 'Type')).toContainText('A319');
+    await expect(picker(phone, 'Airport')).toContainText('JNB');
+    await saveEntry(phone);
+    await phone.openTab('Logbook');
+    await expect(phone.text(sourceTime(departure.at).local.slice(11, 16))).toBeVisible();
+  },
+);
+
+withSource('a refusal by the source is explained', async ({ phone, server, source }) => {
+  source.failure = { status: 429 };
+  await phone.signIn(await server.signUpPro());
+  await openLive(phone, 'EHAM');
+  await expect(phone.text('Live data unavailable, try again shortly')).toBeVisible();
+
+  source.reset();
+  await pick(phone, 'Airport', 'EKRK');
+  await expect(phone.text('No departures listed')).toBeVisible();
+});
+
+test('the last result outlasts an error and a restart, for 5 minutes', async ({
+  phone,
+  server,
+}) => {
+  await phone.page.clock.install();
+  await phone.signIn(await server.signUpPro());
+  await openLive(phone, 'EGLL');
+  await expect(phone.text('Sample data: these are not real flights.')).toBeVisible();
+
+  await phone.page.route('**/live?*', (route) => route.fulfill({ status: 503 }));
+  await phone.page.clock.fastForward('04:00');
+  await phone.page.reload();
+  await phone.openTab('Live');
+  await expect(phone.text('Live data unavailable, try again shortly')).toBeVisible();
+  await expect(flights(phone)).not.toHaveCount(0);
+
+  await phone.page.clock.fastForward('01:01');
+  await expect(flights(phone)).toHaveCount(0);
+  await phone.page.unrouteAll();
+  await phone.tap('Retry');
+  await expect(flights(phone)).not.toHaveCount(0);
+});
+
+test('offline, Live says so, and loads when the connection returns', async ({ phone, server }) => {
+  await phone.signIn(await server.signUpPro());
+  await phone.setOffline(true);
+  await openLive(phone, 'EGLL');
+  await expect(phone.text('Live flights need a connection')).toBeVisible();
+  await phone.setOffline(false);
+  await expect(flights(phone)).not.toHaveCount(0);
+});
+
+test('Live and Map are locked without Pro, and lead to the Paywall', async ({ phone, server }) => {
+  await phone.signIn(await server.signUp());
+  for (const tab of ['Live', 'Map'] as const) {
+    await phone.openTab(tab);
+    await expect(phone.text(/part of Pro/)).toBeVisible();
+    await phone.tap('See Pro plans');
+    await expect(phone.button(/^Restore/)).toBeVisible();
+    await phone.tap('Back');
+  }
+});
