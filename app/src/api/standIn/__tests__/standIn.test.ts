@@ -1,16 +1,13 @@
 import { badgesReplySchema } from '@spotting/core/wire/badges';
 import { leaderboardSchema } from '@spotting/core/wire/leaderboard';
-import { liveFlightsSchema } from '@spotting/core/wire/live';
-import {
-  locationsSchema,
-  ratingSummarySchema,
-  spottingLocationSchema,
-} from '@spotting/core/wire/locations';
+import { liveWindowAt } from '@spotting/core/live/liveWindow';
 import { jwtDecode } from 'jwt-decode';
 import { accountsApi } from '../../accounts';
 import { billingApi } from '../../billing';
 import { createApiClient } from '../../client';
 import { fleetsApi } from '../../fleets';
+import { liveApi } from '../../live';
+import { locationsApi } from '../../locations';
 import { photosApi } from '../../photos';
 import { fetchServerConfig } from '../../serverConfig';
 import { syncApi } from '../../sync';
@@ -48,18 +45,10 @@ it("has a reply for each of the app's calls, and the schemas accept every one", 
     fleetsApi(client).track([
       { airlineId: 'BAW', tracked: true, updatedAt: '2024-01-01T00:00:00Z' },
     ]),
-    client.call(liveFlightsSchema.min(1), { url: '/live', params: { icao: 'EGLL' } }),
-    client.call(locationsSchema, { url: '/locations', params: { airportIcao: 'EGLL' } }),
-    client.call(spottingLocationSchema, {
-      method: 'POST',
-      url: '/locations',
-      data: { id: ID, airportIcao: 'EGLL', name: 'Mound', lat: 51, lon: 0 },
-    }),
-    client.call(ratingSummarySchema, {
-      method: 'PUT',
-      url: `/locations/${ID}/rating`,
-      data: { stars: 4 },
-    }),
+    liveApi(client).flights('EGLL', liveWindowAt(Date.now())),
+    locationsApi(client).list({ airportIcao: 'EGLL' }),
+    locationsApi(client).add({ id: ID, airportIcao: 'EGLL', name: 'Mound', lat: 51, lon: 0 }),
+    locationsApi(client).rate(ID, { stars: 4 }),
     client.call(badgesReplySchema, { url: '/badges' }),
     client.call(badgesReplySchema, { method: 'PUT', url: '/badges', data: { earned: [] } }),
     client.call(leaderboardSchema, { url: '/leaderboard' }),
