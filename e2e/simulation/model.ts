@@ -35,6 +35,12 @@ export class ModelEntry {
 
   /** Each of these has to be the entry, or be on offer as a lost edit. */
   get unreplacedSayings() {
-    return this.saves.filter((save) => !this.replaced.has(save.label)).map((save) => save.saying);
+    const replaced = this.saves.filter((save) => this.replaced.has(save.label));
+    // Two phones may save the same thing, as when both restore. Replacing the later replaces both.
+    return this.saves
+      .filter(
+        ({ saying, stamp }) => !replaced.some((one) => one.saying === saying && one.stamp >= stamp),
+      )
+      .map((save) => save.saying);
   }
 }

@@ -35,7 +35,7 @@ const switchAccount: Action = async (world, phone) => {
 };
 
 const backUpServer: Action = async (world) => {
-  world.restoreBackup = await backUpAccount(world.server.db, world.accounts[0].id);
+  world.restoreBackup = await backUpAccount(world.server, world.accounts[0].id);
 };
 
 const restoreServer: Action = async (world) => {

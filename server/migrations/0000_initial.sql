@@ -227,4 +227,4 @@ CREATE INDEX "standings_by_aircraft" ON "standings" USING btree ("aircraft_count
 CREATE INDEX "standings_by_airlines" ON "standings" USING btree ("airline_count" DESC NULLS FIRST,"user_id");--> statement-breakpoint
 CREATE INDEX "standings_by_streak" ON "standings" USING btree ("best_streak" DESC NULLS FIRST,"user_id");--> statement-breakpoint
 CREATE INDEX "standings_by_badges" ON "standings" USING btree ("badge_count" DESC NULLS FIRST,"user_id");--> statement-breakpoint
-CREATE INDEX "entries_by_seq" ON "entries" USING btree ("user_id","seq");
+CREATE INDEX "entries_by_seq" ON "entries" USING btree ("user_id","seq") WHERE seq > 0;

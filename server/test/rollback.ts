@@ -4,8 +4,8 @@ import type { Database } from '../src/db/database';
 const TABLES = ['entries', 'sync_heads', 'sync_history', 'photos'];
 
 /** Copies one account's synced rows, and returns the way to put that copy back. */
-export async function backUpAccount(db: Database, userId: string) {
-  const copies = await db.transaction(async (tx) => {
+export async function backUpAccount(server: { db: Database }, userId: string) {
+  const copies = await server.db.transaction(async (tx) => {
     await tx.execute(sql`select from sync_heads where user_id = ${userId} for update`);
     const rows: string[] = [];
     for (const table of TABLES) {
@@ -17,7 +17,7 @@ export async function backUpAccount(db: Database, userId: string) {
     return rows;
   });
   return () =>
-    db.transaction(async (tx) => {
+    server.db.transaction(async (tx) => {
       for (const [index, name] of TABLES.entries()) {
         const table = sql.identifier(name);
         await tx.execute(sql`delete from ${table} where user_id = ${userId}`);

@@ -7,7 +7,7 @@ import { entries } from './tables';
 const MAX_PAGE_BYTES = 8 * 1024 * 1024;
 
 export async function readEntries(db: Database, userId: string, ids: string[]) {
-  // One index probe an id, whatever the planner believes of the size of this logbook.
+  // A subquery and not a join, so that it is one index probe an id.
   const { rows } = await db.execute<{ json: string | null }>(sql`
     select string_agg((select json from entries where user_id = ${userId} and id = wanted), ',') as json
     from unnest(${uuidArray(ids)}) as wanted`);

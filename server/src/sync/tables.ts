@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerId } from '../accounts/tables';
 
@@ -15,7 +16,11 @@ export const entries = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
-    index('entries_by_seq').on(table.userId, table.seq),
+    // Always true. It keeps a planner that thinks this logbook small from using the index to find
+    // ids, which would make a first backup quadratic.
+    index('entries_by_seq')
+      .on(table.userId, table.seq)
+      .where(sql`seq > 0`),
   ],
 );
 

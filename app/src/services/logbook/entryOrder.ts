@@ -18,14 +18,30 @@ function placeOf(entry: LocalEntry, ordered: readonly LocalEntry[], from: number
   return low;
 }
 
-/** A new list with `changes` applied. Only the changed entries are sorted. */
-export function reorder(ordered: readonly LocalEntry[], changes: EntryChange[]): LocalEntry[] {
-  const arriving = new Set<LocalEntry>();
-  const leaving = new Set<LocalEntry>();
+/** Maps each changed entry's latest version to the one that is in the list, if any is. */
+function netChanges(changes: EntryChange[]): Map<LocalEntry, LocalEntry | undefined> {
+  const listedBefore = new Map<LocalEntry, LocalEntry | undefined>();
   for (const { before, after } of changes) {
-    if (before && !before.deletedAt && !arriving.delete(before)) leaving.add(before);
-    if (!after.deletedAt) arriving.add(after);
+    const first = before && listedBefore.has(before) ? listedBefore.get(before) : before;
+    if (before) listedBefore.delete(before);
+    listedBefore.set(after, first?.deletedAt ? undefined : first);
   }
+  return listedBefore;
+}
+
+/** A new list with `changes` applied. Only entries that arrive or move are sorted. */
+export function reorder(ordered: readonly LocalEntry[], changes: EntryChange[]): LocalEntry[] {
+  const inPlace = new Map<LocalEntry, LocalEntry>();
+  const leaving = new Set<LocalEntry>();
+  const arriving: LocalEntry[] = [];
+  netChanges(changes).forEach((before, after) => {
+    if (before && !after.deletedAt && newestFirst(before, after) === 0) {
+      inPlace.set(before, after);
+      return;
+    }
+    if (before) leaving.add(before);
+    if (!after.deletedAt) arriving.push(after);
+  });
 
   const result: LocalEntry[] = [];
   let next = 0;
@@ -38,5 +54,5 @@ export function reorder(ordered: readonly LocalEntry[], changes: EntryChange[]):
     else result.push(entry);
   }
   copyUpTo(ordered.length);
-  return result;
+  return inPlace.size > 0 ? result.map((entry) => inPlace.get(entry) ?? entry) : result;
 }

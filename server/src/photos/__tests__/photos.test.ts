@@ -75,7 +75,7 @@ describe('uploading', () => {
     await upload(user, { id: early, entryId: entry.id });
     expect((await push(user, entry)).missingPhotoIds).toEqual([late]);
 
-    const restore = await backUpAccount(server.db, user.id);
+    const restore = await backUpAccount(server, user.id);
     const { mark } = (await upload(user, { id: late, entryId: entry.id })).body;
     expect((await push(user, entry)).missingPhotoIds).toEqual([]);
     await restore();

@@ -104,7 +104,7 @@ describe('a server that went back in time', () => {
   it('answers reset to a lost cursor or mark, even once its counter has passed them', async () => {
     const user = await server.signUpPro();
     const before = await push(user, [sampleEntry()]);
-    const restore = await backUpAccount(server.db, user.id);
+    const restore = await backUpAccount(server, user.id);
     const lost = await push(user, [sampleEntry()], { since: before.cursor });
     await restore();
     await push(user, [sampleEntry()]);
