@@ -1,4 +1,5 @@
 import { auth } from './en/auth';
+import { badges } from './en/badges';
 import { common } from './en/common';
 import { fleets } from './en/fleets';
 import { editor } from './en/editor';
@@ -14,6 +15,7 @@ import { syncStatus } from './en/syncStatus';
 /** One file per feature, each with its own key prefix and declared `as const`. */
 export const STRINGS = {
   ...auth,
+  ...badges,
   ...common,
   ...fleets,
   ...editor,

@@ -8,6 +8,8 @@ import RecentlyDeletedScreen from '../screens/logbook/RecentlyDeletedScreen';
 import EmailSignInScreen from '../screens/auth/EmailSignInScreen';
 import PasswordResetScreen from '../screens/auth/PasswordResetScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import BadgesScreen from '../screens/badges/BadgesScreen';
+import LeaderboardScreen from '../screens/leaderboard/LeaderboardScreen';
 import AboutScreen from '../screens/profile/AboutScreen';
 import EditProfileScreen from '../screens/profile/EditProfileScreen';
 import PaywallScreen from '../screens/paywall/PaywallScreen';
@@ -34,6 +36,8 @@ export default function RootStack() {
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="Conflicts" component={ConflictsScreen} />
       <Stack.Screen name="FleetDetail" component={FleetDetailScreen} />
+      <Stack.Screen name="Badges" component={BadgesScreen} />
+      <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -1,6 +1,7 @@
 import { becomeOnlyWriter } from '../services/logbook/writerLock';
 import { watchSyncTriggers } from '../services/sync/syncTriggers';
 import { followSession, reportLoadFailure } from './activeLogbook';
+import { watchBadges } from './badgeStore';
 import { useLogbook } from './logbookStore';
 import { useNetwork } from './networkStore';
 import { getIsPro, loadSession, useSession } from './sessionStore';
@@ -36,6 +37,7 @@ export async function startApp(): Promise<void> {
   if (!isWatching) {
     isWatching = true;
     watchSession();
+    watchBadges();
     watchSyncTriggers({
       onChanceToSync: () => void syncNow(),
       onConnectivity: (online) => useNetwork.setState({ online }),

@@ -9,8 +9,8 @@ export function badgesReached(candidates: readonly BadgeDef[], totals: BadgeTota
   return candidates.filter(({ metric, threshold }) => valueOf(metric) >= threshold);
 }
 
-export function fleetShares(fleets: readonly PackedFleet[], sightings: Sightings): Share[][] {
-  return fleets.map(({ packed }) =>
-    [...fleetProgress(packed, sightings).byType.values()].map(progressTotals),
-  );
-}
+/** A share for each type of one fleet. */
+export const fleetShares = (
+  { packed }: Pick<PackedFleet, 'packed'>,
+  sightings: Sightings,
+): Share[] => [...fleetProgress(packed, sightings).byType.values()].map(progressTotals);

@@ -9,5 +9,7 @@ interface ProfileLink {
 
 /** The screens that Profile leads to, in the order shown. */
 export const PROFILE_LINKS: ProfileLink[] = [
+  { route: 'Badges', icon: 'medal', label: t('badges.title') },
+  { route: 'Leaderboard', icon: 'trophy', label: t('leaderboard.title') },
   { route: 'Locations', icon: 'binoculars', label: t('locations.title') },
 ];

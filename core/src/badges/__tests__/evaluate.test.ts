@@ -26,8 +26,8 @@ function totalsOf(count: number, vary: (n: number) => object, packed: string[] =
       ...vary(n),
     })),
   );
-  const fleets = packed.map((list): any => ({ packed: list }));
-  return { tally, fleets: fleetShares(fleets, tally.registrations), catalog };
+  const fleets = packed.map((list) => fleetShares({ packed: list }, tally.registrations));
+  return { tally, fleets, catalog };
 }
 
 const titlesOf = (...given: Parameters<typeof totalsOf>) =>

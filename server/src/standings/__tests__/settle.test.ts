@@ -50,7 +50,7 @@ it('gives the figures of a fresh count of the synced entries', { timeout: 120_00
       for (const [at, { entries, read }] of steps.entries()) {
         await user.post('/sync', { entries });
         const tally = new LogbookTally((await user.get('/sync')).body.entries);
-        const fleets = fleetShares(packedStarterFleets, tally.registrations);
+        const fleets = packedStarterFleets.map((fleet) => fleetShares(fleet, tally.registrations));
         for (const { id } of badgesReached(BADGE_DEFINITIONS, { tally, fleets, catalog })) {
           earned.add(id);
           everEarned.add(id);

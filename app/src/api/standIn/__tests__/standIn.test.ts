@@ -1,13 +1,13 @@
-import { badgesReplySchema } from '@spotting/core/wire/badges';
-import { leaderboardSchema } from '@spotting/core/wire/leaderboard';
 import { liveWindowAt } from '@spotting/core/live/liveWindow';
 import { jwtDecode } from 'jwt-decode';
 import { accountsApi } from '../../accounts';
+import { badgesApi } from '../../badges';
 import { billingApi } from '../../billing';
 import { createApiClient } from '../../client';
 import { fleetsApi } from '../../fleets';
 import { liveApi } from '../../live';
 import { locationsApi } from '../../locations';
+import { leaderboardApi } from '../../leaderboard';
 import { photosApi } from '../../photos';
 import { fetchServerConfig } from '../../serverConfig';
 import { syncApi } from '../../sync';
@@ -49,9 +49,9 @@ it("has a reply for each of the app's calls, and the schemas accept every one", 
     locationsApi(client).list({ airportIcao: 'EGLL' }),
     locationsApi(client).add({ id: ID, airportIcao: 'EGLL', name: 'Mound', lat: 51, lon: 0 }),
     locationsApi(client).rate(ID, { stars: 4 }),
-    client.call(badgesReplySchema, { url: '/badges' }),
-    client.call(badgesReplySchema, { method: 'PUT', url: '/badges', data: { earned: [] } }),
-    client.call(leaderboardSchema, { url: '/leaderboard' }),
+    badgesApi(client).read(),
+    badgesApi(client).backUp([]),
+    leaderboardApi(client).read('aircraft'),
   ]);
   expect(adapter).toHaveBeenCalledTimes(Object.keys(cannedReplies()).length);
 });

@@ -1,0 +1,6 @@
+import { leaderboardSchema, type LeaderboardTab } from '@spotting/core/wire/leaderboard';
+import type { ApiClient } from './client';
+
+export const leaderboardApi = ({ call }: ApiClient) => ({
+  read: (tab: LeaderboardTab) => call(leaderboardSchema, { url: '/leaderboard', params: { tab } }),
+});

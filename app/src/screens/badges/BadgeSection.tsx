@@ -1,0 +1,39 @@
+import type { BadgeCategory } from '@spotting/core/wire/badges';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import SectionLabel from '../../components/SectionLabel';
+import { t } from '../../i18n/t';
+import { useBadges } from '../../store/badgeStore';
+import { space } from '../../theme/tokens';
+import BadgeTile from './BadgeTile';
+
+const ONE_COLUMN_FROM_FONT_SCALE = 1.4;
+
+interface Props {
+  category: BadgeCategory;
+  valueOf: (metric: string) => number;
+}
+
+export default function BadgeSection({ category, valueOf }: Props) {
+  const { definitions, earned } = useBadges();
+  const isTextLarge = useWindowDimensions().fontScale >= ONE_COLUMN_FROM_FONT_SCALE;
+  return (
+    <>
+      <SectionLabel>{t(`badges.category.${category}`)}</SectionLabel>
+      <View style={styles.grid}>
+        {definitions
+          .filter((badge) => badge.category === category)
+          .map((badge) => (
+            <View key={badge.id} style={[styles.cell, isTextLarge && styles.wide]}>
+              <BadgeTile badge={badge} value={valueOf(badge.metric)} earnedAt={earned[badge.id]} />
+            </View>
+          ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { flexDirection: 'row', width: '50%', padding: space.xs },
+  wide: { width: '100%' },
+});

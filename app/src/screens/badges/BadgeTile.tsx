@@ -1,0 +1,64 @@
+import { isMetric } from '@spotting/core/badges/metrics';
+import type { BadgeCategory, BadgeDef } from '@spotting/core/wire/badges';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import type { IconName } from '../../components/Icon';
+import IconDisc from '../../components/IconDisc';
+import ProgressBar from '../../components/ProgressBar';
+import { t } from '../../i18n/t';
+import { space } from '../../theme/tokens';
+import { formatLocalDate } from '../../utils/formatDate';
+
+const ICONS: Record<BadgeCategory, IconName> = {
+  logging: 'book',
+  fleets: 'th',
+  airlines: 'flag',
+  types: 'plane',
+  streaks: 'fire',
+  explorer: 'globe-europe',
+};
+
+interface Props {
+  badge: BadgeDef;
+  /** The metric as it stands now. */
+  value: number;
+  earnedAt?: string;
+}
+
+export default function BadgeTile({ badge, value, earnedAt }: Props) {
+  const { title, category, metric, threshold } = badge;
+  const goal = isMetric(metric) ? t(`badges.goal.${metric}`, { count: threshold }) : undefined;
+  const status = earnedAt
+    ? t('badges.earnedOn', { date: formatLocalDate(earnedAt) })
+    : t(metric === 'fleetPercent' ? 'badges.progressPercent' : 'badges.progress', {
+        value,
+        threshold,
+      });
+  const label = [title, goal, status].filter(Boolean).join(', ');
+  return (
+    <Card accessible role="group" aria-label={label} style={styles.tile}>
+      <IconDisc icon={ICONS[category]} tone={earnedAt ? 'accent' : 'neutral'} />
+      <View style={styles.words}>
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="meta" color="muted">
+          {goal}
+        </AppText>
+      </View>
+      <ProgressBar
+        label={title}
+        value={earnedAt ? threshold : value}
+        max={threshold}
+        color={earnedAt ? 'success' : 'accent'}
+      />
+      <AppText variant="meta" color={earnedAt ? 'success' : 'muted'}>
+        {status}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: space.sm },
+  words: { flexGrow: 1, gap: 2 },
+});

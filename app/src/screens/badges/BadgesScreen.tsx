@@ -1,0 +1,69 @@
+import { measurer } from '@spotting/core/badges/metrics';
+import { BADGE_CATEGORIES } from '@spotting/core/wire/badges';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import IconDisc from '../../components/IconDisc';
+import ProgressBar from '../../components/ProgressBar';
+import ProLocked from '../../components/ProLocked';
+import Screen from '../../components/Screen';
+import { t } from '../../i18n/t';
+import { RunningTotals } from '../../services/badges/runningTotals';
+import { refreshBadges, useBadges } from '../../store/badgeStore';
+import { useFleetStore } from '../../store/fleetStore';
+import { getTally, useLogbook } from '../../store/logbookStore';
+import { useIsPro } from '../../store/sessionStore';
+import { row, space } from '../../theme/tokens';
+import BadgeSection from './BadgeSection';
+
+function BadgeList({ earned, total }: { earned: number; total: number }) {
+  // The tally is updated in place, so the entries say when to read it again.
+  useLogbook((logbook) => logbook.entries);
+  const fleets = useFleetStore((state) => state.fleets);
+  const valueOf = measurer(new RunningTotals().read(getTally(), fleets));
+  useEffect(() => void refreshBadges().catch(console.warn), []);
+
+  return (
+    <>
+      {/* A keyboard can scroll only a page that has something to focus. */}
+      <Card tabIndex={0} style={styles.hero}>
+        <View style={styles.heading}>
+          <IconDisc icon="medal" size={56} />
+          <View style={styles.words}>
+            <AppText variant="hero">{t('badges.count', { earned, total })}</AppText>
+            <AppText color="muted">{t('badges.countDetail')}</AppText>
+          </View>
+        </View>
+        <ProgressBar label={t('badges.title')} value={earned} max={total} />
+      </Card>
+      {BADGE_CATEGORIES.map((category) => (
+        <BadgeSection key={category} category={category} valueOf={valueOf} />
+      ))}
+    </>
+  );
+}
+
+export default function BadgesScreen() {
+  const isPro = useIsPro();
+  const { definitions, earned } = useBadges();
+  const count = definitions.filter(({ id }) => earned[id]).length;
+  return (
+    <Screen title={t('badges.title')}>
+      {isPro ? (
+        <BadgeList earned={count} total={definitions.length} />
+      ) : (
+        <ProLocked
+          title={t('badges.locked')}
+          message={count > 0 ? t('badges.kept', { count }) : t('badges.lockedDetail')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: space.md },
+  heading: { ...row, gap: space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import { LEADERBOARD_TABS, type LeaderboardTab } from '@spotting/core/wire/leaderboard';
+import { useState } from 'react';
+import ProLocked from '../../components/ProLocked';
+import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
+import { t } from '../../i18n/t';
+import { useIsPro } from '../../store/sessionStore';
+import Ranking from './Ranking';
+
+export default function LeaderboardScreen() {
+  const isPro = useIsPro();
+  const [tab, setTab] = useState<LeaderboardTab>('aircraft');
+  return (
+    <Screen title={t('leaderboard.title')}>
+      {isPro ? (
+        <>
+          <SegmentedControl
+            label={t('leaderboard.rankBy')}
+            options={LEADERBOARD_TABS.map((value) => ({
+              value,
+              label: t(`leaderboard.tab.${value}`),
+            }))}
+            value={tab}
+            onChange={setTab}
+          />
+          <Ranking tab={tab} />
+        </>
+      ) : (
+        <ProLocked title={t('leaderboard.locked')} message={t('leaderboard.lockedDetail')} />
+      )}
+    </Screen>
+  );
+}
