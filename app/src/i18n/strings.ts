@@ -11,6 +11,7 @@ import { pickers } from './en/pickers';
 import { profile } from './en/profile';
 import { shell } from './en/shell';
 import { syncStatus } from './en/syncStatus';
+import { transfer } from './en/transfer';
 
 /** One file per feature, each with its own key prefix and declared `as const`. */
 export const STRINGS = {
@@ -27,4 +28,5 @@ export const STRINGS = {
   ...profile,
   ...shell,
   ...syncStatus,
+  ...transfer,
 };

@@ -13,6 +13,8 @@ import LeaderboardScreen from '../screens/leaderboard/LeaderboardScreen';
 import AboutScreen from '../screens/profile/AboutScreen';
 import EditProfileScreen from '../screens/profile/EditProfileScreen';
 import PaywallScreen from '../screens/paywall/PaywallScreen';
+import ExportScreen from '../screens/transfer/ExportScreen';
+import ImportScreen from '../screens/transfer/ImportScreen';
 import { inertWhenCovered } from './InertWhenCovered';
 import MainTabs from './MainTabs';
 import type { StackRoutes } from './routes';
@@ -39,6 +41,8 @@ export default function RootStack() {
       <Stack.Screen name="Badges" component={BadgesScreen} />
       <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="Locations" component={LocationsScreen} />

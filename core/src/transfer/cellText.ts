@@ -1,7 +1,7 @@
 import { unguardCell } from '../csv/writeCsv';
 
 const NOTHING =
-  /^(?:[-\u2010-\u2015/?.\s()]*|#?n\/?a|none|null|nan|unk|unknown|not known|tb[acd]|\\n)$/i;
+  /^(?:[-\u2010-\u2015/?.\s()]*|n\/?a|#(?:n\/a|[a-z/0]+[!?])|none|null|nan|unk|unknown|not known|tb[acd]|\\n)$/i;
 const LONGEST_NOTHING = 'not known'.length;
 // How some programs keep a leading zero from a spreadsheet.
 const TEXT_FORMULA = /^="([^"]*)"$/;

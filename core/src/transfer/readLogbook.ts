@@ -28,7 +28,6 @@ export interface RowProblem {
 /** What a file holds. Each of its rows is in `rows` or in `problems`. */
 export interface LogbookReading {
   headings: string[];
-  headerLine: number;
   columns: Layout['columns'];
   /** Why no row was read: the file has no column for something that every entry needs. */
   notALogbook?: string;
@@ -94,7 +93,7 @@ export function* readLogbook(
 ): Generator<number, LogbookReading> {
   const table = openCsv(text, COLUMN_NAMES);
   const layout = layoutOf(table.headings, table.columns, choices.columns);
-  const shape = { headings: table.headings, headerLine: table.headerLine, columns: layout.columns };
+  const shape = { headings: table.headings, columns: layout.columns };
   const notALogbook = missingColumns(layout);
   if (notALogbook) return { ...shape, notALogbook, rows: [], problems: [] };
   const settled = choices.dateOrder && { order: choices.dateOrder };

@@ -10,6 +10,7 @@ import type { FleetIndex } from '../fleets/fleetIndex';
 import type { Catalog } from '../reference/catalog';
 import { airlineCodeOfFlightNumber } from '../reference/flightNumber';
 import { UNLISTED } from '../reference/records';
+import { foldText } from '../text/foldText';
 import { exactCell, firstFilled, quoted } from './cellText';
 import type { DateOrder } from './dateText';
 import type { Layout } from './logbookColumns';
@@ -116,7 +117,8 @@ export function createRowReader(layout: Layout, { catalog, fleets, now }: Import
       draft.keptWords.push(`Airline: ${text}`);
     }
 
-    const digits = airlineId && !isOwnExport && BARE_FLIGHT_NUMBER.exec(flightNumber)?.[1];
+    const digits =
+      airlineId && !isOwnExport && BARE_FLIGHT_NUMBER.exec(foldText(flightNumber))?.[1];
     if (digits) {
       fields.flightNumber =
         (airline?.iata ?? catalog.airline(airlineId)?.iata ?? airlineId) + digits;

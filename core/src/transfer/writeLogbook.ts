@@ -52,7 +52,10 @@ export function* writeLogbook(
 }
 
 /** The rows that could not be used, under their own headings, to put right and import again. */
-export const writeProblemRows = ({ headings, problems }: LogbookReading): string =>
+export const writeProblemRows = ({
+  headings,
+  problems,
+}: Pick<LogbookReading, 'headings' | 'problems'>): string =>
   writeCsv([
     ['Why it was not imported', ...headings],
     ...problems.map(({ reason, cells }) => [reason, ...cells.map(unguardCell)]),

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ErrorState from '../../components/ErrorState';
 import LoadingState from '../../components/LoadingState';
 import StateCard from '../../components/StateCard';
+import { useIsBackupUnread } from '../../hooks/useIsBackupUnread';
 import { t } from '../../i18n/t';
 import { useLogbook } from '../../store/logbookStore';
 import { syncNow, useSyncStatus } from '../../store/syncStore';
@@ -10,11 +11,13 @@ import { syncNow, useSyncStatus } from '../../store/syncStore';
 export default function EmptyLogbook() {
   const navigation = useNavigation();
   const isOpen = useLogbook(({ phase }) => phase === 'ready');
-  const { state, lastSyncedAt, progress, reason, running } = useSyncStatus();
+  const { state, reason, running } = useSyncStatus();
+  const isBackupUnread = useIsBackupUnread();
 
   if (!isOpen) return <LoadingState />;
-  if (state === 'signedOut' || (lastSyncedAt !== undefined && progress?.task !== 'restore')) {
-    return <StateCard icon="plane-departure" title={t('logbook.empty')} />;
+  if (!isBackupUnread) {
+    const action = { label: t('import.title'), onPress: () => navigation.navigate('Import') };
+    return <StateCard icon="plane-departure" title={t('logbook.empty')} action={action} />;
   }
   if (state === 'needsSignIn') {
     return (

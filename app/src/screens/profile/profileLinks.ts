@@ -12,4 +12,6 @@ export const PROFILE_LINKS: ProfileLink[] = [
   { route: 'Badges', icon: 'medal', label: t('badges.title') },
   { route: 'Leaderboard', icon: 'trophy', label: t('leaderboard.title') },
   { route: 'Locations', icon: 'binoculars', label: t('locations.title') },
+  { route: 'Import', icon: 'file-import', label: t('import.title') },
+  { route: 'Export', icon: 'file-export', label: t('export.title') },
 ];

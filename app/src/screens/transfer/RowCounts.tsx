@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import { t } from '../../i18n/t';
+import type { Preview } from '../../store/importStore';
+import { space } from '../../theme/tokens';
+import { formatCount } from '../../utils/formatNumber';
+
+export default function RowCounts({ preview: { file, reading, newRows } }: { preview: Preview }) {
+  const counts = [
+    ['new', newRows.length, 'success'],
+    ['there', reading.rows.length - newRows.length, 'text'],
+    ['unusable', reading.problems.length, 'error'],
+  ] as const;
+  return (
+    <Card style={styles.card}>
+      <AppText variant="strong" numberOfLines={2}>
+        {file.name}
+      </AppText>
+      <View style={styles.counts}>
+        {counts.map(([name, count, color]) => (
+          <View key={name} accessible testID={`count-${name}`} style={styles.count}>
+            <AppText variant="heading" color={count > 0 ? color : 'muted'}>
+              {formatCount(count)}
+            </AppText>
+            <AppText variant="small" color="muted">
+              {t(`import.count.${name}`)}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  count: { flexGrow: 1 },
+});

@@ -1,0 +1,86 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { renderScreen } from '../../../../test/render';
+import { followSession } from '../../../store/activeLogbook';
+import { useImport } from '../../../store/importStore';
+import { deleteEntries, useLogbook } from '../../../store/logbookStore';
+import ExportScreen from '../ExportScreen';
+import ImportScreen from '../ImportScreen';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const ROWS = Array.from({ length: 12 }, (_, at) => `N${at + 1}AB,2024-05-14,Köln Bonn\n`).join('');
+const SHEET = `Reg,Date,Airport\n${ROWS}`;
+
+const entries = () => useLogbook.getState().entries;
+const press = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }, { timeout: 10_000 }));
+
+async function pick(content: string | Uint8Array) {
+  const copy = new File(Paths.cache, 'picked.csv');
+  copy.write(content);
+  const assets = [{ uri: copy.uri, name: 'log.csv', lastModified: 0 }];
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
+  await press(/^Choose (a|another) file$/);
+  return copy;
+}
+
+beforeAll(followSession);
+beforeEach(async () => {
+  await deleteEntries(entries().map(({ id }) => id));
+  useImport.setState({ finished: undefined });
+});
+
+it("writes nothing until asked, removes the picker's copy, and shares an export", async () => {
+  const { unmount } = renderScreen('Import', ImportScreen);
+  const copy = await pick(SHEET);
+  await screen.findByText('Import 12 entries', {}, { timeout: 10_000 });
+  expect([entries().length, copy.exists]).toEqual([0, false]);
+  await press('Import 12 entries');
+  await screen.findByText('12 entries imported');
+  unmount();
+
+  renderScreen('Export', ExportScreen);
+  await press('Export as CSV');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, options] = jest.mocked(shareAsync).mock.calls[0]!;
+  expect(options).toMatchObject({ mimeType: 'text/csv' });
+  expect((await new File(uri).text()).match(/EDDK/g)).toHaveLength(12);
+});
+
+it('carries on after a full disk with no duplicates, and undoes both attempts', async () => {
+  renderScreen('Import', ImportScreen);
+  await pick(SHEET);
+  await screen.findByText('Import 12 entries', {}, { timeout: 10_000 });
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('Disk full'));
+  await press('Import 12 entries');
+  await screen.findByText(/The import stopped after .* Disk full/);
+  expect(entries().length).toBeLessThan(12);
+
+  await press(/^Import \d+ entr/);
+  await screen.findByText('12 entries imported');
+  expect(entries()).toHaveLength(12);
+  await press('Undo the import');
+  await press('Undo');
+  await screen.findByText('Bring your logbook with you');
+  expect(entries()).toHaveLength(0);
+});
+
+it('refuses a huge file without reading it, and does nothing on Cancel', async () => {
+  renderScreen('Import', ImportScreen);
+  const size = jest.spyOn(File.prototype, 'size', 'get').mockReturnValue(60 * 2 ** 20);
+  const bytes = jest.spyOn(File.prototype, 'bytes');
+  await pick(SHEET);
+  await screen.findByText(/over 50 MB/);
+  expect(bytes).not.toHaveBeenCalled();
+  size.mockRestore();
+
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: true, assets: null });
+  await press('Choose a file');
+  await act(async () => {});
+  expect(screen.getByText('Bring your logbook with you')).toBeOnTheScreen();
+});

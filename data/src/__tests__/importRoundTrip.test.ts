@@ -1,0 +1,110 @@
+import { allRows, openCsv } from '@spotting/core/csv/csvTable';
+import { decodeCsv } from '@spotting/core/csv/decodeCsv';
+import { ENTRY_KINDS } from '@spotting/core/entry/fields';
+import { findNewRows } from '@spotting/core/transfer/newRows';
+import { runToEnd } from '@spotting/core/transfer/readLogbook';
+import { writeLogbook, writeProblemRows } from '@spotting/core/transfer/writeLogbook';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { catalog } from '../catalog';
+import { readText } from './support/readText';
+
+const oneOf = fc.constantFrom;
+const text = (maxLength: number) =>
+  fc.oneof(
+    oneOf('=SUM(A1)', '-', 'n/a', "'=1", ' a ', 'one, "two"\nthree', '14', '@home', 'Ryanair'),
+    fc.string({ unit: oneOf(...',;"\'\n\r\t=+-@ 01aé✈😀'), minLength: 1, maxLength }),
+  );
+const place = oneOf('EGLL', 'KLAX', 'LTFM', 'SPIM', 'ZZZZ', 'X123', '0123');
+const day = fc
+  .date({ min: new Date('1950-01-01'), max: new Date('2026-01-01'), noInvalidDate: true })
+  .map((date) => date.toISOString().slice(0, 10));
+const offset = oneOf('Z', '+00:00', '-07:00', '+05:45');
+const clock = oneOf('00:00:00', '12:00:00', '23:30:00', '08:15:42', '08:15:00.250');
+const when = fc.oneof(
+  fc.tuple(day, clock, offset).map(([d, c, o]) => ({ observedAt: `${d}T${c}${o}` })),
+  fc.tuple(day, offset).map(([d, o]) => ({ observedAt: `${d}T12:00:00${o}`, dateOnly: true })),
+);
+const rest = fc.record(
+  {
+    kind: oneOf(...ENTRY_KINDS),
+    registrationRaw: oneOf(
+      'g-euoa',
+      '10+27',
+      '0123',
+      '05-5140',
+      '-NA',
+      'NA',
+      'CCCP86 492',
+      ' G AB',
+    ),
+    aircraftTypeCode: oneOf('A319', 'ZZZZ', 'XX9', '738', 'NA'),
+    airportIcao: place,
+    airlineId: oneOf('BAW', 'QQQ', 'NAN', '007'),
+    operatorName: text(25),
+    originIcao: place,
+    destIcao: place,
+    flightNumber: text(8).filter((value) => value.length <= 16),
+    notes: text(200),
+  },
+  { requiredKeys: ['kind', 'registrationRaw', 'aircraftTypeCode', 'airportIcao'] },
+);
+const logbook = fc.array(fc.tuple(rest, when).map(([a, b]) => ({ ...a, ...b })));
+const exported = (entries: Parameters<typeof writeLogbook>[0]) =>
+  decodeCsv(Buffer.from(runToEnd(writeLogbook(entries, catalog))));
+
+it('imports its own export field for field', () => {
+  fc.assert(
+    fc.property(logbook, (entries) => {
+      const reading = readText(exported(entries));
+      expect(reading.problems).toEqual([]);
+      expect(reading.entries).toEqual(entries);
+    }),
+    { seed: 11, numRuns: 400 },
+  );
+});
+
+it('exports no cell that a spreadsheet would run', () => {
+  fc.assert(
+    fc.property(logbook, (entries) => {
+      const cells = allRows(openCsv(exported(entries), { date: ['Date'] })).flatMap((r) => r.cells);
+      expect(cells.filter((cell) => /^\s*[=+\-@]/.test(cell))).toEqual([]);
+    }),
+    { seed: 12, numRuns: 100 },
+  );
+});
+
+it('adds exactly the missing rows after any part of a file was imported, repeats included', () => {
+  const row = fc.tuple(oneOf('G-ABCD', 'gabcd', 'G-ABCE'), oneOf('LHR', 'LGW'), oneOf('a', 'b'));
+  fc.assert(
+    fc.property(fc.array(fc.tuple(row, fc.boolean())), (marked) => {
+      const body = marked.map(([cells]) => `2024-05-14,${cells}\n`).join('');
+      const { rows } = readText(`Date,Reg,Airport,Notes\n${body}`);
+      const logged = rows
+        .filter((_, at) => marked[at]![1])
+        .map(({ fields, registrationKey }) => ({ ...fields, registrationKey }));
+      const summary = (list: typeof rows) =>
+        list.map((r) => r.registrationKey + r.fields.airportIcao + r.fields.notes).sort();
+      expect(summary(runToEnd(findNewRows(rows, logged)))).toEqual(
+        summary(rows.filter((_, at) => !marked[at]![1])),
+      );
+    }),
+    { seed: 13, numRuns: 200 },
+  );
+});
+
+it('finds a row already there although its entry has since been edited', () => {
+  const { rows } = readText('Reg,Date,Airport\nG-ABCD,2024-05-14,LHR');
+  const edited = { ...rows[0]!.fields, registrationKey: 'GABCD', notes: 'Added later' };
+  expect(runToEnd(findNewRows(rows, [edited]))).toEqual([]);
+  expect(runToEnd(findNewRows(rows, [{ ...edited, kind: 'flown' }]))).toEqual(rows);
+});
+
+it('saves the unusable rows as a file that imports once they are filled in', () => {
+  const reading = readText('Date;Reg;Notes\n2024-05-14;G-ABCD;\n2024-05-15;?;=a, b');
+  const toFix = writeProblemRows(reading);
+  expect(toFix).toContain('The row has no registration.,2024-05-15,?,"\'=a, b"');
+  expect(readText(toFix.replace('?', 'G-ABCE')).entries).toMatchObject([
+    { registrationRaw: 'G-ABCE', notes: '=a, b' },
+  ]);
+});
