@@ -5,6 +5,12 @@ const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 const NIGHT_NAVY = '#0d1527';
 
+// Google returns to an iPhone app by its client id, reversed. Its plugin fails without one.
+const googleScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
+const googleSignInPlugins: ExpoConfig['plugins'] = googleScheme
+  ? [['@react-native-google-signin/google-signin', { iosUrlScheme: googleScheme }]]
+  : [];
+
 const config: ExpoConfig = {
   name: 'Spotting Logbook',
   slug: 'aircraft-spotting-logbook',
@@ -16,6 +22,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -41,6 +48,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withLargeStorage',
     '@react-native-community/datetimepicker',
+    ...googleSignInPlugins,
     [
       'expo-splash-screen',
       { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: NIGHT_NAVY },

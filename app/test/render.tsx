@@ -14,6 +14,7 @@ const ROUTES: RouteName[] = [
   'Tabs',
   'SignIn',
   'EmailSignIn',
+  'ChooseName',
   'PasswordReset',
   'EntryEditor',
   'EntryDetail',

@@ -1,13 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { explainError } from '../api/explainError';
 import { t } from '../i18n/t';
 import { restorePurchases } from '../store/billingStore';
+import { useSession } from '../store/sessionStore';
 import { showToast } from '../store/toastStore';
 
-/** Restores, and tells the outcome in a toast. */
-export function useRestorePurchases(userId: string) {
+/** Restores, and tells the outcome in a toast. With no account, it opens Sign-in instead. */
+export function useRestorePurchases() {
+  const navigation = useNavigation();
   const { mutate, isPending } = useMutation({
-    mutationFn: () => restorePurchases(userId),
+    mutationFn: restorePurchases,
     onSuccess: ({ isPro }) =>
       showToast(
         isPro
@@ -16,5 +19,11 @@ export function useRestorePurchases(userId: string) {
       ),
     onError: (error) => showToast({ message: explainError(error), tone: 'error' }),
   });
-  return { restore: () => mutate(), restoring: isPending };
+
+  function restore() {
+    const { status, user } = useSession.getState();
+    if (status === 'signedIn' && user) mutate(user.id);
+    else navigation.navigate('SignIn');
+  }
+  return { restore, restoring: isPending };
 }

@@ -5,6 +5,7 @@ import LocationsScreen from '../screens/locations/LocationsScreen';
 import ConflictsScreen from '../screens/logbook/ConflictsScreen';
 import EntryDetailScreen from '../screens/logbook/EntryDetailScreen';
 import RecentlyDeletedScreen from '../screens/logbook/RecentlyDeletedScreen';
+import ChooseNameScreen from '../screens/auth/ChooseNameScreen';
 import EmailSignInScreen from '../screens/auth/EmailSignInScreen';
 import PasswordResetScreen from '../screens/auth/PasswordResetScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
@@ -48,6 +49,7 @@ export default function RootStack() {
       <Stack.Screen name="Locations" component={LocationsScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="EmailSignIn" component={EmailSignInScreen} />
+      <Stack.Screen name="ChooseName" component={ChooseNameScreen} />
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
     </Stack.Navigator>
   );

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { EntryFields } from '@spotting/core/entry/fields';
+import type { SocialSignIn } from '@spotting/core/wire/accounts';
 
 export type TabRoutes = {
   Logbook: undefined;
@@ -14,6 +15,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SignIn: undefined;
   EmailSignIn: { newAccount: boolean };
+  ChooseName: Pick<SocialSignIn, 'method' | 'idToken'>;
   PasswordReset: { email?: string } | undefined;
   EntryEditor: { entryId?: string; prefill?: Partial<EntryFields> } | undefined;
   EntryDetail: { entryId: string };

@@ -7,6 +7,10 @@ export const auth = {
   'auth.highlight.backup': 'Automatic backup with Pro',
   'auth.createAccount': 'Create account',
   'auth.signInWithEmail': 'Sign in with e-mail',
+  'auth.continueWithGoogle': 'Continue with Google',
+  'auth.chooseName': 'Choose a name',
+  'auth.chooseNameIntro':
+    'One last step. It need not be your real name, and you can change it later.',
   'auth.skip': 'Skip for now',
   'auth.skipHint': 'Without an account, your logbook stays on this phone only.',
   'auth.expired': 'Sign in again to keep backing up. Your entries are safe, and you can still log.',

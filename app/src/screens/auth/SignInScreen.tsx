@@ -12,6 +12,7 @@ import { changePreferences } from '../../store/preferencesStore';
 import { useSession } from '../../store/sessionStore';
 import { column, space } from '../../theme/tokens';
 import SkyPattern from './SkyPattern';
+import SocialButtons from './SocialButtons';
 import { useCloseWhenSignedIn } from './useCloseWhenSignedIn';
 
 const HIGHLIGHTS = [
@@ -56,6 +57,7 @@ export default function SignInScreen(props: ScreenProps<'SignIn'>) {
           label={t('auth.signInWithEmail')}
           onPress={() => openForm(false)}
         />
+        <SocialButtons />
         <Button variant="plain" label={t('auth.skip')} onPress={() => navigation.goBack()} />
         {!expired && (
           <AppText variant="meta" color="muted" center style={styles.hint}>

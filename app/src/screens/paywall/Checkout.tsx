@@ -24,7 +24,7 @@ async function loadOffer(userId: string) {
 
 export default function Checkout({ userId, onUnlocked }: Props) {
   const offer = useQuery({ queryKey: ['offer', userId], queryFn: () => loadOffer(userId) });
-  const { restore, restoring } = useRestorePurchases(userId);
+  const { restore, restoring } = useRestorePurchases();
 
   if (offer.isPending) return <LoadingState />;
   if (offer.isError) {

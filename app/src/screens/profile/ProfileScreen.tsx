@@ -9,6 +9,7 @@ import LogbookCounts from './LogbookCounts';
 import PhoneSettings from './PhoneSettings';
 import PlanRow from './PlanRow';
 import { PROFILE_LINKS } from './profileLinks';
+import RestoreRow from './RestoreRow';
 import SyncCard from './SyncCard';
 
 export default function ProfileScreen() {
@@ -21,6 +22,7 @@ export default function ProfileScreen() {
       <SyncCard />
       <SettingsGroup title={t('profile.subscription')}>
         <PlanRow />
+        <RestoreRow />
       </SettingsGroup>
       {PROFILE_LINKS.length > 0 && (
         <SettingsGroup title={t('profile.explore')}>

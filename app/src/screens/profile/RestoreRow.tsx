@@ -1,0 +1,10 @@
+import SettingsRow from '../../components/SettingsRow';
+import { useRestorePurchases } from '../../hooks/useRestorePurchases';
+import { t } from '../../i18n/t';
+
+export default function RestoreRow() {
+  const { restore, restoring } = useRestorePurchases();
+  return (
+    <SettingsRow icon="history" label={t('paywall.restore')} busy={restoring} onPress={restore} />
+  );
+}
