@@ -116,6 +116,8 @@ test('each phone of a deleted account chooses whether to keep its entries', asyn
 
   await tablet.page.reload();
   await expect(tablet.page.getByRole('dialog')).toContainText('This account no longer exists');
+  await tablet.page.keyboard.press('Enter');
+  await tablet.answer('Erase from this phone');
   await tablet.answer('Erase for good');
   await expect(tablet.text('No aircraft yet')).toBeVisible();
 });

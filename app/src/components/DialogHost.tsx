@@ -26,7 +26,8 @@ export default function DialogHost() {
         contentContainerStyle={styles.center}
         keyboardShouldPersistTaps="always"
       >
-        <Card style={styles.dialog}>
+        {/* It takes the focus, so that a stray Enter presses no button. */}
+        <Card tabIndex={-1} style={styles.dialog}>
           <AppText role="heading" variant="title">
             {dialog.title}
           </AppText>
@@ -40,11 +41,13 @@ export default function DialogHost() {
                 onPress={() => dialog.answer(value)}
               />
             ))}
-            <Button
-              label={dialog.cancelLabel ?? t('common.cancel')}
-              variant="secondary"
-              onPress={cancel}
-            />
+            {dialog.cancelLabel !== null && (
+              <Button
+                label={dialog.cancelLabel ?? t('common.cancel')}
+                variant="secondary"
+                onPress={cancel}
+              />
+            )}
           </View>
         </Card>
       </ScrollView>
@@ -55,6 +58,14 @@ export default function DialogHost() {
 const useStyles = themedStyles((palette) => ({
   scrim: { backgroundColor: palette.scrim },
   center: { ...centered, flexGrow: 1, padding: space.lg },
-  dialog: { width: '100%', maxWidth: 400, gap: space.sm, padding: 20, borderRadius: radius.state },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    gap: space.sm,
+    padding: 20,
+    borderRadius: radius.state,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   buttons: { gap: space.sm, marginTop: space.md },
 }));

@@ -9,7 +9,8 @@ interface Choice<Value> {
 interface Question {
   title: string;
   message?: string;
-  cancelLabel?: string;
+  /** Null leaves the button out. Android's back button and Escape still cancel. */
+  cancelLabel?: string | null;
 }
 
 interface OpenDialog extends Question {

@@ -14,6 +14,9 @@ export const shell = {
   'shell.accountGoneDetail':
     'This phone still holds {{entries}}. You can keep using the logbook without an account, and it moves into the next account that you sign in to.',
   'shell.keepEntries': 'Keep on this phone',
+  'shell.erase': 'Erase from this phone',
+  'shell.eraseTitle': 'Erase {{entries}}?',
+  'shell.eraseDetail': 'There is no backup any more, so this cannot be undone.',
   'shell.eraseEntries': 'Erase for good',
   'shell.accountGoneEmpty': 'This account no longer exists, so you are signed out.',
 } as const;

@@ -1,4 +1,5 @@
 import { ApiError, isApiFailure } from '../../api/apiError';
+import { explainError } from '../../api/explainError';
 import { backupErrorOf } from '../logbook/localEntry';
 import type { Logbook } from '../logbook/logbook';
 import type { Outbox } from './outbox';
@@ -59,7 +60,7 @@ function stateOf({ logbook, outbox, access, activity }: Facts, longJob: boolean)
 }
 
 function reasonOf({ logbook, outbox, activity: { error } }: Facts): string | undefined {
-  if (error) return error instanceof Error ? error.message : String(error);
+  if (error) return explainError(error);
   const [failedId] = outbox.failed;
   const failed = failedId && logbook.get(failedId);
   return failed ? backupErrorOf(failed) : undefined;
