@@ -16,6 +16,10 @@ jest.mock('../../api/connection', () => ({
     adapter: jest.fn(require('../../api/standIn/standInAdapter').standInAdapter('on')),
   },
 }));
+// These look for their native modules on import, and this story never opens them.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('@react-native-google-signin/google-signin', () => ({}));
+jest.mock('react-native-maps', () => ({}));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: jest.fn(),
