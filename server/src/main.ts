@@ -2,7 +2,15 @@ import { readSettings } from './settings';
 import { startServer } from './startServer';
 import { StartupError } from './startupError';
 
+/** npm runs a command through a shell, which dies of a signal without passing it on. */
+function stopWithNpm() {
+  if (!['start', 'server', 'phone', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) return;
+  const shell = process.ppid;
+  setInterval(() => process.ppid !== shell && process.emit('SIGTERM'), 100).unref();
+}
+
 async function main(): Promise<string> {
+  stopWithNpm();
   const { url, stop, context } = await startServer(readSettings(process.env));
   // Ctrl+C may arrive twice, from the terminal and from npm.
   let stopping: Promise<void> | undefined;

@@ -35,6 +35,11 @@ export async function buildApp(context: Context, features: Routes[]): Promise<Ap
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.removeContentTypeParser('text/plain');
+  // Many clients label every request as JSON, even a DELETE with no body.
+  app.addHook('onRequest', async ({ headers }) => {
+    const hasBody = headers['transfer-encoding'] ?? Number(headers['content-length']);
+    if (!hasBody) delete headers['content-type'];
+  });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw notFound('There is nothing at this address.');

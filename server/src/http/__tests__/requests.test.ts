@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { useTestServer } from '../../../test/useTestServer';
 
-const server = await useTestServer();
+const server = await useTestServer({ env: { LOG_LEVEL: 'silent' } });
 
 const JSON_TYPE = { 'content-type': 'application/json' };
 const GZIPPED = { ...JSON_TYPE, 'content-encoding': 'gzip' };
@@ -26,6 +26,19 @@ test.each([
   const response = await send();
   expect(response.status).toBe(status);
   expect(await response.json()).toEqual({ code: expect.any(String), message: expect.any(String) });
+});
+
+test('a call with no body may still be labelled as JSON', async () => {
+  const user = await server.signUp();
+  expect((await user.send('POST', '/auth/renew', undefined, JSON_TYPE)).status).toBe(200);
+  expect((await user.send('DELETE', '/me', undefined, JSON_TYPE)).status).toBe(200);
+});
+
+test('a NUL that reaches the database is a 400', async () => {
+  expect(await server.get('/fleets/%00')).toMatchObject({
+    status: 400,
+    body: { code: 'invalid_request' },
+  });
 });
 
 test('a gzipped body is read', async () => {
