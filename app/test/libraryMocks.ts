@@ -51,3 +51,11 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
     jest.requireActual('react-native/Libraries/Utilities/warnOnce').default(key, message);
   },
 }));
+
+// Android's date and time dialogs, which the library looks up as soon as it is imported.
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({
+    open: jest.fn(),
+    dismiss: jest.fn(),
+  }));
+}

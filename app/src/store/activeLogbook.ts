@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { isApiFailure } from '../api/apiError';
 import { connection } from '../api/connection';
+import { releaseDrafts } from '../services/editor/draftShelf';
 import { openLogbook, type LogbookHost } from '../services/logbook/openLogbook';
 import { releaseLogbook } from '../services/logbook/releaseLogbook';
 import { photoFiles } from '../services/photos/photoFiles';
@@ -77,6 +78,7 @@ export const followSession = (): Promise<void> => switchLogbook();
 export function leaveGoneAccount(choice: { keepEntries: boolean }): Promise<void> {
   const userId = useSession.getState().user?.id;
   return switchLogbook(async () => {
+    if (userId) await releaseDrafts(photoFiles, userId, choice);
     if (userId) await releaseLogbook(host, userId, choice);
     await signOut();
   });

@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import type { Entry } from '@spotting/core/entry/entry';
+import type { TestUser } from '../../../server/test/testClient';
 import type { Phone } from './phone';
 
 /** Pickers take what a user would type, and choose the first match. */
@@ -78,4 +80,19 @@ export async function logEntry(phone: Phone, entry: EntryInput & { registration:
   await openEditor(phone);
   await fillEntry(phone, { airport: entry.from ? undefined : 'EGLL', ...entry });
   await saveEntry(phone);
+}
+
+/** Opens an entry's editor from the Logbook. */
+export async function openEdit(phone: Phone, registration: string) {
+  await phone.button(new RegExp(`^${registration}, `)).click();
+  await phone.tap('Edit');
+  await expect(phone.field('Registration')).toBeVisible();
+}
+
+/** A Pro account's entries that are not deleted, oldest first, as the server has them. */
+export async function backedUp(user: TestUser): Promise<Entry[]> {
+  const entries: Entry[] = (await user.get('/sync')).body.entries;
+  return entries
+    .filter(({ deletedAt }) => !deletedAt)
+    .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
 }

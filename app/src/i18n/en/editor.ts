@@ -17,7 +17,7 @@ export const editor = {
   'editor.restored': 'This is where you left off.',
   'editor.startOver': 'Start over',
   'editor.leaveTitle': 'Leave without saving?',
-  'editor.leave': 'A draft is waiting the next time you open this form.',
+  'editor.leave': 'Keep it as a draft, and it is here the next time you open this form.',
   'editor.keepDraft': 'Keep as draft',
   'editor.discard': 'Discard',
   'editor.keepEditing': 'Keep editing',
@@ -26,7 +26,7 @@ export const editor = {
   'editor.registrationHint': 'Type it all, or just its end, such as EUOA.',
   'editor.notListed': 'Not in the fleet lists or your logbook.',
   'editor.suggestions': 'Suggested aircraft',
-  'editor.suggestion': '{{registration}}, {{details}}',
+  'editor.suggestion': '{{registration}} {{codes}}, {{details}}',
   'editor.new': 'New',
   'editor.seen': {
     one: 'Seen once, {{date}} at {{place}}',

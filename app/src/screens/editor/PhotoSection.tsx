@@ -36,7 +36,9 @@ function Photos() {
   const { accent } = usePalette();
   const { photos } = useEditor();
   const photoIds = useEditorState(({ draft }) => draft.photoIds);
-  const inProgress = useEditorState((state) => state.photosInProgress);
+  const inProgress = useEditorState(
+    (state) => state.photosInProgress + (state.draft.picking ? 1 : 0),
+  );
   const [viewing, setViewing] = useState<number>();
   const count = photoIds.length;
 

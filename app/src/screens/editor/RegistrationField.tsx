@@ -9,6 +9,8 @@ import IconButton from '../../components/IconButton';
 import InputBox from '../../components/InputBox';
 import { t } from '../../i18n/t';
 import { clockAt } from '../../services/editor/draftTime';
+import { suggestAircraft } from '../../services/editor/knownAircraft';
+import { aircraftSources } from '../../store/editor/aircraftSources';
 import { getRoomForEntries, getSightings, useLogbook } from '../../store/logbookStore';
 import { MONO_FONT, row, space } from '../../theme/tokens';
 import { formatDate } from '../../utils/formatDate';
@@ -47,7 +49,9 @@ export default function RegistrationField({ ref, onSubmit }: Props) {
   }));
   const key = registrationKey(typed);
   const seen = useLogbook(() => describeSightings(key, id));
-  const isNew = !seen && !isEdit && !registrationProblem(typed);
+  const suggestions = suggestAircraft(key, aircraftSources);
+  const isHalfTyped = suggestions.length > 0 && suggestions[0]?.key !== key;
+  const isNew = !seen && !isEdit && !isHalfTyped && !registrationProblem(typed);
   const isOnTop = useIsFocused();
   // The keyboard must not come up over the paywall.
   const [autoFocus] = useState(() => isOnTop && !isEdit && getRoomForEntries() > 0);
@@ -93,13 +97,13 @@ export default function RegistrationField({ ref, onSubmit }: Props) {
           )
         }
       />
-      <Suggestions typedKey={key} problem={problem} onPick={type} />
+      <Suggestions suggestions={suggestions} typedKey={key} problem={problem} onPick={type} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs, marginBottom: -space.sm },
+  field: { gap: 6, marginBottom: -6 },
   labels: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   input: { fontFamily: MONO_FONT, fontSize: 24, paddingVertical: space.sm },
 });

@@ -2,12 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { t } from '../../i18n/t';
+import { awaitsPhotos } from '../../store/editor/draftStore';
 import { space } from '../../theme/tokens';
 import { useEditorState } from './editorContext';
 import type { Save } from './useSave';
 
 export default function SaveBar({ isEdit, onSave }: { isEdit: boolean; onSave: Save }) {
   const trouble = useEditorState((state) => state.storageTrouble);
+  // A plain save is too quick for a spinner.
+  const busy = useEditorState((state) => state.saving && awaitsPhotos(state));
   return (
     <>
       {trouble && (
@@ -21,6 +24,7 @@ export default function SaveBar({ isEdit, onSave }: { isEdit: boolean; onSave: S
           label={t('common.save')}
           icon={isEdit ? 'check' : undefined}
           variant={isEdit ? 'primary' : 'secondary'}
+          busy={busy}
           onPress={() => onSave('close')}
           style={styles.save}
         />
@@ -28,6 +32,7 @@ export default function SaveBar({ isEdit, onSave }: { isEdit: boolean; onSave: S
           <Button
             label={t('editor.saveAndNext')}
             icon="check"
+            busy={busy}
             onPress={() => onSave('next')}
             style={styles.next}
           />

@@ -1,26 +1,31 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import RegistrationText from '../../components/RegistrationText';
 import Touchable from '../../components/Touchable';
 import { t } from '../../i18n/t';
-import { suggestAircraft, type KnownAircraft } from '../../services/editor/knownAircraft';
-import { aircraftSources } from '../../store/editor/aircraftSources';
+import type { KnownAircraft } from '../../services/editor/knownAircraft';
 import { themedStyles } from '../../theme/themedStyles';
 import { radius, row, size, space } from '../../theme/tokens';
 import { describeAircraft } from './describeAircraft';
 
 interface Props {
+  suggestions: KnownAircraft[];
   typedKey: string;
   problem?: string;
   onPick: (registration: string) => void;
 }
 
 /** One row under the registration. It keeps its height, so that nothing moves under a thumb. */
-export default function Suggestions({ typedKey, problem, onPick }: Props) {
+export default function Suggestions({ suggestions, typedKey, problem, onPick }: Props) {
   const styles = useStyles();
-  const suggestions = problem ? [] : suggestAircraft(typedKey, aircraftSources);
-  if (suggestions.length === 0) {
+  const strip = useRef<ScrollView>(null);
+  useEffect(() => {
+    strip.current?.scrollTo({ x: 0, animated: false });
+  }, [typedKey]);
+
+  if (problem || suggestions.length === 0) {
     return (
       <View style={styles.note}>
         <AppText
@@ -36,11 +41,16 @@ export default function Suggestions({ typedKey, problem, onPick }: Props) {
 
   const chip = (aircraft: KnownAircraft) => {
     const { key, registration, aircraftTypeCode, airlineId, timesSeen } = aircraft;
+    const codes = [aircraftTypeCode, airlineId].filter(Boolean).join(' · ');
     const isTyped = key === typedKey;
     return (
       <Touchable
         key={key}
-        aria-label={t('editor.suggestion', { registration, details: describeAircraft(aircraft) })}
+        aria-label={t('editor.suggestion', {
+          registration,
+          codes,
+          details: describeAircraft(aircraft),
+        })}
         onPress={() => onPick(registration)}
         style={[styles.chip, isTyped && styles.typed]}
       >
@@ -50,7 +60,7 @@ export default function Suggestions({ typedKey, problem, onPick }: Props) {
         <View style={styles.details}>
           {timesSeen > 0 && <Icon name="eye" size={10} color={isTyped ? 'text' : 'success'} />}
           <AppText variant="meta" color={isTyped ? 'text' : 'muted'}>
-            {[aircraftTypeCode, airlineId].filter(Boolean).join(' · ')}
+            {codes}
           </AppText>
         </View>
       </Touchable>
@@ -58,6 +68,7 @@ export default function Suggestions({ typedKey, problem, onPick }: Props) {
   };
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="group"
       aria-label={t('editor.suggestions')}
@@ -81,6 +92,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: palette.border,
+    backgroundColor: palette.inset,
   },
   typed: { backgroundColor: palette.tones.accent.tint, borderColor: palette.tones.accent.tint },
   details: { ...row, gap: space.xs },

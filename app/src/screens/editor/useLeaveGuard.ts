@@ -28,7 +28,7 @@ export function useLeaveGuard(): void {
         Keyboard.dismiss();
         void askToLeave().then(async (answer) => {
           if (!answer) return;
-          await (answer === 'discard' ? drafts.finish() : photos.stored);
+          await (answer === 'discard' ? drafts.finish() : photos.settled());
           drafts.close();
           navigation.dispatch(event.data.action);
         });

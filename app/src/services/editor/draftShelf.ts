@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { SIGNED_OUT_OWNER } from '../logbook/logbook';
+import { removePhotoFiles } from '../photos/photoCleanup';
+import type { PhotoFileStore } from '../photos/photoFileStore';
 import { storedValue } from '../storage/storedValue';
 import { draftSchema, type Draft } from './draft';
 
@@ -63,4 +65,22 @@ export class DraftShelf {
       return this.drafts.length > 0 ? stored.write([...this.drafts]) : stored.erase();
     }));
   }
+}
+
+/** Ends the shelf of an account that no longer exists. Its drafts go the way of its entries. */
+export function releaseDrafts(
+  photoFiles: PhotoFileStore,
+  userId: string,
+  { keepEntries }: { keepEntries: boolean },
+) {
+  return inOrder(async () => {
+    const drafts = (await storedDrafts(userId).read()) ?? [];
+    if (keepEntries) await storedDrafts(undefined).write(drafts);
+    else
+      await removePhotoFiles(
+        photoFiles,
+        drafts.flatMap(({ photoIds }) => photoIds),
+      );
+    await storedDrafts(userId).erase();
+  });
 }

@@ -36,8 +36,10 @@ export function draftValues(draft: Draft, sources: AircraftSources): DraftValues
   const operator = told.find((one) => (one?.airlineId ?? one?.operatorName) !== undefined);
   const kind = value('kind') ?? carried.kind ?? 'spotted';
   // An imported sighting may have a route, which an edit must not drop.
-  const hasRoute = kind === 'flown' || draft.original?.kind === 'spotted';
-  const originIcao = hasRoute ? value('originIcao') : undefined;
+  const keptRoute = draft.original?.kind === 'spotted' ? draft.original : undefined;
+  const routeEnd = (name: 'originIcao' | 'destIcao') =>
+    kind === 'flown' ? value(name) : keptRoute?.[name];
+  const originIcao = routeEnd('originIcao');
   return {
     kind,
     registrationRaw: value('registrationRaw'),
@@ -46,7 +48,7 @@ export function draftValues(draft: Draft, sources: AircraftSources): DraftValues
     aircraftTypeCode: told.find((one) => one?.aircraftTypeCode)?.aircraftTypeCode,
     airportIcao: value('airportIcao') || originIcao || carried.airportIcao,
     originIcao,
-    destIcao: hasRoute ? value('destIcao') : undefined,
+    destIcao: routeEnd('destIcao'),
     flightNumber: value('flightNumber'),
     notes: value('notes'),
   };

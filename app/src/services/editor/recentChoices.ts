@@ -1,24 +1,31 @@
 import type { Entry } from '@spotting/core/entry/entry';
 
 const RECENT_LIMIT = 6;
+const ENTRIES_CONSULTED = 400;
 
 export type ChoiceField =
   'airlineId' | 'operatorName' | 'aircraftTypeCode' | 'airportIcao' | 'originIcao' | 'destIcao';
 
+const lastSavedFirst = (a: Entry, b: Entry) =>
+  a.updatedAt === b.updatedAt ? 0 : a.updatedAt < b.updatedAt ? 1 : -1;
+
+const lastSavedOf = new WeakMap<readonly Entry[], Entry[]>();
+
+/** One comparison for most entries, since sorting a whole logbook would hold the picker up. */
+function lastSaved(entries: readonly Entry[]): Entry[] {
+  const kept: Entry[] = [];
+  let floor = '';
+  for (const entry of entries) {
+    if (entry.updatedAt <= floor || kept.push(entry) < 2 * ENTRIES_CONSULTED) continue;
+    floor = kept.sort(lastSavedFirst).splice(ENTRIES_CONSULTED)[0]?.updatedAt ?? '';
+  }
+  return kept.sort(lastSavedFirst).slice(0, ENTRIES_CONSULTED);
+}
+
 /** The values of `fields` in the entries saved last, whatever day those entries are about. */
 export function recentChoices(entries: readonly Entry[], fields: readonly ChoiceField[]): string[] {
-  const lastSaved = new Map<string, string>();
-  for (const field of fields) {
-    for (let at = 0; at < entries.length; at++) {
-      const entry = entries[at] as Entry;
-      const value = entry[field];
-      if (value && entry.updatedAt > (lastSaved.get(value) ?? '')) {
-        lastSaved.set(value, entry.updatedAt);
-      }
-    }
-  }
-  return [...lastSaved]
-    .sort(([, a], [, b]) => (a === b ? 0 : a < b ? 1 : -1))
-    .slice(0, RECENT_LIMIT)
-    .map(([value]) => value);
+  const latest = lastSavedOf.get(entries) ?? lastSaved(entries);
+  lastSavedOf.set(entries, latest);
+  const values = new Set(latest.flatMap((entry) => fields.flatMap((field) => entry[field] || [])));
+  return [...values].slice(0, RECENT_LIMIT);
 }

@@ -11,15 +11,20 @@ import type { DraftStore, PhotoTrouble } from './draftStore';
 
 /** The photos of the draft on show. A photo joins the draft only once its files are stored. */
 export class DraftPhotos {
-  /** Settles when every photo picked so far is stored or refused. */
-  stored: Promise<void> = Promise.resolve();
-  private pickerOpen = false;
+  private stored: Promise<void> = Promise.resolve();
+  private picking?: Promise<void>;
 
   constructor(private readonly drafts: DraftStore) {}
 
   private get room(): number {
     const { draft, photosInProgress } = this.drafts.state.getState();
     return Math.max(0, MAX_PHOTOS_PER_ENTRY - draft.photoIds.length - photosInProgress);
+  }
+
+  /** Waits for the picker too, which hands photos over some time after it has closed. */
+  async settled(): Promise<void> {
+    await this.picking;
+    await this.stored;
   }
 
   async pick(): Promise<void> {
@@ -68,16 +73,19 @@ export class DraftPhotos {
     this.drafts.state.setState({ photoTrouble });
   }
 
-  private async collect(choose: () => Promise<PickedPhoto[]>): Promise<void> {
-    if (this.pickerOpen) return;
-    this.pickerOpen = true;
+  private collect(choose: () => Promise<PickedPhoto[]>): Promise<void> {
     this.report(undefined);
-    const picked = await choose().catch(() => {
-      this.report({ pickerFailed: true });
-      return [];
-    });
-    this.pickerOpen = false;
-    await Promise.all([this.drafts.change({ picking: undefined }), this.add(picked)]);
+    this.picking ??= choose()
+      .catch(() => {
+        this.report({ pickerFailed: true });
+        return [];
+      })
+      .then((picked) => {
+        this.picking = undefined;
+        void this.add(picked);
+        void this.drafts.change({ picking: undefined });
+      });
+    return this.settled();
   }
 
   private async store(draftId: string, { uri, takenAt }: PickedPhoto, trouble: PhotoTrouble) {

@@ -27,9 +27,13 @@ export interface EditorState {
   /** The draft is from an earlier visit. */
   restored?: boolean;
   storageTrouble?: 'draft' | 'save';
+  saving?: boolean;
   photosInProgress: number;
   photoTrouble?: PhotoTrouble;
 }
+
+export const awaitsPhotos = ({ draft, photosInProgress }: EditorState): boolean =>
+  draft.picking === true || photosInProgress > 0;
 
 const stateOf = (draft: Draft): EditorState => ({
   draft,
@@ -57,10 +61,12 @@ export class DraftStore {
   }
 
   get hasChanges(): boolean {
-    return hasChanges(this.draft) || this.state.getState().photosInProgress > 0;
+    return hasChanges(this.draft) || awaitsPhotos(this.state.getState());
   }
 
   choose(choices: Choices): void {
+    // Typing that was meant for the next aircraft must not reach the one being saved.
+    if (this.state.getState().saving) return;
     void this.change({ chosen: { ...this.draft.chosen, ...choices } });
   }
 

@@ -22,7 +22,6 @@ export type SaveOutcome = Saved | { status: 'ignored' | 'refused' | 'freeLimit' 
 /** One visit to the editor: a run of new entries, or one edit. */
 export class EditorSession {
   readonly photos: DraftPhotos;
-  private saving = false;
   private lastSavedAt = -Infinity;
 
   constructor(
@@ -36,16 +35,17 @@ export class EditorSession {
   /** Resolves to `saved` only when the entry and its photos are stored. */
   async save(then: 'next' | 'close'): Promise<SaveOutcome> {
     const isSecondTap = Date.now() - this.lastSavedAt < DOUBLE_TAP_MS && !this.drafts.hasChanges;
-    if (this.saving || this.drafts.closed || isSecondTap) return { status: 'ignored' };
-    this.saving = true;
+    const { state } = this.drafts;
+    if (state.getState().saving || this.drafts.closed || isSecondTap) return { status: 'ignored' };
+    state.setState({ saving: true });
     try {
       return await this.store(then);
     } catch (error) {
       if (error instanceof FreeLimitError) return { status: 'freeLimit' };
-      this.drafts.state.setState({ storageTrouble: 'save' });
+      state.setState({ storageTrouble: 'save' });
       return { status: 'refused' };
     } finally {
-      this.saving = false;
+      state.setState({ saving: false });
     }
   }
 
@@ -72,7 +72,7 @@ export class EditorSession {
     const { state } = this.drafts;
     const now = Date.now();
     const troubleBefore = state.getState().photoTrouble;
-    await this.photos.stored;
+    await this.photos.settled();
     if (this.drafts.closed) return { status: 'ignored' };
     // The user has not seen that a photo was left out.
     const { draft, photoTrouble } = state.getState();

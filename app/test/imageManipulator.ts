@@ -1,0 +1,50 @@
+import { File, Paths } from 'expo-file-system';
+
+// Stands in for expo-image-manipulator's native side. A picture is a file that holds its size, as
+// in "6000x4000". Like the real one, `resize` enlarges, and a released object cannot be used.
+
+export const unreleased = new Set<object>();
+let files = 0;
+
+export function pictureFile(content: string): string {
+  const file = new File(Paths.cache, `picture-${files++}`);
+  file.write(content);
+  return file.uri;
+}
+
+function shared<Members extends object>(members: Members) {
+  const object = { ...members, release: () => void unreleased.delete(object) };
+  unreleased.add(object);
+  return object;
+}
+
+function sizeOf(source: any): number[] {
+  if (unreleased.has(source)) return [source.width, source.height];
+  const size = new File(source).textSync().split('x').map(Number);
+  if (size.some(Number.isNaN)) throw new Error('Could not load the image');
+  return size;
+}
+
+export const SaveFormat = { JPEG: 'jpeg' };
+
+export const ImageManipulator = {
+  manipulate(source: unknown) {
+    let wanted: { width?: number; height?: number } = {};
+    const context: any = shared({
+      resize: (size: typeof wanted) => ((wanted = size), context),
+      async renderAsync() {
+        const [across = 0, down = 0] = sizeOf(source);
+        const scale = (wanted.width ?? 0) / across || (wanted.height ?? 0) / down || 1;
+        const width = wanted.width ?? Math.floor(across * scale);
+        const height = wanted.height ?? Math.floor(down * scale);
+        const image: any = shared({
+          width,
+          height,
+          saveAsync: async () => ({ uri: pictureFile(sizeOf(image).join('x')) }),
+        });
+        return image;
+      },
+    });
+    return context;
+  },
+};
