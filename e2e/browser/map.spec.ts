@@ -147,6 +147,24 @@ test('a free spotter rates from the list, and loses nothing offline', async ({ p
   await expect(phone.field('Note (optional)')).toHaveValue('Best after noon');
 });
 
+test('when locations fail to load, the map and the list offer Retry', async ({ phone, server }) => {
+  const user = await server.signUpPro();
+  await user.patch('/me', { homeAirportIcao: 'SCEL' });
+  const { name } = await addLocation(user, 'SCEL', -33.4, -70.8);
+  await phone.signIn(user);
+  await phone.page.route('**/locations*', (route) => route.fulfill({ status: 503 }));
+  await phone.openTab('Map');
+  await expect(phone.text('Spotting locations could not be loaded.')).toBeVisible();
+  await phone.tap('Spotting locations');
+  await expect(phone.text('The server has a problem')).toBeVisible();
+
+  await phone.page.unrouteAll();
+  await phone.tap('Retry');
+  await expect(phone.button(/^SCEL fence/)).toBeVisible();
+  await phone.tap('Back');
+  await expect(phone.button(name)).toBeVisible();
+});
+
 test('signed out, the list of locations asks for an account', async ({ phone }) => {
   await phone.skipSignIn();
   await phone.openTab('Profile');

@@ -15,7 +15,7 @@ import { sampleFlights } from '@spotting/data/sampleFlights';
 import { HttpError, invalidField } from '../http/httpError';
 import type { Routes } from '../http/routes';
 import { requireAirport } from '../reference/requireAirport';
-import { sharedBoard } from './sharedBoard';
+import { dropExpiredBoards, sharedBoard } from './sharedBoard';
 
 const MAX_SPAN_HOURS = 24;
 const COVERED = `Live flights cover the past ${HOURS_BEHIND} hours and the next ${HOURS_AHEAD}.`;
@@ -37,6 +37,12 @@ function askedWindow(query: LiveQuery, now: Date): TimeWindow {
 
 export const liveRoutes: Routes = (app, context) => {
   const { db, settings, now } = context;
+  // The source's terms limit how long its data is kept, also when nobody is asking.
+  const sweeping = setInterval(() => {
+    dropExpiredBoards(context).catch((error: unknown) => app.log.warn(error));
+  }, HOUR_MS).unref();
+  app.addHook('onClose', async () => clearInterval(sweeping));
+
   app.get(
     '/live',
     {

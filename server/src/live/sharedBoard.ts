@@ -17,6 +17,10 @@ const KEEP_CLAIM_MS = 30_000;
 const LEGALLY_WITHHELD = 451;
 const POLL_MS = 250;
 
+export async function dropExpiredBoards({ db, now }: Context): Promise<void> {
+  await db.delete(liveBoards).where(lte(liveBoards.expiresAt, now()));
+}
+
 /** Claims the fetch of an airport and books its calls. Undefined when another request has it. */
 function claimFetch(context: Context, icao: string, userId: string) {
   const now = context.now();
@@ -39,8 +43,7 @@ async function refresh(context: Context, icao: string, userId: string, log: Fast
       .set({ state, flights, expiresAt: new Date(now().getTime() + keepMs) })
       .where(eq(liveBoards.icao, icao));
 
-  // Every airport's, since the source's terms limit how long its data is kept.
-  await db.delete(liveBoards).where(lte(liveBoards.expiresAt, now()));
+  await dropExpiredBoards(context);
   const turns = await claimFetch(context, icao, userId).catch((error: unknown) => {
     if (!(error instanceof OverBudget)) throw error;
     log.warn(`Live flights were not fetched: ${error.message} is reached.`);
