@@ -12,7 +12,7 @@ export interface StateCardProps {
   tone?: Tone;
   title: string;
   message?: string;
-  action?: { label: string; icon?: IconName; onPress: () => void };
+  action?: { label: string; icon?: IconName; variant?: 'secondary'; onPress: () => void };
 }
 
 /** An empty, offline or locked state: what happened, and the one thing to do next. */

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { CsvError } from './csvError';
 
 /** How much is parsed at a time, which is also the most that one row may hold. */
-const BATCH_CHARACTERS = 64 * 1024;
+const BATCH_CHARACTERS = 32 * 1024;
 const MAX_BROKEN_QUOTES = 200;
 const BROKEN_QUOTE =
   'A quotation mark is not closed, or the row is too long. Check its " characters.';

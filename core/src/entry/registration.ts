@@ -1,10 +1,13 @@
 const SEPARATORS = /[\s.\-\u00ad\u058a\u200b-\u2015\u2043\u2060\u2212\u2e3a\u2e3b\u30fc]/g;
 // German military serials are written 10+27.
 const PLUS_BETWEEN_DIGITS = /(\d)\+(?=\d)/g;
+const PLAIN = /^[A-Z0-9]+(?:-[A-Z0-9]+)?$/;
 const ALPHANUMERIC = /^[A-Z0-9]*$/;
 
 /** The form in which registrations are compared, however they were typed. */
 export function registrationKey(raw: string): string {
+  // Nearly every registration is this plain, and an import reads thousands.
+  if (PLAIN.test(raw)) return raw.replace('-', '');
   return raw
     .normalize('NFKC')
     .replace(SEPARATORS, '')

@@ -2,21 +2,24 @@ import { unguardCell } from '../csv/writeCsv';
 
 const NOTHING =
   /^(?:[-\u2010-\u2015/?.\s()]*|n\/?a|#(?:n\/a|[a-z/0]+[!?])|none|null|nan|unk|unknown|not known|tb[acd]|\\n)$/i;
-const LONGEST_NOTHING = 'not known'.length;
+// Most cells can be told from these by their first character alone, which is much quicker.
+const ODD_START = new Set([..."-\u2010\u2011\u2012\u2013\u2014\u2015/?.()#nNuUtT\\'="]);
 // How some programs keep a leading zero from a spreadsheet.
 const TEXT_FORMULA = /^="([^"]*)"$/;
 
 function tidy(cell: string): string {
   let text = cell.trim();
+  if (!ODD_START.has(text.charAt(0))) return text;
   if (text[0] === "'") text = unguardCell(text);
   else if (text[0] === '=') text = text.replace(TEXT_FORMULA, '$1');
-  return text.length <= LONGEST_NOTHING && NOTHING.test(text) ? '' : text;
+  return NOTHING.test(text) ? '' : text;
 }
 
 /** The first of the columns that says something, trimmed. A lone `-`, `/` or `?` says nothing. */
 export function firstFilled(cells: string[], columns: number[]): string {
-  for (const column of columns) {
-    const cell = cells[column];
+  // An index, since an iterator for every cell is slow with no JIT.
+  for (let at = 0; at < columns.length; at++) {
+    const cell = cells[columns[at] as number];
     const text = cell && tidy(cell);
     if (text) return text;
   }

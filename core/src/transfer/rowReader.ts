@@ -1,5 +1,4 @@
 import {
-  checkEntryFields,
   MAX_NOTES_LENGTH,
   MAX_OPERATOR_NAME_LENGTH,
   type EntryFields,
@@ -20,6 +19,7 @@ import { createAirportResolver } from './resolve/airportResolver';
 import { codeOnDate, MOVED_AIRLINE_CODES, MOVED_AIRPORT_CODES } from './resolve/movedCodes';
 import { nameAndCodes } from './resolve/resolved';
 import { createTypeResolver } from './resolve/typeResolver';
+import { createRowCheck, garbledProblem } from './rowProblem';
 import { dateProblem, observedAtOf, type RowTime } from './rowTime';
 
 export interface ImportSources {
@@ -40,9 +40,10 @@ export interface ReadRow {
 const FLOWN = /^(?:flown|flew|flight|fly|f|yes|y|true|x|1)$/i;
 const SPOTTED = /^(?:spotted|spot|seen|s|no|n|false|0)$/i;
 const CANCELLED = /^(?:true|yes|y|1|wahr|vrai|waar)$/i;
+const AIRPORT_CODE = /^[A-Z0-9]{4}$/;
+const AIRLINE_CODE = /^[A-Z0-9]{3}$/;
+const TYPE_CODE = /^[A-Z0-9]{2,4}$/;
 const BARE_FLIGHT_NUMBER = /^(\d{1,4})(?:\.0+)?$/;
-// Text that was once read in the wrong encoding, and then saved: "KÃ¶ln".
-const GARBLED = /\ufffd|[ÂÃ][\u0080-\u00bf]|â€/;
 
 /** One row on its way to being an entry. */
 interface Draft {
@@ -59,6 +60,7 @@ export function createRowReader(layout: Layout, { catalog, fleets, now }: Import
   const airportNamed = createAirportResolver(catalog);
   const airlineNamed = createAirlineResolver(catalog);
   const typesNamed = createTypeResolver(catalog);
+  const problemWith = createRowCheck(now);
   const textOf = isOwnExport ? exactCell : firstFilled;
   const hasRoutes = columns.origin.length + columns.destination.length > 0;
 
@@ -69,7 +71,7 @@ export function createRowReader(layout: Layout, { catalog, fleets, now }: Import
   }
 
   function placeIn(draft: Draft, from: number[], label: string): string | undefined {
-    const own = ownCode(draft, from, /^[A-Z0-9]{4}$/);
+    const own = ownCode(draft, from, AIRPORT_CODE);
     const text = own ?? firstFilled(draft.cells, from);
     if (own || !text) return own;
     const place = airportNamed(text);
@@ -103,7 +105,7 @@ export function createRowReader(layout: Layout, { catalog, fleets, now }: Import
     if (flightNumber) fields.flightNumber = flightNumber;
     if (operatorName) fields.operatorName = operatorName;
 
-    const own = ownCode(draft, columns.airline, /^[A-Z0-9]{3}$/);
+    const own = ownCode(draft, columns.airline, AIRLINE_CODE);
     const text = own ? '' : firstFilled(cells, columns.airline);
     const named = text || (!isOwnExport && flightNumber && airlineCodeOfFlightNumber(flightNumber));
     const airline = named ? airlineNamed(named) : undefined;
@@ -118,7 +120,10 @@ export function createRowReader(layout: Layout, { catalog, fleets, now }: Import
     }
 
     const digits =
-      airlineId && !isOwnExport && BARE_FLIGHT_NUMBER.exec(foldText(flightNumber))?.[1];
+      airlineId &&
+      flightNumber &&
+      !isOwnExport &&
+      BARE_FLIGHT_NUMBER.exec(foldText(flightNumber))?.[1];
     if (digits) {
       fields.flightNumber =
         (airline?.iata ?? catalog.airline(airlineId)?.iata ?? airlineId) + digits;
@@ -127,7 +132,7 @@ export function createRowReader(layout: Layout, { catalog, fleets, now }: Import
 
   function readAircraft(draft: Draft, key: string): void {
     const { fields } = draft;
-    fields.aircraftTypeCode = ownCode(draft, columns.type, /^[A-Z0-9]{2,4}$/);
+    fields.aircraftTypeCode = ownCode(draft, columns.type, TYPE_CODE);
     if (fields.aircraftTypeCode) return;
 
     const text = firstFilled(draft.cells, columns.type);
@@ -184,12 +189,9 @@ export function createRowReader(layout: Layout, { catalog, fleets, now }: Import
     fields.observedAt = observedAtOf(date, when.clock, offsetCell, zone, layout);
     if (!when.clock) fields.dateOnly = true;
 
-    if (!isOwnExport && GARBLED.test(`${fields.notes ?? ''} ${fields.operatorName ?? ''}`)) {
-      return 'The row has garbled letters, from once being opened in the wrong encoding. Retype them.';
-    }
-    const checked = checkEntryFields(fields, now);
-    if (checked.problems) return Object.values(checked.problems).join(' ');
+    const problem = (!isOwnExport && garbledProblem(fields)) || problemWith(fields);
+    if (problem) return problem;
     const { filledFromFleet } = draft;
-    return { fields: checked.fields, registrationKey: key, filledFromFleet, wordsKept };
+    return { fields: fields as EntryFields, registrationKey: key, filledFromFleet, wordsKept };
   };
 }

@@ -21,13 +21,13 @@ export function createTimeReader({ columns, midnightIsUnknown, isOwnExport }: La
 
   return (cells: string[]): RowTime => {
     const timeCell = firstFilled(cells, columns.time);
-    const [dayInTimeCell, timeAfterDay] = splitDateAndTime(timeCell);
-    const [dayInDateCell, timeInDateCell] = splitDateAndTime(firstFilled(cells, columns.date));
+    const { day: dayInTimeCell, time: timeAfterDay } = splitDateAndTime(timeCell);
+    const dateCell = splitDateAndTime(firstFilled(cells, columns.date));
     // A flight that left after midnight has its true day in the time cell.
-    const dateText = timeAfterDay && dateOf(dayInTimeCell) ? dayInTimeCell : dayInDateCell;
+    const dateText = timeAfterDay && dateOf(dayInTimeCell) ? dayInTimeCell : dateCell.day;
     const date = dateOf(dateText);
 
-    const timeText = timeAfterDay || timeCell || timeInDateCell;
+    const timeText = timeAfterDay || timeCell || dateCell.time;
     if (!timeText) return { dateText, date };
     const clock = clockOf(timeText);
     if (!clock) return { dateText, date, unreadTime: timeText };
@@ -57,9 +57,8 @@ export function observedAtOf(
   let local = { date, time: clock?.time };
   if (offset && (clock || isOwnExport)) {
     const stated = `${date}T${clock?.time ?? '12:00'}${clock?.seconds || ':00'}${offset}`;
-    const instant = Date.parse(stated);
-    if (isOwnExport || !timeZone || Number.isNaN(instant)) return stated;
-    local = wallClockAt(instant, timeZone);
+    if (isOwnExport || !timeZone) return stated;
+    local = wallClockAt(Date.parse(stated), timeZone);
   }
   const observedAt = toObservedAt(local, timeZone);
   return clock?.seconds

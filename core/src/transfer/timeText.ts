@@ -10,7 +10,7 @@ export interface ClockReading {
 const MAX_TEXT_LENGTH = 80;
 const CLOCK =
   /^(\d{1,2})(?:[:.h]?(\d\d)(?:[:.](\d\d(?:\.\d+)?))?)?\s*(?:([ap])\.?m\.?)?\s*(?:l|lt|local|h|hrs|uhr|(z|(?:utc|gmt)?[+-]\d\d?(?::?\d\d)?|utc|gmt))?$/i;
-const OFFSET = /^(?:z|utc|gmt)?(?:([+-])(\d\d?)(?::?(\d\d))?)?$/i;
+const OFFSET = /^(?:z|utc|gmt)?(?:([+-])(0?\d|1\d|2[0-3])(?::?([0-5]\d))?)?$/i;
 const CLOCK_AFTER_DATE = /(?:T|\s)(\d{1,2}:\d\d.*)$/;
 // A spreadsheet's own numbers: days since 1899, and the time as a fraction of a day.
 const SERIAL = /^(\d{5})[.,](\d+)$/;
@@ -41,18 +41,21 @@ export function readClock(text: string): ClockReading | undefined {
   if (half ? hour > 12 : minute === undefined) return undefined;
   if (half) hour = (hour % 12) + (half.toLowerCase() === 'p' ? 12 : 0);
   if (hour > 23 || Number(minute) > 59 || Number(second) >= 60) return undefined;
+  const offset = readOffset(zone);
+  if (zone && !offset) return undefined;
   return {
     time: `${twoDigits(hour)}:${minute ?? '00'}`,
     seconds: second === '00' ? '' : `:${second}`,
-    offset: readOffset(zone),
+    offset,
   };
 }
 
 /** The date and the time in a cell that may hold both. With only one of them, the time is empty. */
-export function splitDateAndTime(text: string): [date: string, time: string] {
-  if (text.length <= 10 && text[5] !== '.') return [text, ''];
+export function splitDateAndTime(text: string): { day: string; time: string } {
+  if (text.length <= 10 && text[5] !== '.') return { day: text, time: '' };
   const serial = SERIAL.exec(text);
-  if (serial) return [serial[1] ?? '', clockOfFraction(serial[2] ?? '')];
+  if (serial) return { day: serial[1] ?? '', time: clockOfFraction(serial[2] ?? '') };
   const clock = text.length > MAX_TEXT_LENGTH ? null : CLOCK_AFTER_DATE.exec(text);
-  return clock ? [text.slice(0, clock.index).replace(/ at$/, ''), clock[1] ?? ''] : [text, ''];
+  const day = clock ? text.slice(0, clock.index).replace(/ at$/, '') : text;
+  return { day, time: clock?.[1] ?? '' };
 }

@@ -1,5 +1,7 @@
+import { unpackAircraft } from '@spotting/core/fleets/packedFleet';
 import { describe, expect, it } from 'vitest';
 import { catalog } from '../catalog';
+import { packedStarterFleets } from '../starterFleets';
 
 const airports = (...search: Parameters<typeof catalog.searchAirports>) =>
   catalog.searchAirports(...search).map((airport) => airport.icao);
@@ -118,4 +120,12 @@ it('looks up every record by its code, and nothing by any other', () => {
   for (const code of ['', '0', 'ZZZZ', 'EGL', 'egll', '~']) {
     expect(catalog.airport(code)).toBeUndefined();
   }
+});
+
+it('knows the 48 airlines and every type that they fly, and lists those airlines first', () => {
+  const ids = packedStarterFleets.map(({ airline }) => airline.id);
+  const first = catalog.searchAirlines('', { limit: ids.length }).map(({ id }) => id);
+  expect(first.sort()).toEqual(ids.sort());
+  const types = packedStarterFleets.flatMap(unpackAircraft).map((one) => one.aircraftTypeCode);
+  expect(types.filter((code) => !catalog.aircraftType(code))).toEqual([]);
 });

@@ -1,13 +1,15 @@
 import { allRows, openCsv } from '@spotting/core/csv/csvTable';
 import { decodeCsv } from '@spotting/core/csv/decodeCsv';
-import { ENTRY_KINDS } from '@spotting/core/entry/fields';
+import { writeCsv } from '@spotting/core/csv/writeCsv';
+import { checkEntryFields, ENTRY_KINDS } from '@spotting/core/entry/fields';
 import { findNewRows } from '@spotting/core/transfer/newRows';
+import { COLUMN_NAMES } from '@spotting/core/transfer/logbookColumns';
 import { runToEnd } from '@spotting/core/transfer/readLogbook';
 import { writeLogbook, writeProblemRows } from '@spotting/core/transfer/writeLogbook';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { catalog } from '../catalog';
-import { readText } from './support/readText';
+import { now, readText } from './support/readText';
 
 const oneOf = fc.constantFrom;
 const text = (maxLength: number) =>
@@ -91,6 +93,44 @@ it('adds exactly the missing rows after any part of a file was imported, repeats
     }),
     { seed: 13, numRuns: 200 },
   );
+});
+
+it('turns each row of any cells into a valid entry or a listed problem', () => {
+  const odd = oneOf(
+    'G-A',
+    '0',
+    'ZZZZ',
+    'AB',
+    '99999',
+    '00001',
+    '31/12/1902',
+    '14:05+25',
+    'UTC+1:75',
+  );
+  const usual: Record<string, fc.Arbitrary<string>> = {
+    registration: oneOf('G-ABCD', 'N1'),
+    date: oneOf('2024-03-31', '2026-06-01', '2026-06-04', '1903-01-01', '2024-05-14T01:00+14:00'),
+    time: oneOf('01:30', '23:59:59.5Z', '0:00'),
+    kind: oneOf('', 'flown'),
+  };
+  const names = Object.keys(COLUMN_NAMES) as (keyof typeof COLUMN_NAMES)[];
+  const cell = (name: string) =>
+    fc.oneof({ weight: 8, arbitrary: usual[name] ?? oneOf('', 'LHR') }, odd, text(70));
+  const row = fc.tuple(...names.map(cell));
+  let entryCount = 0;
+  fc.assert(
+    fc.property(fc.array(row), fc.boolean(), (rows, asOwnExport) => {
+      const headings = names.map((name) =>
+        name === 'operatorName' && !asOwnExport ? 'Other' : COLUMN_NAMES[name][0]!,
+      );
+      const { entries, problems } = readText(writeCsv([headings, ...rows]));
+      expect(entries.length + problems.length).toBe(rows.length);
+      for (const fields of entries) expect(checkEntryFields(fields, now)).toEqual({ fields });
+      entryCount += entries.length;
+    }),
+    { seed: 14, numRuns: 300 },
+  );
+  expect(entryCount).toBeGreaterThan(300);
 });
 
 it('finds a row already there although its entry has since been edited', () => {

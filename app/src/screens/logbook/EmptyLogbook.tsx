@@ -16,8 +16,14 @@ export default function EmptyLogbook() {
 
   if (!isOpen) return <LoadingState />;
   if (!isBackupUnread) {
-    const action = { label: t('import.title'), onPress: () => navigation.navigate('Import') };
-    return <StateCard icon="plane-departure" title={t('logbook.empty')} action={action} />;
+    const onPress = () => navigation.navigate('Import');
+    return (
+      <StateCard
+        icon="plane-departure"
+        title={t('logbook.empty')}
+        action={{ label: t('import.title'), icon: 'file-import', variant: 'secondary', onPress }}
+      />
+    );
   }
   if (state === 'needsSignIn') {
     return (

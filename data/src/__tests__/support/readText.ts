@@ -4,7 +4,7 @@ import { catalog } from '../../catalog';
 import { packedStarterFleets } from '../../starterFleets';
 
 const fleets = createFleetIndex(packedStarterFleets);
-const now = Date.parse('2026-06-01T00:00:00Z');
+export const now = Date.parse('2026-06-01T00:00:00Z');
 
 /** Reads a logbook against the real tables. */
 export function readText(text: string, choices?: ImportChoices) {
