@@ -68,6 +68,8 @@ export const logbook = {
   'detail.isDeleted': 'This entry has been deleted.',
   'detail.deleteTitle': 'Delete {{registration}}?',
   'detail.deleteHint': 'You can restore it from Recently deleted for {{days}} days.',
+  'detail.deleteHintOverLimit':
+    'It stays in Recently deleted for {{days}} days. You are over the free limit, so restoring it will need Pro.',
   'detail.deleted': '{{registration}} deleted',
   'detail.photos': 'Photos',
   'detail.photosHidden': {
@@ -89,8 +91,7 @@ export const logbook = {
   'deleted.restoreNamed': 'Restore {{registration}}',
   'deleted.restored': '{{registration}} restored',
   'deleted.full': 'Your free logbook is full',
-  'deleted.fullHint':
-    'It holds {{limit}} entries. Delete another one, or get Pro, to restore this.',
+  'deleted.fullHint': 'Restoring needs Pro, or fewer than {{limit}} entries in the logbook.',
 
   'conflicts.title': 'Conflicts',
   'conflicts.hint':

@@ -1,5 +1,5 @@
 import type { Entry } from '@spotting/core/entry/entry';
-import { FREE_ENTRY_LIMIT } from '@spotting/core/entry/freeLimit';
+import { FREE_ENTRY_LIMIT, roomForEntries } from '@spotting/core/entry/freeLimit';
 import { useNavigation } from '@react-navigation/native';
 import { registrationOf } from '../../hooks/useRegistration';
 import { t } from '../../i18n/t';
@@ -10,7 +10,9 @@ import {
   FreeLimitError,
   restoreEntry,
   settleConflict,
+  useLogbook,
 } from '../../store/logbookStore';
+import { getIsPro } from '../../store/sessionStore';
 import { retrySync } from '../../store/syncStore';
 import { showToast, type Toast } from '../../store/toastStore';
 
@@ -49,14 +51,20 @@ export function useEntryActions() {
 
   /** Asks first, and resolves to whether the entry was deleted. */
   async function remove(entry: Entry): Promise<boolean> {
+    // After Pro has lapsed, deleting one entry may not make room to bring it back.
+    const hasRoom = roomForEntries(useLogbook.getState().entries.length - 1, getIsPro()) > 0;
+    const hint = hasRoom ? 'detail.deleteHint' : 'detail.deleteHintOverLimit';
     const confirmed = await confirm({
       title: t('detail.deleteTitle', named(entry)),
-      message: t('detail.deleteHint', { days: RESTORE_WINDOW_DAYS }),
+      message: t(hint, { days: RESTORE_WINDOW_DAYS }),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
     const undo = { label: t('common.undo'), onPress: () => void restore(entry) };
-    const deleted = { message: t('detail.deleted', named(entry)), action: undo };
+    const deleted = {
+      message: t('detail.deleted', named(entry)),
+      action: hasRoom ? undo : undefined,
+    };
     return confirmed && report(deleteEntries([entry.id]), deleted);
   }
 

@@ -6,7 +6,7 @@ import type { LocalEntry } from '../../../services/logbook/localEntry';
 import { photoFiles } from '../../../services/photos/photoFiles';
 import { getEntry } from '../../../store/logbookStore';
 import EntryDetailScreen from '../EntryDetailScreen';
-import { button, launchWith, network, press, record } from './logbookSetup';
+import { button, launchWith, network, press, record, records } from './logbookSetup';
 
 async function show(tier: 'free' | 'pro', entry: LocalEntry, others: LocalEntry[] = []) {
   await launchWith(tier, [entry, ...others]);
@@ -62,6 +62,12 @@ it('stays put when a delete cannot be stored, and undoes one that was', async ()
   expect(getEntry(entry.id)?.deletedAt).toBeDefined();
   await press('Undo');
   expect(getEntry(entry.id)?.deletedAt).toBeUndefined();
+});
+
+it('warns before a delete that only Pro could undo', async () => {
+  await show('free', record('G-EUOA'), records(20));
+  await press('Delete');
+  expect(screen.getByText(/restoring it will need Pro/)).toBeOnTheScreen();
 });
 
 describe('photos', () => {
