@@ -3,6 +3,8 @@ import { CsvError } from './csvError';
 
 /** How much is parsed at a time, which is also the most that one row may hold. */
 const BATCH_CHARACTERS = 32 * 1024;
+// A spreadsheet may write all of its 1,048,576 rows, however empty they are.
+const MAX_LINES = 1_100_000;
 const MAX_BROKEN_QUOTES = 200;
 const BROKEN_QUOTE =
   'A quotation mark is not closed, or the row is too long. Check its " characters.';
@@ -64,6 +66,9 @@ export function* csvBatches(text: string, { separator, newline }: CsvDialect): G
       },
     });
     position += used;
+    if (line > MAX_LINES) {
+      throw new CsvError('The file has over a million lines. Split it into smaller files.');
+    }
 
     // A stray quote would swallow the rows after it, so its own line is set aside instead.
     if (used === 0) {

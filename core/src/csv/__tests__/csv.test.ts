@@ -73,6 +73,10 @@ describe('a table as people save it', () => {
     ]);
   });
 
+  it('refuses more lines than a spreadsheet can hold', () => {
+    expect(() => read(`Reg,Note${'\n'.repeat(1_200_000)}`)).toThrow(/million lines/);
+  });
+
   it('refuses an empty file, and one that is all stray quotes', () => {
     expect(() => read(' \n\n')).toThrow(/empty/);
     expect(() => read(`Reg,Note\n${'A,"x"y\n'.repeat(500)}`)).toThrow(/not a CSV file/);
