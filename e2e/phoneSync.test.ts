@@ -91,6 +91,16 @@ test('a photo that got a 503 is sent after a restart, and is not backed up until
   expect(other.network.calls).toEqual(['get /sync', `get /photos/${photoIds[0]}`]);
 });
 
+test("a download's refusal is told from a lost connection", async () => {
+  const account = await server.signUpPro();
+  const onUnauthorized = vi.fn();
+  const download = async (token: string) =>
+    (await newPhone({ ...account, token }, { onUnauthorized })).loadPhoto(randomUUID(), 'full');
+  await expect(download(account.token)).rejects.toMatchObject({ details: { code: 'not_found' } });
+  await expect(download('expired')).rejects.toMatchObject({ failure: 'unauthorized' });
+  expect(onUnauthorized).toHaveBeenCalledOnce();
+});
+
 test('a refused photo says why, and holds up no other', async () => {
   const phone = await newPhone(await server.signUpPro());
   await phone.add({}, Buffer.from('not an image'));

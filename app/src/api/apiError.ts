@@ -1,5 +1,6 @@
 import { errorReplySchema, PRO_REQUIRED } from '@spotting/core/wire/errors';
 import { isAxiosError } from 'axios';
+import { parseJson } from '../utils/parseJson';
 
 export type ApiFailure =
   /** No connection, or an answer that did not come from our server, such as a Wi-Fi portal. */
@@ -59,7 +60,11 @@ export function toApiError(error: unknown): ApiError {
     return new ApiError(timedOut ? 'timedOut' : 'unreachable', error.message);
   }
   const { status, headers, data } = error.response;
-  const body = errorReplySchema.safeParse(data).data;
+  // The refusal of a download arrives as bytes.
+  const isBytes = error.config?.responseType === 'arraybuffer' && data?.byteLength;
+  const body = errorReplySchema.safeParse(
+    isBytes ? parseJson(new TextDecoder().decode(data)) : data,
+  ).data;
   return new ApiError(failureOf(status, body?.code), body?.message ?? error.message, {
     status,
     code: body?.code,

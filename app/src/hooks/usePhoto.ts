@@ -13,9 +13,8 @@ interface Outcome {
 
 function problemOf(error: unknown): PhotoProblem {
   if (!(error instanceof ApiError)) return 'failed';
-  // A refusal of a download comes as bytes, so only its status tells what it means.
-  if (error.details.status === 404) return 'notUploaded';
-  if (error.details.status === 401) return 'needsSignIn';
+  if (error.details.code === 'not_found') return 'notUploaded';
+  if (error.failure === 'unauthorized') return 'needsSignIn';
   return error.isOffline ? 'offline' : 'failed';
 }
 

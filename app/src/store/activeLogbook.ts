@@ -6,6 +6,7 @@ import { openLogbook, type LogbookHost } from '../services/logbook/openLogbook';
 import { releaseLogbook } from '../services/logbook/releaseLogbook';
 import { photoFiles } from '../services/photos/photoFiles';
 import { deviceStorage } from '../services/storage/deviceStorage';
+import { oneAtATime } from '../utils/oneAtATime';
 import { useLogbook } from './logbookStore';
 import { getIsPro, onTokenRefused, renewSession, signOut, useSession } from './sessionStore';
 import { refreshSyncStatus, runSyncTasks } from './syncStore';
@@ -30,11 +31,11 @@ const host: LogbookHost = {
   },
 };
 
-let lastSwitch: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 /** Closes the open logbook, runs `meanwhile`, and opens the one that the session calls for. */
 function switchLogbook(meanwhile?: () => Promise<void>): Promise<void> {
-  const switching = lastSwitch.then(async () => {
+  return inTurn(async () => {
     const { open, phase } = useLogbook.getState();
     const isCurrent = phase === 'ready' && open?.userId === useSession.getState().user?.id;
     if (isCurrent && !meanwhile) return;
@@ -46,8 +47,6 @@ function switchLogbook(meanwhile?: () => Promise<void>): Promise<void> {
       await openForSession();
     }
   });
-  lastSwitch = Promise.allSettled([switching]);
-  return switching;
 }
 
 export function reportLoadFailure(error: unknown): void {

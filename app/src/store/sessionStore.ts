@@ -13,6 +13,7 @@ import type { ApiError } from '../api/apiError';
 import { createApiClient, type ApiClient } from '../api/client';
 import { connection } from '../api/connection';
 import { storedSession } from '../services/session/storedSession';
+import { oneAtATime } from '../utils/oneAtATime';
 
 interface SessionState {
   /**
@@ -61,12 +62,7 @@ const publicAccounts = accountsApi(clientWith(() => undefined));
 const accounts = accountsApi(api);
 
 // One change at a time, so that a slow renewal cannot be stored over a sign-out.
-let lastChange: Promise<unknown> = Promise.resolve();
-function inTurn(change: () => Promise<void>): Promise<void> {
-  const changing = lastChange.then(change);
-  lastChange = Promise.allSettled([changing]);
-  return changing;
-}
+const inTurn = oneAtATime();
 
 async function keep(session: Session): Promise<void> {
   await storedSession.write(session);

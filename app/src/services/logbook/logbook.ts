@@ -1,3 +1,4 @@
+import { oneAtATime } from '../../utils/oneAtATime';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import type { LocalEntry } from './localEntry';
 import { bucketOf, StoredLogbook, type SyncPosition } from './storedFormat';
@@ -18,8 +19,7 @@ export type Revise<Item> = (current: LocalEntry | undefined, item: Item) => Loca
 interface Bucket {
   number: number;
   entries: Map<string, LocalEntry>;
-  /** Settles when every write asked for so far has ended. */
-  idle: Promise<unknown>;
+  inTurn: ReturnType<typeof oneAtATime>;
 }
 
 /** One owner's entries. Memory changes only after storage has, so it never shows a failed write. */
@@ -28,7 +28,7 @@ export class Logbook {
   private readonly buckets: Bucket[];
   private readonly listeners = new Set<(changes: EntryChange[]) => void>();
   private unannounced: EntryChange[] = [];
-  private positionIdle: Promise<unknown> = Promise.resolve();
+  private readonly positionInTurn = oneAtATime();
   private closed = false;
 
   private constructor(
@@ -42,7 +42,7 @@ export class Logbook {
       const entries = new Map<string, LocalEntry>();
       for (const entry of list) entries.set(entry.id, entry);
       this.size += entries.size;
-      return { number, entries, idle: Promise.resolve() };
+      return { number, entries, inTurn: oneAtATime() };
     });
   }
 
@@ -82,11 +82,9 @@ export class Logbook {
     try {
       for (let done = 0; done < groups.length; done += BUCKETS_AT_ONCE) {
         onProgress?.(done / groups.length);
-        const writes = groups.slice(done, done + BUCKETS_AT_ONCE).map(([bucket, group]) => {
-          const write = bucket.idle.then(() => this.rewrite(bucket, group, revise));
-          bucket.idle = Promise.allSettled([write]);
-          return write;
-        });
+        const writes = groups
+          .slice(done, done + BUCKETS_AT_ONCE)
+          .map(([bucket, group]) => bucket.inTurn(() => this.rewrite(bucket, group, revise)));
         await Promise.allSettled(writes);
         await Promise.all(writes);
       }
@@ -96,20 +94,19 @@ export class Logbook {
   }
 
   savePosition(change: SyncPosition): Promise<void> {
-    const write = this.positionIdle.then(async () => {
+    return this.positionInTurn(async () => {
       this.assertOpen();
       const position = { ...this.position, ...change };
       await this.stored.writePosition(position);
       this.position = position;
     });
-    this.positionIdle = Promise.allSettled([write]);
-    return write;
   }
 
   /** Refuses further writes, and resolves when those under way have ended. */
   async close(): Promise<void> {
     this.closed = true;
-    await Promise.all([this.positionIdle, ...this.buckets.map((bucket) => bucket.idle)]);
+    const queues = [this.positionInTurn, ...this.buckets.map((bucket) => bucket.inTurn)];
+    await Promise.all(queues.map((inTurn) => inTurn(async () => undefined)));
   }
 
   async erase(): Promise<void> {

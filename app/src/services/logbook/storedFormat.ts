@@ -1,3 +1,4 @@
+import { parseJson } from '../../utils/parseJson';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import type { LocalEntry } from './localEntry';
 
@@ -29,12 +30,7 @@ export class NewerFormatError extends Error {
 
 /** The value's contents, or undefined when it is damaged. */
 function decode<Contents>(text: string): Contents | undefined {
-  let stored: { version?: number; contents?: Contents } | null;
-  try {
-    stored = JSON.parse(text);
-  } catch {
-    return undefined;
-  }
+  const stored = parseJson(text) as { version?: number; contents?: Contents } | null | undefined;
   if ((stored?.version ?? 0) > FORMAT_VERSION) throw new NewerFormatError();
   return stored?.contents;
 }

@@ -1,13 +1,6 @@
 import type { ZodType } from 'zod';
+import { parseJson } from '../../utils/parseJson';
 import { deviceStorage } from './deviceStorage';
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 /**
  * One small JSON value on this phone. `read` gives undefined when it is absent or damaged, and

@@ -34,7 +34,12 @@ export class SyncEngine {
   private stopped = false;
 
   constructor(private readonly options: SyncEngineOptions) {
-    this.round = new SyncRound({ ...options, onProgress: (progress) => this.report({ progress }) });
+    this.round = new SyncRound({
+      ...options,
+      onProgress: (progress) =>
+        // Getting somewhere ends the last round's fault.
+        this.report(progress.done > 0 ? { progress, error: undefined } : { progress }),
+    });
   }
 
   /** Syncs now, and from then on by itself. */

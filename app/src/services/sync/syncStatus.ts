@@ -49,10 +49,11 @@ function stateOf({ logbook, outbox, access, activity }: Facts, longJob: boolean)
   if (!access) return 'signedOut';
   if (access === 'none') return 'needsSignIn';
   if (longJob && !error) return 'syncing';
-  if (access === 'download' && (waiting || logbook.size === 0)) return 'needsPro';
+  if (access === 'download' && waiting) return 'needsPro';
   if (isApiFailure(error, 'needsPro')) return 'needsPro';
   if (error instanceof ApiError && error.isOffline) return 'offline';
   if (error || outbox.failed.size > 0) return 'failed';
+  if (access === 'download' && logbook.size === 0) return 'needsPro';
   if (waiting || logbook.position.lastSyncedAt === undefined) {
     return running ? 'syncing' : 'waiting';
   }
