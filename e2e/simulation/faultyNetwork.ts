@@ -21,6 +21,8 @@ export class FaultyNetwork {
   photosDown = false;
   /** Runs once, while the next request is on its way there or back. */
   meanwhile?: () => Promise<void>;
+  /** Runs each time the server has answered. */
+  afterEach?: () => Promise<void>;
   private readonly echoes: InternalAxiosRequestConfig[] = [];
 
   constructor(
@@ -45,6 +47,7 @@ export class FaultyNetwork {
       const reply = http(config);
       await Promise.allSettled([reply]);
       await this.interrupt();
+      await this.afterEach?.();
       if (fault === 'lost-reply' || !isAlive()) throw lost();
       return reply;
     };

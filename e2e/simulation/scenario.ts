@@ -1,47 +1,12 @@
-import { backUpAccount } from '../../server/test/rollback';
-import { checkBackupClaims, checkSettled } from './checks';
+import { checkSettled } from './checks';
+import { backUpServer, killSoon, restoreServer, switchAccount, sync, syncWhile } from './events';
+import { killThenRestore, restoreBetweenPhotos, restoreWhileLapsed } from './rareOrders';
 import * as user from './userActions';
 import type { Action } from './userActions';
 import { clock, type World } from './world';
 
 const STEPS = 50;
 const HOUR_MS = 3_600_000;
-
-const sync: Action = async (world, phone) => {
-  const restores = world.restores;
-  const completed = await phone.sync();
-  phone.network.meanwhile = undefined;
-  if (completed && phone.isReady && restores === world.restores) {
-    await checkBackupClaims(world, phone);
-  }
-};
-
-const syncWhile =
-  (action: Action): Action =>
-  (world, phone) => {
-    phone.network.meanwhile = () => action(world, phone);
-    return sync(world, phone);
-  };
-
-const killSoon: Action = async ({ random }, phone) => {
-  phone.disk.writesBeforeKill = random.below(5);
-};
-
-const switchAccount: Action = async (world, phone) => {
-  const [main, other] = world.accounts;
-  const choice = world.random.pick([main, main, other, undefined]);
-  if (choice) await world.signIn(phone, choice.id);
-  else phone.session = undefined;
-};
-
-const backUpServer: Action = async (world) => {
-  world.restoreBackup = await backUpAccount(world.server, world.accounts[0].id);
-};
-
-const restoreServer: Action = async (world) => {
-  world.restores++;
-  await world.restoreBackup?.();
-};
 
 const STEP_WEIGHTS: Record<string, [weight: number, action: Action]> = {
   add: [12, user.add],
@@ -65,6 +30,9 @@ const STEP_WEIGHTS: Record<string, [weight: number, action: Action]> = {
   switchAccount: [3, switchAccount],
   backUpServer: [2, backUpServer],
   restoreServer: [3, restoreServer],
+  killThenRestore: [1.5, killThenRestore],
+  restoreBetweenPhotos: [1, restoreBetweenPhotos],
+  restoreWhileLapsed: [1, restoreWhileLapsed],
   restartServer: [0.05, ({ server }) => server.restart()],
   echoes: [1, (_, phone) => phone.network.deliverEchoes()],
   network: [

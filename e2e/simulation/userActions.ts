@@ -56,9 +56,9 @@ function chooseEntry({ random, model }: World, phone: SimulatedPhone) {
   return random.pick(held.slice(0, random.pick([1, 3, 8])));
 }
 
-export const add: Action = async (world, phone) => {
+export async function addWithPhotos(world: World, phone: SimulatedPhone, photoCount: number) {
   const id = world.random.uuid();
-  const photoIds = await newPhotos(world, phone, world.random.pick([0, 0, 1, 2]));
+  const photoIds = await newPhotos(world, phone, photoCount);
   const fields = freshFields(world);
   if (world.random.chance(0.08)) fields.observedAt = REFUSED_DATE;
   if (!(await saved(phone.open.writer.add([{ id, fields, photoIds }])))) {
@@ -66,7 +66,10 @@ export const add: Action = async (world, phone) => {
   }
   const modelled = record(world, phone, id);
   for (const photoId of photoIds) modelled.photos.add(photoId);
-};
+}
+
+export const add: Action = (world, phone) =>
+  addWithPhotos(world, phone, world.random.pick([0, 0, 1, 2]));
 
 /** Enough entries for several batches, once failures have made batches small. */
 export const addMany: Action = async (world, phone) => {
