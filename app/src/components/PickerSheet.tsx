@@ -98,7 +98,8 @@ function SearchableList<Item>({
       <FlatList
         data={items}
         renderItem={renderItem}
-        keyExtractor={(item) => describe(item).key}
+        // By place, so that a keystroke changes the rows' text and does not build new ones.
+        keyExtractor={(_, place) => String(place)}
         initialNumToRender={12}
         windowSize={3}
         keyboardShouldPersistTaps="handled"

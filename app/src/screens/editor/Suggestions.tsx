@@ -39,13 +39,14 @@ export default function Suggestions({ suggestions, typedKey, problem, onPick }: 
     );
   }
 
-  const chip = (aircraft: KnownAircraft) => {
+  // Keyed by place, so that a keystroke changes the chips' text and does not build new ones.
+  const chip = (aircraft: KnownAircraft, place: number) => {
     const { key, registration, aircraftTypeCode, airlineId, timesSeen } = aircraft;
     const codes = [aircraftTypeCode, airlineId].filter(Boolean).join(' · ');
     const isTyped = key === typedKey;
     return (
       <Touchable
-        key={key}
+        key={place}
         aria-label={t('editor.suggestion', {
           registration,
           codes,

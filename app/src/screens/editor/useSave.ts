@@ -5,7 +5,7 @@ import { registrationOf } from '../../hooks/useRegistration';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
 import type { EditorSession, Saved } from '../../store/editor/editorSession';
-import { showToast } from '../../store/toastStore';
+import { dismissToast, showToast } from '../../store/toastStore';
 import { useEditor } from './editorContext';
 
 export type Save = (then: 'next' | 'close') => void;
@@ -36,6 +36,9 @@ export function useSave({ onNext, onRefused }: Record<'onNext' | 'onRefused', ()
 
   async function save(then: 'next' | 'close'): Promise<void> {
     const outcome = await session.save(then);
+    if (outcome.status === 'ignored') return;
+    // The last entry's "logged" would read as if it were about this one.
+    dismissToast();
     if (outcome.status === 'freeLimit') navigation.navigate('Paywall');
     if (outcome.status === 'refused') {
       void buzz(NotificationFeedbackType.Error);

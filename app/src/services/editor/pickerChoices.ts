@@ -4,7 +4,7 @@ import {
   MAX_OPERATOR_NAME_LENGTH,
   type EntryFields,
 } from '@spotting/core/entry/fields';
-import { UNLISTED } from '@spotting/core/reference/records';
+import { UNLISTED, type Airline } from '@spotting/core/reference/records';
 import { foldText } from '@spotting/core/text/foldText';
 import { catalog } from '@spotting/data/catalog';
 import { t } from '../../i18n/t';
@@ -89,6 +89,10 @@ function operatorChoice(value: Operator, title: string, subtitle?: string): Choi
   return { value, key: operatorKey(value), title, subtitle, code: value.airlineId };
 }
 
+/** An air force has a code for each of its call signs. */
+const isFirstOfItsName = ({ name, country }: Airline, at: number, all: Airline[]) =>
+  all.findIndex((other) => other.name === name && other.country === country) === at;
+
 export function operatorSearch(entries: readonly Entry[]): ChoiceSearch<Operator> {
   const recent = recentChoices(entries, ['airlineId']);
   const recentNames = recentChoices(entries, ['operatorName']);
@@ -99,6 +103,7 @@ export function operatorSearch(entries: readonly Entry[]): ChoiceSearch<Operator
   return (query) => {
     const found = catalog
       .searchAirlines(query, { recent })
+      .filter(isFirstOfItsName)
       .map(({ id, name, iata, country }) =>
         operatorChoice({ airlineId: id }, name, [iata, country].filter(Boolean).join(' · ')),
       );

@@ -120,6 +120,7 @@ it('opens the paywall at the free limit and loses nothing', async () => {
   await type('Registration', 'D-AIMA');
   await tap('Save and next');
   expect(currentRoute()?.name).toBe('Paywall');
+  expect(screen.queryByText(/logged/)).toBeNull();
   await act(async () => navigation.goBack());
   expect([entries().length, typed('Registration')]).toEqual([20, 'D-AIMA']);
 

@@ -95,6 +95,11 @@ describe('pickers', () => {
     expect(aircraftTypeSearch([entry({ aircraftTypeCode: 'QX9' })])('')[0]?.value).toBe('QX9');
   });
 
+  it('list an operator with several codes once', () => {
+    const titles = operatorSearch([])('royal air force').map(({ title }) => title);
+    expect(titles.filter((title) => title === 'Royal Air Force')).toHaveLength(1);
+  });
+
   it('take any operator by name, and remember it', () => {
     const operatorName = 'Armée de Terre';
     expect(values(operatorSearch([])(` ${operatorName} `))).toEqual([{ operatorName }, {}]);
