@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 
-// What a spreadsheet would run as a formula, or turn into a number or date (0123, 05-5140).
+// What a spreadsheet would run as a formula, or turn into a number or date (0123, 05-5140), and
+// leading spaces, which may hide a formula.
 // Apostrophes in front count too, so that exactly one can always be taken off again.
-const NEEDS_GUARD = /^'*(?:[\t\r]|\s*[=+\-@\uff1d\uff0b\uff0d\uff20]|0\d+$|\d+[-./eE]\d+$)/;
+const NEEDS_GUARD = /^'*(?:[\s=+\-@\uff1d\uff0b\uff0d\uff20]|0\d+$|\d+[-./eE]\d+$)/;
 
 /** A cell that a spreadsheet leaves as text. */
 export const guardCell = (cell: string): string => (NEEDS_GUARD.test(cell) ? `'${cell}` : cell);

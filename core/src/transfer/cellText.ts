@@ -28,7 +28,7 @@ export function firstFilled(cells: string[], columns: number[]): string {
 
 /** A cell of our own export, exactly as it was before it was written. */
 export const exactCell = (cells: string[], columns: number[]): string =>
-  unguardCell(cells[columns[0] ?? -1] ?? '');
+  unguardCell((cells[columns[0] ?? -1] ?? '').trimStart());
 
 /** Text from a file, short enough to quote in a message. */
 export const quoted = (text: string): string =>

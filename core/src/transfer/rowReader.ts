@@ -1,3 +1,4 @@
+import { headingKey } from '../csv/columns';
 import {
   MAX_NOTES_LENGTH,
   MAX_OPERATOR_NAME_LENGTH,
@@ -10,6 +11,7 @@ import type { Catalog } from '../reference/catalog';
 import { airlineCodeOfFlightNumber } from '../reference/flightNumber';
 import { UNLISTED } from '../reference/records';
 import { foldText } from '../text/foldText';
+import { memoize } from '../text/memoize';
 import { exactCell, firstFilled, quoted } from './cellText';
 import type { DateOrder } from './dateText';
 import type { Layout } from './logbookColumns';
@@ -45,6 +47,11 @@ const AIRLINE_CODE = /^[A-Z0-9]{3}$/;
 const TYPE_CODE = /^[A-Z0-9]{2,4}$/;
 const BARE_FLIGHT_NUMBER = /^(\d{1,4})(?:\.0+)?$/;
 
+function readKind(text: string): EntryKind | undefined {
+  const word = headingKey(text);
+  return FLOWN.test(word) ? 'flown' : SPOTTED.test(word) ? 'spotted' : undefined;
+}
+
 /** One row on its way to being an entry. */
 interface Draft {
   cells: string[];
@@ -60,6 +67,7 @@ export function createRowReader(layout: Layout, { catalog, fleets, now }: Import
   const airportNamed = createAirportResolver(catalog);
   const airlineNamed = createAirlineResolver(catalog);
   const typesNamed = createTypeResolver(catalog);
+  const kindNamed = memoize(readKind);
   const problemWith = createRowCheck(now);
   const textOf = isOwnExport ? exactCell : firstFilled;
   const hasRoutes = columns.origin.length + columns.destination.length > 0;
@@ -168,7 +176,8 @@ export function createRowReader(layout: Layout, { catalog, fleets, now }: Import
     const date = typeof when.date === 'object' ? order && when.date[order] : when.date;
     if (!date) return dateProblem(when, order);
     const kindText = firstFilled(cells, columns.kind);
-    if (kindText && !FLOWN.test(kindText) && !SPOTTED.test(kindText)) {
+    const kind = kindNamed(kindText);
+    if (kindText && !kind) {
       return `${quoted(kindText)} is neither "spotted" nor "flown".`;
     }
 
@@ -176,7 +185,7 @@ export function createRowReader(layout: Layout, { catalog, fleets, now }: Import
     const key = registrationKey(registrationRaw);
     const fields: Partial<EntryFields> = { registrationRaw };
     const draft: Draft = { cells, date, fields, keptWords: [], filledFromFleet: false };
-    readPlaces(draft, kindText ? (FLOWN.test(kindText) ? 'flown' : 'spotted') : undefined);
+    readPlaces(draft, kind);
     readOperator(draft);
     readAircraft(draft, key);
     if (when.unreadTime) draft.keptWords.push(`Time: ${when.unreadTime}`);
