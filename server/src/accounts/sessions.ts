@@ -1,11 +1,10 @@
 import type { Session, User } from '@spotting/core/wire/accounts';
-import { ACCOUNT_UNKNOWN } from '@spotting/core/wire/errors';
 import { eq } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { isPro } from '../billing/entitlements';
 import { withCurrentEntitlement } from '../billing/purchases';
 import type { Context } from '../context';
-import { HttpError } from '../http/httpError';
+import { accountUnknown, HttpError } from '../http/httpError';
 import { readStreaks } from '../standings/accountStreaks';
 import { users, type Account } from './tables';
 
@@ -53,7 +52,7 @@ export async function authenticate(context: Context, header = ''): Promise<Accou
   });
 
   const [account] = await db.select().from(users).where(eq(users.id, payload.sub));
-  if (!account) throw new HttpError(401, ACCOUNT_UNKNOWN, 'This account no longer exists.');
+  if (!account) throw accountUnknown();
   if (account.sessionEpoch !== payload.epoch) throw signInAgain();
   return withCurrentEntitlement(context, account);
 }

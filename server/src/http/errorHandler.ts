@@ -3,7 +3,7 @@ import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import { driverErrorOf } from '../db/driverError';
-import { HttpError } from './httpError';
+import { accountUnknown, HttpError } from './httpError';
 
 const CODE_OF_STATUS: Record<number, string> = {
   401: 'unauthorized',
@@ -16,6 +16,10 @@ const CODE_OF_STATUS: Record<number, string> = {
 /** SQLSTATE class 22, such as a NUL in text or a date out of range. */
 const isUnstorable = (error: unknown) => driverErrorOf(error)?.code?.startsWith('22');
 
+/** The account was deleted while this request was writing for it. */
+const lostItsAccount = (error: unknown) =>
+  driverErrorOf(error)?.constraint?.endsWith('_users_id_fk');
+
 export function asHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
 
@@ -24,6 +28,7 @@ export function asHttpError(error: FastifyError): HttpError {
     const field = issue.instancePath.slice(1).replaceAll('/', '.') || undefined;
     return new HttpError(400, 'invalid_request', issue.message ?? error.message, { field });
   }
+  if (lostItsAccount(error)) return accountUnknown();
   if (isUnstorable(error)) {
     return new HttpError(
       400,

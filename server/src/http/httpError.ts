@@ -1,3 +1,5 @@
+import { ACCOUNT_UNKNOWN } from '@spotting/core/wire/errors';
+
 interface Details {
   /** The input at fault. */
   field?: string;
@@ -28,3 +30,6 @@ export function tooManyRequests(waitMs: number) {
     retryAfterSeconds: waitMs / 1000,
   });
 }
+
+export const accountUnknown = () =>
+  new HttpError(401, ACCOUNT_UNKNOWN, 'This account no longer exists.');

@@ -31,6 +31,11 @@ export async function writeEntries(
     on conflict (user_id, id) do update set seq = excluded.seq, json = excluded.json`);
 }
 
+/** For the transaction that deletes the account, which holds the lock on its head. */
+export async function deleteEntries(tx: Database, userId: string): Promise<void> {
+  await tx.delete(entries).where(eq(entries.userId, userId));
+}
+
 export async function hasEntriesBetween(db: Database, userId: string, after: number, upTo: number) {
   if (after >= upTo) return false;
   const found = await db

@@ -7,7 +7,8 @@ const counter = () => bigint({ mode: 'number' }).notNull();
 export const entries = pgTable(
   'entries',
   {
-    userId: ownerId(),
+    /** No foreign key, whose check per row slows a first backup. See `deleteEntries`. */
+    userId: uuid().notNull(),
     id: uuid().notNull(),
     /** The owner's counter when this version was written. */
     seq: counter(),

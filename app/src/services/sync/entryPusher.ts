@@ -1,5 +1,10 @@
 import { entryOf } from '@spotting/core/entry/entry';
-import type { PushedEntry, PushReply, PushResult } from '@spotting/core/wire/sync';
+import {
+  MAX_ENTRIES_PER_CALL,
+  type PushedEntry,
+  type PushReply,
+  type PushResult,
+} from '@spotting/core/wire/sync';
 import type { LocalEntry } from '../logbook/localEntry';
 import { bucketOf } from '../logbook/storedFormat';
 import { afterPush, withPhotosToSend } from './absorb';
@@ -7,8 +12,6 @@ import { BatchSize } from './batchSize';
 import { acceptHistory } from './history';
 import { overlap } from './overlap';
 import type { SyncContext } from './syncContext';
-
-const LARGEST_BATCH = 5000;
 
 interface Exchange {
   sent: LocalEntry[];
@@ -22,7 +25,7 @@ function toPushed(entry: LocalEntry): PushedEntry {
 }
 
 export class EntryPusher {
-  private readonly batchSize = new BatchSize(LARGEST_BATCH);
+  private readonly batchSize = new BatchSize(MAX_ENTRIES_PER_CALL);
 
   constructor(private readonly context: SyncContext) {}
 

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
@@ -129,6 +130,24 @@ describe('access and limits', () => {
     const { results } = await push(other, [edited(entry, { notes: 'theirs' })]);
     expect(results).toEqual([{ id: entry.id, status: 'stored' }]);
     expect((await pull(owner)).entries).toMatchObject([{ notes: 'mine' }]);
+  });
+
+  it('leaves no row of a deleted account in any table, even with pushes under way', async () => {
+    const user = await server.signUpPro();
+    await push(user, [sampleEntry()]);
+    await user.get('/leaderboard');
+    const pushes = () => [1, 2, 3].map(() => user.post('/sync', { entries: [sampleEntry()] }));
+    const replies = await Promise.all([...pushes(), user.delete('/me'), ...pushes()]);
+    expect(replies.filter(({ status }) => status !== 200 && status !== 401)).toEqual([]);
+
+    const tables = await server.db.execute<{ name: string }>(
+      sql`select table_name as name from information_schema.columns where column_name = 'user_id'`,
+    );
+    expect(tables.rows).toContainEqual({ name: 'entries' });
+    for (const { name } of tables.rows) {
+      const left = sql`select from ${sql.identifier(name)} where user_id = ${user.id}`;
+      expect((await server.db.execute(left)).rows, name).toEqual([]);
+    }
   });
 
   it('lets a free account download but not upload', async () => {
