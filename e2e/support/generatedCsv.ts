@@ -30,8 +30,8 @@ export function flightDiaryCsv(count: number): string {
 }
 
 /** The same as a spotter's own sheet, with names for codes and the day first. */
-export function spreadsheetCsv(count: number): string {
-  const rows = generatedLogbook(count).map((entry) => [
+export function spreadsheetCsv(count: number, seed?: number): string {
+  const rows = generatedLogbook(count, seed).map((entry) => [
     entry.registrationRaw,
     catalog.aircraftType(entry.aircraftTypeCode)?.name ?? '',
     catalog.airline(entry.airlineId ?? '')?.name ?? '',
