@@ -1,0 +1,32 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { openLogbook } from '../../app/src/services/logbook/openLogbook';
+import { memoryPhotoFiles } from '../support/memoryPhotoFiles';
+import { MemoryStorage } from '../support/memoryStorage';
+import { nodeHost } from '../support/nodeHost';
+import { releases, serveRelease } from './releases';
+import { serverAnswers } from './serverAnswers';
+
+const byId = (entries: any[]) => Object.fromEntries(entries.map((entry) => [entry.id, entry]));
+
+test.for(releases())('what $version stored opens whole, and syncs on', async (release) => {
+  const { url, owner, close } = await serveRelease(release.version);
+  onTestFinished(close);
+  expect(await serverAnswers(owner)).toMatchObject(release.expected.server);
+
+  const storage = new MemoryStorage();
+  for (const [key, value] of Object.entries(release.phone.values)) await storage.set(key, value);
+  const files = Object.entries(release.phone.photos).map(
+    ([name, base64]) => [name, new Uint8Array(Buffer.from(base64, 'base64'))] as const,
+  );
+  const host = nodeHost(url, owner, { storage, photoFiles: memoryPhotoFiles(new Map(files)) });
+  const phone = await openLogbook(host, owner.id);
+  expect(byId(phone.logbook.filter())).toMatchObject(byId(release.expected.records));
+  expect(phone.syncStatus()).toMatchObject({ waitingEntries: 2, waitingPhotos: 1 });
+
+  const { cursor, mark } = phone.logbook.position;
+  const { body } = await owner.get(`/sync?since=${cursor}&mark=${mark}`);
+  expect([body.entries, body.reset]).toEqual([[], undefined]);
+  await phone.engine!.syncNow();
+  expect(phone.syncStatus().state).toBe('backedUp');
+  expect((await owner.get('/sync')).body.entries).toHaveLength(release.expected.records.length);
+});
