@@ -19,6 +19,7 @@ export class FaultyNetwork {
   faultRate = 0;
   /** Fails photo uploads only, so that entries get through without their photos. */
   photosDown = false;
+  behindPortal = false;
   /** Runs once, while the next request is on its way there or back. */
   meanwhile?: () => Promise<void>;
   /** Runs each time the server has answered. */
@@ -59,6 +60,7 @@ export class FaultyNetwork {
   }
 
   private chooseFault(config: InternalAxiosRequestConfig) {
+    if (this.behindPortal) return 'portal';
     if (this.photosDown && config.url === '/photos') return 'outage';
     return this.random.chance(this.faultRate) ? this.random.pick(FAULTS) : undefined;
   }
@@ -72,6 +74,7 @@ export class FaultyNetwork {
 
 function cannedReply(config: InternalAxiosRequestConfig, canned: any) {
   const response = { ...canned, statusText: '', config };
+  if (config.responseType === 'arraybuffer') response.data = Buffer.from(canned.data);
   if (canned.status === 200) return response;
   throw new AxiosError(`Status ${canned.status}`, 'ERR_BAD_RESPONSE', config, {}, response);
 }

@@ -1,5 +1,5 @@
 import { backUpServer, killSoon, restoreServer, sync } from './events';
-import { add, addWithPhotos, rewrite, type Action } from './userActions';
+import { add, addWithPhotos, rewrite, viewPhotos, type Action } from './userActions';
 
 // Orders of events that chance alone would take thousands of seeds to find.
 
@@ -47,4 +47,11 @@ export const restoreWhileLapsed: Action = async (world, phone) => {
   if (phone.session) await world.signIn(phone, phone.session.userId);
   await sync(world, phone);
   await world.setPro(world.accounts[0].id, true);
+};
+
+export const viewPhotosBehindPortal: Action = async (world, phone) => {
+  await sync(world, phone);
+  phone.network.behindPortal = true;
+  await viewPhotos(world, phone);
+  phone.network.behindPortal = false;
 };

@@ -1,6 +1,11 @@
 import { checkSettled } from './checks';
 import { backUpServer, killSoon, restoreServer, switchAccount, sync, syncWhile } from './events';
-import { killThenRestore, restoreBetweenPhotos, restoreWhileLapsed } from './rareOrders';
+import {
+  killThenRestore,
+  restoreBetweenPhotos,
+  restoreWhileLapsed,
+  viewPhotosBehindPortal,
+} from './rareOrders';
 import * as user from './userActions';
 import type { Action } from './userActions';
 import { clock, type World } from './world';
@@ -17,7 +22,8 @@ const STEP_WEIGHTS: Record<string, [weight: number, action: Action]> = {
   deleteOrRestore: [4, user.deleteOrRestore],
   settleConflict: [2, user.settleConflict],
   fixRefused: [1, user.fixRefused],
-  viewPhoto: [3, user.viewPhoto],
+  viewPhotos: [3, user.viewPhotos],
+  viewPhotosBehindPortal: [1, viewPhotosBehindPortal],
   sync: [24, sync],
   editDuringSync: [5, syncWhile(user.edit)],
   deleteDuringSync: [2, syncWhile(user.deleteOrRestore)],

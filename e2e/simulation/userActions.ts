@@ -125,9 +125,9 @@ export const settleConflict: Action = async (world, phone) => {
   }
 };
 
-export const viewPhoto: Action = async (world, phone) => {
-  const [id] = chooseEntry(world, phone)?.photoIds ?? [];
-  if (id) await Promise.allSettled([phone.open.loadPhoto(id, 'full')]);
+export const viewPhotos: Action = async (_, phone) => {
+  const ids = phone.open.logbook.filter().flatMap((entry) => entry.photoIds);
+  await Promise.allSettled(ids.slice(-3).map((id) => phone.open.loadPhoto(id, 'full')));
 };
 
 /** Corrects what the server refused, as its message asks the user to. */
