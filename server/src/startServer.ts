@@ -26,7 +26,9 @@ export interface RunningServer {
 const STOP_DEADLINE_MS = 10_000;
 
 function listen(app: App, { HOST, PORT }: Settings): Promise<string> {
-  return app.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
+  return app.listen({ host: HOST, port: PORT }).catch(async (error: NodeJS.ErrnoException) => {
+    // Features may have begun background work, which must end before the database closes.
+    await app.close();
     throw new StartupError(
       error.code === 'EADDRINUSE'
         ? `Port ${PORT} is in use. Stop what is using it, or set PORT to another.`

@@ -44,12 +44,7 @@ export function asHttpError(error: FastifyError): HttpError {
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { statusCode, code, message, details } = asHttpError(error);
-  const driverError = driverErrorOf(error);
-  if (driverError) {
-    request.log.error({ code: driverError.code }, `Query failed: ${driverError.message}`);
-  } else if (code === 'server_error') {
-    request.log.error(error);
-  }
+  if (code === 'server_error' || isUnstorable(error)) request.log.error(error);
   if (details.retryAfterSeconds) reply.header('retry-after', Math.ceil(details.retryAfterSeconds));
   const body: ErrorReply = { code, message, field: details.field };
   void reply.status(statusCode).type('application/json').send(JSON.stringify(body));
