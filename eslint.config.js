@@ -7,7 +7,7 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 const SOURCE = ['{app,core,data,server}/src/**/*.{ts,tsx}'];
-const TESTS = ['**/__tests__/**', '{app,server}/test/**', 'e2e/**'];
+const TESTS = ['**/__tests__/**', '{app,server}/test/**', 'e2e/**', 'bench/**'];
 
 // Imports run down this list only. The last three may be used from any layer.
 const APP_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', 'services', 'api'];
