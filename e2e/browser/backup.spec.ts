@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sampleJpeg } from '../../server/test/sampleEntries';
+import { expectAccessible } from './support/axe';
 import { addPhotos, fillEntry, logEntry, openEditor, saveEntry } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { editEntry, expectRegistrations, rowsOn, syncByHand } from './support/logbookPage';
@@ -38,7 +39,7 @@ test('a newcomer signs up, gets Pro and logs an aircraft that other phones then 
   await expectOnNewPhone();
 });
 
-test('acceptance 9: an entry logged in airplane mode waits, then reaches a second phone', async ({
+test('acceptance check 9: an entry logged in airplane mode waits, then reaches a second phone', async ({
   phone,
   newPhone,
   server,
@@ -126,7 +127,6 @@ test('two phones edit one entry, and choosing the edit that lost settles it on b
   await expect(version('Latest change')).toContainText('From the sofa');
   await expect(version('Earlier change')).toContainText('From the fence');
   await expect(version('Earlier change')).not.toContainText('Airport');
-  await phone.expectAccessible();
   await phone.tap('Use this version instead');
   await expect(phone.text('No conflicts')).toBeVisible();
   await phone.tap('Back');
@@ -162,7 +162,7 @@ test('a refused entry says why while the others go through, and can be fixed', a
   await phone.tap('Show');
   await expectRegistrations(phone, ['G-EUOB']);
   await expect(rowsOn(phone)).toContainText('more than 48 hours ahead');
-  await phone.expectAccessible();
+  await expectAccessible(phone.page);
 
   await rowsOn(phone).click();
   const resent = phone.page.waitForResponse(

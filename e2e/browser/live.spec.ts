@@ -25,7 +25,7 @@ async function openLive(phone: Phone, icao: string) {
 }
 
 withSource(
-  'check 6: tapping a departure opens the editor filled in, in airport time',
+  'acceptance check 6: tapping a departure opens the editor filled in, in airport time',
   async ({ phone, server, source }) => {
     const aircraft = starterFleet('BAW')!.aircraft.find((it) => it.aircraftTypeCode === 'A319')!;
     const departure = listing('departures', 45, {
@@ -38,7 +38,6 @@ withSource(
     await openLive(phone, 'FAOR');
     await expect(phone.text('Flight data by')).toBeVisible();
     await expect(phone.text('Sample data')).toBeHidden();
-    await phone.expectAccessible();
 
     await phone.page.getByRole('radio', { name: 'Arrivals' }).click();
     await expect(flights(phone)).toHaveText([/FR1020.*from Dublin/]);

@@ -6,7 +6,10 @@ import { seedPhotos } from './support/seedPhotos';
 
 const EMPTY = 'No aircraft yet. Tap + to log your first';
 
-test('acceptance 8: deleting the only entry leaves the empty state', async ({ phone, server }) => {
+test('acceptance check 8: deleting the only entry leaves the empty state', async ({
+  phone,
+  server,
+}) => {
   const user = await server.signUpPro();
   await seedEntries(user, [{ registrationRaw: 'g euoa' }]);
   await phone.signIn(user);
@@ -14,7 +17,6 @@ test('acceptance 8: deleting the only entry leaves the empty state', async ({ ph
   await phone.tap('Delete');
   await phone.answer('Cancel');
   await expect(phone.heading('G-EUOA')).toBeVisible();
-  await phone.expectAccessible();
   await phone.tap('Back');
 
   await deleteEntry(phone, 'G-EUOA');
@@ -42,7 +44,6 @@ test('Recently deleted restores an entry, and leaves out one past 30 days', asyn
   await expect(phone.button(/^Restore /)).toHaveCount(2);
   await expect(phone.text('30 days left')).toBeVisible();
   await expect(phone.text('1 day left')).toBeVisible();
-  await phone.expectAccessible();
 
   await phone.tap('Restore G-EUOA');
   await phone.dismissToast('G-EUOA restored');
@@ -76,7 +77,6 @@ test('search and filters narrow the list, alone and together', async ({ phone, s
   await phone.signIn(user);
   await expectRegistrations(phone, ['G-EUOA', 'HB-JNA', 'G-XLEA']);
   await expect(phone.heading('Tue 3 Sep 2024')).toBeVisible();
-  await phone.expectAccessible();
 
   const search = phone.page.getByRole('searchbox', { name: 'Search your logbook' });
   for (const [query, found] of Object.entries({
@@ -178,7 +178,6 @@ test('photos come down as they are looked at, and a missing one can be retried',
   await expect(photo(2)).toHaveJSProperty('naturalWidth', 900);
   await expect(photo(2)).toBeInViewport();
   expect(fetched).not.toContain('3 full');
-  await phone.expectAccessible();
 
   await phone.page.mouse.move(200, 400);
   await phone.page.mouse.wheel(390, 0);

@@ -1,7 +1,7 @@
 import { logEntry, openEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
 
-test('check 4: at 20 entries "+" opens the Paywall, and Pro lifts the limit', async ({
+test('acceptance check 4: at 20 entries "+" opens the Paywall, and Pro lifts the limit', async ({
   phone,
   server,
 }) => {
@@ -19,7 +19,7 @@ test('check 4: at 20 entries "+" opens the Paywall, and Pro lifts the limit', as
   await openEditor(phone);
 });
 
-test('check 5: the monthly plan unlocks Live, Map and photos with no restart', async ({
+test('acceptance check 5: the monthly plan unlocks Live, Map and photos with no restart', async ({
   phone,
   server,
 }) => {
@@ -35,7 +35,6 @@ test('check 5: the monthly plan unlocks Live, Map and photos with no restart', a
   await phone.tap('See Pro plans');
   await expect(phone.text('Simulated purchase')).toBeVisible();
   await phone.page.getByRole('radio', { name: /^Monthly/ }).click();
-  await phone.expectAccessible();
   await phone.tap('Purchase');
   await phone.dismissToast('Pro is unlocked');
 

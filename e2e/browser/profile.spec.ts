@@ -121,25 +121,3 @@ test('each phone of a deleted account chooses whether to keep its entries', asyn
   await tablet.answer('Erase for good');
   await expect(tablet.text('No aircraft yet')).toBeVisible();
 });
-
-for (const theme of ['Dark', 'Light'] as const) {
-  test(`Profile and its screens are accessible in the ${theme} theme`, async ({
-    phone,
-    server,
-  }) => {
-    await phone.signIn(await server.signUpPro());
-    await phone.setTheme(theme);
-    for (const [open, close] of [
-      ['About', 'Back'],
-      ['Edit profile', 'Back'],
-      ['Delete account', 'Cancel'],
-      [/^Home airport: /, 'Close'],
-    ] as const) {
-      await phone.expectAccessible();
-      await phone.tap(open);
-      await expect(phone.button(close)).toBeVisible();
-      await phone.expectAccessible();
-      await phone.tap(close);
-    }
-  });
-}

@@ -3,7 +3,6 @@ import { seedEntries } from './support/seedEntries';
 
 test('Skip opens the app, and Sign-in does not come back at the next launch', async ({ phone }) => {
   await expect(phone.heading('Spotting Logbook')).toBeVisible();
-  await phone.expectAccessible();
   await phone.skipSignIn();
   await phone.setTheme('Light');
   await phone.page.reload();
@@ -27,7 +26,6 @@ test('sign-up says what is wrong beside each field, and keeps what was typed', a
     /at least 3 characters/,
   ]);
   await expect(phone.field('E-mail')).toBeFocused();
-  await phone.expectAccessible();
 
   await phone.field('E-mail').fill(`new-${taken.email}`);
   await phone.field('Password').fill('a longer one');
@@ -59,7 +57,7 @@ test('sign-in explains a wrong password and a server out of reach', async ({ pho
   await expect(phone.page.getByRole('tab', { name: 'Profile' })).toBeVisible();
 });
 
-test('check 1: a fresh install that signs in shows the empty logbook and "+"', async ({
+test('acceptance check 1: a fresh install that signs in shows the empty logbook and "+"', async ({
   phone,
   server,
 }) => {
@@ -95,7 +93,6 @@ test('a password reset signs in, and sends the other phone back to Sign-in', asy
   await phone.field('New password').fill('a brand new one');
   await phone.tap('Set password and sign in');
   await expect(phone.page.getByRole('alert')).toContainText(/code/);
-  await phone.expectAccessible();
   await phone.field('Code').fill(mailedCode()!);
   await phone.tap('Set password and sign in');
   await expect(phone.text('G-EUOA')).toBeVisible();

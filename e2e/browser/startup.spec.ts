@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/axe';
 import { logEntry } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { Phone } from './support/phone';
@@ -13,7 +14,7 @@ test('a second tab cannot overwrite the first, and takes over when that closes',
   await secondTab.page.goto('/');
   await expect(secondTab.text('Your logbook is open in another tab')).toBeVisible();
   await expect(secondTab.page.getByRole('button')).toHaveCount(0);
-  await secondTab.expectAccessible();
+  await expectAccessible(secondTab.page);
 
   await phone.page.bringToFront();
   await logEntry(phone, { registration: 'G-XLEA' });

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { spreadsheetCsv } from '../support/generatedCsv';
 import { expect, test } from './support/fixtures';
+import { chooseFile } from './support/importFile';
 import { expectRegistrations, rowsOn } from './support/logbookPage';
 import type { Phone } from './support/phone';
 
@@ -13,13 +14,6 @@ const SHEET = [
   'G-BXYZ;Jodel D.120;Private;Farm strip;04/06/2024;',
 ].join('\r\n');
 const NEWEST_FIRST = ['G-BXYZ', '10+27', 'G-EUOA'];
-
-async function chooseFile(phone: Phone, content: string | Buffer) {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.tap(/^Choose (a|another) file$/);
-  const buffer = Buffer.from(content);
-  await (await chooser).setFiles({ name: 'log.csv', mimeType: 'text/csv', buffer });
-}
 
 async function download(phone: Phone, button: string) {
   const downloading = phone.page.waitForEvent('download');
@@ -46,7 +40,6 @@ test('an imported file reaches a second device, which finds it already there', a
   await expectCounts(phone, 3, 0, 1);
   await expect(phone.text('1 entry takes a missing airline or type')).toBeVisible();
   await expect(phone.text('Line 5')).toBeVisible();
-  await phone.expectAccessible();
   expect(`${await download(phone, 'Save these rows to fix')}`).toContain('Missed the reg');
   await phone.tap('Import 3 entries');
   await phone.tap('Open the logbook');

@@ -1,9 +1,4 @@
-import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { expect, type Page, type Route } from '@playwright/test';
-import type { AxeResults } from 'axe-core';
-
-const AXE_SCRIPT = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 
 type Tab = 'Logbook' | 'Fleets' | 'Live' | 'Map' | 'Profile';
 type Name = string | RegExp;
@@ -76,7 +71,7 @@ export class Phone {
     await this.dismissToast('Signed in as');
   }
 
-  /** Waits for the toast, then closes it, since it covers the header. */
+  /** Waits for the toast, then closes it, since it may cover a control. */
   async dismissToast(text: Name) {
     const toast = this.page.getByTestId('toast').filter({ hasText: text });
     await toast.getByRole('button', { name: 'Dismiss' }).dispatchEvent('click');
@@ -111,20 +106,5 @@ export class Phone {
 
   async unblockApi() {
     await this.page.context().unroute('**/*', dropApiCall);
-  }
-
-  /** Fails on any fault that axe-core finds against WCAG 2.2 AA, or rates serious. */
-  async expectAccessible() {
-    await this.page.evaluate(await readFile(AXE_SCRIPT, 'utf8'));
-    const faults = async () => {
-      const { violations } = await this.page.evaluate<AxeResults>('axe.run()');
-      return violations
-        .filter(({ tags, impact }) => !tags.includes('best-practice') || impact === 'serious')
-        .flatMap(({ id, nodes }) =>
-          nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
-        );
-    };
-    // A control that was just pressed is still dimmed.
-    await expect.poll(faults).toEqual([]);
   }
 }
