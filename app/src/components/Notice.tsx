@@ -25,23 +25,38 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A tinted banner with one line of news and at most one action. */
+/** A toast lies over the screen, so its text grows only so far. */
+const TOAST_FONT_SCALE = 1.2;
+
+/** A tinted banner with one line of news and at most one action. With `onDismiss`, it is a toast. */
 export default function Notice({ message, tone = 'info', icon, action, onDismiss, style }: Props) {
   const backgroundColor = usePalette().tones[tone].tint;
   const ink = `on:${tone}` as const;
+  const maxFontSizeMultiplier = onDismiss && TOAST_FONT_SCALE;
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, { backgroundColor }, style]}
+      style={[styles.banner, !onDismiss && styles.wrapping, { backgroundColor }, style]}
     >
-      <Icon name={icon ?? ICONS[tone]} color={ink} />
-      <AppText variant="small" style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.news}>
+        <Icon name={icon ?? ICONS[tone]} color={ink} />
+        <AppText
+          variant="small"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+      </View>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="strong" color={ink} center>
+        <Touchable onPress={action.onPress} style={[styles.action, onDismiss && styles.tight]}>
+          <AppText
+            variant="label"
+            color={tone === 'neutral' ? 'on:accent' : ink}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            style={styles.actionLabel}
+          >
             {action.label}
           </AppText>
         </Touchable>
@@ -55,6 +70,11 @@ export default function Notice({ message, tone = 'info', icon, action, onDismiss
 
 const styles = StyleSheet.create({
   banner: { ...row, minHeight: size.touch, paddingLeft: space.card, borderRadius: radius.card },
-  message: { flex: 1, padding: 10 },
-  action: { justifyContent: 'center', maxWidth: '40%', paddingHorizontal: space.md },
+  // The action goes under a message that leaves it no room.
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
+  news: { ...row, flexGrow: 1, flexShrink: 1 },
+  message: { flexShrink: 1, padding: 10 },
+  action: { justifyContent: 'center', paddingRight: space.card },
+  tight: { paddingRight: 0 },
+  actionLabel: { fontWeight: '700', textAlign: 'right' },
 });

@@ -3,7 +3,7 @@ import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n/t';
 import { useToastStore } from '../store/toastStore';
-import { column, row, space } from '../theme/tokens';
+import { column, row, size, space } from '../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -16,7 +16,8 @@ interface Props {
 
 export default function ScreenHeader({ title, actions, isTab }: Props) {
   const navigation = useNavigation();
-  useFocusEffect(useCallback(() => useToastStore.setState({ besideBack: !isTab }), [isTab]));
+  const place = actions ? 'belowHeader' : isTab ? 'overTitle' : 'besideBack';
+  useFocusEffect(useCallback(() => useToastStore.setState({ place }), [place]));
   return (
     <View style={[styles.header, isTab && styles.tabHeader]}>
       {!isTab && (
@@ -31,7 +32,7 @@ export default function ScreenHeader({ title, actions, isTab }: Props) {
         variant={isTab ? 'heading' : 'title'}
         numberOfLines={1}
         maxFontSizeMultiplier={1.5}
-        style={styles.title}
+        style={isTab ? styles.tabTitle : styles.title}
       >
         {title}
       </AppText>
@@ -41,7 +42,8 @@ export default function ScreenHeader({ title, actions, isTab }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { ...column, ...row, minHeight: 56, gap: space.xs, paddingHorizontal: space.xs },
+  header: { ...column, ...row, minHeight: size.header, gap: space.xs, paddingHorizontal: space.xs },
   tabHeader: { paddingLeft: space.gutter, paddingRight: space.sm },
   title: { flex: 1 },
+  tabTitle: { flexGrow: 1, flexShrink: 0 },
 });

@@ -34,5 +34,5 @@ export default function SyncGlance() {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '55%', paddingHorizontal: space.sm },
+  target: { justifyContent: 'center', flexShrink: 1, paddingHorizontal: space.sm },
 });

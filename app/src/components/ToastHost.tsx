@@ -9,7 +9,7 @@ import Notice from './Notice';
 export default function ToastHost() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { toast, besideBack } = useToastStore();
+  const { toast, place } = useToastStore();
 
   // iOS has no live regions.
   useEffect(() => {
@@ -23,7 +23,7 @@ export default function ToastHost() {
     action?.onPress();
   };
   return (
-    <View testID="toast" style={[styles.layer, besideBack && styles.besideBack, { top }]}>
+    <View testID="toast" style={[styles.layer, styles[place], { top }]}>
       <Notice
         message={message}
         tone={tone}
@@ -43,6 +43,8 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: 6,
     pointerEvents: 'box-none',
   },
+  overTitle: {},
+  belowHeader: { paddingTop: 0, marginTop: size.header },
   besideBack: { left: size.touch + space.sm },
   toast: { ...column, boxShadow: palette.shadow },
 }));

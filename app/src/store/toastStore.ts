@@ -10,14 +10,14 @@ export interface Toast {
 
 interface ToastState {
   toast?: Toast;
-  /** The screen on show has a Back button, which must stay within reach straight after a save. */
-  besideBack: boolean;
+  /** Set by the header on show, whose buttons a toast must leave within reach. */
+  place: 'overTitle' | 'besideBack' | 'belowHeader';
 }
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
 
-export const useToastStore = create<ToastState>(() => ({ besideBack: false }));
+export const useToastStore = create<ToastState>(() => ({ place: 'overTitle' }));
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 

@@ -15,6 +15,7 @@ export const radius = {
 export const size = {
   touch: 44,
   control: 48,
+  header: 56,
   floatingButton: 56,
   thumbnail: 72,
   content: 720,

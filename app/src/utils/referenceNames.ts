@@ -21,8 +21,8 @@ export const aircraftTypeLabel = (code: string): string =>
 export const airportShortLabel = (icao: string): string =>
   icao === UNLISTED ? t('pickers.unlistedPlace') : (catalog.airport(icao)?.iata ?? icao);
 
-/** "LHR · London Heathrow Airport". */
+/** "LHR · London Heathrow": the words that nearly every name ends in would crowd out the rest. */
 export function airportLabel(icao: string): string {
-  const name = catalog.airport(icao)?.name;
+  const name = catalog.airport(icao)?.name.replace(/( International)? Airport$/, '');
   return name ? `${airportShortLabel(icao)} · ${name}` : airportShortLabel(icao);
 }

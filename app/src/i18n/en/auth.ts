@@ -2,7 +2,7 @@ export const auth = {
   'auth.wordmark.first': 'Spotting',
   'auth.wordmark.second': 'Logbook',
   'auth.tagline': 'Every aircraft you have seen or flown on',
-  'auth.highlight.log': 'Log in seconds, even offline',
+  'auth.highlight.log': 'Log aircraft fast, even offline',
   'auth.highlight.fleets': 'Complete 48 airline fleets',
   'auth.highlight.backup': 'Automatic backup with Pro',
   'auth.createAccount': 'Create account',

@@ -19,8 +19,6 @@ export const editor = {
   'editor.leaveTitle': 'Leave without saving?',
   'editor.leave': 'Keep it as a draft, and it is here the next time you open this form.',
   'editor.keepDraft': 'Keep as draft',
-  'editor.discard': 'Discard',
-  'editor.keepEditing': 'Keep editing',
 
   'editor.registration': 'Registration',
   'editor.registrationHint': 'Type it all, or just its end, such as EUOA.',
@@ -81,7 +79,7 @@ export const editor = {
   'editor.photoTaken': 'Photo taken on {{date}} at {{time}}.',
   'editor.usePhotoTime': 'Use this time',
   'editor.photosArePro': 'Photos are part of Pro.',
-  'editor.photosDenied': 'The app may not use your photos. Allow it in Settings to add some.',
+  'editor.photosDenied': 'The app has no access to your photos. Allow it in Settings.',
   'editor.openSettings': 'Open Settings',
   'editor.tooManyPhotos': 'An entry holds up to {{limit}} photos. Remove one to add another.',
   'editor.photosLeftOut': {

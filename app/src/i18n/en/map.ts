@@ -6,6 +6,7 @@ export const map = {
   'map.canvas': 'World map',
   'map.centre': 'Centre the map',
   'map.nowhere': 'Allow location, or set a home airport in Profile, to centre the map.',
+  'map.addHere': 'Add a spotting location at the centre',
   'map.zoomIn': 'Zoom in',
   'map.zoomOut': 'Zoom out',
   'map.hint': 'Press and hold to add a spotting location.',
@@ -50,6 +51,4 @@ export const map = {
   'locations.add': 'Add location',
   'locations.added': '{{name}} added. Tap its pin to rate it.',
   'locations.discard': 'Close without saving?',
-  'locations.discardIt': 'Discard',
-  'locations.keepEditing': 'Keep editing',
 } as const;

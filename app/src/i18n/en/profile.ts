@@ -4,8 +4,6 @@ export const profile = {
   'profile.edit': 'Edit profile',
   'profile.saved': 'Profile saved',
   'profile.discard': 'Discard your changes?',
-  'profile.discardYes': 'Discard',
-  'profile.discardNo': 'Keep editing',
   'profile.count': '{{label}}: {{value}}',
   'profile.count.spotted': 'Spotted',
   'profile.count.flown': 'Flown',
@@ -33,6 +31,7 @@ export const profile = {
   'profile.signOut.safe': 'Your logbook will be here again when you sign back in.',
   'profile.signOut.unsent':
     'Not backed up yet: {{things}}. Your logbook is kept on this phone, and will be here again when you sign back in to this account.',
+  'profile.signedOut': 'Signed out',
   'profile.delete': 'Delete account',
   'profile.delete.title': 'Delete your account?',
   'profile.delete.detail':

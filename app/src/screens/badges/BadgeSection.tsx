@@ -1,12 +1,11 @@
 import type { BadgeCategory } from '@spotting/core/wire/badges';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import SectionLabel from '../../components/SectionLabel';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
 import { useBadges } from '../../store/badgeStore';
 import { space } from '../../theme/tokens';
 import BadgeTile from './BadgeTile';
-
-const ONE_COLUMN_FROM_FONT_SCALE = 1.4;
 
 interface Props {
   category: BadgeCategory;
@@ -15,7 +14,7 @@ interface Props {
 
 export default function BadgeSection({ category, valueOf }: Props) {
   const { definitions, earned } = useBadges();
-  const isTextLarge = useWindowDimensions().fontScale >= ONE_COLUMN_FROM_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   return (
     <>
       <SectionLabel>{t(`badges.category.${category}`)}</SectionLabel>

@@ -11,10 +11,10 @@ const INPUT: CSSProperties = {
   flex: 1,
   minWidth: 0,
   minHeight: size.touch,
-  padding: `0 ${space.sm}px`,
+  padding: `0 0 0 ${space.md}px`,
   border: 0,
   background: 'none',
-  font: '16px system-ui, sans-serif',
+  font: '15px -apple-system, "Segoe UI", Roboto, Arial, sans-serif',
 };
 
 /** The browser's own date or time input, since the phone's picker draws nothing here. */
@@ -22,6 +22,7 @@ export default function ClockField({ mode, value = '', onChange, ...field }: Clo
   const look = useFieldStyles();
   const ink = { color: usePalette().text, colorScheme: useScheme() };
   const { label, error } = field;
+  const clearable = mode === 'time' && value !== '';
   return (
     <Field {...field}>
       <View style={[look.box, Boolean(error) && look.invalid]}>
@@ -32,9 +33,9 @@ export default function ClockField({ mode, value = '', onChange, ...field }: Clo
           value={value}
           max={mode === 'date' ? '9999-12-31' : undefined}
           onChange={(event) => onChange(event.target.value || undefined)}
-          style={{ ...INPUT, ...ink }}
+          style={{ ...INPUT, ...ink, marginRight: clearable ? -space.sm : space.sm }}
         />
-        {mode === 'time' && value !== '' && (
+        {clearable && (
           <IconButton
             icon="times-circle"
             color="muted"

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import AircraftTypeSheet from '../../components/AircraftTypeSheet';
 import AirlineSheet from '../../components/AirlineSheet';
 import AirportSheet from '../../components/AirportSheet';
@@ -7,14 +7,12 @@ import AppText from '../../components/AppText';
 import { useFieldStyles } from '../../components/Field';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
 import { row, space } from '../../theme/tokens';
 import { aircraftTypeLabel, airportLabel, operatorLabel } from '../../utils/referenceNames';
 import { useEditor, useEditorState } from './editorContext';
-
-/** From this text size on, a third of the width no longer holds a name. */
-const STACKED_FROM_FONT_SCALE = 1.3;
 
 type Picker = 'airline' | 'type' | 'airport';
 
@@ -33,7 +31,7 @@ export default function IdentityTiles({ onPicked }: { onPicked?: () => void }) {
       airportProblem: problems.airportIcao !== undefined,
     }),
   );
-  const stacked = useWindowDimensions().fontScale >= STACKED_FROM_FONT_SCALE;
+  const stacked = useIsTextLarge();
   const [open, setOpen] = useState<Picker>();
   const close = () => setOpen(undefined);
 

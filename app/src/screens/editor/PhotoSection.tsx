@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { MAX_PHOTOS_PER_ENTRY } from '@spotting/core/entry/entry';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
@@ -6,7 +5,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
 import Icon from '../../components/Icon';
-import Notice from '../../components/Notice';
+import PhotosLocked from '../../components/PhotosLocked';
 import PhotoThumbnail from '../../components/PhotoThumbnail';
 import PhotoViewer from '../../components/PhotoViewer';
 import Touchable from '../../components/Touchable';
@@ -18,17 +17,8 @@ import { useEditor, useEditorState } from './editorContext';
 import PhotoNotices from './PhotoNotices';
 
 export default function PhotoSection() {
-  const navigation = useNavigation();
   const count = useEditorState(({ draft }) => draft.photoIds.length);
-  if (useIsPro()) return <Photos />;
-  return (
-    <Notice
-      tone="neutral"
-      icon="lock"
-      message={count > 0 ? t('detail.photosHidden', { count }) : t('editor.photosArePro')}
-      action={{ label: t('common.seePro'), onPress: () => navigation.navigate('Paywall') }}
-    />
-  );
+  return useIsPro() ? <Photos /> : <PhotosLocked count={count} />;
 }
 
 function Photos() {

@@ -90,6 +90,7 @@ const useStyles = themedStyles((palette) => ({
   chip: {
     justifyContent: 'center',
     paddingHorizontal: 10,
+    paddingVertical: 2,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: palette.border,

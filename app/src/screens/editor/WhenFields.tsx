@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
 import { whenOf, type When } from '../../services/editor/draft';
 import { clockAt, withDate } from '../../services/editor/draftTime';
@@ -39,6 +40,7 @@ export default function WhenFields() {
   }));
   const clock = clockAt(useTickingNow(), airport);
   const { date, time } = when === 'now' ? clock : when;
+  const fieldStyle = useIsTextLarge() ? styles.wholeRow : styles.field;
   const set = (chosen: When) => drafts.choose({ when: chosen });
 
   return (
@@ -51,7 +53,7 @@ export default function WhenFields() {
           fallback={clock.date}
           error={problem && (date ? problem : t('editor.enterDate'))}
           onChange={(picked = '') => set(withDate(when, picked, clock.date))}
-          containerStyle={styles.field}
+          containerStyle={fieldStyle}
         />
         <ClockField
           mode="time"
@@ -59,7 +61,7 @@ export default function WhenFields() {
           value={time}
           fallback={clock.time}
           onChange={(picked) => set({ date, time: picked })}
-          containerStyle={styles.field}
+          containerStyle={fieldStyle}
         />
       </View>
       <View style={styles.explanation}>
@@ -77,6 +79,7 @@ export default function WhenFields() {
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   field: { flexGrow: 1, flexBasis: 136 },
+  wholeRow: { width: '100%' },
   explanation: { ...row, marginTop: 6 },
   text: { flex: 1 },
 });

@@ -9,10 +9,10 @@ const askToLeave = () =>
   choose({
     title: t('editor.leaveTitle'),
     message: t('editor.leave'),
-    cancelLabel: t('editor.keepEditing'),
+    cancelLabel: t('common.keepEditing'),
     choices: [
       { value: 'keep', label: t('editor.keepDraft') },
-      { value: 'discard', label: t('editor.discard'), destructive: true },
+      { value: 'discard', label: t('common.discard'), destructive: true },
     ],
   });
 

@@ -35,8 +35,8 @@ export default function FleetRow({ airline, totals }: FleetRowProps) {
           </AppText>
         </View>
         <FleetProgressBar name={airline.name} totals={totals} />
-        <View style={styles.line}>
-          <AppText variant="small" color="muted" style={styles.name}>
+        <View style={styles.counts}>
+          <AppText variant="small" color="muted">
             {t('fleets.counts', totals)}
           </AppText>
           <AppText variant="small" color="muted">
@@ -54,4 +54,5 @@ const styles = StyleSheet.create({
   open: { flex: 1, gap: 6, padding: space.card, paddingRight: space.sm },
   line: { ...row, gap: space.sm },
   name: { flex: 1 },
+  counts: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
 });

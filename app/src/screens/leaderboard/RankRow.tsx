@@ -3,6 +3,7 @@ import {
   type LeaderboardRow,
   type LeaderboardTab,
 } from '@spotting/core/wire/leaderboard';
+import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import { t } from '../../i18n/t';
@@ -38,12 +39,14 @@ export default function RankRow({ standing, tab, isMine }: Props) {
       >
         {formatCount(rank)}
       </AppText>
-      <AppText variant="strong" style={styles.name}>
-        {name}
-      </AppText>
-      <AppText variant="small" color="muted" style={styles.figure}>
-        {figure}
-      </AppText>
+      <View style={styles.words}>
+        <AppText variant="strong" style={styles.name}>
+          {name}
+        </AppText>
+        <AppText variant="small" color="muted">
+          {figure}
+        </AppText>
+      </View>
     </Card>
   );
 }
@@ -52,6 +55,12 @@ const useStyles = themedStyles((palette) => ({
   row: { ...row, gap: space.md },
   mine: { borderColor: palette.accent },
   rank: { minWidth: 32 },
-  name: { flex: 1, minWidth: 0 },
-  figure: { maxWidth: '35%', textAlign: 'right' },
+  words: {
+    ...row,
+    flex: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  name: { maxWidth: '100%' },
 }));

@@ -21,8 +21,8 @@ export default function LocationFormSheet(props: Props) {
   const mayDiscard = () =>
     confirm({
       title: t('locations.discard'),
-      confirmLabel: t('locations.discardIt'),
-      cancelLabel: t('locations.keepEditing'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
       destructive: true,
     });
   const close = async () => {

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Notice from '../../components/Notice';
+import PhotosLocked from '../../components/PhotosLocked';
 import PhotoThumbnail from '../../components/PhotoThumbnail';
 import PhotoViewer from '../../components/PhotoViewer';
 import Touchable from '../../components/Touchable';
@@ -11,22 +10,12 @@ import { radius, space } from '../../theme/tokens';
 
 /** The cover, large, over the other photos. Each opens the viewer. */
 export default function EntryGallery({ photoIds }: { photoIds: readonly string[] }) {
-  const navigation = useNavigation();
   const isPro = useIsPro();
   const [viewing, setViewing] = useState<number>();
   const total = photoIds.length;
 
   if (total === 0) return null;
-  if (!isPro) {
-    return (
-      <Notice
-        tone="accent"
-        icon="lock"
-        message={t('detail.photosHidden', { count: total })}
-        action={{ label: t('common.seePro'), onPress: () => navigation.navigate('Paywall') }}
-      />
-    );
-  }
+  if (!isPro) return <PhotosLocked count={total} />;
   return (
     <View style={styles.gallery}>
       {photoIds.map((photoId, index) => (

@@ -8,17 +8,22 @@ import { listLayout } from './listLayout';
 
 const WARN_WHEN_LEFT = 5;
 
+function explain(left: number): string {
+  if (left < 0) return t('profile.plan.over', { count: FREE_ENTRY_LIMIT - left });
+  return left > 0 ? t('logbook.freeLeft', { count: left }) : t('deleted.full');
+}
+
 /** Warns of the free limit as it nears, so that it is not first met at the fence. */
 export default function FreeAllowance() {
   const navigation = useNavigation();
   const isPro = useIsPro();
-  const left = useLogbook(({ entries }) => Math.max(0, FREE_ENTRY_LIMIT - entries.length));
-  if (isPro || left > WARN_WHEN_LEFT) return null;
+  const left = useLogbook(({ entries }) => (isPro ? Infinity : FREE_ENTRY_LIMIT - entries.length));
+  if (left > WARN_WHEN_LEFT) return null;
   return (
     <Notice
       tone="neutral"
       icon="crown"
-      message={left > 0 ? t('logbook.freeLeft', { count: left }) : t('deleted.full')}
+      message={explain(left)}
       action={{ label: t('common.seePro'), onPress: () => navigation.navigate('Paywall') }}
       style={listLayout.notice}
     />

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import LogButton from '../../components/LogButton';
 import Screen from '../../components/Screen';
 import StateCard from '../../components/StateCard';
 import SyncGlance from '../../components/SyncGlance';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
 import type { EntryFilter } from '../../services/logbook/entrySearch';
 import { useLogbook } from '../../store/logbookStore';
+import { row, space } from '../../theme/tokens';
 import EmptyLogbook from './EmptyLogbook';
 import EntryList from './EntryList';
 import LogbookFilters from './LogbookFilters';
@@ -20,6 +23,7 @@ export default function LogbookScreen() {
   const navigation = useNavigation();
   const isEmpty = useLogbook(({ entries }) => entries.length === 0);
   const hasRefused = useRefusedCount() > 0;
+  const isTextLarge = useIsTextLarge();
   const [filter, setFilter] = useState(NO_FILTER);
   // A filter that has outlived its entries would hide the next ones.
   if (filter !== NO_FILTER && (isEmpty || (filter.refusedOnly && !hasRefused))) {
@@ -43,7 +47,7 @@ export default function LogbookScreen() {
       scroll={false}
       actions={
         <>
-          <SyncGlance />
+          {!isTextLarge && <SyncGlance />}
           <IconButton
             icon="trash-restore"
             color="muted"
@@ -53,6 +57,11 @@ export default function LogbookScreen() {
         </>
       }
     >
+      {isTextLarge && (
+        <View style={styles.glance}>
+          <SyncGlance />
+        </View>
+      )}
       {!isEmpty && <LogbookFilters filter={filter} onChange={setFilter} />}
       <EntryList
         filter={filter}
@@ -63,3 +72,5 @@ export default function LogbookScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ glance: { ...row, paddingHorizontal: space.sm } });

@@ -30,7 +30,7 @@ export default function FlightMap() {
   const { camera, centre } = useCamera(home);
   const [area, setArea] = useState<MapArea>({ ...camera, radius: camera.span });
   const { drawn, total } = useMapRoutes(area);
-  const labels = useMemo(() => mapLabels(drawn, home), [drawn, home]);
+  const labels = useMemo(() => mapLabels(drawn, home, area), [drawn, home, area]);
   const { locations = NO_LOCATIONS, error, isOffline, retry } = useLocationsAround(area);
   const [openId, setOpenId] = useState<string>();
   const [newPlace, setNewPlace] = useState<Position>();
@@ -58,6 +58,12 @@ export default function FlightMap() {
           />
         )}
         <MapButton icon="crosshairs" label={t('map.centre')} place={0} onPress={centre} />
+        <MapButton
+          icon="map-marker-alt"
+          label={t('map.addHere')}
+          place={1}
+          onPress={() => setNewPlace(area)}
+        />
       </View>
       <AppText variant="meta" color="muted" center style={styles.summary}>
         {routeSummary(drawn.length, total)} {t('map.hint')}

@@ -4,7 +4,7 @@ import { t } from '../../i18n/t';
 import { confirm } from '../../store/dialogStore';
 import { deleteAccount, getIsPro, signOut, useSession } from '../../store/sessionStore';
 import { useSyncStatus } from '../../store/syncStore';
-import { showError } from '../../store/toastStore';
+import { showError, showToast } from '../../store/toastStore';
 import { entriesAndPhotos } from './entriesAndPhotos';
 
 async function askToSignOut(): Promise<void> {
@@ -15,7 +15,9 @@ async function askToSignOut(): Promise<void> {
     message: things ? t('profile.signOut.unsent', { things }) : t('profile.signOut.safe'),
     confirmLabel: t('profile.signOut'),
   });
-  if (agreed) await signOut();
+  if (!agreed) return;
+  await signOut();
+  showToast({ tone: 'neutral', message: t('profile.signedOut') });
 }
 
 /** Once the account is gone, `settleGoneAccount` offers to keep its entries. */

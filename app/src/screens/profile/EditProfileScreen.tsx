@@ -23,8 +23,8 @@ export default function EditProfileScreen({ navigation }: ScreenProps<'EditProfi
   usePreventRemove(!saved && form.values.displayName !== displayName, ({ data }) => {
     void confirm({
       title: t('profile.discard'),
-      confirmLabel: t('profile.discardYes'),
-      cancelLabel: t('profile.discardNo'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
       destructive: true,
     }).then((discard) => discard && navigation.dispatch(data.action));
   });

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconDisc from '../../components/IconDisc';
-import ProgressBar from '../../components/ProgressBar';
+import SyncProgressBar from '../../components/SyncProgressBar';
 import { useSyncSummary, type SyncSummary } from '../../hooks/useSyncSummary';
 import { t } from '../../i18n/t';
-import type { SyncProgress } from '../../services/sync/syncContext';
 import { radius, row, space } from '../../theme/tokens';
 import { formatAgo } from '../../utils/formatDate';
 import { entriesAndPhotos } from './entriesAndPhotos';
@@ -38,21 +37,9 @@ function LastSynced({ at }: { at: number }) {
   );
 }
 
-function Progress({ task, done, total }: SyncProgress) {
-  const label = t(`sync.progress.${task}`, { done, total });
-  return (
-    <>
-      <ProgressBar label={label} value={done} max={total} />
-      <AppText variant="meta" color="muted">
-        {label}
-      </AppText>
-    </>
-  );
-}
-
 export default function SyncCard() {
   const summary = useSyncSummary();
-  const { state, icon, tone, title, lastSyncedAt, progress } = summary;
+  const { state, icon, tone, title, lastSyncedAt } = summary;
   const explanation = explain(summary);
   // Without Pro a sync only downloads, and its time would pass for that of a backup.
   const showsTime = lastSyncedAt !== undefined && state !== 'needsPro' && state !== 'standIn';
@@ -72,7 +59,7 @@ export default function SyncCard() {
           {explanation}
         </AppText>
       ) : null}
-      {progress && <Progress {...progress} />}
+      <SyncProgressBar />
       <SyncAction state={state} />
     </Card>
   );

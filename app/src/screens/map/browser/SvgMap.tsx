@@ -83,8 +83,8 @@ export default function SvgMap({ size, ...props }: CanvasProps & { size: Size })
           </Touchable>
         ))}
       </div>
-      <MapButton icon="plus" label={t('map.zoomIn')} place={2} onPress={zoomBy(2)} />
-      <MapButton icon="minus" label={t('map.zoomOut')} place={1} onPress={zoomBy(1 / 2)} />
+      <MapButton icon="plus" label={t('map.zoomIn')} place={3} onPress={zoomBy(2)} />
+      <MapButton icon="minus" label={t('map.zoomOut')} place={2} onPress={zoomBy(1 / 2)} />
     </>
   );
 }
