@@ -1,4 +1,4 @@
-import type { Entry } from '@spotting/core/entry/entry';
+import { MAX_PHOTO_IDS, type Entry } from '@spotting/core/entry/entry';
 import { futureDateProblem } from '@spotting/core/entry/fields';
 import { registrationKey } from '@spotting/core/entry/registration';
 import { pushedEntrySchema, type PushResult } from '@spotting/core/wire/sync';
@@ -16,11 +16,18 @@ export const refusal = (id: unknown, reason: string): PushResult => ({
   reason,
 });
 
+export const tooManyIds = (id: unknown): PushResult =>
+  refusal(id, `A list in an entry can have at most ${MAX_PHOTO_IDS} ids.`);
+
 /** The entry as it would be stored, or its refusal. */
 export function checkPushed(sent: unknown, now: number): Pushed | PushResult {
   if (typeof sent !== 'object' || sent === null) return refusal(null, 'An entry is a JSON object.');
   const fields = sent as Record<string, unknown>;
-  for (const name in fields) fields[name] ??= undefined;
+  for (const name in fields) {
+    const value = (fields[name] ??= undefined);
+    // The schema would describe every bad item of a list before it minded the length.
+    if (Array.isArray(value) && value.length > MAX_PHOTO_IDS) return tooManyIds(fields.id);
+  }
 
   const { data, error } = pushedEntrySchema.safeParse(fields);
   if (!data) {

@@ -3,7 +3,7 @@ import { mergeEntries, outranks, sameContent, sameVersion } from '@spotting/core
 import { isUnseenBy, revisionOf, revisionsAfter } from '@spotting/core/sync/revisions';
 import type { PushResult } from '@spotting/core/wire/sync';
 import { randomUUID } from 'node:crypto';
-import { refusal, type Pushed } from './checkPushed';
+import { tooManyIds, type Pushed } from './checkPushed';
 
 /**
  * A client of the API may leave revisions out, or send back the ones that it pulled. Its edit gets
@@ -26,7 +26,7 @@ export function judgePushed(
 
   const merged = mergeEntries(held, withRevision(pushed, held));
   if (Math.max(merged.photoIds.length, merged.removedPhotoIds?.length ?? 0) > MAX_PHOTO_IDS) {
-    return { result: refusal(id, `An entry can name at most ${MAX_PHOTO_IDS} photos.`) };
+    return { result: tooManyIds(id) };
   }
   const editedMeanwhile = held.updatedAt !== baseUpdatedAt && !sameContent(held, sent);
   return {

@@ -1,14 +1,25 @@
 import {
+  MAX_ENTRIES_PER_CALL,
+  pushedEntrySchema,
   pullQuerySchema,
   pullReplySchema,
   pushReplySchema,
   pushRequestSchema,
 } from '@spotting/core/wire/sync';
+import { z } from 'zod';
 import type { Routes } from '../http/routes';
 import { pullEntries } from './pull';
 import { pushEntries } from './push';
 
 const PUSH_LIMIT_BYTES = 16 * 1024 * 1024;
+
+// Entries are checked one by one later. This only shows their shape in the OpenAPI document.
+const { properties, required } = z.toJSONSchema(pushedEntrySchema, { io: 'input' });
+const describedRequestSchema = pushRequestSchema.extend({
+  entries: z
+    .array(z.unknown().meta({ type: 'object', properties, required }))
+    .max(MAX_ENTRIES_PER_CALL),
+});
 
 export const syncRoutes: Routes = (app, context) => {
   // Entries were checked on the way in, so the reply schemas here only describe.
@@ -21,7 +32,7 @@ export const syncRoutes: Routes = (app, context) => {
       bodyLimit: PUSH_LIMIT_BYTES,
       schema: {
         summary: 'Upload entries',
-        body: pushRequestSchema,
+        body: describedRequestSchema,
         response: { 200: pushReplySchema },
       },
     },

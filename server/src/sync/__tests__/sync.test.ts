@@ -44,12 +44,14 @@ describe('pushing and pulling', () => {
       sampleEntry({ registrationRaw: 'G' }),
       sampleEntry({ observedAt: '2999-01-01T00:00:00Z' }),
       sampleEntry({ id: 'nonsense' }),
+      sampleEntry({ photoIds: Array(3_000_000).fill(0) }),
       null,
     ];
     const reply = await push(user, [sampleEntry(), ...bad, sampleEntry()]);
     expect(statuses(reply)).toEqual(['stored', ...bad.map(() => 'refused'), 'stored']);
     expect(reply.results[1].reason).toMatch(/at least 2.*registrationRaw/);
     expect(reply.results[2].reason).toMatch(/48 hours/);
+    expect(reply.results[4].reason).toMatch(/at most 1000 ids/);
     expect((await pull(user)).entries).toHaveLength(2);
   });
 
@@ -148,6 +150,12 @@ describe('access and limits', () => {
       const left = sql`select from ${sql.identifier(name)} where user_id = ${user.id}`;
       expect((await server.db.execute(left)).rows, name).toEqual([]);
     }
+  });
+
+  it('describes a pushed entry in the OpenAPI document', async () => {
+    const { requestBody } = (await server.get('/openapi.json')).body.paths['/sync'].post;
+    const { items } = requestBody.content['application/json'].schema.properties.entries;
+    expect(items.required).toContain('registrationRaw');
   });
 
   it('lets a free account download but not upload', async () => {
