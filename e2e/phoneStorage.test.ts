@@ -108,6 +108,16 @@ test("a removed photo's file goes at once, and a deleted entry's when it is past
   }
 });
 
+test('a large write reaches the list in parts, and leaves it as a fresh load would', async () => {
+  const { open, reopen } = await phoneWith(0);
+  const parts: number[] = [];
+  open.logbook.subscribe((changes) => parts.push(changes.length));
+  await open.writer.add(generatedLogbook(10_000).map((one) => ({ id: one.id, fields: one })));
+  expect(Math.max(...parts)).toBeLessThan(4000);
+  expect(open.outbox.pending.size).toBe(10_000);
+  expect(open.index.entries).toEqual((await reopen()).index.entries);
+});
+
 test('the list, tally and sightings follow any changes as a fresh load would', async () => {
   const { open, reopen } = await phoneWith(150);
   const random = seededRandom(7);

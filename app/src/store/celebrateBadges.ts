@@ -7,6 +7,7 @@ import { showToast, useToastStore } from './toastStore';
 const AFTER_SAVE_MS = 600;
 
 let waiting: BadgeDef[] = [];
+let timer: ReturnType<typeof setTimeout> | undefined;
 
 function announce(): void {
   const news = t('badges.won', { count: waiting.length, title: waiting[0]?.title ?? '' });
@@ -19,6 +20,7 @@ function announce(): void {
 
 /** One haptic and one toast, however many badges a save or an import earned. */
 export function celebrateBadges(won: BadgeDef[]): void {
-  if (waiting.length === 0) setTimeout(announce, AFTER_SAVE_MS);
+  clearTimeout(timer);
+  timer = setTimeout(announce, AFTER_SAVE_MS);
   waiting.push(...won);
 }

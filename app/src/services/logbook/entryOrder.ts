@@ -29,20 +29,8 @@ function netChanges(changes: EntryChange[]): Map<LocalEntry, LocalEntry | undefi
   return listedBefore;
 }
 
-/** A new list with `changes` applied. Only entries that arrive or move are sorted. */
-export function reorder(ordered: readonly LocalEntry[], changes: EntryChange[]): LocalEntry[] {
-  const inPlace = new Map<LocalEntry, LocalEntry>();
-  const leaving = new Set<LocalEntry>();
-  const arriving: LocalEntry[] = [];
-  netChanges(changes).forEach((before, after) => {
-    if (before && !after.deletedAt && newestFirst(before, after) === 0) {
-      inPlace.set(before, after);
-      return;
-    }
-    if (before) leaving.add(before);
-    if (!after.deletedAt) arriving.push(after);
-  });
-
+function merge(ordered: readonly LocalEntry[], leaving: Set<LocalEntry>, arriving: LocalEntry[]) {
+  if (leaving.size + arriving.length === 0) return ordered.slice();
   const result: LocalEntry[] = [];
   let next = 0;
   const copyUpTo = (end: number) => {
@@ -54,5 +42,24 @@ export function reorder(ordered: readonly LocalEntry[], changes: EntryChange[]):
     else result.push(entry);
   }
   copyUpTo(ordered.length);
-  return inPlace.size > 0 ? result.map((entry) => inPlace.get(entry) ?? entry) : result;
+  return result;
+}
+
+/** A new list with `changes` applied. Only entries that arrive or move are sorted. */
+export function reorder(ordered: readonly LocalEntry[], changes: EntryChange[]): LocalEntry[] {
+  const inPlace: LocalEntry[] = [];
+  const leaving = new Set<LocalEntry>();
+  const arriving: LocalEntry[] = [];
+  netChanges(changes).forEach((before, after) => {
+    if (before && !after.deletedAt && newestFirst(before, after) === 0) {
+      inPlace.push(after);
+      return;
+    }
+    if (before) leaving.add(before);
+    if (!after.deletedAt) arriving.push(after);
+  });
+
+  const result = merge(ordered, leaving, arriving);
+  for (const entry of inPlace) result[placeOf(entry, result, 0)] = entry;
+  return result;
 }

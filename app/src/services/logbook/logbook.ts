@@ -5,8 +5,10 @@ import { bucketOf, StoredLogbook, type SyncPosition } from './storedFormat';
 
 export const SIGNED_OUT_OWNER = 'signed-out';
 
-// A large write takes this many buckets at a time, so that a save never waits long behind it.
+// A large write goes a little at a time, so that neither a save nor the screen waits long behind it.
 const BUCKETS_AT_ONCE = 16;
+const ENTRIES_AT_ONCE = 1000;
+const ANNOUNCE_EVERY = 2000;
 
 export interface EntryChange {
   before: LocalEntry | undefined;
@@ -79,14 +81,17 @@ export class Logbook {
     onProgress?: (share: number) => void,
   ): Promise<void> {
     const groups = this.groupByBucket(items);
+    const perBucket = items.length / groups.length;
+    const atOnce = Math.min(BUCKETS_AT_ONCE, Math.ceil(ENTRIES_AT_ONCE / perBucket));
     try {
-      for (let done = 0; done < groups.length; done += BUCKETS_AT_ONCE) {
+      for (let done = 0; done < groups.length; done += atOnce) {
         onProgress?.(done / groups.length);
         const writes = groups
-          .slice(done, done + BUCKETS_AT_ONCE)
+          .slice(done, done + atOnce)
           .map(([bucket, group]) => bucket.inTurn(() => this.rewrite(bucket, group, revise)));
         await Promise.allSettled(writes);
         await Promise.all(writes);
+        if (this.unannounced.length >= ANNOUNCE_EVERY) this.announce();
       }
     } finally {
       this.announce();
