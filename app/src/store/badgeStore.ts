@@ -23,7 +23,7 @@ function keepBadges(open: OpenLogbook, userId: string) {
   const entriesAreSent = () => open.outbox.pending.size === 0;
   const running = new RunningTotals();
   const badgeCase = new BadgeCase(storedBadges(userId), badgesApi(apiFor(userId)), (badges) => {
-    if (isOpen()) useBadges.setState(badges);
+    if (isOpen()) useBadges.setState(badges, true);
   });
 
   function award() {

@@ -5,6 +5,7 @@ import {
   prepareSearch,
   startSearch,
   type EntryFilter,
+  type Search,
 } from '../../services/logbook/entrySearch';
 import { useLogbook } from '../../store/logbookStore';
 
@@ -20,7 +21,13 @@ export function useEntrySearch(filter: EntryFilter) {
   const search = continued.request === started.request ? continued : started;
   useEffect(() => {
     if (search.finished) return;
-    const timer = setTimeout(() => setContinued(continueSearch(search)));
+    // A slice that finds nothing has nothing to draw.
+    function lookFurther(from: Search): void {
+      const next = continueSearch(from);
+      if (next.finished || next.found.length > from.found.length) setContinued(next);
+      else timer = setTimeout(() => lookFurther(next));
+    }
+    let timer = setTimeout(() => lookFurther(search));
     return () => clearTimeout(timer);
   }, [search]);
 

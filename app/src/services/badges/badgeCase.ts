@@ -98,9 +98,11 @@ export class BadgeCase {
         this.badges = (await this.stored.read()) ?? NO_BADGES;
         this.written = JSON.stringify(this.badges);
       }
-      this.badges = revise(this.badges);
+      const revised = revise(this.badges);
+      const text = JSON.stringify(revised);
+      // The same badges stay the same object, so that the screen is not drawn again.
+      if (text !== JSON.stringify(this.badges)) this.badges = revised;
       this.onChange(this.badges);
-      const text = JSON.stringify(this.badges);
       if (text !== this.written) await this.stored.write(this.badges);
       this.written = text;
     });

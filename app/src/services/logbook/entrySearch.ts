@@ -1,6 +1,6 @@
 import type { EntryKind } from '@spotting/core/entry/fields';
 import { backupStateOf, type LocalEntry } from './localEntry';
-import { hasTerms, searchLineOf, searchTermsOf } from './searchText';
+import { hasSearchLine, hasTerms, searchLineOf, searchTermsOf } from './searchText';
 
 /** How many entries a list starts with: several screenfuls. */
 export const FIRST_WINDOW = 60;
@@ -64,12 +64,15 @@ export const startSearch = (request: SearchRequest): Search =>
 
 /** Builds the search text in the background, ahead of the first search. Returns how to stop. */
 export function prepareSearch(entries: readonly LocalEntry[]): () => void {
+  const end = Math.min(entries.length, PREPARING.atMost);
   let position = 0;
   function prepareSome(): void {
-    entries.slice(position, (position += PREPARING.entriesAtOnce)).forEach(searchLineOf);
-    if (position < Math.min(entries.length, PREPARING.atMost)) {
-      timer = setTimeout(prepareSome, PREPARING.pauseMs);
+    // After a save nearly all of it is there, so the search is left to fill in the odd gap.
+    while (position < end && hasSearchLine(entries[position] as LocalEntry)) {
+      position += PREPARING.entriesAtOnce;
     }
+    entries.slice(position, (position += PREPARING.entriesAtOnce)).forEach(searchLineOf);
+    if (position < end) timer = setTimeout(prepareSome, PREPARING.pauseMs);
   }
   let timer = setTimeout(prepareSome, PREPARING.afterMs);
   return () => clearTimeout(timer);

@@ -89,6 +89,8 @@ function buildLine(entry: Entry): string {
 // A changed entry is a new object, so a line never goes stale.
 const lines = new WeakMap<Entry, string>();
 
+export const hasSearchLine = (entry: Entry): boolean => lines.has(entry);
+
 export function searchLineOf(entry: Entry): string {
   let line = lines.get(entry);
   if (line === undefined) lines.set(entry, (line = buildLine(entry)));
