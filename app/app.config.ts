@@ -24,9 +24,18 @@ const config: ExpoConfig = {
     supportsTablet: true,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The exception lets a development build reach the computer that serves it.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocationDefaultAccuracyReduced: true,
+      // An iPhone's backup would otherwise hold the photos without their entries.
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
   },
   android: {
     package: APP_ID,
+    // Android's backup stops at 25 MB, which a few photos fill.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -35,6 +44,7 @@ const config: ExpoConfig = {
     // Libraries and the native template ask for these; the app uses none of them.
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
