@@ -1,3 +1,5 @@
+import { checkServerAddress } from '../api/checkServerAddress';
+import { connection } from '../api/connection';
 import { becomeOnlyWriter } from '../services/logbook/writerLock';
 import { watchSyncTriggers } from '../services/sync/syncTriggers';
 import { followSession, reportLoadFailure } from './activeLogbook';
@@ -26,6 +28,7 @@ let isWatching = false;
 /** Call at launch, and again to retry when the logbook's phase is `failed`. Never rejects. */
 export async function startApp(): Promise<void> {
   try {
+    checkServerAddress(connection);
     if (!isOnlyWriter)
       await becomeOnlyWriter(() => useLogbook.setState({ phase: 'openElsewhere' }));
     isOnlyWriter = true;

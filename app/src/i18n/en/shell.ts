@@ -1,6 +1,8 @@
 export const shell = {
   'shell.loadFailed': 'Your logbook could not be opened',
   'shell.loadFailedDetail': 'Nothing has been erased. {{reason}}',
+  'shell.noServer':
+    'This build has no usable server address. Build it with EXPO_PUBLIC_API_URL set, to an https:// address for a release.',
   'shell.openElsewhere': 'Your logbook is open in another tab',
   'shell.openElsewhereDetail':
     'One tab at a time keeps your entries safe. Close the other one, and this tab will take over.',
