@@ -1,4 +1,4 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { t } from '../i18n/t';
 import { useDialogStore } from '../store/dialogStore';
 import { themedStyles } from '../theme/themedStyles';
@@ -6,6 +6,7 @@ import { centered, radius, space } from '../theme/tokens';
 import AppText from './AppText';
 import Button from './Button';
 import Card from './Card';
+import DialogWindow from './DialogWindow';
 
 /** Draws what `confirm` and `choose` ask. `Alert.alert` shows nothing in a browser. */
 export default function DialogHost() {
@@ -14,13 +15,7 @@ export default function DialogHost() {
   if (!dialog) return null;
   const cancel = () => dialog.answer();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={dialog.title}
-      onRequestClose={cancel}
-    >
+    <DialogWindow label={dialog.title} onClose={cancel}>
       <ScrollView
         style={styles.scrim}
         contentContainerStyle={styles.center}
@@ -51,7 +46,7 @@ export default function DialogHost() {
           </View>
         </Card>
       </ScrollView>
-    </Modal>
+    </DialogWindow>
   );
 }
 

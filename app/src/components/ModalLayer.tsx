@@ -7,8 +7,8 @@ import ToastHost from './ToastHost';
 const useOpenLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /**
- * iOS presents a modal only from the one on top, and a modal covers any toast outside it. So toasts
- * and dialogs are drawn in the topmost open layer, or at the app's root when there is none.
+ * A modal covers whatever is outside it. So toasts and dialogs are drawn in the topmost open layer,
+ * or at the app's root when there is none.
  */
 export function Overlays({ layerId }: { layerId?: string }) {
   const isOnTop = useOpenLayers(({ ids }) => ids[ids.length - 1] === layerId);

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { useFocusInModal } from '../hooks/modalFocus';
 import { t } from '../i18n/t';
 import { themedStyles } from '../theme/themedStyles';
 import { row, space } from '../theme/tokens';
@@ -54,6 +55,7 @@ function SearchableList<Item>({
   onPick,
 }: Choices<Item>) {
   const styles = useStyles();
+  const focusOnOpening = useFocusInModal();
   const [query, setQuery] = useState('');
   const items = useMemo(() => search(query), [search, query]);
   const pickFirst = () => {
@@ -88,7 +90,7 @@ function SearchableList<Item>({
     <>
       <View style={styles.search}>
         <SearchField
-          autoFocus
+          {...focusOnOpening}
           label={searchLabel}
           value={query}
           onChangeText={setQuery}

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform, TextInput } from 'react-native';
 import { renderScreen, renderWithProviders } from '../../../test/render';
 import { confirm } from '../../store/dialogStore';
 import AppText from '../AppText';
@@ -49,12 +49,24 @@ it('picks the best match on Enter, and nothing when there is none', () => {
   expect(screen.queryByText('Airfield')).toBeNull();
 });
 
-it('asks from inside an open sheet, since iOS cannot present beside it', () => {
+it('asks from inside an open sheet, and stacks no second modal on iOS', () => {
   renderWithProviders(<FieldPicker onPick={jest.fn()} />);
   const sheet = screen.UNSAFE_getByType(Modal);
   act(() => void confirm({ title: 'Sure?', confirmLabel: 'Yes' }));
   expect(screen.getAllByText('Sure?')).toHaveLength(1);
   expect(within(sheet).getByText('Sure?')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+});
+
+it('focuses the search of a sheet, on Android only once its window can take a keyboard', () => {
+  jest.useFakeTimers();
+  renderWithProviders(<FieldPicker onPick={jest.fn()} />);
+  const { props, instance } = screen.UNSAFE_getByType(TextInput);
+  expect(props.autoFocus).toBe(Platform.OS === 'ios');
+  expect(instance.focus).not.toHaveBeenCalled();
+  act(() => jest.advanceTimersByTime(1000));
+  expect(instance.focus).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+  jest.useRealTimers();
 });
 
 it('leads from a locked screen to the Paywall, and back from its header', () => {

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import FormScreen from '../../components/FormScreen';
+import { onceWindowHasFocus } from '../../hooks/modalFocus';
 import DetailFields from './DetailFields';
 import { useEditor } from './editorContext';
 import EditorNotices from './EditorNotices';
@@ -36,7 +37,7 @@ export default function EntryForm({ title }: { title: string }) {
   return (
     <FormScreen title={title} scrollRef={scroll} footer={<SaveBar isEdit={isEdit} onSave={save} />}>
       <RegistrationField ref={registration} onSubmit={() => save(isEdit ? 'close' : 'next')} />
-      <IdentityTiles onPicked={isEdit ? undefined : focusRegistration} />
+      <IdentityTiles onPicked={isEdit ? undefined : () => onceWindowHasFocus(focusRegistration)} />
       <EditorNotices />
       <KindAndRoute />
       <WhenFields />
