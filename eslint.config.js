@@ -29,6 +29,14 @@ const workspaceZones = [
   { target: 'core', from: ['app', 'server', 'data'] },
 ];
 
+// The type check allows these, and so do Node and browsers.
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((name) => ({ ...name, message: "The phone's engine, Hermes, lacks it." }));
+
 const forbidImports = (group, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
 });
@@ -57,6 +65,11 @@ export default defineConfig(
         { basePath: import.meta.dirname, zones: [...appZones, ...workspaceZones] },
       ],
     },
+  },
+  {
+    files: ['{app,core,data}/src/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   {
     files: ['core/src/**'],

@@ -4,6 +4,7 @@ import {
   type ImagePickerAsset,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { z } from 'zod';
 
 export interface PickedPhoto {
   uri: string;
@@ -13,13 +14,13 @@ export interface PickedPhoto {
 
 const EXIF_TIME = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/;
 const EXIF_OFFSET = /^[+-]\d\d:\d\d$/;
+const realTime = z.iso.datetime({ local: true, offset: true });
 
 function takenAt({ exif }: ImagePickerAsset): string | undefined {
   const [, year, month, day, time] = EXIF_TIME.exec(String(exif?.DateTimeOriginal)) ?? [];
   const offset = EXIF_OFFSET.exec(String(exif?.OffsetTimeOriginal))?.[0] ?? '';
-  const iso = `${year}-${month}-${day}T${time}${offset}`;
-  // A camera whose clock was never set writes zeros.
-  return time && !Number.isNaN(Date.parse(iso)) ? iso : undefined;
+  // A camera whose clock was never set writes zeros, which `Date.parse` accepts on Hermes.
+  return realTime.safeParse(`${year}-${month}-${day}T${time}${offset}`).data;
 }
 
 const photosOf = ({ assets }: ImagePickerResult): PickedPhoto[] =>

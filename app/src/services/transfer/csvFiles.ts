@@ -1,19 +1,19 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { discardPickedCopy } from '../storage/pickedCopy';
 
 /** `checkSize` may throw, before anything is read. */
 export async function readPickedFile(
   { uri }: DocumentPickerAsset,
   checkSize: (byteCount: number) => void,
 ): Promise<Uint8Array> {
-  // This is the picker's own copy, in the cache.
-  const copy = new File(uri);
+  const file = new File(uri);
   try {
-    checkSize(copy.size);
-    return await copy.bytes();
+    checkSize(file.size);
+    return await file.bytes();
   } finally {
-    if (copy.exists) copy.delete();
+    discardPickedCopy(uri);
   }
 }
 

@@ -1,5 +1,6 @@
 import { checkCsvSize, decodeCsv } from '@spotting/core/csv/decodeCsv';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 import { readPickedFile } from './csvFiles';
 
 export interface CsvFile {
@@ -10,7 +11,12 @@ export interface CsvFile {
 /** Undefined when the user cancels. Throws a `CsvError` for a file that is too big or not text. */
 export async function pickCsvFile(): Promise<CsvFile | undefined> {
   // Any type may be picked: phones label CSV files in many ways, and a workbook gets advice.
-  const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
+  const { assets } = await getDocumentAsync({
+    base64: false,
+    // Android can read the file where it is, and its copy would be out of reach in Expo Go.
+    copyToCacheDirectory: Platform.OS !== 'android',
+  });
+  const [picked] = assets ?? [];
   if (!picked) return undefined;
   return { name: picked.name, text: decodeCsv(await readPickedFile(picked, checkCsvSize)) };
 }

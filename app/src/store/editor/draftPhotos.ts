@@ -7,6 +7,7 @@ import {
   recoverPickedPhotos,
   type PickedPhoto,
 } from '../../services/photos/photoPicker';
+import { discardPickedCopy } from '../../services/storage/pickedCopy';
 import type { DraftStore, PhotoTrouble } from './draftStore';
 
 /** The photos of the draft on show. A photo joins the draft only once its files are stored. */
@@ -53,6 +54,7 @@ export class DraftPhotos {
     // One at a time: a decoded photo can take 100 MB.
     return (this.stored = this.stored.then(async () => {
       for (const photo of fitting) await this.store(id, photo, trouble);
+      for (const { uri } of picked) discardPickedCopy(uri);
       if (Object.values(trouble).some(Boolean) && this.isShowing(id)) this.report(trouble);
     }));
   }

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as picker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { pictureFile } from '../../../../test/imageManipulator';
@@ -71,6 +71,15 @@ it('asks for permission on first use, and links to Settings when it is denied', 
   expect(screen.queryByText(/Settings/)).toBeNull();
 });
 
+it('removes the picker’s copies, which still hold the GPS position, and no other file', async () => {
+  const elsewhere = new File(Paths.document, 'original');
+  elsewhere.write('900x600');
+  const copies = [asset(), asset('a letter')];
+  await add(...copies, { uri: elsewhere.uri });
+  expect(copies.map(({ uri }) => new File(uri).exists)).toEqual([false, false]);
+  expect(elsewhere.exists).toBe(true);
+});
+
 it('asks the picker for the places left, and does not open it for a seventh', async () => {
   await add(asset(), asset());
   await add(asset(), asset(), asset(), asset());
@@ -95,7 +104,11 @@ it('carries on after a cancelled or failed pick, and after a full disk', async (
 });
 
 it('offers the time that a photo was taken, unless the camera had none', async () => {
+  // Hermes rolls any month or day over, where Node answers NaN.
+  const { parse } = Date;
+  const lenient = jest.spyOn(Date, 'parse').mockImplementation((text) => parse(text) || 0);
   await add(asset('900x600', { DateTimeOriginal: '0000:00:00 00:00:00' }));
+  lenient.mockRestore();
   expect(screen.queryByText(/Photo taken/)).toBeNull();
   const exif = { DateTimeOriginal: '2024:07:15 13:00:09', OffsetTimeOriginal: '+02:00' };
   await add(asset('900x600', exif));

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { renderScreen } from '../../../../test/render';
 import { followSession } from '../../../store/activeLogbook';
 import { useImport } from '../../../store/importStore';
@@ -20,8 +21,8 @@ const entries = () => useLogbook.getState().entries;
 const press = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole('button', { name }, { timeout: 10_000 }));
 
-async function pick(content: string | Uint8Array) {
-  const copy = new File(Paths.cache, 'picked.csv');
+async function pick(content: string | Uint8Array, folder = Paths.cache) {
+  const copy = new File(folder, 'picked.csv');
   copy.write(content);
   const assets = [{ uri: copy.uri, name: 'log.csv', lastModified: 0 }];
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
@@ -50,6 +51,16 @@ it("writes nothing until asked, removes the picker's copy, and shares an export"
   const [uri, options] = jest.mocked(shareAsync).mock.calls[0]!;
   expect(options).toMatchObject({ mimeType: 'text/csv' });
   expect((await new File(uri).text()).match(/EDDK/g)).toHaveLength(12);
+});
+
+it('reads the file in place on Android, and never removes one that is not a copy', async () => {
+  renderScreen('Import', ImportScreen);
+  const original = await pick(SHEET, Paths.document);
+  await screen.findByText('Import 12 entries', {}, { timeout: 10_000 });
+  expect(original.exists).toBe(true);
+  expect(getDocumentAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ copyToCacheDirectory: Platform.OS === 'ios' }),
+  );
 });
 
 it('carries on after a full disk with no duplicates, and undoes both attempts', async () => {

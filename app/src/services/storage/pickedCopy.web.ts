@@ -1,0 +1,1 @@
+export const discardPickedCopy = (uri: string): void => URL.revokeObjectURL(uri);
