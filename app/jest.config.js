@@ -11,23 +11,19 @@ const TRANSFORMED = [
   'standard-navigation',
 ];
 
-const project = (platform) => ({
+const project = (platform, extensions) => ({
+  // Projects with one id share a cache of compiled files.
+  id: 'spotting-app',
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/**/__tests__/**/*.test.{ts,tsx}'],
-  // The per-platform presets name no Babel preset, and the app has no Babel config of its own.
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        presets: ['expo/internal/babel-preset'],
-        caller: { name: 'metro', bundler: 'jest', platform },
-      },
-    ],
-  },
+  testMatch: extensions.map((extension) => `<rootDir>/**/__tests__/**/*.test.${extension}`),
+  transform: { '\\.[jt]sx?$': '<rootDir>/test/transformer.js' },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/libraryMocks.ts'],
-  setupFilesAfterEnv: ['<rootDir>/test/afterEach.ts'],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  // Whatever draws a screen runs as both platforms. The rest has no platform branches.
+  projects: [project('ios', ['ts', 'tsx']), project('android', ['tsx'])],
+  testTimeout: 60_000,
+};

@@ -6,7 +6,7 @@ import { File, Paths } from 'expo-file-system';
 export const unreleased = new Set<object>();
 let files = 0;
 
-export function pictureFile(content: string): string {
+export function pictureFile(content: string | Uint8Array): string {
   const file = new File(Paths.cache, `picture-${files++}`);
   file.write(content);
   return file.uri;
@@ -18,12 +18,18 @@ function shared<Members extends object>(members: Members) {
   return object;
 }
 
-function sizeOf(source: any): number[] {
+function sizeOf(source: any): [number, number] {
   if (unreleased.has(source)) return [source.width, source.height];
   const size = new File(source).textSync().split('x').map(Number);
   if (size.some(Number.isNaN)) throw new Error('Could not load the image');
-  return size;
+  return size as [number, number];
 }
+
+/** What a saved picture holds. Replace `encode` where it has to be a real JPEG. */
+export const encoder = {
+  encode: async (width: number, height: number): Promise<string | Uint8Array> =>
+    `${width}x${height}`,
+};
 
 export const SaveFormat = { JPEG: 'jpeg' };
 
@@ -40,7 +46,7 @@ export const ImageManipulator = {
         const image: any = shared({
           width,
           height,
-          saveAsync: async () => ({ uri: pictureFile(sizeOf(image).join('x')) }),
+          saveAsync: async () => ({ uri: pictureFile(await encoder.encode(...sizeOf(image))) }),
         });
         return image;
       },

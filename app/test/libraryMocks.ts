@@ -9,8 +9,19 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+// Reanimated's own mock loads the whole library, for every test file.
+jest.mock('react-native-worklets', () => ({}));
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  default: { View: require('react-native').View, createAnimatedComponent: (it: unknown) => it },
+  useSharedValue: (value: unknown) =>
+    require('react').useState(() => ({ get: () => value, set: (to: unknown) => (value = to) }))[0],
+  useAnimatedStyle: (style: () => object) => style(),
+  useEvent: () => {},
+  withTiming: (value: number) => value,
+  setGestureState: () => {},
+}));
 
 jest.mock('expo-secure-store', () => {
   const items = new Map<string, string>();

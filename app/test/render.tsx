@@ -1,14 +1,36 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
-import { render } from '@testing-library/react-native';
+import {
+  createNavigationContainerRef,
+  createNavigatorFactory,
+  NavigationContainer,
+  StackRouter,
+  useNavigationBuilder,
+} from '@react-navigation/native';
+import { act, render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
+import { View } from 'react-native';
 import AppProviders from '../src/components/AppProviders';
 import { queryClient } from '../src/hooks/queryClient';
 import type { StackRoutes } from '../src/navigation/routes';
+import { useDialogStore } from '../src/store/dialogStore';
+import { dismissToast } from '../src/store/toastStore';
 
 type RouteName = keyof StackRoutes;
 
-const Stack = createStackNavigator();
+/** The stack's router without its cards, whose timers would update the screen behind a test's back. */
+function StillStack(props: any) {
+  const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
+  return (
+    <NavigationContent>
+      {state.routes.map(({ key }, index) => (
+        <View key={key} aria-hidden={index !== state.index}>
+          {descriptors[key]!.render()}
+        </View>
+      ))}
+    </NavigationContent>
+  );
+}
+
+const Stack = createNavigatorFactory(StillStack)();
 const Blank = () => null;
 const ROUTES: RouteName[] = [
   'Tabs',
@@ -36,10 +58,16 @@ queryClient.setDefaultOptions({
   queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
   mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
 });
-afterEach(() => queryClient.clear());
+afterEach(() => {
+  act(() => {
+    dismissToast();
+    useDialogStore.setState({ dialog: undefined });
+  });
+  queryClient.clear();
+});
 
 /**
- * Shows one screen in a real stack, above Tabs, with the app's providers, toasts and dialogs.
+ * Shows one screen in a stack, above Tabs, with the app's providers, toasts and dialogs.
  * Every other route is blank: `currentRoute()` tells where the screen went.
  */
 export function renderScreen(name: RouteName, component: ComponentType<any>, params?: object) {
@@ -48,7 +76,7 @@ export function renderScreen(name: RouteName, component: ComponentType<any>, par
   const view = render(
     <AppProviders>
       <NavigationContainer ref={navigation} initialState={{ routes }}>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+        <Stack.Navigator>
           {ROUTES.map((route) => (
             <Stack.Screen key={route} name={route} component={route === name ? component : Blank} />
           ))}
