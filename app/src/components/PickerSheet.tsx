@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useFocusInModal } from '../hooks/modalFocus';
 import { t } from '../i18n/t';
@@ -63,25 +63,10 @@ function SearchableList<Item>({
   };
 
   const renderItem = ({ item }: { item: Item }) => {
-    const { key, title, subtitle, code } = describe(item);
+    const { key, ...text } = describe(item);
     return (
       <Touchable onPress={() => onPick(item)} style={styles.row}>
-        <View style={styles.names}>
-          <AppText variant="strong" color={key === selectedKey ? 'accent' : 'text'}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="small" color="muted">
-              {subtitle}
-            </AppText>
-          ) : null}
-        </View>
-        {key === selectedKey && <Icon name="check" size={14} color="accent" />}
-        {code ? (
-          <RegistrationText variant="small" color="muted">
-            {code}
-          </RegistrationText>
-        ) : null}
+        <RowText {...text} selected={key === selectedKey} />
       </Touchable>
     );
   };
@@ -103,7 +88,7 @@ function SearchableList<Item>({
         // By place, so that a keystroke changes the rows' text and does not build new ones.
         keyExtractor={(_, place) => String(place)}
         initialNumToRender={12}
-        windowSize={3}
+        windowSize={1.5}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           query.trim() ? (
@@ -116,6 +101,32 @@ function SearchableList<Item>({
     </>
   );
 }
+
+type RowTextProps = Omit<PickerRow, 'key'> & { selected: boolean };
+
+const RowText = memo(function RowText({ title, subtitle, code, selected }: RowTextProps) {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.names}>
+        <AppText variant="strong" color={selected ? 'accent' : 'text'}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="small" color="muted">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {selected && <Icon name="check" size={14} color="accent" />}
+      {code ? (
+        <RegistrationText variant="small" color="muted">
+          {code}
+        </RegistrationText>
+      ) : null}
+    </>
+  );
+});
 
 const useStyles = themedStyles((palette) => ({
   search: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
