@@ -1,5 +1,5 @@
 import type { Position } from '@spotting/core/map/sphere';
-import { useEffect, useState, type CSSProperties } from 'react';
+import { memo, useEffect, useState, type CSSProperties } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../../components/Icon';
 import StatusTag from '../../../components/StatusTag';
@@ -30,6 +30,9 @@ const SURFACE: CSSProperties = {
   touchAction: 'none',
   userSelect: 'none',
 };
+
+// Moving the map moves the tags, but does not change them.
+const Tag = memo(StatusTag);
 
 export default function SvgMap({ size, ...props }: CanvasProps & { size: Size }) {
   const { camera, routes, labels, locations, onAreaChange, onPressLocation, onLongPress } = props;
@@ -69,7 +72,7 @@ export default function SvgMap({ size, ...props }: CanvasProps & { size: Size })
         </svg>
         {onScreen(labels).map(({ place: { key, text, spoken }, at }) => (
           <View key={key} role="img" aria-label={spoken} style={[styles.label, at]}>
-            <StatusTag tone="info" label={text} />
+            <Tag tone="info" label={text} />
           </View>
         ))}
         {onScreen(locations).map(({ place: { id, name }, at }) => (
