@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 
 interface Props {
   label: string;
@@ -12,10 +12,19 @@ interface Props {
  * unseen one over the app for good. Answering a dialog often closes a sheet or opens the next
  * dialog, so there it is a plain view.
  */
-function CoveringView({ onClose, children }: Props) {
-  useEffect(() => Keyboard.dismiss(), []);
+function CoveringView({ label, onClose, children }: Props) {
+  const view = useRef<View>(null);
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (view.current) AccessibilityInfo.sendAccessibilityEvent(view.current, 'focus');
+  }, [label]);
   return (
-    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View
+      ref={view}
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
       {children}
     </View>
   );
