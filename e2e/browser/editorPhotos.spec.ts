@@ -92,6 +92,7 @@ test('an unreadable file and a seventh photo are explained, and the rest outlast
   await expect(phone.page.getByRole('alert')).toContainText('2 files could not be read');
   await addPhotos(phone, Object.fromEntries([...'bcdefg'].map((name) => [`${name}.jpg`, photo])));
   await expect(phone.page.getByRole('alert')).toContainText('the last one was left out');
+  await expect(phone.page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 
   await phone.page.reload();
   await openEditor(phone);

@@ -147,7 +147,7 @@ test("an operator's upload changes the progress and the suggestions on a phone",
   await phone.openTab('Logbook');
   await openEditor(phone);
   await phone.field('Registration').fill('SUOL');
-  await expect(phone.button(/^SU-OLD, /)).toBeVisible();
+  await expect(phone.button(/^SU-OLD /)).toBeVisible();
 
   await phone.unblockApi();
   await adminClient(server.url).post('/admin/aircraft/SUNEW/remove');

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { logEntry } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { deleteEntry, expectRegistrations, rowsOn } from './support/logbookPage';
 import { seedEntries } from './support/seedEntries';
@@ -101,6 +102,10 @@ test('search and filters narrow the list, alone and together', async ({ phone, s
   await expect(phone.text('No entries match')).toBeVisible();
   await phone.tap('Show all entries');
   await expectRegistrations(phone, ['G-EUOA', 'HB-JNA', 'G-XLEA']);
+
+  await search.fill('retro');
+  await logEntry(phone, { registration: 'D-AIMK' });
+  await expectRegistrations(phone, ['D-AIMK', 'G-EUOA', 'HB-JNA', 'G-XLEA']);
 });
 
 test('a long logbook mounts few rows, and scrolls and searches to its end', async ({

@@ -3,7 +3,11 @@ import { t } from '../i18n/t';
 import FloatingButton from './FloatingButton';
 
 /** The floating "+". */
-export default function LogButton() {
+export default function LogButton({ onPress }: { onPress?: () => void }) {
   const logAircraft = useLogAircraft();
-  return <FloatingButton label={t('logbook.add')} onPress={() => logAircraft()} />;
+  const open = () => {
+    onPress?.();
+    logAircraft();
+  };
+  return <FloatingButton label={t('logbook.add')} onPress={open} />;
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { t } from '../i18n/t';
 import type { Tone } from '../theme/palettes';
 import { usePalette } from '../theme/themedStyles';
@@ -32,6 +33,7 @@ const TOAST_FONT_SCALE = 1.2;
 export default function Notice({ message, tone = 'info', icon, action, onDismiss, style }: Props) {
   const backgroundColor = usePalette().tones[tone].tint;
   const ink = `on:${tone}` as const;
+  const isTextLarge = useIsTextLarge();
   const maxFontSizeMultiplier = onDismiss && TOAST_FONT_SCALE;
   return (
     <View
@@ -39,7 +41,7 @@ export default function Notice({ message, tone = 'info', icon, action, onDismiss
       aria-live="polite"
       style={[styles.banner, !onDismiss && styles.wrapping, { backgroundColor }, style]}
     >
-      <View style={styles.news}>
+      <View style={[styles.news, !isTextLarge && styles.besideAction]}>
         <Icon name={icon ?? ICONS[tone]} color={ink} />
         <AppText
           variant="small"
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
   // The action goes under a message that leaves it no room.
   wrapping: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
   news: { ...row, flexGrow: 1, flexShrink: 1 },
+  besideAction: { flexBasis: 175 },
   message: { flexShrink: 1, padding: 10 },
   action: { justifyContent: 'center', paddingRight: space.card },
   tight: { paddingRight: 0 },

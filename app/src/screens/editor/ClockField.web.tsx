@@ -11,10 +11,10 @@ const INPUT: CSSProperties = {
   flex: 1,
   minWidth: 0,
   minHeight: size.touch,
-  padding: `0 0 0 ${space.md}px`,
+  padding: `0 0 0 ${space.sm}px`,
   border: 0,
   background: 'none',
-  font: '15px -apple-system, "Segoe UI", Roboto, Arial, sans-serif',
+  font: '14px -apple-system, "Segoe UI", Roboto, Arial, sans-serif',
 };
 
 /** The browser's own date or time input, since the phone's picker draws nothing here. */

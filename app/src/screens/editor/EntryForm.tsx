@@ -42,7 +42,7 @@ export default function EntryForm({ title }: { title: string }) {
       <KindAndRoute />
       <WhenFields />
       <DetailFields />
-      <PhotoSection />
+      <PhotoSection onGrown={() => scroll.current?.scrollToEnd()} />
     </FormScreen>
   );
 }

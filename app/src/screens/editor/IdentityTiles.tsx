@@ -14,6 +14,9 @@ import { row, space } from '../../theme/tokens';
 import { aircraftTypeLabel, airportLabel, operatorLabel } from '../../utils/referenceNames';
 import { useEditor, useEditorState } from './editorContext';
 
+/** A word joiner keeps “787-8” on one line. */
+const UNBROKEN_HYPHEN = '-\u2060';
+
 type Picker = 'airline' | 'type' | 'airport';
 
 /** Airline, type and airport side by side: what one tap will save. */
@@ -122,7 +125,7 @@ function Tile({ label, value, placeholder, invalid, stacked, onPress }: TileProp
         <Icon name="chevron-down" size={10} />
       </View>
       <AppText variant="label" color={value ? 'text' : 'muted'} numberOfLines={2}>
-        {shown}
+        {shown.replaceAll('-', UNBROKEN_HYPHEN)}
       </AppText>
     </Touchable>
   );

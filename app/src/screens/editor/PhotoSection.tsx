@@ -1,6 +1,6 @@
 import { MAX_PHOTOS_PER_ENTRY } from '@spotting/core/entry/entry';
-import { useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ActivityIndicator, View, type LayoutChangeEvent } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
@@ -16,12 +16,17 @@ import { centered, column, radius, size, space } from '../../theme/tokens';
 import { useEditor, useEditorState } from './editorContext';
 import PhotoNotices from './PhotoNotices';
 
-export default function PhotoSection() {
-  const count = useEditorState(({ draft }) => draft.photoIds.length);
-  return useIsPro() ? <Photos /> : <PhotosLocked count={count} />;
+interface Props {
+  /** Picking has added photos or a notice, which may be out of sight below. */
+  onGrown: () => void;
 }
 
-function Photos() {
+export default function PhotoSection({ onGrown }: Props) {
+  const count = useEditorState(({ draft }) => draft.photoIds.length);
+  return useIsPro() ? <Photos onGrown={onGrown} /> : <PhotosLocked count={count} />;
+}
+
+function Photos({ onGrown }: Props) {
   const styles = useStyles();
   const { accent } = usePalette();
   const { photos } = useEditor();
@@ -31,6 +36,21 @@ function Photos() {
   );
   const [viewing, setViewing] = useState<number>();
   const count = photoIds.length;
+
+  const draftId = useEditorState(({ draft }) => draft.id);
+  const height = useRef(0);
+  const hasPicked = useRef(false);
+  useEffect(() => {
+    hasPicked.current = false;
+  }, [draftId]);
+  const pick = () => {
+    hasPicked.current = true;
+    void photos.pick();
+  };
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (hasPicked.current && layout.height > height.current) onGrown();
+    height.current = layout.height;
+  };
 
   const closeAnd = (action: () => unknown) => () => {
     setViewing(undefined);
@@ -57,7 +77,7 @@ function Photos() {
   );
 
   return (
-    <>
+    <View onLayout={measure} style={styles.section}>
       <Field
         label={t('editor.photoCount', { count, limit: MAX_PHOTOS_PER_ENTRY })}
         hint={count > 0 ? t('editor.photoHint') : undefined}
@@ -84,11 +104,7 @@ function Photos() {
               <ActivityIndicator aria-label={t('editor.storingPhoto')} color={accent} />
             </View>
           ))}
-          <Touchable
-            aria-label={t('editor.addPhotos')}
-            onPress={() => void photos.pick()}
-            style={styles.box}
-          >
+          <Touchable aria-label={t('editor.addPhotos')} onPress={pick} style={styles.box}>
             <Icon name="images" size={18} color="accent" />
             <AppText variant="meta" color="muted">
               {t('editor.add')}
@@ -105,11 +121,12 @@ function Photos() {
           renderActions={renderActions}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
+  section: { gap: space.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   box: {
     ...centered,

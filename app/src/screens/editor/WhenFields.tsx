@@ -33,10 +33,11 @@ function explain(when: When, airport = ''): string {
 export default function WhenFields() {
   const { drafts } = useEditor();
   const when = useEditorState(({ draft }) => whenOf(draft));
-  const { airport, problem, isEdit } = useEditorState(({ values, problems, draft }) => ({
+  const { airport, problem, canReset } = useEditorState(({ values, problems, draft }) => ({
     airport: values.airportIcao,
     problem: problems.observedAt,
-    isEdit: draft.original !== undefined,
+    // A date that was carried over has a notice of its own, with the same button.
+    canReset: !draft.original && Boolean(draft.chosen.when || !draft.carried.date),
   }));
   const clock = clockAt(useTickingNow(), airport);
   const { date, time } = when === 'now' ? clock : when;
@@ -68,7 +69,7 @@ export default function WhenFields() {
         <AppText variant="meta" color="muted" style={styles.text}>
           {explain(when, airport)}
         </AppText>
-        {when !== 'now' && !isEdit && (
+        {when !== 'now' && canReset && (
           <Button variant="plain" label={t('editor.useNow')} onPress={() => set('now')} />
         )}
       </View>

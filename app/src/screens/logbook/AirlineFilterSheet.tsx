@@ -15,11 +15,11 @@ function searchLoggedAirlines(query: string): PickerRow[] {
       key: id,
       title: catalog.airline(id)?.name ?? id,
       subtitle: t('common.entries', { count }),
-      code: catalog.airline(id)?.iata ?? id,
+      code: id,
     }));
   if (!wanted) return [{ key: ALL, title: t('logbook.filter.allAirlines') }, ...rows];
-  return rows.filter(({ key, title, code }) =>
-    foldText(`${title} ${key} ${code}`).includes(wanted),
+  return rows.filter(({ key, title }) =>
+    foldText(`${title} ${key} ${catalog.airline(key)?.iata ?? ''}`).includes(wanted),
   );
 }
 

@@ -68,7 +68,8 @@ export default function LogbookScreen() {
         header={<LogbookNotices onShowRefused={filter.refusedOnly ? undefined : showRefused} />}
         empty={isEmpty ? <EmptyLogbook /> : noMatches}
       />
-      <LogButton />
+      {/* A filter would hide the entry that is about to be logged. */}
+      <LogButton onPress={() => setFilter(NO_FILTER)} />
     </Screen>
   );
 }

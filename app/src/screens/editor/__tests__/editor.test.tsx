@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
@@ -124,7 +124,8 @@ it('opens the paywall at the free limit and loses nothing', async () => {
   await act(async () => navigation.goBack());
   expect([entries().length, typed('Registration')]).toEqual([20, 'D-AIMA']);
 
-  expect((await relaunch()).currentRoute()?.name).toBe('Paywall');
+  const reopened = await relaunch();
+  await waitFor(() => expect(reopened.currentRoute()?.name).toBe('Paywall'));
   expect((await relaunch({ entryId: entries()[0]?.id })).currentRoute()?.name).toBe('EntryEditor');
 });
 
