@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useFocusInModal } from '../hooks/modalFocus';
 import { t } from '../i18n/t';
@@ -47,30 +47,16 @@ export default function PickerSheet<Item>({
   );
 }
 
-function SearchableList<Item>({
-  searchLabel,
-  search,
-  describe,
-  selectedKey,
-  onPick,
-}: Choices<Item>) {
+function SearchableList<Item>({ searchLabel, ...choices }: Choices<Item>) {
   const styles = useStyles();
   const focusOnOpening = useFocusInModal();
   const [query, setQuery] = useState('');
-  const items = useMemo(() => search(query), [search, query]);
+  // The letter shows at once, and the rows follow in slices that the next letter can interrupt.
+  const listedQuery = useDeferredValue(query);
   const pickFirst = () => {
-    if (query.trim() && items[0] !== undefined) onPick(items[0]);
+    const [first] = query.trim() ? choices.search(query) : [];
+    if (first !== undefined) choices.onPick(first);
   };
-
-  const renderItem = ({ item }: { item: Item }) => {
-    const { key, ...text } = describe(item);
-    return (
-      <Touchable onPress={() => onPick(item)} style={styles.row}>
-        <RowText {...text} selected={key === selectedKey} />
-      </Touchable>
-    );
-  };
-
   return (
     <>
       <View style={styles.search}>
@@ -82,25 +68,46 @@ function SearchableList<Item>({
           onSubmitEditing={pickFirst}
         />
       </View>
-      <FlatList
-        data={items}
-        renderItem={renderItem}
-        // By place, so that a keystroke changes the rows' text and does not build new ones.
-        keyExtractor={(_, place) => String(place)}
-        initialNumToRender={12}
-        windowSize={1.5}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
-          query.trim() ? (
-            <AppText color="muted" center style={styles.empty}>
-              {t('common.noMatches', { query })}
-            </AppText>
-          ) : null
-        }
-      />
+      <Matches {...choices} query={listedQuery} />
     </>
   );
 }
+
+type MatchesProps<Item> = Omit<Choices<Item>, 'searchLabel'> & { query: string };
+
+function MatchList<Item>({ query, search, describe, selectedKey, onPick }: MatchesProps<Item>) {
+  const styles = useStyles();
+  const items = useMemo(() => search(query), [search, query]);
+  const renderItem = ({ item }: { item: Item }) => {
+    const { key, ...text } = describe(item);
+    return (
+      <Touchable onPress={() => onPick(item)} style={styles.row}>
+        <RowText {...text} selected={key === selectedKey} />
+      </Touchable>
+    );
+  };
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderItem}
+      // By place, so that a keystroke changes the rows' text and does not build new ones.
+      keyExtractor={(_, place) => String(place)}
+      initialNumToRender={12}
+      windowSize={1.5}
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={
+        query.trim() ? (
+          <AppText color="muted" center style={styles.empty}>
+            {t('common.noMatches', { query })}
+          </AppText>
+        ) : null
+      }
+    />
+  );
+}
+
+const Matches = memo(MatchList) as typeof MatchList;
 
 type RowTextProps = Omit<PickerRow, 'key'> & { selected: boolean };
 
