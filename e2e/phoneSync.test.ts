@@ -1,10 +1,10 @@
-import { fieldsOf } from '@spotting/core/entry/entry';
+import { entryOf, fieldsOf } from '@spotting/core/entry/entry';
 import axios, { AxiosError } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { openLogbook, type LogbookHost } from '../app/src/services/logbook/openLogbook';
 import { backoffMs } from '../app/src/services/sync/backoff';
-import { sampleEntry, sampleJpeg } from '../server/test/sampleEntries';
+import { edited, sampleEntry, sampleJpeg } from '../server/test/sampleEntries';
 import { useTestServer } from '../server/test/useTestServer';
 import { MemoryStorage } from './support/memoryStorage';
 import { nodeHost } from './support/nodeHost';
@@ -99,6 +99,40 @@ test("a download's refusal is told from a lost connection", async () => {
   await expect(download(account.token)).rejects.toMatchObject({ details: { code: 'not_found' } });
   await expect(download('expired')).rejects.toMatchObject({ failure: 'unauthorized' });
   expect(onUnauthorized).toHaveBeenCalledOnce();
+});
+
+test('a photo added after a lost reply does not bury an edit from another phone', async () => {
+  const account = await server.signUpPro();
+  const [phone, other] = [await newPhone(account), await newPhone(account)];
+  const entry = await phone.add();
+  phone.network.intercept = (config) => http(config).then(() => noSignal(config));
+  await phone.sync();
+  await other.sync();
+  await other.writer.edit(entry, { ...fieldsOf(entry), notes: 'from the other phone' }, []);
+  await other.sync();
+
+  const later = await newPhone(account, {
+    storage: phone.host.storage,
+    now: () => Date.now() + 9000,
+  });
+  await later.writer.edit(entry, entry, [randomUUID()]);
+  await later.sync();
+  expect(later.logbook.get(entry.id)?.lostEdits).toMatchObject([{ notes: 'from the other phone' }]);
+});
+
+test('an edit made through the API is offered when a phone overwrites it unseen', async () => {
+  const account = await server.signUpPro();
+  let now = Date.now();
+  const phone = await newPhone(account, { now: () => now });
+  const entry = await phone.add();
+  await phone.sync();
+  await account.post('/sync', { entries: [edited(entryOf(entry), { notes: 'by script' }, 0.001)] });
+  now += 1000;
+  await phone.writer.edit(entry, { ...fieldsOf(entry), notes: 'by hand' }, []);
+  await phone.sync();
+  expect(phone.index.entries).toMatchObject([
+    { notes: 'by hand', lostEdits: [{ notes: 'by script' }] },
+  ]);
 });
 
 test('a refused photo says why, and holds up no other', async () => {

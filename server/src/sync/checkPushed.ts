@@ -8,9 +8,10 @@ export interface Pushed {
   sentId: string;
   entry: Entry;
   baseUpdatedAt: string | undefined;
+  sentRevisions: boolean;
 }
 
-export const refusal = (id: unknown, reason: string): PushResult => ({
+const refusal = (id: unknown, reason: string): PushResult => ({
   id: typeof id === 'string' ? id.slice(0, 64) : null,
   status: 'refused',
   reason,
@@ -38,8 +39,14 @@ export function checkPushed(sent: unknown, now: number): Pushed | PushResult {
   const tooFarAhead = data.deletedAt ? undefined : futureDateProblem(data.observedAt, now);
   if (tooFarAhead) return refusal(fields.id, tooFarAhead);
 
-  const { baseUpdatedAt } = data;
+  const { baseUpdatedAt, revisions } = data;
   data.baseUpdatedAt = undefined;
+  if (revisions?.length === 0) data.revisions = undefined;
   data.registrationKey = registrationKey(data.registrationRaw);
-  return { sentId: fields.id as string, entry: data as Entry, baseUpdatedAt };
+  return {
+    sentId: fields.id as string,
+    entry: data as Entry,
+    baseUpdatedAt,
+    sentRevisions: Boolean(revisions),
+  };
 }

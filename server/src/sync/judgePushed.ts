@@ -9,9 +9,9 @@ import { tooManyIds, type Pushed } from './checkPushed';
  * A client of the API may leave revisions out, or send back the ones that it pulled. Its edit gets
  * one here, so that a phone can tell whether that edit was overwritten.
  */
-function withRevision({ entry, baseUpdatedAt }: Pushed, held: Entry): Entry {
+function withRevision({ entry, baseUpdatedAt, sentRevisions }: Pushed, held: Entry): Entry {
   const sawHeld = (baseUpdatedAt ?? held.updatedAt) === held.updatedAt;
-  const lacksOwn = entry.revisions === undefined || revisionOf(entry) === revisionOf(held);
+  const lacksOwn = !sentRevisions || (entry.revisions && revisionOf(entry) === revisionOf(held));
   if (!lacksOwn || !sawHeld || sameContent(entry, held)) return entry;
   return { ...entry, revisions: revisionsAfter([held], randomUUID()) };
 }

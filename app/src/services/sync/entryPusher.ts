@@ -21,6 +21,8 @@ interface Exchange {
 function toPushed(entry: LocalEntry): PushedEntry {
   const pushed: PushedEntry = entryOf(entry);
   pushed.baseUpdatedAt = entry.baseUpdatedAt;
+  // Left out, the server would take this for a client that keeps none, and guess them.
+  pushed.revisions ??= [];
   return pushed;
 }
 
