@@ -83,7 +83,11 @@ export function searchIndex(
     collect([`|${words.join('')}|`]);
     if (match === 'exact') return;
     collectRecent(match === 'prefix' ? started : whole);
-    if (match === 'prefix') collect(started, prominentEnd);
+    if (match === 'prefix') {
+      // In the order typed first: "royal air" is Royal Air Maroc before Royal Dutch Airlines.
+      if (words.length > 1) collect([started.join('')], prominentEnd);
+      collect(started, prominentEnd);
+    }
     collect(whole);
     if (match === 'prefix') collect(started);
   };

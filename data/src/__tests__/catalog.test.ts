@@ -96,6 +96,7 @@ describe('airlines', () => {
     ['aeromexico', 'AMX'],
     ['ITA', 'ITY'],
     ['riyadh', 'RXI'],
+    ['royal air', 'RAM'],
   ])('%s finds %s first', (query, id) => expect(catalog.searchAirlines(query)[0]?.id).toBe(id));
 
   it.each([
