@@ -3,7 +3,7 @@ import { BADGE_CATEGORIES } from '@spotting/core/wire/badges';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Card from '../../components/Card';
+import HeroCard from '../../components/HeroCard';
 import IconDisc from '../../components/IconDisc';
 import ProgressBar from '../../components/ProgressBar';
 import ProLocked from '../../components/ProLocked';
@@ -27,7 +27,7 @@ function BadgeList({ earned, total }: { earned: number; total: number }) {
   return (
     <>
       {/* A keyboard can scroll only a page that has something to focus. */}
-      <Card tabIndex={0} style={styles.hero}>
+      <HeroCard tabIndex={0}>
         <View style={styles.heading}>
           <IconDisc icon="medal" size={56} />
           <View style={styles.words}>
@@ -36,7 +36,7 @@ function BadgeList({ earned, total }: { earned: number; total: number }) {
           </View>
         </View>
         <ProgressBar label={t('badges.title')} value={earned} max={total} />
-      </Card>
+      </HeroCard>
       {BADGE_CATEGORIES.map((category) => (
         <BadgeSection key={category} category={category} valueOf={valueOf} />
       ))}
@@ -63,7 +63,6 @@ export default function BadgesScreen() {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: space.md },
   heading: { ...row, gap: space.md },
   words: { flex: 1 },
 });

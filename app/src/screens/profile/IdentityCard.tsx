@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Card from '../../components/Card';
+import HeroCard from '../../components/HeroCard';
 import IconButton from '../../components/IconButton';
 import IconDisc from '../../components/IconDisc';
 import StatusTag from '../../components/StatusTag';
 import { t } from '../../i18n/t';
 import { useIsPro, useSession } from '../../store/sessionStore';
-import { radius, row, space } from '../../theme/tokens';
+import { row, space } from '../../theme/tokens';
 
 export default function IdentityCard({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
@@ -16,7 +16,7 @@ export default function IdentityCard({ children }: { children: ReactNode }) {
   const isPro = useIsPro();
   const detail = user ? user.email : t('profile.guestDetail');
   return (
-    <Card style={styles.card}>
+    <HeroCard>
       <View style={styles.person}>
         <IconDisc icon="user" tone={user ? 'accent' : 'neutral'} size={52} />
         <View style={styles.words}>
@@ -42,12 +42,11 @@ export default function IdentityCard({ children }: { children: ReactNode }) {
         )}
       </View>
       {children}
-    </Card>
+    </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.card, borderRadius: radius.group },
   person: { ...row, gap: space.md },
   words: { flex: 1, gap: 2 },
   name: { ...row, flexWrap: 'wrap', columnGap: space.sm },
