@@ -44,7 +44,7 @@ const inTurn = oneAtATime();
 let hasReadStorage = false;
 
 /** Shows the lists kept on this phone, then any that have changed on the server. */
-export const refreshFleets = (): Promise<void> =>
+const refreshFleets = (): Promise<void> =>
   inTurn(async () => {
     if (!hasReadStorage) showLists(await readLists());
     hasReadStorage = true;

@@ -35,7 +35,7 @@ function update(userId: string | undefined, change?: (held: TrackingChoice[]) =>
 }
 
 /** Sends every choice each time: there are at most 48, and so nothing needs marking as sent. */
-export async function syncTrackedFleets(): Promise<void> {
+async function syncTrackedFleets(): Promise<void> {
   const userId = currentUserId();
   const choices = await update(userId);
   if (!userId || userId !== currentUserId() || !useSession.getState().token) return;

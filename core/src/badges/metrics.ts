@@ -4,8 +4,8 @@ import type { KindCounts } from '../tally/logbookTally';
 import { bestStreakOf } from '../tally/streaks';
 
 /** Ten aircraft are not a quarter of such a fleet, nor all of such a type. */
-export const SMALLEST_COUNTED_FLEET = 41;
-export const SMALLEST_COUNTED_TYPE = 12;
+const SMALLEST_COUNTED_FLEET = 41;
+const SMALLEST_COUNTED_TYPE = 12;
 
 const GIANTS = ['A388', 'B741', 'B742', 'B743', 'B744', 'B748', 'B74S'];
 

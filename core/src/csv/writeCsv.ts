@@ -13,7 +13,7 @@ export const unguardCell = (cell: string): string =>
   cell.startsWith("'") && NEEDS_GUARD.test(cell) ? cell.slice(1) : cell;
 
 /** Starts a file, so that Excel reads it as UTF-8. */
-export const BYTE_ORDER_MARK = '\ufeff';
+const BYTE_ORDER_MARK = '\ufeff';
 
 /** Rows as CSV, each ending in CRLF, so that the pieces of a long file can be joined. */
 export function csvLines(rows: readonly (readonly string[])[]): string {

@@ -16,7 +16,7 @@ const text = (label: string, limit: number) =>
 const code = (pattern: RegExp, message: string) => z.string(message).regex(pattern, message);
 
 export const airportCodeSchema = code(/^[A-Z0-9]{4}$/, 'Choose an airport, or "Unlisted place".');
-export const airlineIdSchema = code(/^[A-Z0-9]{3}$/, 'An airline is its three-letter ICAO code.');
+const airlineIdSchema = code(/^[A-Z0-9]{3}$/, 'An airline is its three-letter ICAO code.');
 export const aircraftTypeCodeSchema = code(
   /^[A-Z0-9]{2,4}$/,
   'Choose an aircraft type, or enter its designator of 2 to 4 characters.',

@@ -50,7 +50,7 @@ export function routesThrough(routes: readonly FlownRoute[], area: MapArea): Flo
 }
 
 /** Each is a native view of 64 points on a phone. */
-export const MAX_ROUTES_DRAWN = 400;
+const MAX_ROUTES_DRAWN = 400;
 
 /** All the routes if they are few enough, and otherwise the most flown of those in the area. */
 export const routesToDraw = (

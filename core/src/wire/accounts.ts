@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { airportCodeSchema } from '../entry/fields';
 
-export const emailSchema = z
+const emailSchema = z
   .string('Enter your e-mail address.')
   .trim()
   .toLowerCase()
@@ -13,9 +13,9 @@ const passwordSchema = z
   .min(1, 'Enter your password.')
   .max(200, 'A password has at most 200 characters.');
 
-export const newPasswordSchema = passwordSchema.min(8, 'A password has at least 8 characters.');
+const newPasswordSchema = passwordSchema.min(8, 'A password has at least 8 characters.');
 
-export const displayNameSchema = z
+const displayNameSchema = z
   .string('Choose a display name.')
   .trim()
   .normalize('NFC')

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from '../entry/entry';
 
-export const MAX_LOCATION_NAME_LENGTH = 60;
-export const MAX_RATING_NOTE_LENGTH = 200;
+const MAX_LOCATION_NAME_LENGTH = 60;
+const MAX_RATING_NOTE_LENGTH = 200;
 export const STAR_CHOICES = [1, 2, 3, 4, 5] as const;
 /** The most locations in one reply. */
 export const MAX_LOCATIONS_LISTED = 300;

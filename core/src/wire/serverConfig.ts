@@ -7,5 +7,3 @@ export const serverConfigSchema = z.object({
   /** Sign-ins besides e-mail: `google`, `apple`. */
   signInProviders: z.array(z.string()),
 });
-
-export type ServerConfig = z.infer<typeof serverConfigSchema>;

@@ -4,8 +4,6 @@ import { uuidArray } from '../db/arrays';
 import type { Database } from '../db/database';
 import { photos } from './tables';
 
-export type PhotoRow = typeof photos.$inferSelect;
-
 const among = (userId: string, ids: string[]) =>
   and(eq(photos.userId, userId), sql`${photos.id} = any(${uuidArray(ids)})`);
 

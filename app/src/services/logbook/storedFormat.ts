@@ -22,7 +22,7 @@ export interface SyncPosition {
 /** In no server's history, so the server answers `reset` and everything is exchanged again. */
 const FORGOTTEN_POSITION: SyncPosition = { mark: 'forgotten' };
 
-export class NewerFormatError extends Error {
+class NewerFormatError extends Error {
   constructor() {
     super('This logbook was saved by a newer version of the app. Update the app to open it.');
   }
