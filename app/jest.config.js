@@ -20,6 +20,7 @@ const project = (platform, extensions) => ({
   transform: { '\\.[jt]sx?$': '<rootDir>/test/transformer.js' },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/libraryMocks.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/clearTimers.ts'],
 });
 
 module.exports = {

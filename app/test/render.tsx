@@ -12,6 +12,7 @@ import AppProviders from '../src/components/AppProviders';
 import { queryClient } from '../src/hooks/queryClient';
 import type { StackRoutes } from '../src/navigation/routes';
 import { useDialogStore } from '../src/store/dialogStore';
+import { useLogbook } from '../src/store/logbookStore';
 import { dismissToast } from '../src/store/toastStore';
 
 type RouteName = keyof StackRoutes;
@@ -65,6 +66,8 @@ afterEach(() => {
   });
   queryClient.clear();
 });
+// So would the timers of an open logbook.
+afterAll(() => useLogbook.getState().open?.close());
 
 /**
  * Shows one screen in a stack, above Tabs, with the app's providers, toasts and dialogs.

@@ -6,9 +6,6 @@ import { useLogbook } from '../../../store/logbookStore';
 import { useSession } from '../../../store/sessionStore';
 import EntryEditorScreen from '../EntryEditorScreen';
 
-// The sync engine's timer would keep jest running.
-afterAll(() => useLogbook.getState().open?.close());
-
 /** An account with Heathrow as its home. It has no token, so nothing is sent anywhere. */
 export async function beUser(details: { id?: string; isPro?: boolean } = {}) {
   const user: any = { id: randomUUID(), proExpiresAt: null, homeAirportIcao: 'EGLL', ...details };
@@ -21,6 +18,8 @@ export async function beUser(details: { id?: string; isPro?: boolean } = {}) {
 
 export async function showEditor(params?: object) {
   const view = renderScreen('EntryEditor', EntryEditorScreen, params);
+  // Opening inside `act` also runs the form's effects, which `findBy` can leave for later.
+  await act(async () => {});
   await screen.findByLabelText('Registration', { includeHiddenElements: true });
   return view;
 }
