@@ -1,6 +1,9 @@
 import type { LocalEntry } from './localEntry';
 import type { EntryChange } from './logbook';
 
+// Finding one entry's place costs about as much as walking past this many.
+const SEARCH_COST = 100;
+
 /** Newest first, by the wall clock at the place, so that each day's entries stay together. */
 export function newestFirst(a: LocalEntry, b: LocalEntry): number {
   if (a.observedAt !== b.observedAt) return a.observedAt < b.observedAt ? 1 : -1;
@@ -47,12 +50,12 @@ function merge(ordered: readonly LocalEntry[], leaving: Set<LocalEntry>, arrivin
 
 /** A new list with `changes` applied. Only entries that arrive or move are sorted. */
 export function reorder(ordered: readonly LocalEntry[], changes: EntryChange[]): LocalEntry[] {
-  const inPlace: LocalEntry[] = [];
+  const inPlace = new Map<LocalEntry, LocalEntry>();
   const leaving = new Set<LocalEntry>();
   const arriving: LocalEntry[] = [];
   netChanges(changes).forEach((before, after) => {
     if (before && !after.deletedAt && newestFirst(before, after) === 0) {
-      inPlace.push(after);
+      inPlace.set(before, after);
       return;
     }
     if (before) leaving.add(before);
@@ -60,6 +63,8 @@ export function reorder(ordered: readonly LocalEntry[], changes: EntryChange[]):
   });
 
   const result = merge(ordered, leaving, arriving);
-  for (const entry of inPlace) result[placeOf(entry, result, 0)] = entry;
+  if (inPlace.size * SEARCH_COST > result.length)
+    return result.map((entry) => inPlace.get(entry) ?? entry);
+  for (const entry of inPlace.values()) result[placeOf(entry, result, 0)] = entry;
   return result;
 }

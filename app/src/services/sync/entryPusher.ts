@@ -19,6 +19,8 @@ interface Exchange {
 }
 
 function toPushed(entry: LocalEntry): PushedEntry {
+  // A first backup is nearly all unedited records, and the server ignores their queue flags.
+  if (entry.updatedAt === entry.createdAt) return entry;
   const pushed: PushedEntry = entryOf(entry);
   pushed.baseUpdatedAt = entry.baseUpdatedAt;
   // Left out, the server would take this for a client that keeps none, and guess them.
