@@ -23,7 +23,7 @@ async function reachedByAllEverSynced(tx: Database, userId: string, claimed: Bad
     for (const entry of JSON.parse(page.json) as Entry[]) {
       tally.add({ ...entry, deletedAt: undefined });
     }
-    after = page.lastSeq;
+    after = page.readUpTo;
   }
   const fleets = await readFleetShares(tx, userId, [...tally.registrations.keys()]);
   return badgesReached(claimed, { tally, fleets, catalog });

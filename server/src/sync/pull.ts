@@ -1,6 +1,6 @@
 import type { PullQuery, PullReply } from '@spotting/core/wire/sync';
 import type { Context } from '../context';
-import { hasEntriesBetween, readPage } from './entryRows';
+import { readPage } from './entryRows';
 import { cursorOf, locate, markOf, readHead } from './history';
 
 /** The reply as JSON text. Entries go from the database to the phone without being parsed. */
@@ -8,21 +8,16 @@ export async function pullEntries({ db, now }: Context, userId: string, query: P
   // Everything up to the head is committed. What is written from here on lies beyond it.
   const head = await readHead(db, userId);
   const after = await locate(db, userId, head, query);
-  const page = await readPage(db, userId, {
-    after: after ?? 0,
-    upTo: head.seq,
-    limit: query.limit,
-  });
-  const hasMore = await hasEntriesBetween(db, userId, page.lastSeq, head.seq);
-  const readUpTo = hasMore ? page.lastSeq : head.seq;
+  const range = { after: after ?? 0, upTo: head.seq, limit: query.limit };
+  const { json, readUpTo } = await readPage(db, userId, range);
 
   const envelope: Omit<PullReply, 'entries'> = {
     cursor: cursorOf(readUpTo, head),
-    hasMore,
+    hasMore: readUpTo < head.seq,
     remaining: head.seq - readUpTo,
     mark: markOf(head),
     reset: after === undefined || undefined,
     serverTime: now().getTime(),
   };
-  return `{"entries":${page.json},${JSON.stringify(envelope).slice(1)}`;
+  return `{"entries":${json},${JSON.stringify(envelope).slice(1)}`;
 }

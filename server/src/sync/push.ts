@@ -34,7 +34,7 @@ export function pushEntries(
     });
 
     if (changed.size > 0) {
-      await writeEntries(tx, userId, head.seq, [...changed.values()]);
+      await writeEntries(tx, userId, head.seq, { held, changed });
       await recordTallyChange(tx, userId, { held, changed }, receivedAt);
       head = await advanceHead(tx, userId, head.seq + changed.size);
     }

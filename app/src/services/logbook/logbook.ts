@@ -91,7 +91,8 @@ export class Logbook {
           .map(([bucket, group]) => bucket.inTurn(() => this.rewrite(bucket, group, revise)));
         await Promise.allSettled(writes);
         await Promise.all(writes);
-        if (this.unannounced.length >= ANNOUNCE_EVERY) this.announce();
+        // Listeners copy the whole list, so a larger logbook hears of its changes in larger parts.
+        if (this.unannounced.length >= Math.max(ANNOUNCE_EVERY, this.size / 20)) this.announce();
       }
     } finally {
       this.announce();

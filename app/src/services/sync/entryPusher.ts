@@ -37,7 +37,10 @@ export class EntryPusher {
   async push(): Promise<boolean> {
     const { logbook, outbox, onProgress } = this.context;
     // In bucket order, so that recording a batch rewrites only a few buckets.
-    const queue = [...outbox.pending].sort((a, b) => bucketOf(a) - bucketOf(b));
+    const queue = [...outbox.pending]
+      .map((id) => ({ id, bucket: bucketOf(id) }))
+      .sort((a, b) => a.bucket - b.bucket)
+      .map(({ id }) => id);
     const total = queue.length;
     let { cursor, mark } = logbook.position;
     let caughtUp = false;
