@@ -11,6 +11,7 @@ import { countAircraft, readFleetShares } from './countedAircraft';
 import { standings, tallies, tallyChanges } from './tables';
 import {
   EMPTY_TALLY,
+  joinAdditions,
   toBadgeTally,
   withChange,
   type StoredTally,
@@ -61,9 +62,11 @@ async function applyChanges(tx: Database, userId: string): Promise<void> {
   let tally = await readTally(tx, userId);
   let candidates = await readUnconfirmed(tx, userId);
   let aircraftGained = 0;
+  const pushes = changes
+    .sort((a, b) => a.id - b.id)
+    .map(({ json, pushedAt }) => ({ change: JSON.parse(json) as TallyChange, pushedAt }));
   // Push by push, so that a badge is earned even if a later push took its entries away.
-  for (const { json, pushedAt } of changes.sort((a, b) => a.id - b.id)) {
-    const change = JSON.parse(json) as TallyChange;
+  for (const { change, pushedAt } of joinAdditions(pushes)) {
     tally = withChange(tally, change);
     const { gained, inFleets } = await countAircraft(tx, userId, change.registrations);
     aircraftGained += gained;
@@ -99,10 +102,14 @@ export async function settleAccount(db: Database, userId: string): Promise<void>
 }
 
 /** The same for every account with a push that waits, or with one from before `pushedBy`. */
-export async function settleAccounts(db: Database, pushedBy?: Date): Promise<void> {
+export async function settleAccounts(
+  db: Database,
+  pushedBy?: Date,
+  stop?: AbortSignal,
+): Promise<void> {
   const waiting = await db
     .selectDistinct({ userId: tallyChanges.userId })
     .from(tallyChanges)
     .where(pushedBy && lte(tallyChanges.pushedAt, pushedBy));
-  for (const { userId } of waiting) await settle(db, userId);
+  for (const { userId } of waiting) if (!stop?.aborted) await settle(db, userId);
 }

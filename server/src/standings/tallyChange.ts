@@ -35,6 +35,36 @@ function countsOf(entries: Iterable<Entry>): TallyChange {
 export const withChange = (tally: StoredTally, change: TallyChange): StoredTally =>
   eachList((name) => combine(tally[name], change[name], 1));
 
+interface Pushed {
+  change: TallyChange;
+  pushedAt: Date;
+}
+
+// A push of this many aircraft is worth its own queries, and adding to it would copy it each time.
+const JOIN_UP_TO_AIRCRAFT = 500;
+
+const onlyAdds = (change: TallyChange) =>
+  Object.values(change).every((counts) => counts.every(([, count]) => count > 0));
+
+/**
+ * Joins each push that only adds to the one before it. No count peaks between the two, so no badge
+ * is missed, and a day of single sightings settles in a few queries.
+ */
+export function joinAdditions(pushes: Pushed[]): Pushed[] {
+  const joined: Pushed[] = [];
+  for (const { change, pushedAt } of pushes) {
+    const last = joined.at(-1);
+    if (last && last.change.registrations.length < JOIN_UP_TO_AIRCRAFT && onlyAdds(change)) {
+      const registrations = combine(last.change.registrations, change.registrations, 1);
+      last.change = { ...withChange(last.change, change), registrations };
+      last.pushedAt = pushedAt;
+    } else {
+      joined.push({ change, pushedAt });
+    }
+  }
+  return joined;
+}
+
 export const toBadgeTally = (tally: StoredTally): BadgeTally => ({
   entries: { spotted: 0, flown: 0, ...Object.fromEntries(tally.kinds) },
   airlines: new Map(tally.airlines),
