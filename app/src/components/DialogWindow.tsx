@@ -1,18 +1,13 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
-
-interface Props {
-  label: string;
-  onClose: () => void;
-  children: ReactNode;
-}
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import SystemWindow, { type WindowProps } from './SystemWindow';
 
 /**
  * iOS drops a request to show or close a modal while another is still closing, which can leave an
  * unseen one over the app for good. Answering a dialog often closes a sheet or opens the next
  * dialog, so there it is a plain view.
  */
-function CoveringView({ label, onClose, children }: Props) {
+function CoveringView({ label, onClose, children }: WindowProps) {
   const view = useRef<View>(null);
   useEffect(() => {
     Keyboard.dismiss();
@@ -27,21 +22,6 @@ function CoveringView({ label, onClose, children }: Props) {
     >
       {children}
     </View>
-  );
-}
-
-/** It takes Android's back button, and a browser's Escape key and focus. */
-function SystemWindow({ label, onClose, children }: Props) {
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      {children}
-    </Modal>
   );
 }
 

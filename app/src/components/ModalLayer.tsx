@@ -1,7 +1,7 @@
-import { useId, useLayoutEffect, type ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { useId, useLayoutEffect } from 'react';
 import { create } from 'zustand';
 import DialogHost from './DialogHost';
+import SystemWindow, { type WindowProps } from './SystemWindow';
 import ToastHost from './ToastHost';
 
 const useOpenLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
@@ -21,29 +21,17 @@ export function Overlays({ layerId }: { layerId?: string }) {
   );
 }
 
-interface Props {
-  label: string;
-  onClose: () => void;
-  children: ReactNode;
-}
-
 /** Use in place of `Modal`. It is open while it is mounted. */
-export default function ModalLayer({ label, onClose, children }: Props) {
+export default function ModalLayer({ label, onClose, children }: WindowProps) {
   const id = useId();
   useLayoutEffect(() => {
     useOpenLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useOpenLayers.setState(({ ids }) => ({ ids: ids.filter((it) => it !== id) }));
   }, [id]);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <SystemWindow label={label} onClose={onClose}>
       {children}
       <Overlays layerId={id} />
-    </Modal>
+    </SystemWindow>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from '@spotting/core/wire/badges';
 import { z } from 'zod';
 import type { BadgesApi } from '../../api/badges';
+import { oneAtATime } from '../../utils/oneAtATime';
 import { storedValue } from '../storage/storedValue';
 
 const badgesSchema = z.object({
@@ -43,7 +44,7 @@ export class BadgeCase {
   hasNews = true;
   private badges?: Badges;
   private written?: string;
-  private idle: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
 
   constructor(
     private readonly stored: ReturnType<typeof storedBadges>,
@@ -93,7 +94,7 @@ export class BadgeCase {
 
   /** One at a time, and never before a successful read. A failed write is made good by the next. */
   private change(revise: (badges: Badges) => Badges): Promise<void> {
-    const changing = this.idle.then(async () => {
+    return this.inTurn(async () => {
       if (!this.badges) {
         this.badges = (await this.stored.read()) ?? NO_BADGES;
         this.written = JSON.stringify(this.badges);
@@ -106,7 +107,5 @@ export class BadgeCase {
       if (text !== this.written) await this.stored.write(this.badges);
       this.written = text;
     });
-    this.idle = Promise.allSettled([changing]);
-    return changing;
   }
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { oneAtATime } from '../../utils/oneAtATime';
 import { SIGNED_OUT_OWNER } from '../logbook/logbook';
 import { removePhotoFiles } from '../photos/photoCleanup';
 import type { PhotoFileStore } from '../photos/photoFileStore';
@@ -11,12 +12,7 @@ const storedDrafts = (userId: string | undefined) =>
   storedValue(`drafts/${userId ?? SIGNED_OUT_OWNER}`, draftsSchema);
 
 // One queue for every shelf, so that an editor that opens reads what the last one wrote.
-let idle: Promise<unknown> = Promise.resolve();
-function inOrder<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = idle.then(work);
-  idle = Promise.allSettled([result]);
-  return result;
-}
+const inOrder = oneAtATime();
 
 /** One account's unfinished entries, latest first. */
 export class DraftShelf {
