@@ -63,6 +63,30 @@ test('a home airport chosen signed out or offline reaches the account', async ({
   await expect.poll(homeOnServer).toBeUndefined();
 });
 
+test('a slow token renewal does not undo a later profile change', async ({ phone, server }) => {
+  const account = await server.signUp();
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  let hasOldAnswer = false;
+  await phone.page.route('**/auth/renew', async (route) => {
+    const response = await route.fetch();
+    hasOldAnswer = true;
+    await released;
+    await route.fulfill({ response });
+  });
+  await phone.signIn(account);
+  await expect.poll(() => hasOldAnswer).toBe(true);
+  await phone.openTab('Profile');
+  await chooseHome(phone, 'schiphol');
+  await expect.poll(() => phone.stored('session/user')).toContain('EHAM');
+
+  const answered = phone.page.waitForResponse('**/auth/renew');
+  release();
+  await (await answered).finished();
+  await phone.setTheme('Light');
+  expect(await phone.stored('session/user')).toContain('EHAM');
+});
+
 test('signing out says what is not backed up, and keeps it for that account alone', async ({
   phone,
   server,

@@ -72,10 +72,13 @@ async function keep(session: Session): Promise<void> {
 const begin = (session: Session) => inTurn(() => keep(session));
 
 /** Applies a reply about `user`, unless someone else has signed in or they have left meanwhile. */
-const refresh = (user: User, newToken?: string) =>
+const refresh = (user: User, renewal?: { token: string; userWhenAsked?: User }) =>
   inTurn(async () => {
     const { user: current, token } = useSession.getState();
-    if (token && current?.id === user.id) await keep({ user, token: newToken ?? token });
+    if (!token || current?.id !== user.id) return;
+    // A profile change or a purchase that overtook the renewal is newer than its details.
+    const isOvertaken = renewal !== undefined && renewal.userWhenAsked !== current;
+    await keep({ user: isOvertaken ? current : user, token: renewal?.token ?? token });
   });
 
 export async function loadSession(): Promise<void> {
@@ -94,9 +97,10 @@ export const changeProfile = async (change: ProfileChange) =>
 
 /** Gets a fresh token and the user's current details, Pro included. */
 export async function renewSession(): Promise<void> {
-  if (useSession.getState().status !== 'signedIn') return;
+  const { status, user: userWhenAsked } = useSession.getState();
+  if (status !== 'signedIn') return;
   const { user, token } = await accounts.renew();
-  await refresh(user, token);
+  await refresh(user, { token, userWhenAsked });
 }
 
 /** Takes what the server answered about a purchase, so that Pro unlocks at once. */
