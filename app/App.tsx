@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import AppProviders from './src/components/AppProviders';
-import CrashBoundary from './src/components/CrashBoundary';
+import AppProviders from './src/components/shell/AppProviders';
+import CrashBoundary from './src/components/shell/CrashBoundary';
 import AppNavigation from './src/navigation/AppNavigation';
 import StartupGate from './src/screens/startup/StartupGate';
 import { useScheme } from './src/theme/themedStyles';

@@ -8,7 +8,7 @@ import {
 import { act, render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
-import AppProviders from '../src/components/AppProviders';
+import AppProviders from '../src/components/shell/AppProviders';
 import { queryClient } from '../src/hooks/queryClient';
 import type { StackRoutes } from '../src/navigation/routes';
 import { useDialogStore } from '../src/store/dialogStore';

@@ -27,8 +27,8 @@ export async function checkBackupClaims(world: World, phone: SimulatedPhone) {
   if (phone.open.syncStatus().state === 'backedUp') expect(claimed).toHaveLength(logbook.size);
 }
 
-/** Once settled: the phones and the server agree, and nothing that was saved is missing. */
-export async function checkSettled(world: World, userId: string) {
+/** Once syncing is over: the phones and the server agree, and nothing that was saved is missing. */
+export async function checkConverged(world: World, userId: string) {
   const held = await onServer(world, userId);
   const owned = [...world.model].filter(([, { owner }]) => owner === userId);
   expect(Object.keys(held).sort(), "the account's entries").toEqual(owned.map(([id]) => id).sort());

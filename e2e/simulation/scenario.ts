@@ -1,4 +1,4 @@
-import { checkSettled } from './checks';
+import { checkConverged } from './checks';
 import { backUpServer, killSoon, restoreServer, switchAccount, sync, syncWhile } from './events';
 import {
   killThenRestore,
@@ -20,7 +20,7 @@ const STEP_WEIGHTS: Record<string, [weight: number, action: Action]> = {
   editTwice: [3, user.editTwice],
   changePhotos: [6, user.changePhotos],
   deleteOrRestore: [4, user.deleteOrRestore],
-  settleConflict: [2, user.settleConflict],
+  resolveConflict: [2, user.resolveConflict],
   fixRefused: [1, user.fixRefused],
   viewPhotos: [3, user.viewPhotos],
   viewPhotosBehindPortal: [1, viewPhotosBehindPortal],
@@ -78,8 +78,8 @@ function chooseStep({ random }: World) {
 }
 
 /** Ends every fault, and syncs each phone until all is quiet. */
-async function settle(world: World, userId: string) {
-  world.log('settle');
+async function syncUntilQuiet(world: World, userId: string) {
+  world.log('syncUntilQuiet');
   await world.setPro(userId, true);
   for (const phone of world.phones) {
     Object.assign(phone.disk, { failureRate: 0, writesBeforeKill: Infinity });
@@ -120,7 +120,7 @@ export async function runScenario(world: World) {
   }
 
   for (const { id } of world.accounts) {
-    await settle(world, id);
-    await checkSettled(world, id);
+    await syncUntilQuiet(world, id);
+    await checkConverged(world, id);
   }
 }

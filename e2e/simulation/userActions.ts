@@ -116,11 +116,11 @@ export const deleteOrRestore: Action = async (world, phone) => {
   }
 };
 
-export const settleConflict: Action = async (world, phone) => {
+export const resolveConflict: Action = async (world, phone) => {
   const [entry] = phone.open.logbook.filter(({ lostEdits }) => lostEdits);
   if (!entry) return;
   const offered = [entry, ...entry.lostEdits!] as LocalEntry[];
-  if (await saved(phone.open.writer.settleConflict(entry, world.random.pick(offered)))) {
+  if (await saved(phone.open.writer.resolveConflict(entry, world.random.pick(offered)))) {
     record(world, phone, entry.id, offered);
   }
 };

@@ -14,7 +14,7 @@ import { leaderboardRoutes } from './leaderboard/routes';
 import { liveRoutes } from './live/routes';
 import { locationRoutes } from './locations/routes';
 import { referenceSeeds } from './reference/seeds';
-import { settleInBackground } from './standings/settleInBackground';
+import { countInBackground } from './standings/countInBackground';
 import { syncRoutes } from './sync/routes';
 
 // prettier-ignore
@@ -25,7 +25,7 @@ export const FEATURE_ROUTES: Routes[] = [
   billingRoutes,
   badgeRoutes,
   leaderboardRoutes,
-  settleInBackground,
+  countInBackground,
   fleetRoutes,
   adminRoutes,
   syncRoutes,

@@ -3,12 +3,15 @@ import { badges } from './en/badges';
 import { common } from './en/common';
 import { fleets } from './en/fleets';
 import { editor } from './en/editor';
+import { entry } from './en/entry';
 import { live } from './en/live';
 import { logbook } from './en/logbook';
 import { paywall } from './en/paywall';
 import { map } from './en/map';
+import { photos } from './en/photos';
 import { pickers } from './en/pickers';
 import { profile } from './en/profile';
+import { review } from './en/review';
 import { shell } from './en/shell';
 import { syncStatus } from './en/syncStatus';
 import { transfer } from './en/transfer';
@@ -20,12 +23,15 @@ export const STRINGS = {
   ...common,
   ...fleets,
   ...editor,
+  ...entry,
   ...live,
   ...logbook,
   ...paywall,
   ...map,
+  ...photos,
   ...pickers,
   ...profile,
+  ...review,
   ...shell,
   ...syncStatus,
   ...transfer,

@@ -2,9 +2,9 @@ import { createStackNavigator, type StackNavigationOptions } from '@react-naviga
 import FleetDetailScreen from '../screens/fleets/FleetDetailScreen';
 import EntryEditorScreen from '../screens/editor/EntryEditorScreen';
 import LocationsScreen from '../screens/locations/LocationsScreen';
-import ConflictsScreen from '../screens/logbook/ConflictsScreen';
-import EntryDetailScreen from '../screens/logbook/EntryDetailScreen';
-import RecentlyDeletedScreen from '../screens/logbook/RecentlyDeletedScreen';
+import ConflictsScreen from '../screens/review/ConflictsScreen';
+import EntryDetailScreen from '../screens/entry/EntryDetailScreen';
+import RecentlyDeletedScreen from '../screens/review/RecentlyDeletedScreen';
 import ChooseNameScreen from '../screens/auth/ChooseNameScreen';
 import EmailSignInScreen from '../screens/auth/EmailSignInScreen';
 import PasswordResetScreen from '../screens/auth/PasswordResetScreen';

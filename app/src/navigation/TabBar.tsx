@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
-import AppText from '../components/AppText';
-import Icon, { type IconName } from '../components/Icon';
-import Touchable from '../components/Touchable';
+import AppText from '../components/basics/AppText';
+import Icon, { type IconName } from '../components/basics/Icon';
+import Touchable from '../components/controls/Touchable';
 import { t } from '../i18n/t';
 import { themedStyles } from '../theme/themedStyles';
 import { centered, column, space } from '../theme/tokens';

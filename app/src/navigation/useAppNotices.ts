@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { t } from '../i18n/t';
 import { choose } from '../store/dialogStore';
-import { settleGoneAccount } from '../store/goneAccount';
+import { askAboutGoneAccount } from '../store/goneAccount';
 import { useLogbook } from '../store/logbookStore';
 import { useNetwork } from '../store/networkStore';
 import { useSession } from '../store/sessionStore';
@@ -24,7 +24,7 @@ export function useAppNotices(): void {
 
   useEffect(() => {
     if (status === 'expired') navigation.navigate('SignIn');
-    if (status === 'accountGone') void settleGoneAccount();
+    if (status === 'accountGone') void askAboutGoneAccount();
   }, [status, navigation]);
 
   useEffect(() => {

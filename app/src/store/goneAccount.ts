@@ -27,7 +27,7 @@ async function wantsToErase(count: number): Promise<boolean> {
 }
 
 /** Signs out of an account that no longer exists. Its entries stay unless the user erases them. */
-export async function settleGoneAccount(): Promise<void> {
+export async function askAboutGoneAccount(): Promise<void> {
   const count = useLogbook.getState().entries.length;
   if (count === 0) showToast({ tone: 'info', message: t('shell.accountGoneEmpty') });
   const erase = count > 0 && (await wantsToErase(count));

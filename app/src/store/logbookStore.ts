@@ -82,9 +82,9 @@ export async function restoreEntry(id: string): Promise<void> {
 }
 
 /** `chosen` is the entry itself or one of its `lostEdits`. */
-export async function settleConflict(entry: LocalEntry, chosen: Entry): Promise<void> {
+export async function resolveConflict(entry: LocalEntry, chosen: Entry): Promise<void> {
   if (entry.deletedAt && !chosen.deletedAt) claimRoom(1);
-  await opened().writer.settleConflict(entry, chosen);
+  await opened().writer.resolveConflict(entry, chosen);
 }
 
 /** The photo's address on this phone, downloading it first if need be. */

@@ -36,7 +36,7 @@ export interface Edit {
 }
 
 /** The next version of `current`. It is stamped later than `current` whatever the clock says. */
-export function editEntry(current: Entry, edit: Edit, author: Author): Entry {
+export function nextVersion(current: Entry, edit: Edit, author: Author): Entry {
   const stamp = new Date(Math.max(author.now(), Date.parse(current.updatedAt) + 1)).toISOString();
   const fields = fieldsOf(edit.fields ?? current);
   const deleted = edit.deleted ?? current.deletedAt !== undefined;

@@ -13,7 +13,7 @@ import { createTimeReader } from './rowTime';
 
 const ROWS_PER_STEP = 32;
 
-/** What the user has settled in the preview. */
+/** What the user has chosen in the preview. */
 export interface ImportChoices {
   columns?: ColumnChoices;
   dateOrder?: DateOrder;
@@ -47,13 +47,13 @@ function* readRows(
   table: CsvTable<ColumnName>,
   layout: Layout,
   sources: ImportSources,
-  settled?: { order: DateOrder | undefined },
+  stated?: { order: DateOrder | undefined },
 ): Generator<number, Pick<LogbookReading, 'rows' | 'problems' | 'dates'>> {
   const timeOf = createTimeReader(layout, sources.now);
   const readRow = createRowReader(layout, sources);
   const rows: ReadRow[] = [];
   const problems: RowProblem[] = [];
-  let decided = settled;
+  let decided = stated;
   let example: DateExample | undefined;
   let ambiguous: DateExample | undefined;
   let count = 0;
@@ -64,7 +64,7 @@ function* readRows(
       if (!problem && typeof when.date === 'object') {
         decided ??= { order: yield* decideDateOrder(table.batches(), timeOf) };
         // A file that has both 13/01 and 01/13 has decided nothing.
-        if (!settled && decided.order && !when.date[decided.order]) {
+        if (!stated && decided.order && !when.date[decided.order]) {
           return yield* readRows(table, layout, sources, { order: undefined });
         }
         if (!ambiguous) {
@@ -96,8 +96,8 @@ export function* readLogbook(
   const shape = { headings: table.headings, columns: layout.columns };
   const notALogbook = missingColumns(layout);
   if (notALogbook) return { ...shape, notALogbook, rows: [], problems: [] };
-  const settled = choices.dateOrder && { order: choices.dateOrder };
-  return { ...shape, ...(yield* readRows(table, layout, sources, settled)) };
+  const stated = choices.dateOrder && { order: choices.dateOrder };
+  return { ...shape, ...(yield* readRows(table, layout, sources, stated)) };
 }
 
 /** Runs one of these stepwise jobs to its end. */

@@ -2,7 +2,7 @@ import { doneSchema, profileChangeSchema, userSchema } from '@spotting/core/wire
 import { eq } from 'drizzle-orm';
 import type { Routes } from '../http/routes';
 import { requireAirport } from '../reference/requireAirport';
-import { deleteEntries } from '../sync/entryRows';
+import { eraseEntryRows } from '../sync/entryRows';
 import { lockHead } from '../sync/history';
 import { displayNameKey, explainClash } from './accountRows';
 import { describeUser } from './sessions';
@@ -38,7 +38,7 @@ export const profileRoutes: Routes = (app, context) => {
       // The head first, as a push locks it, or the two could deadlock.
       await lockHead(tx, account.id);
       await tx.delete(users).where(eq(users.id, account.id));
-      await deleteEntries(tx, account.id);
+      await eraseEntryRows(tx, account.id);
     });
     for (const remove of afterAccountDeletion) await remove(account.id);
     return { done: true as const };

@@ -7,7 +7,7 @@ import type { Account } from '../accounts/tables';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { readFleetShares } from '../standings/countedAircraft';
-import { settleAccount, withAccountLock, writeStanding } from '../standings/settle';
+import { countPushesOf, withAccountLock, writeStanding } from '../standings/countPushes';
 import { readPage } from '../sync/entryRows';
 import { readHead } from '../sync/history';
 import { readBadges, writeBadges } from './badgeRows';
@@ -40,7 +40,7 @@ export async function backUpBadges({ db, now }: Context, account: Account, sent:
     dates.set(badgeId, Math.min(believed(earnedAt), dates.get(badgeId) ?? Infinity));
   }
 
-  await settleAccount(db, userId);
+  await countPushesOf(db, userId);
   await withAccountLock(db, userId, async (tx) => {
     const { definitions, earned } = await readBadges(tx, userId);
     const claimed = definitions.filter(({ id }) => dates.has(id));

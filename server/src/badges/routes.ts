@@ -1,6 +1,6 @@
 import { badgeBackupSchema, badgesReplySchema } from '@spotting/core/wire/badges';
 import type { Routes } from '../http/routes';
-import { settleAccount } from '../standings/settle';
+import { countPushesOf } from '../standings/countPushes';
 import { backUpBadges } from './backUpBadges';
 import { readBadges } from './badgeRows';
 
@@ -13,7 +13,7 @@ export const badgeRoutes: Routes = (app, context) => {
     '/badges',
     { config, schema: { summary: 'Every badge, and those that the caller has earned', response } },
     async ({ account }) => {
-      await settleAccount(db, account.id);
+      await countPushesOf(db, account.id);
       return readBadges(db, account.id);
     },
   );

@@ -9,7 +9,7 @@ import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Account } from '../accounts/tables';
 import type { Database } from '../db/database';
-import { settleAccounts } from '../standings/settle';
+import { countAllPushes } from '../standings/countPushes';
 
 type Reading = {
   /** Some push is not yet in these figures. */
@@ -57,7 +57,7 @@ export async function readLeaderboard(
 ): Promise<Leaderboard> {
   let reading = await read(db, userId, tab);
   if (reading.stale) {
-    await settleAccounts(db);
+    await countAllPushes(db);
     reading = await read(db, userId, tab);
   }
 

@@ -37,7 +37,7 @@ function claimFetch(context: Context, icao: string, userId: string) {
 
 async function refresh(context: Context, icao: string, userId: string, log: FastifyBaseLogger) {
   const { db, now } = context;
-  const settle = (state: 'ready' | 'failed', keepMs: number, flights: LiveFlight[] = []) =>
+  const storeOutcome = (state: 'ready' | 'failed', keepMs: number, flights: LiveFlight[] = []) =>
     db
       .update(liveBoards)
       .set({ state, flights, expiresAt: new Date(now().getTime() + keepMs) })
@@ -52,11 +52,11 @@ async function refresh(context: Context, icao: string, userId: string, log: Fast
   if (!turns) return;
 
   try {
-    await settle('ready', KEEP_BOARD_MS, await fetchBoard(context, icao, turns));
+    await storeOutcome('ready', KEEP_BOARD_MS, await fetchBoard(context, icao, turns));
   } catch (error) {
     log.warn(error, `Live flights for ${icao} could not be fetched.`);
     const isWithheld = error instanceof SourceRefusal && error.status === LEGALLY_WITHHELD;
-    await settle('failed', isWithheld ? 24 * HOUR_MS : KEEP_FAILURE_MS);
+    await storeOutcome('failed', isWithheld ? 24 * HOUR_MS : KEEP_FAILURE_MS);
   }
 }
 

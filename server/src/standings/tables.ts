@@ -4,7 +4,7 @@ import { instant } from '../db/columns';
 
 const figure = () => integer().notNull().default(0);
 
-/** What each push did to its account's counts, until that is settled into the tables below. */
+/** What each push did to its account's counts, until that is counted into the tables below. */
 export const tallyChanges = pgTable(
   'tally_changes',
   {

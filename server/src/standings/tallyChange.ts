@@ -48,7 +48,7 @@ const onlyAdds = (change: TallyChange) =>
 
 /**
  * Joins each push that only adds to the one before it. No count peaks between the two, so no badge
- * is missed, and a day of single sightings settles in a few queries.
+ * is missed, and a day of single sightings is counted in a few queries.
  */
 export function joinAdditions(pushes: Pushed[]): Pushed[] {
   const joined: Pushed[] = [];

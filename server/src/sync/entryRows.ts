@@ -53,7 +53,7 @@ export async function writeEntries(
 }
 
 /** For the transaction that deletes the account, which holds the lock on its head. */
-export async function deleteEntries(tx: Database, userId: string): Promise<void> {
+export async function eraseEntryRows(tx: Database, userId: string): Promise<void> {
   await tx.delete(entries).where(eq(entries.userId, userId));
 }
 

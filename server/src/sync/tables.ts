@@ -7,7 +7,7 @@ const counter = () => bigint({ mode: 'number' }).notNull();
 export const entries = pgTable(
   'entries',
   {
-    /** No foreign key, whose check per row slows a first backup. See `deleteEntries`. */
+    /** No foreign key, whose check per row slows a first backup. See `eraseEntryRows`. */
     userId: uuid().notNull(),
     id: uuid().notNull(),
     /** The owner's counter when this version was written. */

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { Modal, Platform, TextInput } from 'react-native';
 import { renderScreen, renderWithProviders } from '../../../test/render';
 import { confirm } from '../../store/dialogStore';
-import AppText from '../AppText';
-import Button from '../Button';
-import CrashBoundary from '../CrashBoundary';
-import PickerSheet from '../PickerSheet';
-import ProLocked from '../ProLocked';
-import Screen from '../Screen';
+import AppText from '../basics/AppText';
+import Button from '../controls/Button';
+import CrashBoundary from '../shell/CrashBoundary';
+import PickerSheet from '../pickers/PickerSheet';
+import ProLocked from '../status/ProLocked';
+import Screen from '../layout/Screen';
 
 const FIELDS = ['Duxford', 'Fairford', 'Farnborough'];
 

@@ -1,4 +1,4 @@
-import TextField, { type TextFieldProps } from '../../components/TextField';
+import TextField, { type TextFieldProps } from '../../components/fields/TextField';
 import { t } from '../../i18n/t';
 
 export default function EmailField(props: Partial<TextFieldProps>) {

@@ -1,10 +1,10 @@
 import { emailSignInSchema, signUpSchema } from '@spotting/core/wire/accounts';
 import type { ZodType } from 'zod';
-import Button from '../../components/Button';
-import DisplayNameField from '../../components/DisplayNameField';
-import FormScreen from '../../components/FormScreen';
-import Notice from '../../components/Notice';
-import SubmitButton from '../../components/SubmitButton';
+import Button from '../../components/controls/Button';
+import DisplayNameField from '../../components/fields/DisplayNameField';
+import FormScreen from '../../components/layout/FormScreen';
+import Notice from '../../components/status/Notice';
+import SubmitButton from '../../components/controls/SubmitButton';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import IconButton from '../../components/IconButton';
-import TextField, { type TextFieldProps } from '../../components/TextField';
+import IconButton from '../../components/controls/IconButton';
+import TextField, { type TextFieldProps } from '../../components/fields/TextField';
 import { t } from '../../i18n/t';
 
 export default function PasswordField({

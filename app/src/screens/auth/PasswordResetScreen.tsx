@@ -1,11 +1,11 @@
 import { resetRequestSchema, resetSchema } from '@spotting/core/wire/accounts';
 import { useState } from 'react';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import FormScreen from '../../components/FormScreen';
-import Notice from '../../components/Notice';
-import SubmitButton from '../../components/SubmitButton';
-import TextField from '../../components/TextField';
+import AppText from '../../components/basics/AppText';
+import Button from '../../components/controls/Button';
+import FormScreen from '../../components/layout/FormScreen';
+import Notice from '../../components/status/Notice';
+import SubmitButton from '../../components/controls/SubmitButton';
+import TextField from '../../components/fields/TextField';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Brand from '../../components/Brand';
-import Button from '../../components/Button';
-import IconDisc from '../../components/IconDisc';
-import Notice from '../../components/Notice';
-import Screen from '../../components/Screen';
+import AppText from '../../components/basics/AppText';
+import Brand from '../../components/basics/Brand';
+import Button from '../../components/controls/Button';
+import IconDisc from '../../components/basics/IconDisc';
+import Notice from '../../components/status/Notice';
+import Screen from '../../components/layout/Screen';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
 import { changePreferences } from '../../store/preferencesStore';

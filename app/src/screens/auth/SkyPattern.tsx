@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Icon, { type IconName } from '../../components/Icon';
+import Icon, { type IconName } from '../../components/basics/Icon';
 import { centered } from '../../theme/tokens';
 
 const CELL = 96;

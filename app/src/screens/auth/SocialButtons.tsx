@@ -10,8 +10,8 @@ import { StyleSheet } from 'react-native';
 import { ApiError } from '../../api/apiError';
 import { explainError } from '../../api/explainError';
 import { fetchServerConfig } from '../../api/serverConfig';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
+import Button from '../../components/controls/Button';
+import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
 import {
   availableProviders,

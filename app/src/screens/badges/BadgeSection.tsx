@@ -1,6 +1,6 @@
 import type { BadgeCategory } from '@spotting/core/wire/badges';
 import { StyleSheet, View } from 'react-native';
-import SectionLabel from '../../components/SectionLabel';
+import SectionLabel from '../../components/basics/SectionLabel';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
 import { useBadges } from '../../store/badgeStore';

@@ -1,11 +1,11 @@
 import { isMetric } from '@spotting/core/badges/metrics';
 import type { BadgeCategory, BadgeDef } from '@spotting/core/wire/badges';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import type { IconName } from '../../components/Icon';
-import IconDisc from '../../components/IconDisc';
-import ProgressBar from '../../components/ProgressBar';
+import AppText from '../../components/basics/AppText';
+import Card from '../../components/layout/Card';
+import type { IconName } from '../../components/basics/Icon';
+import IconDisc from '../../components/basics/IconDisc';
+import ProgressBar from '../../components/status/ProgressBar';
 import { t } from '../../i18n/t';
 import { space } from '../../theme/tokens';
 import { formatLocalDate } from '../../utils/formatDate';

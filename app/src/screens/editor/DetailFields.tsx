@@ -1,5 +1,5 @@
 import { MAX_FLIGHT_NUMBER_LENGTH, MAX_NOTES_LENGTH } from '@spotting/core/entry/fields';
-import TextField from '../../components/TextField';
+import TextField from '../../components/fields/TextField';
 import { t } from '../../i18n/t';
 import { useEditor, useEditorState } from './editorContext';
 

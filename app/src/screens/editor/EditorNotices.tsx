@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FREE_ENTRY_LIMIT, roomForEntries } from '@spotting/core/entry/freeLimit';
 import { registrationKey } from '@spotting/core/entry/registration';
 import { useEffect } from 'react';
-import Notice from '../../components/Notice';
+import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
 import { knownAircraft } from '../../services/editor/knownAircraft';
 import { aircraftSources } from '../../store/editor/aircraftSources';

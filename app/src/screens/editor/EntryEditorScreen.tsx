@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import ErrorState from '../../components/ErrorState';
-import LoadingState from '../../components/LoadingState';
-import Screen from '../../components/Screen';
-import StateCard from '../../components/StateCard';
+import ErrorState from '../../components/status/ErrorState';
+import LoadingState from '../../components/status/LoadingState';
+import Screen from '../../components/layout/Screen';
+import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
 import type { EditorRequest } from '../../services/editor/draft';

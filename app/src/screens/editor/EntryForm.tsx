@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import FormScreen from '../../components/FormScreen';
+import FormScreen from '../../components/layout/FormScreen';
 import { onceWindowHasFocus } from '../../hooks/modalFocus';
 import DetailFields from './DetailFields';
 import { useEditor } from './editorContext';

@@ -1,5 +1,5 @@
-import AirportPicker from '../../components/AirportPicker';
-import SegmentedControl from '../../components/SegmentedControl';
+import AirportPicker from '../../components/pickers/AirportPicker';
+import SegmentedControl from '../../components/controls/SegmentedControl';
 import { t } from '../../i18n/t';
 import { useEditor, useEditorState } from './editorContext';
 

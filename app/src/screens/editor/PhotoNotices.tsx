@@ -1,5 +1,5 @@
 import { MAX_PHOTOS_PER_ENTRY as limit } from '@spotting/core/entry/entry';
-import Notice from '../../components/Notice';
+import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
 import { offeredPhotoTime } from '../../services/editor/draftTime';
 import { openSystemSettings } from '../../services/permissions/systemSettings';

@@ -4,9 +4,9 @@ import { registrationKey, registrationProblem } from '@spotting/core/entry/regis
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type Ref } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
-import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
-import InputBox from '../../components/InputBox';
+import AppText from '../../components/basics/AppText';
+import IconButton from '../../components/controls/IconButton';
+import InputBox from '../../components/fields/InputBox';
 import { t } from '../../i18n/t';
 import { clockAt } from '../../services/editor/draftTime';
 import { suggestAircraft } from '../../services/editor/knownAircraft';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
+import Button from '../../components/controls/Button';
+import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
 import { awaitsPhotos } from '../../store/editor/draftStore';
 import { space } from '../../theme/tokens';

@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
-import RegistrationText from '../../components/RegistrationText';
-import Touchable from '../../components/Touchable';
+import AppText from '../../components/basics/AppText';
+import Icon from '../../components/basics/Icon';
+import RegistrationText from '../../components/basics/RegistrationText';
+import Touchable from '../../components/controls/Touchable';
 import { t } from '../../i18n/t';
 import type { KnownAircraft } from '../../services/editor/knownAircraft';
 import { themedStyles } from '../../theme/themedStyles';

@@ -1,8 +1,8 @@
 import { catalog } from '@spotting/data/catalog';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
+import AppText from '../../components/basics/AppText';
+import Button from '../../components/controls/Button';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
 import { whenOf, type When } from '../../services/editor/draft';

@@ -28,7 +28,7 @@ export function useLeaveGuard(): void {
         Keyboard.dismiss();
         void askToLeave().then(async (answer) => {
           if (!answer) return;
-          await (answer === 'discard' ? drafts.finish() : photos.settled());
+          await (answer === 'discard' ? drafts.finish() : photos.whenStored());
           drafts.close();
           navigation.dispatch(event.data.action);
         });

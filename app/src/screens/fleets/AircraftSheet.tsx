@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Entry } from '@spotting/core/entry/entry';
 import type { FleetAircraft } from '@spotting/core/wire/fleets';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import SettingsGroup from '../../components/SettingsGroup';
-import SettingsRow from '../../components/SettingsRow';
-import Sheet from '../../components/Sheet';
+import AppText from '../../components/basics/AppText';
+import Button from '../../components/controls/Button';
+import SettingsGroup from '../../components/layout/SettingsGroup';
+import SettingsRow from '../../components/layout/SettingsRow';
+import Sheet from '../../components/overlays/Sheet';
 import { t } from '../../i18n/t';
 import { getSightings, useLogbook } from '../../store/logbookStore';
 import { formatObserved } from '../../utils/formatDate';

@@ -1,5 +1,5 @@
 import type { ProgressTotals } from '@spotting/core/fleets/progress';
-import ProgressBar from '../../components/ProgressBar';
+import ProgressBar from '../../components/status/ProgressBar';
 import { t } from '../../i18n/t';
 
 export default function FleetProgressBar({

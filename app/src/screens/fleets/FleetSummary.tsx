@@ -1,9 +1,9 @@
 import { progressTotals, type CatchState, type Progress } from '@spotting/core/fleets/progress';
 import type { FleetAirline } from '@spotting/core/wire/fleets';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import StatusTag from '../../components/StatusTag';
+import AppText from '../../components/basics/AppText';
+import Card from '../../components/layout/Card';
+import StatusTag from '../../components/status/StatusTag';
 import { t } from '../../i18n/t';
 import { space } from '../../theme/tokens';
 import { formatDate } from '../../utils/formatDate';

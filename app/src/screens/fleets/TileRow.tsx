@@ -1,9 +1,9 @@
 import { catchState, type Sightings } from '@spotting/core/fleets/progress';
 import type { FleetAircraft } from '@spotting/core/wire/fleets';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Icon from '../../components/Icon';
-import RegistrationText from '../../components/RegistrationText';
-import Touchable from '../../components/Touchable';
+import Icon from '../../components/basics/Icon';
+import RegistrationText from '../../components/basics/RegistrationText';
+import Touchable from '../../components/controls/Touchable';
 import { t } from '../../i18n/t';
 import { usePalette } from '../../theme/themedStyles';
 import { centered, radius, size, space, typography } from '../../theme/tokens';

@@ -1,5 +1,5 @@
 import type { FleetAirline } from '@spotting/core/wire/fleets';
-import IconButton from '../../components/IconButton';
+import IconButton from '../../components/controls/IconButton';
 import { t } from '../../i18n/t';
 import { showToast } from '../../store/toastStore';
 import { setFleetTracked, useTrackedAirlineIds } from '../../store/trackedFleetStore';

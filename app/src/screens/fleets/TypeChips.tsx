@@ -1,6 +1,6 @@
 import { progressTotals, type Progress } from '@spotting/core/fleets/progress';
 import { ScrollView, StyleSheet } from 'react-native';
-import FilterChip from '../../components/FilterChip';
+import FilterChip from '../../components/controls/FilterChip';
 import { t } from '../../i18n/t';
 import { space } from '../../theme/tokens';
 

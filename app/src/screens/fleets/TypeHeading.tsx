@@ -1,6 +1,6 @@
 import { progressTotals, type Progress } from '@spotting/core/fleets/progress';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
+import AppText from '../../components/basics/AppText';
 import { t } from '../../i18n/t';
 import { row, space } from '../../theme/tokens';
 import { formatPercent } from '../../utils/formatNumber';

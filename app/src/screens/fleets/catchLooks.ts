@@ -1,5 +1,5 @@
 import type { CatchState } from '@spotting/core/fleets/progress';
-import type { IconName } from '../../components/Icon';
+import type { IconName } from '../../components/basics/Icon';
 import type { Tone } from '../../theme/palettes';
 
 /** Each state has a glyph too, so that colour is never the only cue. */

@@ -1,8 +1,8 @@
 import { LEADERBOARD_TABS, type LeaderboardTab } from '@spotting/core/wire/leaderboard';
 import { useState } from 'react';
-import ProLocked from '../../components/ProLocked';
-import Screen from '../../components/Screen';
-import SegmentedControl from '../../components/SegmentedControl';
+import ProLocked from '../../components/status/ProLocked';
+import Screen from '../../components/layout/Screen';
+import SegmentedControl from '../../components/controls/SegmentedControl';
 import { t } from '../../i18n/t';
 import { useIsPro } from '../../store/sessionStore';
 import Ranking from './Ranking';

@@ -4,8 +4,8 @@ import {
   type LeaderboardTab,
 } from '@spotting/core/wire/leaderboard';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
+import AppText from '../../components/basics/AppText';
+import Card from '../../components/layout/Card';
 import { t } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
 import { row, space } from '../../theme/tokens';

@@ -1,11 +1,11 @@
 import type { LeaderboardTab } from '@spotting/core/wire/leaderboard';
 import { ApiError } from '../../api/apiError';
 import { explainError } from '../../api/explainError';
-import ErrorState from '../../components/ErrorState';
-import LoadingState from '../../components/LoadingState';
-import Notice from '../../components/Notice';
-import SectionLabel from '../../components/SectionLabel';
-import StateCard from '../../components/StateCard';
+import ErrorState from '../../components/status/ErrorState';
+import LoadingState from '../../components/status/LoadingState';
+import Notice from '../../components/status/Notice';
+import SectionLabel from '../../components/basics/SectionLabel';
+import StateCard from '../../components/status/StateCard';
 import { useLeaderboard } from '../../hooks/useLeaderboard';
 import { t } from '../../i18n/t';
 import RankRow from './RankRow';

@@ -1,9 +1,9 @@
 import type { LiveFlight } from '@spotting/core/wire/live';
 import { catalog } from '@spotting/data/catalog';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import RegistrationText from '../../components/RegistrationText';
+import AppText from '../../components/basics/AppText';
+import Card from '../../components/layout/Card';
+import RegistrationText from '../../components/basics/RegistrationText';
 import { t } from '../../i18n/t';
 import { row, space } from '../../theme/tokens';
 import { formatTime, formatWeekday } from '../../utils/formatDate';

@@ -1,6 +1,6 @@
-import ProLocked from '../../components/ProLocked';
-import Screen from '../../components/Screen';
-import SignInNeeded from '../../components/SignInNeeded';
+import ProLocked from '../../components/status/ProLocked';
+import Screen from '../../components/layout/Screen';
+import SignInNeeded from '../../components/status/SignInNeeded';
 import { t } from '../../i18n/t';
 import { useIsPro, useSession } from '../../store/sessionStore';
 import LiveBoard from './LiveBoard';

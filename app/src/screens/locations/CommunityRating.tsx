@@ -1,7 +1,7 @@
 import type { RatingSummary } from '@spotting/core/wire/locations';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
+import AppText from '../../components/basics/AppText';
+import Icon from '../../components/basics/Icon';
 import { t } from '../../i18n/t';
 import { row, space } from '../../theme/tokens';
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import Notice from '../../components/Notice';
-import Sheet from '../../components/Sheet';
-import SubmitButton from '../../components/SubmitButton';
+import Notice from '../../components/status/Notice';
+import Sheet from '../../components/overlays/Sheet';
+import SubmitButton from '../../components/controls/SubmitButton';
 import { t } from '../../i18n/t';
 import { confirm } from '../../store/dialogStore';
 import { useNetwork } from '../../store/networkStore';

@@ -1,7 +1,7 @@
 import { ratingSchema, type SpottingLocation } from '@spotting/core/wire/locations';
 import { z } from 'zod';
-import AppText from '../../components/AppText';
-import TextField from '../../components/TextField';
+import AppText from '../../components/basics/AppText';
+import TextField from '../../components/fields/TextField';
 import { useForm } from '../../hooks/useForm';
 import { rateLocation } from '../../hooks/useLocations';
 import { t } from '../../i18n/t';

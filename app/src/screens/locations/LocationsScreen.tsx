@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import AirportPicker from '../../components/AirportPicker';
-import Screen from '../../components/Screen';
-import SignInNeeded from '../../components/SignInNeeded';
-import StateCard from '../../components/StateCard';
+import AirportPicker from '../../components/pickers/AirportPicker';
+import Screen from '../../components/layout/Screen';
+import SignInNeeded from '../../components/status/SignInNeeded';
+import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
 import { useHomeAirport } from '../../store/homeAirportStore';

@@ -1,6 +1,6 @@
 import { foldText } from '@spotting/core/text/foldText';
 import { catalog } from '@spotting/data/catalog';
-import PickerSheet, { type PickerRow } from '../../components/PickerSheet';
+import PickerSheet, { type PickerRow } from '../../components/pickers/PickerSheet';
 import { t } from '../../i18n/t';
 import { getTally } from '../../store/logbookStore';
 

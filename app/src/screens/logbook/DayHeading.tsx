@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import SectionLabel from '../../components/SectionLabel';
+import SectionLabel from '../../components/basics/SectionLabel';
 import { useLogbook } from '../../store/logbookStore';
 import { formatDayHeading } from '../../utils/formatDate';
 

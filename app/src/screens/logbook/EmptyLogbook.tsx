@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import ErrorState from '../../components/ErrorState';
-import LoadingState from '../../components/LoadingState';
-import StateCard from '../../components/StateCard';
+import ErrorState from '../../components/status/ErrorState';
+import LoadingState from '../../components/status/LoadingState';
+import StateCard from '../../components/status/StateCard';
 import { useIsBackupUnread } from '../../hooks/useIsBackupUnread';
 import { t } from '../../i18n/t';
 import { useLogbook } from '../../store/logbookStore';

@@ -2,8 +2,8 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl, View } from 'react-native';
-import EntryRow from '../../components/EntryRow';
-import LoadingState from '../../components/LoadingState';
+import EntryRow from '../../components/entries/EntryRow';
+import LoadingState from '../../components/status/LoadingState';
 import { t } from '../../i18n/t';
 import type { EntryFilter } from '../../services/logbook/entrySearch';
 import type { LocalEntry } from '../../services/logbook/localEntry';
@@ -11,7 +11,7 @@ import { syncNow } from '../../store/syncStore';
 import { usePalette } from '../../theme/themedStyles';
 import DayHeading from './DayHeading';
 import { withDayHeadings, type DayRow } from './dayRows';
-import { listLayout } from './listLayout';
+import { listLayout } from '../../components/entries/listLayout';
 import { useEntrySearch } from './useEntrySearch';
 
 interface Props {

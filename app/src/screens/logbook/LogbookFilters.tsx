@@ -1,8 +1,8 @@
 import { ENTRY_KINDS } from '@spotting/core/entry/fields';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import FilterChip from '../../components/FilterChip';
-import SearchField from '../../components/SearchField';
+import FilterChip from '../../components/controls/FilterChip';
+import SearchField from '../../components/fields/SearchField';
 import { t } from '../../i18n/t';
 import type { EntryFilter } from '../../services/logbook/entrySearch';
 import { space } from '../../theme/tokens';

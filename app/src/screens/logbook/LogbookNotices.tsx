@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import Notice from '../../components/Notice';
-import SyncProgressBar from '../../components/SyncProgressBar';
+import Notice from '../../components/status/Notice';
+import SyncProgressBar from '../../components/status/SyncProgressBar';
 import { t } from '../../i18n/t';
 import { useSyncStatus } from '../../store/syncStore';
 import FreeAllowance from './FreeAllowance';
-import { listLayout } from './listLayout';
+import { listLayout } from '../../components/entries/listLayout';
 import { useRefusedCount } from './useRefusedCount';
 
 /** What needs the user's hand. `onShowRefused` is left out while those entries are on show. */

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import IconButton from '../../components/IconButton';
-import LogButton from '../../components/LogButton';
-import Screen from '../../components/Screen';
-import StateCard from '../../components/StateCard';
-import SyncGlance from '../../components/SyncGlance';
+import IconButton from '../../components/controls/IconButton';
+import LogButton from './LogButton';
+import Screen from '../../components/layout/Screen';
+import StateCard from '../../components/status/StateCard';
+import SyncGlance from './SyncGlance';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
 import type { EntryFilter } from '../../services/logbook/entrySearch';

@@ -1,5 +1,5 @@
-import type { IconName } from '../../components/Icon';
-import IconButton from '../../components/IconButton';
+import type { IconName } from '../../components/basics/Icon';
+import IconButton from '../../components/controls/IconButton';
 import { themedStyles } from '../../theme/themedStyles';
 import { radius, size, space } from '../../theme/tokens';
 

@@ -9,7 +9,7 @@ import MapView, {
   type MapMarker,
   type Region,
 } from 'react-native-maps';
-import StatusTag from '../../components/StatusTag';
+import StatusTag from '../../components/status/StatusTag';
 import { mapProvider } from '../../services/map/mapProvider';
 import { usePalette, useScheme } from '../../theme/themedStyles';
 import { arcWidth, type Camera, type CanvasProps } from './canvasProps';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../components/Button';
-import IconButton from '../../components/IconButton';
-import ProLocked from '../../components/ProLocked';
-import Screen from '../../components/Screen';
-import StateCard from '../../components/StateCard';
+import Button from '../../components/controls/Button';
+import IconButton from '../../components/controls/IconButton';
+import ProLocked from '../../components/status/ProLocked';
+import Screen from '../../components/layout/Screen';
+import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
 import { mapProvider } from '../../services/map/mapProvider';
 import { useIsPro } from '../../store/sessionStore';

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { ApiError } from '../../api/apiError';
 import { explainError } from '../../api/explainError';
-import Button from '../../components/Button';
-import ErrorState from '../../components/ErrorState';
-import LoadingState from '../../components/LoadingState';
-import Notice from '../../components/Notice';
+import Button from '../../components/controls/Button';
+import ErrorState from '../../components/status/ErrorState';
+import LoadingState from '../../components/status/LoadingState';
+import Notice from '../../components/status/Notice';
 import { useRestorePurchases } from '../../hooks/useRestorePurchases';
 import { t } from '../../i18n/t';
 import { billingFor } from '../../store/billingStore';

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { StyleSheet, View } from 'react-native';
 import { explainError } from '../../api/explainError';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { t } from '../../i18n/t';
 import { showToast } from '../../store/toastStore';
 

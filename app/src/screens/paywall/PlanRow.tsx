@@ -1,6 +1,6 @@
-import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
-import Touchable from '../../components/Touchable';
+import AppText from '../../components/basics/AppText';
+import Icon from '../../components/basics/Icon';
+import Touchable from '../../components/controls/Touchable';
 import { t } from '../../i18n/t';
 import type { Product } from '../../services/billing/billing';
 import { themedStyles } from '../../theme/themedStyles';

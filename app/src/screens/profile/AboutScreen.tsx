@@ -1,11 +1,11 @@
 import { credits } from '@spotting/data/credits';
 import Constants from 'expo-constants';
 import { Linking, StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Brand from '../../components/Brand';
-import Screen from '../../components/Screen';
-import SettingsGroup from '../../components/SettingsGroup';
-import SettingsRow from '../../components/SettingsRow';
+import AppText from '../../components/basics/AppText';
+import Brand from '../../components/basics/Brand';
+import Screen from '../../components/layout/Screen';
+import SettingsGroup from '../../components/layout/SettingsGroup';
+import SettingsRow from '../../components/layout/SettingsRow';
 import { t } from '../../i18n/t';
 import { showError } from '../../store/toastStore';
 import { space } from '../../theme/tokens';

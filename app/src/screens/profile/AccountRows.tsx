@@ -1,4 +1,4 @@
-import SettingsRow from '../../components/SettingsRow';
+import SettingsRow from '../../components/layout/SettingsRow';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { t } from '../../i18n/t';
 import { confirm } from '../../store/dialogStore';
@@ -20,7 +20,7 @@ async function askToSignOut(): Promise<void> {
   showToast({ tone: 'neutral', message: t('profile.signedOut') });
 }
 
-/** Once the account is gone, `settleGoneAccount` offers to keep its entries. */
+/** Once the account is gone, `askAboutGoneAccount` offers to keep its entries. */
 async function askToDelete(): Promise<void> {
   const warnings = [t('profile.delete.detail'), ...(getIsPro() ? [t('profile.delete.store')] : [])];
   const agreed = await confirm({

@@ -1,9 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { profileChangeSchema } from '@spotting/core/wire/accounts';
 import { useEffect, useState } from 'react';
-import DisplayNameField from '../../components/DisplayNameField';
-import FormScreen from '../../components/FormScreen';
-import SubmitButton from '../../components/SubmitButton';
+import DisplayNameField from '../../components/fields/DisplayNameField';
+import FormScreen from '../../components/layout/FormScreen';
+import SubmitButton from '../../components/controls/SubmitButton';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import HeroCard from '../../components/HeroCard';
-import IconButton from '../../components/IconButton';
-import IconDisc from '../../components/IconDisc';
-import StatusTag from '../../components/StatusTag';
+import AppText from '../../components/basics/AppText';
+import HeroCard from '../../components/layout/HeroCard';
+import IconButton from '../../components/controls/IconButton';
+import IconDisc from '../../components/basics/IconDisc';
+import StatusTag from '../../components/status/StatusTag';
 import { t } from '../../i18n/t';
 import { useIsPro, useSession } from '../../store/sessionStore';
 import { row, space } from '../../theme/tokens';

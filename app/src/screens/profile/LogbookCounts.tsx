@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { streaksOf } from '@spotting/core/tally/streaks';
 import dayjs from 'dayjs';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
+import AppText from '../../components/basics/AppText';
 import { t } from '../../i18n/t';
 import { getTally, useLogbook } from '../../store/logbookStore';
 import { themedStyles } from '../../theme/themedStyles';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import AirportPicker from '../../components/AirportPicker';
-import Field from '../../components/Field';
-import SectionLabel from '../../components/SectionLabel';
-import SegmentedControl from '../../components/SegmentedControl';
+import AirportPicker from '../../components/pickers/AirportPicker';
+import Field from '../../components/fields/Field';
+import SectionLabel from '../../components/basics/SectionLabel';
+import SegmentedControl from '../../components/controls/SegmentedControl';
 import { t } from '../../i18n/t';
 import { setHomeAirport, useHomeAirport } from '../../store/homeAirportStore';
 import { changePreferences, THEME_CHOICES, usePreferences } from '../../store/preferencesStore';

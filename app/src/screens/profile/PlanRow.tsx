@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FREE_ENTRY_LIMIT } from '@spotting/core/entry/freeLimit';
-import SettingsRow from '../../components/SettingsRow';
+import SettingsRow from '../../components/layout/SettingsRow';
 import { t } from '../../i18n/t';
 import { useLogbook } from '../../store/logbookStore';
 import { useIsPro, useSession } from '../../store/sessionStore';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Screen from '../../components/Screen';
-import SettingsGroup from '../../components/SettingsGroup';
-import SettingsRow from '../../components/SettingsRow';
+import Screen from '../../components/layout/Screen';
+import SettingsGroup from '../../components/layout/SettingsGroup';
+import SettingsRow from '../../components/layout/SettingsRow';
 import { t } from '../../i18n/t';
 import AccountRows from './AccountRows';
 import IdentityCard from './IdentityCard';

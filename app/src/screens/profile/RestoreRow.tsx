@@ -1,4 +1,4 @@
-import SettingsRow from '../../components/SettingsRow';
+import SettingsRow from '../../components/layout/SettingsRow';
 import { useRestorePurchases } from '../../hooks/useRestorePurchases';
 import { t } from '../../i18n/t';
 

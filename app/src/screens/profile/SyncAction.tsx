@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import type { ShownSyncState } from '../../hooks/useSyncSummary';
 import { t } from '../../i18n/t';
-import { settleGoneAccount } from '../../store/goneAccount';
+import { askAboutGoneAccount } from '../../store/goneAccount';
 import { useSession } from '../../store/sessionStore';
 import { retrySync, syncNow } from '../../store/syncStore';
 
@@ -15,7 +15,7 @@ export default function SyncAction({ state }: { state: ShownSyncState }) {
 
   const signIn = () => {
     // The entries of a gone account must find a new home before another account takes its place.
-    if (useSession.getState().status === 'accountGone') void settleGoneAccount();
+    if (useSession.getState().status === 'accountGone') void askAboutGoneAccount();
     else navigation.navigate('SignIn');
   };
 

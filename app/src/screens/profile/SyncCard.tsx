@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import IconDisc from '../../components/IconDisc';
-import SyncProgressBar from '../../components/SyncProgressBar';
+import AppText from '../../components/basics/AppText';
+import Card from '../../components/layout/Card';
+import IconDisc from '../../components/basics/IconDisc';
+import SyncProgressBar from '../../components/status/SyncProgressBar';
 import { useSyncSummary, type SyncSummary } from '../../hooks/useSyncSummary';
 import { t } from '../../i18n/t';
 import { radius, row, space } from '../../theme/tokens';

@@ -1,10 +1,10 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
-import CenteredPage from '../../components/CenteredPage';
-import ErrorState from '../../components/ErrorState';
-import LoadingState from '../../components/LoadingState';
-import StateCard from '../../components/StateCard';
+import CenteredPage from '../../components/layout/CenteredPage';
+import ErrorState from '../../components/status/ErrorState';
+import LoadingState from '../../components/status/LoadingState';
+import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
 import { useLogbook } from '../../store/logbookStore';
 import { loadPreferences } from '../../store/preferencesStore';

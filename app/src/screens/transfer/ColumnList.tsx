@@ -1,9 +1,9 @@
 import { foldText } from '@spotting/core/text/foldText';
 import { IMPORT_FIELDS, type ImportField } from '@spotting/core/transfer/logbookColumns';
 import { useState } from 'react';
-import PickerSheet from '../../components/PickerSheet';
-import SettingsGroup from '../../components/SettingsGroup';
-import SettingsRow from '../../components/SettingsRow';
+import PickerSheet from '../../components/pickers/PickerSheet';
+import SettingsGroup from '../../components/layout/SettingsGroup';
+import SettingsRow from '../../components/layout/SettingsRow';
 import { t } from '../../i18n/t';
 import { correctReading, type Preview } from '../../store/importStore';
 

@@ -1,10 +1,10 @@
 import { wallClockNow } from '@spotting/core/time/observedAt';
 import { writeLogbook } from '@spotting/core/transfer/writeLogbook';
 import { catalog } from '@spotting/data/catalog';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import Screen from '../../components/Screen';
-import StateCard from '../../components/StateCard';
+import Button from '../../components/controls/Button';
+import Notice from '../../components/status/Notice';
+import Screen from '../../components/layout/Screen';
+import StateCard from '../../components/status/StateCard';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useIsBackupUnread } from '../../hooks/useIsBackupUnread';
 import { t } from '../../i18n/t';

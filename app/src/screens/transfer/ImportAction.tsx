@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FREE_ENTRY_LIMIT, roomForEntries } from '@spotting/core/entry/freeLimit';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
+import Button from '../../components/controls/Button';
+import Notice from '../../components/status/Notice';
 import { useIsBackupUnread } from '../../hooks/useIsBackupUnread';
 import { t } from '../../i18n/t';
 import { importPreview, type Preview } from '../../store/importStore';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import Notice from '../../components/Notice';
+import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
 import type { Preview } from '../../store/importStore';
 import ColumnList from './ColumnList';

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import Button from '../../components/Button';
-import StateCard from '../../components/StateCard';
+import Button from '../../components/controls/Button';
+import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
 import { confirm } from '../../store/dialogStore';
 import { undoImport, type FinishedImport } from '../../store/importStore';

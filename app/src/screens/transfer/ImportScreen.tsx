@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import Screen from '../../components/Screen';
-import StateCard from '../../components/StateCard';
+import Button from '../../components/controls/Button';
+import Notice from '../../components/status/Notice';
+import Screen from '../../components/layout/Screen';
+import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
 import { chooseFile, closePreview, useImport } from '../../store/importStore';
 import ImportPreview from './ImportPreview';

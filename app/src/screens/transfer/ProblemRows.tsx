@@ -1,9 +1,9 @@
 import type { LogbookReading } from '@spotting/core/transfer/readLogbook';
 import { writeProblemRows } from '@spotting/core/transfer/writeLogbook';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import SettingsGroup from '../../components/SettingsGroup';
-import SettingsRow from '../../components/SettingsRow';
+import AppText from '../../components/basics/AppText';
+import Button from '../../components/controls/Button';
+import SettingsGroup from '../../components/layout/SettingsGroup';
+import SettingsRow from '../../components/layout/SettingsRow';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { t } from '../../i18n/t';
 import { shareCsv } from '../../services/transfer/csvFiles';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
+import AppText from '../../components/basics/AppText';
+import Card from '../../components/layout/Card';
 import { t } from '../../i18n/t';
 import type { Preview } from '../../store/importStore';
 import { space } from '../../theme/tokens';

@@ -1,6 +1,6 @@
 import type { ReadRow } from '@spotting/core/transfer/rowReader';
-import SettingsGroup from '../../components/SettingsGroup';
-import SettingsRow from '../../components/SettingsRow';
+import SettingsGroup from '../../components/layout/SettingsGroup';
+import SettingsRow from '../../components/layout/SettingsRow';
 import { t } from '../../i18n/t';
 import { formatObserved } from '../../utils/formatDate';
 import { aircraftTypeLabel, airportShortLabel, operatorLabel } from '../../utils/referenceNames';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import ProgressBar from '../../components/ProgressBar';
+import AppText from '../../components/basics/AppText';
+import Card from '../../components/layout/Card';
+import ProgressBar from '../../components/status/ProgressBar';
 import { t } from '../../i18n/t';
 import { useImport } from '../../store/importStore';
 import { space } from '../../theme/tokens';

@@ -1,6 +1,6 @@
 import { entryOf, type Entry } from '@spotting/core/entry/entry';
 import type { EntryFields } from '@spotting/core/entry/fields';
-import { createEntry, editEntry, type Author, type NewEntry } from '@spotting/core/sync/edit';
+import { createEntry, nextVersion, type Author, type NewEntry } from '@spotting/core/sync/edit';
 import { mergeEntries, sameContent, sameIds } from '@spotting/core/sync/merge';
 import { lostEditsAmong } from '@spotting/core/sync/revisions';
 import { backupStateOf, queued, unlessEmpty, type LocalEntry } from './localEntry';
@@ -39,7 +39,7 @@ export class EntryWriter {
     return this.revise([opened], (current) => {
       const edit = fieldsChanged ? { fields, deleted: false, seen: [opened] } : {};
       const edited = mergeEntries(entryOf(current), {
-        ...editEntry(current, edit, this.author),
+        ...nextVersion(current, edit, this.author),
         photoIds,
         removedPhotoIds: unlessEmpty(removed),
       });
@@ -54,19 +54,19 @@ export class EntryWriter {
       (current) =>
         Boolean(current.deletedAt) === deleted
           ? current
-          : queued(editEntry(current, { deleted }, this.author), current),
+          : queued(nextVersion(current, { deleted }, this.author), current),
       onProgress,
     );
   }
 
   /** Ends a conflict with `chosen`, the entry itself or one of its lost edits, on every phone. */
-  settleConflict(shown: LocalEntry, chosen: Entry): Promise<void> {
+  resolveConflict(shown: LocalEntry, chosen: Entry): Promise<void> {
     const seen = [...(shown.lostEdits ?? []), shown];
     const edit = { fields: chosen, deleted: Boolean(chosen.deletedAt), seen };
     return this.revise([shown], (current) => {
-      const settled = editEntry(current, edit, this.author);
-      const lostEdits = lostEditsAmong([...(current.lostEdits ?? []), entryOf(current)], settled);
-      return { ...queued(settled, current), lostEdits: unlessEmpty(lostEdits) };
+      const resolved = nextVersion(current, edit, this.author);
+      const lostEdits = lostEditsAmong([...(current.lostEdits ?? []), entryOf(current)], resolved);
+      return { ...queued(resolved, current), lostEdits: unlessEmpty(lostEdits) };
     });
   }
 

@@ -23,7 +23,7 @@ export class DraftPhotos {
   }
 
   /** Waits for the picker too, which hands photos over some time after it has closed. */
-  async settled(): Promise<void> {
+  async whenStored(): Promise<void> {
     await this.picking;
     await this.stored;
   }
@@ -87,7 +87,7 @@ export class DraftPhotos {
         void this.add(picked);
         void this.drafts.change({ picking: undefined });
       });
-    return this.settled();
+    return this.whenStored();
   }
 
   private async store(draftId: string, { uri, takenAt }: PickedPhoto, trouble: PhotoTrouble) {

@@ -72,7 +72,7 @@ export class EditorSession {
     const { state } = this.drafts;
     const now = Date.now();
     const troubleBefore = state.getState().photoTrouble;
-    await this.photos.settled();
+    await this.photos.whenStored();
     if (this.drafts.closed) return { status: 'ignored' };
     // The user has not seen that a photo was left out.
     const { draft, photoTrouble } = state.getState();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { Entry } from '../../entry/entry';
-import { createEntry, editEntry } from '../edit';
+import { createEntry, nextVersion } from '../edit';
 import { mergeEntries } from '../merge';
 import { lostEditsAmong } from '../revisions';
 
@@ -16,7 +16,7 @@ let idsMade = 0;
 const at = (now: number) => ({ now: () => now, newId: () => `id-${++idsMade}` });
 const original = createEntry({ id: 'entry', fields }, at(1000));
 const withNotes = (entry: Entry, notes: string, now: number) =>
-  editEntry(entry, { fields: { ...fields, notes } }, at(now));
+  nextVersion(entry, { fields: { ...fields, notes } }, at(now));
 
 const photos = fc.uniqueArray(fc.constantFrom('a', 'b', 'c', 'd'));
 const version = fc
@@ -67,7 +67,7 @@ test('only an edit that the winner never saw counts as lost, and only its last s
   const shared = withNotes(original, 'shared', 2000);
   const firstStep = withNotes(shared, 'step 1', 3000);
   const lastStep = withNotes(firstStep, 'step 2', 4000);
-  const photosOnly = editEntry(shared, {}, at(4500));
+  const photosOnly = nextVersion(shared, {}, at(4500));
   const winner = withNotes(shared, 'winner', 5000);
   const versions = [original, shared, firstStep, lastStep, lastStep, photosOnly, winner];
   expect(lostEditsAmong(versions, winner)).toEqual([lastStep]);

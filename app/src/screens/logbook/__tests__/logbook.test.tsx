@@ -7,7 +7,7 @@ import { renderWithProviders } from '../../../../test/render';
 import { useSession } from '../../../store/sessionStore';
 import { useSyncStatus } from '../../../store/syncStore';
 import LogbookScreen from '../LogbookScreen';
-import { button, launchWith, network, press, record, records } from './logbookSetup';
+import { button, launchWith, network, press, record, records } from '../../../../test/logbookSetup';
 
 const EMPTY = 'No aircraft yet. Tap + to log your first';
 

@@ -1,9 +1,9 @@
 import type { Position } from '@spotting/core/map/sphere';
 import { memo, useEffect, useState, type CSSProperties } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Icon from '../../../components/Icon';
-import StatusTag from '../../../components/StatusTag';
-import Touchable from '../../../components/Touchable';
+import Icon from '../../../components/basics/Icon';
+import StatusTag from '../../../components/status/StatusTag';
+import Touchable from '../../../components/controls/Touchable';
 import { t } from '../../../i18n/t';
 import { size as sizes } from '../../../theme/tokens';
 import type { CanvasProps } from '../canvasProps';

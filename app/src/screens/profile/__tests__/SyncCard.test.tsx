@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../../test/render';
-import SyncGlance from '../../../components/SyncGlance';
+import SyncGlance from '../../logbook/SyncGlance';
 import { useSyncStatus } from '../../../store/syncStore';
 import SyncCard from '../SyncCard';
 

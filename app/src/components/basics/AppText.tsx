@@ -1,0 +1,23 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { inkOf, type InkName } from '../../theme/ink';
+import { usePalette } from '../../theme/themedStyles';
+import { typography } from '../../theme/tokens';
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  color?: InkName;
+  center?: boolean;
+}
+
+export default function AppText({
+  variant = 'body',
+  color = 'text',
+  center,
+  style,
+  ...props
+}: AppTextProps) {
+  const ink = { color: inkOf(usePalette(), color) };
+  return <Text {...props} style={[styles[variant], ink, center && styles.center, style]} />;
+}
+
+const styles = StyleSheet.create({ ...typography, center: { textAlign: 'center' } });

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import type { EntryBackup } from '../../hooks/useEntryBackup';
+import { t } from '../../i18n/t';
+import { row, space } from '../../theme/tokens';
+import AppText from '../basics/AppText';
+import Icon from '../basics/Icon';
+
+const LOOKS = {
+  backedUp: { icon: 'check', iconColor: 'success', color: 'muted' },
+  waiting: { icon: 'cloud-upload-alt', iconColor: 'accent', color: 'accent' },
+  phoneOnly: { icon: 'mobile-alt', iconColor: 'muted', color: 'muted' },
+  failed: { icon: 'exclamation-triangle', iconColor: 'error', color: 'error' },
+} as const;
+
+export default function BackupMark({ backup }: { backup: EntryBackup }) {
+  const { icon, iconColor, color } = LOOKS[backup];
+  return (
+    <View style={styles.mark}>
+      <Icon name={icon} size={10} color={iconColor} />
+      <AppText variant="meta" color={color}>
+        {t(`entry.backup.${backup}`)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ mark: { ...row, gap: space.xs } });

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { themedStyles, usePalette } from '../../theme/themedStyles';
+import { row, space } from '../../theme/tokens';
+import AppText from '../basics/AppText';
+import Icon, { type IconName } from '../basics/Icon';
+import Touchable from '../controls/Touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  /** A second line: the current value, or what the row does. */
+  detail?: string;
+  trailing?: ReactNode;
+  destructive?: boolean;
+  busy?: boolean;
+  onPress?: () => void;
+}
+
+export default function SettingsRow(props: Props) {
+  const { icon, label, detail, trailing, destructive, busy, onPress } = props;
+  const styles = useStyles();
+  const palette = usePalette();
+  const content = (
+    <>
+      <Icon name={icon} color={destructive ? 'error' : 'accent'} style={styles.icon} />
+      <View style={styles.words}>
+        <AppText variant="strong" color={destructive ? 'error' : 'text'}>
+          {label}
+        </AppText>
+        {detail ? (
+          <AppText variant="small" color="muted">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+      {busy && <ActivityIndicator aria-hidden color={palette.textMuted} />}
+      {onPress && !busy && <Icon name="chevron-right" size={12} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable aria-busy={busy} disabled={busy} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    ...row,
+    gap: space.md,
+    minHeight: 52,
+    paddingHorizontal: space.card,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
+  icon: { width: 24, textAlign: 'center' },
+  words: { flex: 1 },
+}));

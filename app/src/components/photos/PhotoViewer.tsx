@@ -1,0 +1,101 @@
+import { StatusBar } from 'expo-status-bar';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../i18n/t';
+import { themedStyles } from '../../theme/themedStyles';
+import { column, row, space } from '../../theme/tokens';
+import AppText from '../basics/AppText';
+import FullPhoto from './FullPhoto';
+import IconButton from '../controls/IconButton';
+import ModalLayer from '../overlays/ModalLayer';
+
+interface Props {
+  photoIds: readonly string[];
+  startIndex: number;
+  onClose: () => void;
+  /** Controls for the photo in view, shown under it. */
+  renderActions?: (photoId: string) => ReactNode;
+}
+
+/** Photos on the whole screen, one swipe apart. Mount it to open it. */
+export default function PhotoViewer({ photoIds, startIndex, onClose, renderActions }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const pager = useRef<ScrollView>(null);
+  const [page, setPage] = useState(startIndex);
+  const total = photoIds.length;
+  const index = Math.max(0, Math.min(page, total - 1));
+  const photoId = photoIds[index];
+  const positionOf = (at: number) => t('photoView.position', { number: at + 1, total });
+  const turnTo = (to: number) => {
+    setPage(to);
+    pager.current?.scrollTo({ x: to * width, animated: false });
+  };
+
+  return (
+    <ModalLayer label={t('detail.photos')} onClose={onClose}>
+      <StatusBar style="light" />
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView
+        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
+        <IconButton
+          icon="times"
+          color="onPhoto"
+          label={t('common.close')}
+          onPress={onClose}
+          style={styles.close}
+        />
+        <ScrollView
+          ref={pager}
+          testID="photo-pager"
+          tabIndex={0}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onContentSizeChange={() => turnTo(index)}
+          onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
+        >
+          {photoIds.map((id, at) => (
+            <View key={id} style={[styles.page, { width }]}>
+              {Math.abs(at - index) <= 1 && (
+                <FullPhoto photoId={id} label={positionOf(at)} inView={at === index} />
+              )}
+            </View>
+          ))}
+        </ScrollView>
+        {photoId && renderActions?.(photoId)}
+        <View style={styles.bar}>
+          <IconButton
+            icon="chevron-left"
+            color="onPhoto"
+            label={t('photoView.previous')}
+            disabled={index === 0}
+            onPress={() => turnTo(index - 1)}
+          />
+          <AppText aria-live="polite" variant="label" color="onPhoto">
+            {positionOf(index)}
+          </AppText>
+          <IconButton
+            icon="chevron-right"
+            color="onPhoto"
+            label={t('photoView.next')}
+            disabled={index === total - 1}
+            onPress={() => turnTo(index + 1)}
+          />
+        </View>
+      </GestureHandlerRootView>
+    </ModalLayer>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  viewer: { flex: 1, backgroundColor: palette.photoBackdrop },
+  close: { alignSelf: 'flex-end', margin: space.sm },
+  page: { height: '100%' },
+  bar: { ...column, ...row, justifyContent: 'space-between', padding: space.sm },
+}));

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../theme/palettes';
+import { usePalette } from '../../theme/themedStyles';
+import { radius, row, space } from '../../theme/tokens';
+import AppText from '../basics/AppText';
+import Icon, { type IconName } from '../basics/Icon';
+
+interface Props {
+  label: string;
+  /** Spotted is `success` and flown is `info`, as on the fleet tiles. */
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export default function StatusTag({ label, tone = 'neutral', icon }: Props) {
+  const backgroundColor = usePalette().tones[tone].tint;
+  return (
+    <View style={[styles.tag, { backgroundColor }]}>
+      {icon && <Icon name={icon} size={10} color={`on:${tone}`} />}
+      <AppText variant="meta" color={`on:${tone}`} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    ...row,
+    gap: 5,
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.tag,
+  },
+  label: { fontWeight: '700', flexShrink: 1 },
+});

@@ -1,0 +1,78 @@
+import type { Entry } from '@spotting/core/entry/entry';
+import { FREE_ENTRY_LIMIT, roomForEntries } from '@spotting/core/entry/freeLimit';
+import { useNavigation } from '@react-navigation/native';
+import { registrationOf } from './useRegistration';
+import { t } from '../i18n/t';
+import { RESTORE_WINDOW_DAYS, type LocalEntry } from '../services/logbook/localEntry';
+import { confirm } from '../store/dialogStore';
+import {
+  deleteEntries,
+  FreeLimitError,
+  restoreEntry,
+  resolveConflict,
+  useLogbook,
+} from '../store/logbookStore';
+import { getIsPro } from '../store/sessionStore';
+import { retrySync } from '../store/syncStore';
+import { showToast, type Toast } from '../store/toastStore';
+
+const named = (entry: Entry) => ({ registration: registrationOf(entry) });
+
+/** What can be done to a saved entry. Each tells the user how it went, and never rejects. */
+export function useEntryActions() {
+  const navigation = useNavigation();
+
+  async function offerPro(): Promise<void> {
+    const wanted = await confirm({
+      title: t('deleted.full'),
+      message: t('deleted.fullHint', { limit: FREE_ENTRY_LIMIT }),
+      confirmLabel: t('common.seePro'),
+    });
+    if (wanted) navigation.navigate('Paywall');
+  }
+
+  async function report(write: Promise<void>, success?: Toast): Promise<boolean> {
+    try {
+      await write;
+    } catch (error) {
+      if (error instanceof FreeLimitError) await offerPro();
+      else showToast({ tone: 'error', message: t('logbook.writeFailed') });
+      return false;
+    }
+    if (success) showToast(success);
+    return true;
+  }
+
+  const restore = (entry: Entry) =>
+    report(restoreEntry(entry.id), {
+      tone: 'success',
+      message: t('deleted.restored', named(entry)),
+    });
+
+  /** Asks first, and resolves to whether the entry was deleted. */
+  async function remove(entry: Entry): Promise<boolean> {
+    // After Pro has lapsed, deleting one entry may not make room to bring it back.
+    const hasRoom = roomForEntries(useLogbook.getState().entries.length - 1, getIsPro()) > 0;
+    const hint = hasRoom ? 'detail.deleteHint' : 'detail.deleteHintOverLimit';
+    const confirmed = await confirm({
+      title: t('detail.deleteTitle', named(entry)),
+      message: t(hint, { days: RESTORE_WINDOW_DAYS }),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    const undo = { label: t('common.undo'), onPress: () => void restore(entry) };
+    const deleted = {
+      message: t('detail.deleted', named(entry)),
+      action: hasRoom ? undo : undefined,
+    };
+    return confirmed && report(deleteEntries([entry.id]), deleted);
+  }
+
+  const resolve = (entry: LocalEntry, chosen: Entry) =>
+    report(resolveConflict(entry, chosen), {
+      tone: 'success',
+      message: t('conflicts.resolved', named(chosen)),
+    });
+
+  return { remove, restore, resolve, retryBackup: () => report(retrySync()) };
+}

@@ -1,0 +1,27 @@
+export const review = {
+  'deleted.title': 'Recently deleted',
+  'deleted.empty': 'Nothing deleted lately',
+  'deleted.hint': 'Deleted entries can be restored for {{days}} days.',
+  'deleted.daysLeft': { one: '{{count}} day left', other: '{{count}} days left' },
+  'deleted.keptForConflict': 'Kept until its conflict is settled',
+  'deleted.restore': 'Restore',
+  'deleted.restoreNamed': 'Restore {{registration}}',
+  'deleted.restored': '{{registration}} restored',
+  'deleted.full': 'Your free logbook is full',
+  'deleted.fullHint': 'Restoring needs Pro, or fewer than {{limit}} entries in the logbook.',
+
+  'conflicts.title': 'Conflicts',
+  'conflicts.hint':
+    'These entries were changed on two phones. The latest change applies, and the earlier one is kept until you choose. Photos from both are kept.',
+  'conflicts.empty': 'No conflicts',
+  'conflicts.emptyHint': 'When an entry is changed on two phones at once, you choose here.',
+  'conflicts.current': 'Latest change',
+  'conflicts.lost': 'Earlier change',
+  'conflicts.changed': 'Changed {{when}}',
+  'conflicts.status': 'Status',
+  'conflicts.isDeleted': 'Deleted',
+  'conflicts.isKept': 'Not deleted',
+  'conflicts.keep': 'Keep this version',
+  'conflicts.use': 'Use this version instead',
+  'conflicts.resolved': '{{registration}} is settled',
+} as const;

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import Notice from '../../components/status/Notice';
+import { useEntryBackup } from '../../hooks/useEntryBackup';
+import { t } from '../../i18n/t';
+import { backupErrorOf, type LocalEntry } from '../../services/logbook/localEntry';
+import { useEntryActions } from '../../hooks/useEntryActions';
+
+/** What is wrong with an entry, each with its remedy. */
+export default function EntryNotices({ entry }: { entry: LocalEntry }) {
+  const navigation = useNavigation();
+  const { restore, retryBackup } = useEntryActions();
+  const isRefused = useEntryBackup(entry) === 'failed';
+  return (
+    <>
+      {entry.deletedAt && (
+        <Notice
+          tone="neutral"
+          icon="trash"
+          message={t('detail.isDeleted')}
+          action={{ label: t('deleted.restore'), onPress: () => void restore(entry) }}
+        />
+      )}
+      {isRefused && (
+        <Notice
+          tone="error"
+          message={t('detail.refused', { reason: backupErrorOf(entry) ?? t('common.failed') })}
+          action={{ label: t('common.retry'), onPress: () => void retryBackup() }}
+        />
+      )}
+      {entry.lostEdits && (
+        <Notice
+          tone="accent"
+          icon="code-branch"
+          message={t('detail.conflict')}
+          action={{
+            label: t('logbook.reviewConflicts'),
+            onPress: () => navigation.navigate('Conflicts'),
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/basics/AppText';
+import Button from '../../components/controls/Button';
+import Card from '../../components/layout/Card';
+import EntrySummary from '../../components/entries/EntrySummary';
+import { useRegistration } from '../../hooks/useRegistration';
+import { t } from '../../i18n/t';
+import { RESTORE_WINDOW_DAYS, type LocalEntry } from '../../services/logbook/localEntry';
+import { row, space } from '../../theme/tokens';
+import { useEntryActions } from '../../hooks/useEntryActions';
+
+const DAY_MS = 86_400_000;
+
+function timeLeft({ deletedAt = '', lostEdits }: LocalEntry, now = Date.now()): string {
+  if (lostEdits) return t('deleted.keptForConflict');
+  // The stamp is by the server's clock, which may be ahead of this phone's.
+  const daysGone = Math.max(0, Math.floor((now - Date.parse(deletedAt)) / DAY_MS));
+  return t('deleted.daysLeft', { count: RESTORE_WINDOW_DAYS - daysGone });
+}
+
+export default function DeletedEntryCard({ entry }: { entry: LocalEntry }) {
+  const registration = useRegistration(entry);
+  const { restore } = useEntryActions();
+  return (
+    <Card style={styles.card}>
+      <EntrySummary entry={entry} />
+      <View style={styles.footer}>
+        <AppText variant="small" color="muted" style={styles.timeLeft}>
+          {timeLeft(entry)}
+        </AppText>
+        <Button
+          variant="plain"
+          icon="undo"
+          label={t('deleted.restore')}
+          aria-label={t('deleted.restoreNamed', { registration })}
+          onPress={() => void restore(entry)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md, paddingBottom: space.xs },
+  footer: { ...row, gap: space.sm },
+  timeLeft: { flex: 1 },
+});

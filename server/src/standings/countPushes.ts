@@ -1,0 +1,115 @@
+import { badgesReached } from '@spotting/core/badges/evaluate';
+import { bestStreakOf } from '@spotting/core/tally/streaks';
+import { catalog } from '@spotting/data/catalog';
+import { eq, lte, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { confirmedBadgesOf, readUnconfirmed, writeBadges } from '../badges/badgeRows';
+import { userBadges } from '../badges/tables';
+import type { Database } from '../db/database';
+import { countAircraft, readFleetShares } from './countedAircraft';
+import { standings, tallies, tallyChanges } from './tables';
+import {
+  EMPTY_TALLY,
+  joinAdditions,
+  toBadgeTally,
+  withChange,
+  type StoredTally,
+  type TallyChange,
+} from './tallyChange';
+
+/**
+ * Runs `work` in one server copy at a time, unless the account has been deleted. Pushes do not wait
+ * for this lock: their foreign keys take a weaker one.
+ */
+export function withAccountLock(
+  db: Database,
+  userId: string,
+  work: (tx: Database) => Promise<void>,
+) {
+  return db.transaction(async (tx) => {
+    const [account] = await tx
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, userId))
+      .for('no key update');
+    if (account) await work(tx);
+  });
+}
+
+export async function readTally(db: Database, userId: string): Promise<StoredTally> {
+  const [row] = await db.select().from(tallies).where(eq(tallies.userId, userId));
+  return row ? (JSON.parse(row.json) as StoredTally) : EMPTY_TALLY;
+}
+
+/** Sets the given figures, and counts the badges afresh. */
+export async function writeStanding(
+  tx: Database,
+  userId: string,
+  figures: PgUpdateSetSource<typeof standings>,
+): Promise<void> {
+  await tx.insert(standings).values({ userId }).onConflictDoNothing();
+  await tx
+    .update(standings)
+    .set({ ...figures, badgeCount: tx.$count(userBadges, confirmedBadgesOf(userId)) })
+    .where(eq(standings.userId, userId));
+}
+
+async function applyChanges(tx: Database, userId: string): Promise<void> {
+  const changes = await tx.delete(tallyChanges).where(eq(tallyChanges.userId, userId)).returning();
+  if (changes.length === 0) return;
+
+  let tally = await readTally(tx, userId);
+  let candidates = await readUnconfirmed(tx, userId);
+  let aircraftGained = 0;
+  const pushes = changes
+    .sort((a, b) => a.id - b.id)
+    .map(({ json, pushedAt }) => ({ change: JSON.parse(json) as TallyChange, pushedAt }));
+  // Push by push, so that a badge is earned even if a later push took its entries away.
+  for (const { change, pushedAt } of joinAdditions(pushes)) {
+    tally = withChange(tally, change);
+    const { gained, inFleets } = await countAircraft(tx, userId, change.registrations);
+    aircraftGained += gained;
+
+    const fleets = inFleets ? await readFleetShares(tx, userId) : [];
+    const reached = badgesReached(candidates, { tally: toBadgeTally(tally), fleets, catalog });
+    candidates = candidates.filter((badge) => !reached.includes(badge));
+    await writeBadges(
+      tx,
+      reached.map(({ id }) => ({ userId, badgeId: id, earnedAt: pushedAt, confirmed: true })),
+    );
+  }
+
+  const json = JSON.stringify(tally);
+  await tx
+    .insert(tallies)
+    .values({ userId, json })
+    .onConflictDoUpdate({ target: tallies.userId, set: { json: sql`excluded.json` } });
+  await writeStanding(tx, userId, {
+    aircraftCount: sql`${standings.aircraftCount} + ${aircraftGained}`,
+    airlineCount: tally.airlines.length,
+    bestStreak: bestStreakOf(tally.days.map(([day]) => day)),
+  });
+}
+
+const countUnderLock = (db: Database, userId: string) =>
+  withAccountLock(db, userId, (tx) => applyChanges(tx, userId));
+
+/** Brings one account's counts, badges and standing up to its last push. */
+export async function countPushesOf(db: Database, userId: string): Promise<void> {
+  if ((await db.$count(tallyChanges, eq(tallyChanges.userId, userId))) > 0)
+    await countUnderLock(db, userId);
+}
+
+/** The same for every account with a push that waits, or with one from before `pushedBy`. */
+export async function countAllPushes(
+  db: Database,
+  pushedBy?: Date,
+  stop?: AbortSignal,
+): Promise<void> {
+  const waiting = await db
+    .selectDistinct({ userId: tallyChanges.userId })
+    .from(tallyChanges)
+    .where(pushedBy && lte(tallyChanges.pushedAt, pushedBy));
+  for (const { userId } of waiting) if (!stop?.aborted) await countUnderLock(db, userId);
+}
