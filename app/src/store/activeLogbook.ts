@@ -8,8 +8,9 @@ import { photoFiles } from '../services/photos/photoFiles';
 import { deviceStorage } from '../services/storage/deviceStorage';
 import { oneAtATime } from '../utils/oneAtATime';
 import { useLogbook } from './logbookStore';
-import { getIsPro, onTokenRefused, renewSession, signOut, useSession } from './sessionStore';
-import { refreshSyncStatus, runSyncTasks } from './syncStore';
+import { getIsPro, onTokenRefused, signOut, useSession } from './sessionStore';
+import { refreshSyncStatus } from './syncStore';
+import { runSyncTask, runSyncTasks } from './syncTasks';
 
 // Keeps the open logbook that of whoever is signed in.
 
@@ -27,7 +28,7 @@ const host: LogbookHost = {
   onSyncActivity({ running, error }) {
     refreshSyncStatus();
     // The cached entitlement is out of date.
-    if (!running && isApiFailure(error, 'needsPro')) renewSession().catch(console.warn);
+    if (!running && isApiFailure(error, 'needsPro')) void runSyncTask('session');
   },
 };
 

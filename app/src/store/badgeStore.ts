@@ -8,7 +8,6 @@ import { celebrateBadges } from './celebrateBadges';
 import { useFleetStore } from './fleetStore';
 import { useLogbook } from './logbookStore';
 import { apiFor, getIsPro, useSession } from './sessionStore';
-import { addSyncTask } from './syncStore';
 
 /** The badges of whoever is signed in. */
 export const useBadges = create<Badges>(() => NO_BADGES);
@@ -59,7 +58,6 @@ export const refreshBadges = async () => catchUp?.();
 
 /** Call once, before the first logbook opens. */
 export function watchBadges(): void {
-  addSyncTask(refreshBadges);
   useLogbook.subscribe(({ open }, previous) => {
     if (open === previous.open) return;
     useBadges.setState(NO_BADGES);

@@ -4,7 +4,6 @@ import type { Billing, PurchaseResult } from '../services/billing/billing';
 import { chooseBilling } from '../services/billing/chooseBilling';
 import { findNativeStore } from '../services/billing/nativeStore';
 import { apiFor, getIsPro, setEntitlement, useSession } from './sessionStore';
-import { addSyncTask } from './syncStore';
 
 // Each call is tied to one account, so a purchase never lands on whoever signs in next.
 export const billingFor = (userId: string) => chooseBilling(apiFor(userId), userId);
@@ -41,5 +40,3 @@ export async function deliverPurchases(): Promise<void> {
   if (billing) await setEntitlement(user.id, await billing.entitlement());
   deliveredFor = user.id;
 }
-
-addSyncTask(deliverPurchases);

@@ -7,7 +7,6 @@ import { fleetsApi } from '../api/fleets';
 import { keepLists, readLists, updateLists } from '../services/fleets/fleetLists';
 import { oneAtATime } from '../utils/oneAtATime';
 import { api } from './sessionStore';
-import { addSyncTask } from './syncStore';
 
 interface FleetState {
   /** The newest list of each airline that this phone has, by airline name. */
@@ -44,12 +43,10 @@ const inTurn = oneAtATime();
 let hasReadStorage = false;
 
 /** Shows the lists kept on this phone, then any that have changed on the server. */
-const refreshFleets = (): Promise<void> =>
+export const refreshFleets = (): Promise<void> =>
   inTurn(async () => {
     if (!hasReadStorage) showLists(await readLists());
     hasReadStorage = true;
     const fleets = await updateLists(fleetsApi(api), useFleetStore.getState().fleets);
     if (showLists(fleets)) await keepLists(fleets);
   });
-
-addSyncTask(refreshFleets);

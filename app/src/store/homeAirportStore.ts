@@ -1,6 +1,6 @@
 import { changePreferences, usePreferences } from './preferencesStore';
 import { changeProfile, useSession } from './sessionStore';
-import { addSyncTask } from './syncStore';
+import { runSyncTask } from './syncTasks';
 
 /** The choice made on this phone, if it counts for whoever is signed in. */
 function unsentChoice() {
@@ -21,7 +21,7 @@ export function useHomeAirport(): string | undefined {
   return usePreferences(getHomeAirport);
 }
 
-async function sendHomeAirport(): Promise<void> {
+export async function sendHomeAirport(): Promise<void> {
   const choice = unsentChoice();
   if (!choice || useSession.getState().status !== 'signedIn') return;
   await changeProfile({ homeAirportIcao: choice.icao });
@@ -30,10 +30,8 @@ async function sendHomeAirport(): Promise<void> {
   }
 }
 
-addSyncTask(sendHomeAirport);
-
 /** Resolves once it is kept on the phone. The account gets it when the server can be reached. */
 export async function setHomeAirport(icao: string | null): Promise<void> {
   await changePreferences({ unsentHome: { icao, userId: useSession.getState().user?.id } });
-  sendHomeAirport().catch(console.warn);
+  void runSyncTask('homeAirport');
 }

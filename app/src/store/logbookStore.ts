@@ -2,7 +2,6 @@ import type { Entry } from '@spotting/core/entry/entry';
 import type { EntryFields } from '@spotting/core/entry/fields';
 import { roomForEntries } from '@spotting/core/entry/freeLimit';
 import type { NewEntry } from '@spotting/core/sync/edit';
-import type { LogbookTally } from '@spotting/core/tally/logbookTally';
 import type { PhotoSize } from '@spotting/core/wire/photos';
 import { create } from 'zustand';
 import { isPastRestoring, type LocalEntry } from '../services/logbook/localEntry';
@@ -36,9 +35,6 @@ export const getEntry = (id: string): LocalEntry | undefined =>
 
 /** Deleted entries are found too. */
 export const useEntry = (id: string): LocalEntry | undefined => useLogbook(() => getEntry(id));
-
-/** Running totals. The object is updated in place, so derive from it whenever `entries` changes. */
-export const getTally = (): LogbookTally => opened().index.tally;
 
 /** The entries of each aircraft, by registration key, newest first. */
 export const getSightings = () => opened().index.sightings;

@@ -3,11 +3,25 @@ import { connection } from '../api/connection';
 import { becomeOnlyWriter } from '../services/logbook/writerLock';
 import { watchSyncTriggers } from '../services/sync/syncTriggers';
 import { followSession, reportLoadFailure } from './activeLogbook';
-import { watchBadges } from './badgeStore';
+import { refreshBadges, watchBadges } from './badgeStore';
+import { deliverPurchases } from './billingStore';
+import { refreshFleets } from './fleetStore';
+import { sendHomeAirport } from './homeAirportStore';
 import { useLogbook } from './logbookStore';
 import { useNetwork } from './networkStore';
-import { getIsPro, loadSession, useSession } from './sessionStore';
-import { refreshSyncStatus, runSyncTasks, syncNow } from './syncStore';
+import { getIsPro, loadSession, renewSession, useSession } from './sessionStore';
+import { refreshSyncStatus, syncNow } from './syncStore';
+import { runSyncTasks, setSyncTasks, type SyncTasks } from './syncTasks';
+import { syncTrackedFleets } from './trackedFleetStore';
+
+const SYNC_TASKS: Required<SyncTasks> = {
+  session: renewSession,
+  purchases: deliverPurchases,
+  homeAirport: sendHomeAirport,
+  fleets: refreshFleets,
+  trackedFleets: syncTrackedFleets,
+  badges: refreshBadges,
+};
 
 const SYNC_TASKS_EVERY_MS = 5 * 60_000;
 
@@ -39,6 +53,7 @@ export async function startApp(): Promise<void> {
 
   if (!isWatching) {
     isWatching = true;
+    setSyncTasks(SYNC_TASKS);
     watchSession();
     watchBadges();
     watchSyncTriggers({

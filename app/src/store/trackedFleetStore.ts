@@ -5,7 +5,7 @@ import { fleetsApi } from '../api/fleets';
 import { readTracking, storedTracking } from '../services/fleets/storedTracking';
 import { oneAtATime } from '../utils/oneAtATime';
 import { apiFor, useSession } from './sessionStore';
-import { addSyncTask } from './syncStore';
+import { runSyncTask } from './syncTasks';
 
 const useTracking = create<{ userId?: string; airlineIds: readonly string[] }>(() => ({
   airlineIds: [],
@@ -35,7 +35,7 @@ function update(userId: string | undefined, change?: (held: TrackingChoice[]) =>
 }
 
 /** Sends every choice each time: there are at most 48, and so nothing needs marking as sent. */
-async function syncTrackedFleets(): Promise<void> {
+export async function syncTrackedFleets(): Promise<void> {
   const userId = currentUserId();
   const choices = await update(userId);
   if (!userId || userId !== currentUserId() || !useSession.getState().token) return;
@@ -43,10 +43,8 @@ async function syncTrackedFleets(): Promise<void> {
   await update(userId, (held) => latestChoices([...held, ...reply.choices]));
 }
 
-addSyncTask(syncTrackedFleets);
-
 /** Rejects if the choice could not be stored. If it cannot be sent now, the next sync sends it. */
 export async function setFleetTracked(airlineId: string, tracked: boolean): Promise<void> {
   await update(currentUserId(), (held) => withChoice(held, { airlineId, tracked }, Date.now()));
-  void Promise.allSettled([syncTrackedFleets()]);
+  void runSyncTask('trackedFleets');
 }

@@ -1,4 +1,17 @@
+const tasks = {
+  'sync.task.session': 'your account',
+  'sync.task.purchases': 'your purchases',
+  'sync.task.homeAirport': 'your home airport',
+  'sync.task.fleets': 'the fleet lists',
+  'sync.task.trackedFleets': 'your tracked fleets',
+  'sync.task.badges': 'your badges',
+} as const;
+
+export type SyncTaskName = keyof typeof tasks extends `sync.task.${infer Name}` ? Name : never;
+
 export const syncStatus = {
+  ...tasks,
+  'sync.tasksFailed': 'Could not update {{tasks}}. {{reason}}',
   'sync.state.signedOut': 'On this phone only',
   'sync.state.needsSignIn': 'Sign in to back up',
   'sync.state.needsPro': 'Backup needs Pro',

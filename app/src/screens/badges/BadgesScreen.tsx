@@ -1,6 +1,6 @@
 import { measurer } from '@spotting/core/badges/metrics';
 import { BADGE_CATEGORIES } from '@spotting/core/wire/badges';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import HeroCard from '../../components/layout/HeroCard';
@@ -8,21 +8,22 @@ import IconDisc from '../../components/basics/IconDisc';
 import ProgressBar from '../../components/status/ProgressBar';
 import ProLocked from '../../components/status/ProLocked';
 import Screen from '../../components/layout/Screen';
+import { useTally } from '../../hooks/useTally';
 import { t } from '../../i18n/t';
 import { RunningTotals } from '../../services/badges/runningTotals';
-import { refreshBadges, useBadges } from '../../store/badgeStore';
+import { useBadges } from '../../store/badgeStore';
 import { useFleetStore } from '../../store/fleetStore';
-import { getTally, useLogbook } from '../../store/logbookStore';
 import { useIsPro } from '../../store/sessionStore';
+import { runSyncTask } from '../../store/syncTasks';
 import { row, space } from '../../theme/tokens';
 import BadgeSection from './BadgeSection';
 
 function BadgeList({ earned, total }: { earned: number; total: number }) {
-  // The tally is updated in place, so the entries say when to read it again.
-  useLogbook((logbook) => logbook.entries);
   const fleets = useFleetStore((state) => state.fleets);
-  const valueOf = measurer(new RunningTotals().read(getTally(), fleets));
-  useEffect(() => void refreshBadges().catch(console.warn), []);
+  const valueOf = useTally(
+    useCallback((tally) => measurer(new RunningTotals().read(tally, fleets)), [fleets]),
+  );
+  useEffect(() => void runSyncTask('badges'), []);
 
   return (
     <>

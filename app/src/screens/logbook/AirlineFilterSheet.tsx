@@ -1,15 +1,18 @@
+import type { LogbookTally } from '@spotting/core/tally/logbookTally';
 import { foldText } from '@spotting/core/text/foldText';
 import { catalog } from '@spotting/data/catalog';
 import PickerSheet, { type PickerRow } from '../../components/pickers/PickerSheet';
+import { useTally } from '../../hooks/useTally';
 import { t } from '../../i18n/t';
-import { getTally } from '../../store/logbookStore';
 
 const ALL = 'all';
 
+const airlineCounts = ({ airlines }: LogbookTally) => [...airlines];
+
 /** The airlines in the logbook, the most logged first. */
-function searchLoggedAirlines(query: string): PickerRow[] {
+function searchLoggedAirlines(counts: [string, number][], query: string): PickerRow[] {
   const wanted = foldText(query.trim());
-  const rows = [...getTally().airlines]
+  const rows = [...counts]
     .sort(([, a], [, b]) => b - a)
     .map(([id, count]) => ({
       key: id,
@@ -31,12 +34,13 @@ interface Props {
 }
 
 export default function AirlineFilterSheet({ airlineId, onPick, ...sheet }: Props) {
+  const counts = useTally(airlineCounts);
   return (
     <PickerSheet
       {...sheet}
       title={t('logbook.filter.airlineTitle')}
       searchLabel={t('logbook.filter.airlineSearch')}
-      search={searchLoggedAirlines}
+      search={(query) => searchLoggedAirlines(counts, query)}
       describe={(row) => row}
       selectedKey={airlineId ?? ALL}
       onPick={({ key }) => onPick(key === ALL ? undefined : key)}

@@ -1,16 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
+import type { LogbookTally } from '@spotting/core/tally/logbookTally';
 import { streaksOf } from '@spotting/core/tally/streaks';
 import dayjs from 'dayjs';
 import { View } from 'react-native';
 import AppText from '../../components/basics/AppText';
+import { useTally } from '../../hooks/useTally';
 import { t } from '../../i18n/t';
-import { getTally, useLogbook } from '../../store/logbookStore';
 import { themedStyles } from '../../theme/themedStyles';
 import { radius, space } from '../../theme/tokens';
 import { formatCount } from '../../utils/formatNumber';
 
-function countsNow() {
-  const { entries, registrations, airlines, days } = getTally();
+function countsOf({ entries, registrations, airlines, days }: LogbookTally) {
   const { current, best } = streaksOf(days.keys(), dayjs().format('YYYY-MM-DD'));
   return [
     ['spotted', entries.spotted],
@@ -24,12 +23,10 @@ function countsNow() {
 
 export default function LogbookCounts() {
   const styles = useStyles();
-  const isFocused = useIsFocused();
-  // Out of sight it does not follow the logbook, so that it adds nothing to a save.
-  useLogbook(({ entries }) => isFocused && entries);
+  const counts = useTally(countsOf);
   return (
     <View style={styles.grid}>
-      {countsNow().map(([name, value]) => {
+      {counts.map(([name, value]) => {
         const label = t(`profile.count.${name}`);
         return (
           <View

@@ -10,6 +10,7 @@ import { radius, row, space } from '../../theme/tokens';
 import { formatAgo } from '../../utils/formatDate';
 import { entriesAndPhotos } from './entriesAndPhotos';
 import SyncAction from './SyncAction';
+import TaskFailures from './TaskFailures';
 
 const CLOCK_TICK_MS = 30_000;
 
@@ -59,6 +60,7 @@ export default function SyncCard() {
           {explanation}
         </AppText>
       ) : null}
+      <TaskFailures />
       <SyncProgressBar />
       <SyncAction state={state} />
     </Card>
