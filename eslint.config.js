@@ -42,7 +42,13 @@ const forbidImports = (group, message) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '.data/',
+    'test-results/',
+    'e2e/storedFormats/fixtures/',
+  ]),
   js.configs.recommended,
   tseslint.configs.strict,
   { languageOptions: { globals: globals.node }, rules: { eqeqeq: ['error', 'smart'] } },

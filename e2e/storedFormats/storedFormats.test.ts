@@ -23,7 +23,9 @@ test.for(releases())('what $version stored opens whole, and syncs on', async (re
   expect(byId(phone.logbook.filter())).toMatchObject(byId(release.expected.records));
   expect(phone.syncStatus()).toMatchObject({ waitingEntries: 2, waitingPhotos: 1 });
 
-  const { cursor, mark } = phone.logbook.position;
+  const { cursor, mark } = JSON.parse(
+    release.phone.values[`logbook/${owner.id}/position`],
+  ).contents;
   const { body } = await owner.get(`/sync?since=${cursor}&mark=${mark}`);
   expect([body.entries, body.reset]).toEqual([[], undefined]);
   await phone.engine!.syncNow();

@@ -17,6 +17,7 @@ import { editEntry, rowsOn } from '../browser/support/logbookPage';
 import { Phone } from '../browser/support/phone';
 import { seedEntries } from '../browser/support/seedEntries';
 import { browserStore } from './browserStore';
+import { recordSyncCode } from './releasedPhone';
 import { FIXTURES, OWNER } from './releases';
 import { serverAnswers } from './serverAnswers';
 
@@ -113,6 +114,7 @@ const folder = join(FIXTURES, project.version);
 await mkdir(FIXTURES, { recursive: true });
 // Fails if this version has been recorded already.
 await mkdir(folder);
+await recordSyncCode(project.version);
 await buildWeb();
 const server = await startTestServer();
 const browser = await chromium.launch({ executablePath: findChromium() });

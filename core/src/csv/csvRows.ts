@@ -32,6 +32,10 @@ export interface CsvBatch {
 
 const hasContent = (cells: string[]) => cells.some((cell) => cell.trim() !== '');
 
+/** Inside quotes, a last cell's CR is its own and not the line's. */
+const endsInQuoted = (row: string, cell: string) =>
+  row.includes('\r"') && row.trimEnd().endsWith(`"${cell.replaceAll('"', '""')}"`);
+
 function countNewlines(text: string, newline: string, from: number, to: number): number {
   let count = 0;
   for (let at = text.indexOf(newline, from); at >= 0 && at < to; count++) {
@@ -59,7 +63,9 @@ export function* csvBatches(text: string, { separator, newline }: CsvDialect): G
       step: ({ data: cells, errors, meta }, parser) => {
         if (errors.length > 0 || (!isLast && meta.cursor >= window.length)) return parser.abort();
         const last = cells[cells.length - 1];
-        if (last?.endsWith('\r')) cells[cells.length - 1] = last.slice(0, -1);
+        if (last?.endsWith('\r') && !endsInQuoted(window.slice(used, meta.cursor), last)) {
+          cells[cells.length - 1] = last.slice(0, -1);
+        }
         if (hasContent(cells)) rows.push({ line, cells });
         line += countNewlines(window, newline, used, meta.cursor);
         used = meta.cursor;

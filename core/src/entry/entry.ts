@@ -5,6 +5,7 @@ import { ENTRY_FIELD_NAMES, entryFieldsSchema, type EntryFields } from './fields
 export const MAX_PHOTOS_PER_ENTRY = 6;
 export const MAX_REVISIONS = 100;
 export const MAX_PHOTO_IDS = 1000;
+const MAX_CLEARED_FIELDS = 100;
 
 export const idSchema = z.guid('An id is a UUID.').toLowerCase();
 export const stampSchema = z.iso.datetime({ offset: true, error: 'Expected an ISO 8601 time.' });
@@ -22,9 +23,15 @@ export const entrySchema = z.object({
   deletedAt: stampSchema.optional(),
   /** A random id for each edit that led to this version, oldest first. */
   revisions: z.array(z.string().max(16)).max(MAX_REVISIONS).optional(),
+  /** Fields added since the first release that were emptied, and not just left out. */
+  clearedFields: z.array(z.string().max(40)).max(MAX_CLEARED_FIELDS).optional(),
 });
 
 export type Entry = z.infer<typeof entrySchema>;
+
+/** Empty lists are left out of an entry. */
+export const unlessEmpty = <Item>(items: Item[]): Item[] | undefined =>
+  items.length > 0 ? items : undefined;
 
 function picker<Shape>(names: readonly (keyof Shape)[]) {
   return (source: Shape): Shape => {

@@ -5,6 +5,9 @@ export const MAX_NOTES_LENGTH = 500;
 export const MAX_OPERATOR_NAME_LENGTH = 60;
 export const MAX_FLIGHT_NUMBER_LENGTH = 16;
 export const MAX_REGISTRATION_LENGTH = 40;
+export const MAX_CONSTRUCTION_NUMBER_LENGTH = 40;
+export const MAX_MARKINGS_LENGTH = 100;
+export const MAX_PLACE_NAME_LENGTH = 100;
 const MAX_HOURS_AHEAD = 48;
 
 export const ENTRY_KINDS = ['spotted', 'flown'] as const;
@@ -44,10 +47,20 @@ export const entryFieldsSchema = z.object({
   /** The time is unknown, and `observedAt` holds local noon. */
   dateOnly: z.boolean().optional(),
   notes: text('Notes', MAX_NOTES_LENGTH).optional(),
+  constructionNumber: text('A construction number', MAX_CONSTRUCTION_NUMBER_LENGTH).optional(),
+  /** A code, unit or livery. */
+  markings: text('Markings', MAX_MARKINGS_LENGTH).optional(),
+  /** A museum, a strip or a viewpoint. */
+  placeName: text('A place name', MAX_PLACE_NAME_LENGTH).optional(),
+  // A new field goes last: every release must break a tie between two versions the same way.
 });
 
 export type EntryFields = z.infer<typeof entryFieldsSchema>;
-export type FieldProblems = Partial<Record<keyof EntryFields, string>>;
+export type FieldName = keyof EntryFields;
+export type FieldProblems = Partial<Record<FieldName, string>>;
+
+/** Each field named, even if empty. Code that copies fields builds this, so that it can miss none. */
+export type EveryField = { [Name in FieldName]: EntryFields[Name] | undefined };
 
 export const ENTRY_FIELD_NAMES = entryFieldsSchema.keyof().options;
 

@@ -1,6 +1,7 @@
 import { entryOf, fieldsOf, type Entry } from '../entry/entry';
 import type { EntryFields } from '../entry/fields';
 import { registrationKey } from '../entry/registration';
+import { clearedAfter } from './laterFields';
 import { sameContent } from './merge';
 import { revisionsAfter } from './revisions';
 
@@ -49,6 +50,7 @@ export function nextVersion(current: Entry, edit: Edit, author: Author): Entry {
     registrationKey: registrationKey(fields.registrationRaw),
     photoIds: current.photoIds,
     removedPhotoIds: current.removedPhotoIds,
+    clearedFields: clearedAfter(current, fields),
     createdAt: current.createdAt,
     updatedAt: stamp,
     revisions: needsRevision

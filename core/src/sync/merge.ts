@@ -1,5 +1,6 @@
 import type { Entry } from '../entry/entry';
 import { ENTRY_FIELD_NAMES, type EntryFields } from '../entry/fields';
+import { withFieldsFrom } from './laterFields';
 
 type Content = EntryFields & Pick<Entry, 'deletedAt'>;
 
@@ -19,6 +20,7 @@ export function sameVersion(a: Entry, b: Entry): boolean {
     sameContent(a, b) &&
     sameIds(a.photoIds, b.photoIds) &&
     sameIds(a.removedPhotoIds, b.removedPhotoIds) &&
+    sameIds(a.clearedFields, b.clearedFields) &&
     sameIds(a.revisions, b.revisions)
   );
 }
@@ -29,7 +31,10 @@ export function outranks(challenger: Entry, holder: Entry): boolean {
   return lead === 0 ? contentKey(challenger) > contentKey(holder) : lead > 0;
 }
 
-/** The winning version, with the photos of both. `holder` is the server's side, and keeps a draw. */
+/**
+ * The winning version, with the photos of both and any field that its author did not know.
+ * `holder` is the server's side, and keeps a draw.
+ */
 export function mergeEntries(holder: Entry, challenger: Entry): Entry {
   const [winner, loser] = outranks(challenger, holder)
     ? [challenger, holder]
@@ -37,7 +42,7 @@ export function mergeEntries(holder: Entry, challenger: Entry): Entry {
   const removed = new Set([...(winner.removedPhotoIds ?? []), ...(loser.removedPhotoIds ?? [])]);
   const photoIds = [...new Set([...winner.photoIds, ...loser.photoIds])];
   return {
-    ...winner,
+    ...withFieldsFrom(winner, loser),
     photoIds: photoIds.filter((id) => !removed.has(id)),
     ...(removed.size > 0 && { removedPhotoIds: [...removed] }),
   };

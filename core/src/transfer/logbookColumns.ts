@@ -27,6 +27,9 @@ export const COLUMN_NAMES = {
   destination: names('To, Destination, Dest, Arrival airport, Arr airport, Nach'),
   flightNumber: names('Flight number, Flight no, Flight, Flt, Callsign, Flugnummer'),
   notes: names('Notes, Note, Remarks, Remark, Comments, Comment, Bemerkungen, Opmerkingen, Notas'),
+  constructionNumber: names('Construction number'),
+  markings: names('Markings'),
+  placeName: names('Place name'),
   // Our own export.
   utcOffset: names('UTC offset'),
   operatorName: names('Other operator'),
@@ -57,6 +60,9 @@ const SOURCES = {
   destination: ['divertedTo', 'destination'],
   flightNumber: ['flightNumber'],
   notes: ['notes'],
+  constructionNumber: ['constructionNumber'],
+  markings: ['markings'],
+  placeName: ['placeName'],
 } satisfies Record<string, ColumnName[]>;
 
 export type ImportField = keyof typeof SOURCES;

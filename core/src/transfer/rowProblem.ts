@@ -5,6 +5,7 @@ import {
   MAX_OPERATOR_NAME_LENGTH,
   type EntryFields,
 } from '../entry/fields';
+import { LATER_FIELDS } from '../sync/laterFields';
 
 // Text that was once read in the wrong encoding, and then saved: "KÃ¶ln".
 const GARBLED = /\ufffd|[ÂÃ][\u0080-\u00bf]|â€/;
@@ -27,6 +28,7 @@ export function createRowCheck(now: number) {
     const isPlain =
       PLAIN_REGISTRATION.test(registrationRaw) &&
       observedAt < today &&
+      LATER_FIELDS.every((name) => fields[name] === undefined) &&
       (notes?.length ?? 0) <= MAX_NOTES_LENGTH &&
       (flightNumber?.length ?? 0) <= MAX_FLIGHT_NUMBER_LENGTH &&
       (operatorName?.length ?? 0) <= MAX_OPERATOR_NAME_LENGTH;

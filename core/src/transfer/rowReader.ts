@@ -46,6 +46,7 @@ const AIRPORT_CODE = /^[A-Z0-9]{4}$/;
 const AIRLINE_CODE = /^[A-Z0-9]{3}$/;
 const TYPE_CODE = /^[A-Z0-9]{2,4}$/;
 const BARE_FLIGHT_NUMBER = /^(\d{1,4})(?:\.0+)?$/;
+const COPIED_FIELDS = ['constructionNumber', 'markings', 'placeName'] as const;
 
 function readKind(text: string): EntryKind | undefined {
   const word = headingKey(text);
@@ -192,6 +193,10 @@ export function createRowReader(layout: Layout, { catalog, fleets, now }: Import
     const wordsKept = draft.keptWords.length > 0;
     if (name) draft.keptWords.push(`Name: ${name}`);
     readNotes(draft);
+    for (const field of COPIED_FIELDS) {
+      const text = textOf(cells, columns[field]);
+      if (text) fields[field] = text;
+    }
 
     const zone = catalog.airport(fields.airportIcao ?? UNLISTED)?.timeZone;
     const offsetCell = firstFilled(cells, columns.utcOffset);

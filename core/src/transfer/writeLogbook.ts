@@ -1,51 +1,66 @@
 import { csvLines, unguardCell, writeCsv } from '../csv/writeCsv';
-import type { EntryFields } from '../entry/fields';
+import type { EntryFields, FieldName } from '../entry/fields';
 import type { Catalog } from '../reference/catalog';
+import { LATER_FIELDS } from '../sync/laterFields';
 import { COLUMN_NAMES, type ColumnName } from './logbookColumns';
 import type { LogbookReading } from './readLogbook';
 
 const ROWS_PER_STEP = 128;
 const OBSERVED_AT = /^(.{10})T(\d\d:\d\d)(?::00)?(.*?)(?:Z|([+-]\d\d:\d\d))$/;
 
-function cellsOf(entry: EntryFields, catalog: Catalog) {
-  const [, date, time, seconds, offset = ''] = OBSERVED_AT.exec(entry.observedAt) ?? [];
-  return {
-    date,
-    time: entry.dateOnly ? '' : `${time}${seconds?.startsWith('.') ? ':00' : ''}${seconds}`,
-    registration: entry.registrationRaw,
-    kind: entry.kind,
-    // The three names are for people. An import reads one only where its code is missing.
-    typeName: catalog.aircraftType(entry.aircraftTypeCode)?.name,
-    airlineName: entry.airlineId && catalog.airline(entry.airlineId)?.name,
-    operatorName: entry.operatorName,
-    airportName: catalog.airport(entry.airportIcao)?.name,
-    origin: entry.originIcao,
-    destination: entry.destIcao,
-    flightNumber: entry.flightNumber,
-    notes: entry.notes,
-    type: entry.aircraftTypeCode,
-    airline: entry.airlineId,
-    airport: entry.airportIcao,
-    // A bare +01:00 would be taken for a formula.
-    utcOffset: `UTC${offset}`,
-  } satisfies Partial<Record<ColumnName, string>>;
+function clockOf({ observedAt }: EntryFields) {
+  const [, date, time, seconds, offset = ''] = OBSERVED_AT.exec(observedAt) ?? [];
+  return { date, time: `${time}${seconds?.startsWith('.') ? ':00' : ''}${seconds}`, offset };
 }
 
-const EXPORTED = [
-  ...['date', 'time', 'registration', 'kind', 'typeName', 'airlineName', 'operatorName'],
-  ...['airportName', 'origin', 'destination', 'flightNumber', 'notes'],
-  ...['type', 'airline', 'airport', 'utcOffset'],
-] as (keyof ReturnType<typeof cellsOf>)[];
+type Column = [ColumnName, (entry: EntryFields, catalog: Catalog) => string | undefined];
+
+/** The columns that carry each field, in the file's order. */
+const FIELD_COLUMNS: Record<FieldName, Column> = {
+  observedAt: ['date', (entry) => clockOf(entry).date],
+  dateOnly: ['time', (entry) => (entry.dateOnly ? '' : clockOf(entry).time)],
+  registrationRaw: ['registration', (entry) => entry.registrationRaw],
+  kind: ['kind', (entry) => entry.kind],
+  // These three names are for people. An import reads one only where its code is missing.
+  aircraftTypeCode: ['typeName', (entry, all) => all.aircraftType(entry.aircraftTypeCode)?.name],
+  airlineId: ['airlineName', (entry, all) => entry.airlineId && all.airline(entry.airlineId)?.name],
+  operatorName: ['operatorName', (entry) => entry.operatorName],
+  airportIcao: ['airportName', (entry, all) => all.airport(entry.airportIcao)?.name],
+  originIcao: ['origin', (entry) => entry.originIcao],
+  destIcao: ['destination', (entry) => entry.destIcao],
+  flightNumber: ['flightNumber', (entry) => entry.flightNumber],
+  notes: ['notes', (entry) => entry.notes],
+  constructionNumber: ['constructionNumber', (entry) => entry.constructionNumber],
+  markings: ['markings', (entry) => entry.markings],
+  placeName: ['placeName', (entry) => entry.placeName],
+};
+
+const CODE_COLUMNS: Column[] = [
+  ['type', (entry) => entry.aircraftTypeCode],
+  ['airline', (entry) => entry.airlineId],
+  ['airport', (entry) => entry.airportIcao],
+  // A bare +01:00 would be taken for a formula.
+  ['utcOffset', (entry) => `UTC${clockOf(entry).offset}`],
+];
+
+// Programs may read 0.1.0's columns by position, so those of later fields go after them.
+const fieldColumns = (later: boolean) =>
+  Object.entries(FIELD_COLUMNS)
+    .filter(([name]) => LATER_FIELDS.includes(name as FieldName) === later)
+    .map(([, column]) => column);
+const EXPORTED = [...fieldColumns(false), ...CODE_COLUMNS, ...fieldColumns(true)];
 
 /** The logbook as CSV that `readLogbook` reads back exactly. It yields its progress, 0 to 1. */
 export function* writeLogbook(
   entries: readonly EntryFields[],
   catalog: Catalog,
 ): Generator<number, string> {
-  const pieces = [writeCsv([EXPORTED.map((name) => COLUMN_NAMES[name][0] ?? name)])];
+  const pieces = [writeCsv([EXPORTED.map(([name]) => COLUMN_NAMES[name][0] ?? name)])];
   for (let done = 0; done < entries.length; done += ROWS_PER_STEP) {
-    const rows = entries.slice(done, done + ROWS_PER_STEP).map((entry) => cellsOf(entry, catalog));
-    pieces.push(csvLines(rows.map((cells) => EXPORTED.map((name) => cells[name] ?? ''))));
+    const rows = entries.slice(done, done + ROWS_PER_STEP);
+    pieces.push(
+      csvLines(rows.map((entry) => EXPORTED.map(([, cell]) => cell(entry, catalog) ?? ''))),
+    );
     yield done / entries.length;
   }
   return pieces.join('');

@@ -1,7 +1,7 @@
 import { allRows, openCsv } from '@spotting/core/csv/csvTable';
 import { decodeCsv } from '@spotting/core/csv/decodeCsv';
 import { writeCsv } from '@spotting/core/csv/writeCsv';
-import { checkEntryFields, ENTRY_KINDS } from '@spotting/core/entry/fields';
+import { checkEntryFields, ENTRY_FIELD_NAMES, ENTRY_KINDS } from '@spotting/core/entry/fields';
 import { findNewRows } from '@spotting/core/transfer/newRows';
 import { COLUMN_NAMES } from '@spotting/core/transfer/logbookColumns';
 import { runToEnd } from '@spotting/core/transfer/readLogbook';
@@ -27,35 +27,32 @@ const when = fc.oneof(
   fc.tuple(day, clock, offset).map(([d, c, o]) => ({ observedAt: `${d}T${c}${o}` })),
   fc.tuple(day, offset).map(([d, o]) => ({ observedAt: `${d}T12:00:00${o}`, dateOnly: true })),
 );
-const rest = fc.record(
-  {
-    kind: oneOf(...ENTRY_KINDS),
-    registrationRaw: oneOf(
-      'g-euoa',
-      '10+27',
-      '0123',
-      '05-5140',
-      '-NA',
-      'NA',
-      'CCCP86 492',
-      ' G AB',
-    ),
-    aircraftTypeCode: oneOf('A319', 'ZZZZ', 'XX9', '738', 'NA'),
-    airportIcao: place,
-    airlineId: oneOf('BAW', 'QQQ', 'NAN', '007'),
-    operatorName: text(25),
-    originIcao: place,
-    destIcao: place,
-    flightNumber: text(8).filter((value) => value.length <= 16),
-    notes: text(200),
-  },
-  { requiredKeys: ['kind', 'registrationRaw', 'aircraftTypeCode', 'airportIcao'] },
-);
+const valuesOf = {
+  kind: oneOf(...ENTRY_KINDS),
+  registrationRaw: oneOf('g-euoa', '10+27', '0123', '05-5140', '-NA', 'NA', 'CCCP86 492', ' G AB'),
+  aircraftTypeCode: oneOf('A319', 'ZZZZ', 'XX9', '738', 'NA'),
+  airportIcao: place,
+  airlineId: oneOf('BAW', 'QQQ', 'NAN', '007'),
+  operatorName: text(25),
+  originIcao: place,
+  destIcao: place,
+  flightNumber: text(8).filter((value) => value.length <= 16),
+  notes: text(200),
+  constructionNumber: text(15),
+  markings: text(40),
+  placeName: text(40),
+};
+const rest = fc.record(valuesOf, {
+  requiredKeys: ['kind', 'registrationRaw', 'aircraftTypeCode', 'airportIcao'],
+});
 const logbook = fc.array(fc.tuple(rest, when).map(([a, b]) => ({ ...a, ...b })));
 const exported = (entries: Parameters<typeof writeLogbook>[0]) =>
   decodeCsv(Buffer.from(runToEnd(writeLogbook(entries, catalog))));
 
 it('imports its own export field for field', () => {
+  expect(new Set([...Object.keys(valuesOf), 'observedAt', 'dateOnly'])).toEqual(
+    new Set(ENTRY_FIELD_NAMES),
+  );
   fc.assert(
     fc.property(logbook, (entries) => {
       const reading = readText(exported(entries));

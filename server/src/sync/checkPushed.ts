@@ -1,6 +1,7 @@
 import { MAX_PHOTO_IDS, type Entry } from '@spotting/core/entry/entry';
 import { futureDateProblem } from '@spotting/core/entry/fields';
 import { registrationKey } from '@spotting/core/entry/registration';
+import { LATER_FIELDS } from '@spotting/core/sync/laterFields';
 import { pushedEntrySchema, type PushResult } from '@spotting/core/wire/sync';
 
 export interface Pushed {
@@ -24,6 +25,7 @@ export const tooManyIds = (id: unknown): PushResult =>
 export function checkPushed(sent: unknown, now: number): Pushed | PushResult {
   if (typeof sent !== 'object' || sent === null) return refusal(null, 'An entry is a JSON object.');
   const fields = sent as Record<string, unknown>;
+  const nulled = LATER_FIELDS.filter((name) => fields[name] === null);
   for (const name in fields) {
     const value = (fields[name] ??= undefined);
     // The schema would describe every bad item of a list before it minded the length.
@@ -42,6 +44,7 @@ export function checkPushed(sent: unknown, now: number): Pushed | PushResult {
   const { baseUpdatedAt, revisions } = data;
   data.baseUpdatedAt = undefined;
   if (revisions?.length === 0) data.revisions = undefined;
+  if (nulled.length > 0) data.clearedFields = nulled;
   data.registrationKey = registrationKey(data.registrationRaw);
   return {
     sentId: fields.id as string,

@@ -1,4 +1,5 @@
 import type { Entry } from '@spotting/core/entry/entry';
+import type { FieldName } from '@spotting/core/entry/fields';
 import { utcOffsetOf } from '@spotting/core/time/observedAt';
 import { UNLISTED } from '@spotting/core/reference/records';
 import { t } from '../../i18n/t';
@@ -22,29 +23,61 @@ function timeFact(entry: Entry): string {
     : t('entry.localTime', { time: shown, offset: utcOffsetOf(entry.observedAt) });
 }
 
-/** Every field but the kind and registration, in words. The list is the same for every entry. */
-export function factsOf(entry: Entry): Fact[] {
-  const { airlineId, originIcao, destIcao } = entry;
-  return [
-    { label: t('entry.field.airline'), value: operatorLabel({ airlineId }) },
-    { label: t('entry.field.operator'), value: entry.operatorName },
-    { label: t('entry.field.type'), value: typeFact(entry.aircraftTypeCode) },
-    { label: t('entry.field.airport'), value: airportLabel(entry.airportIcao) },
-    { label: t('entry.field.origin'), value: originIcao && airportLabel(originIcao) },
-    { label: t('entry.field.destination'), value: destIcao && airportLabel(destIcao) },
-    { label: t('entry.field.flightNumber'), value: entry.flightNumber },
-    { label: t('entry.field.observedAt'), value: timeFact(entry) },
-    { label: t('entry.field.notes'), value: entry.notes },
-  ];
-}
+type Describe = (entry: Entry) => Fact;
+
+const stated =
+  (name: 'flightNumber' | 'notes' | 'constructionNumber' | 'markings' | 'placeName'): Describe =>
+  (entry) => ({ label: t(`entry.field.${name}`), value: entry[name] });
+
+/** Each field in words, in the order shown. `dateOnly` is part of the time. */
+export const FACTS: Record<Exclude<FieldName, 'dateOnly'>, Describe> = {
+  kind: ({ kind }) => ({ label: t('entry.field.kind'), value: t(`entry.kind.${kind}`) }),
+  registrationRaw: ({ registrationRaw }) => ({
+    label: t('entry.field.registration'),
+    value: registrationRaw,
+  }),
+  airlineId: ({ airlineId }) => ({
+    label: t('entry.field.airline'),
+    value: operatorLabel({ airlineId }),
+  }),
+  operatorName: ({ operatorName }) => ({ label: t('entry.field.operator'), value: operatorName }),
+  aircraftTypeCode: ({ aircraftTypeCode }) => ({
+    label: t('entry.field.type'),
+    value: typeFact(aircraftTypeCode),
+  }),
+  constructionNumber: stated('constructionNumber'),
+  markings: stated('markings'),
+  airportIcao: ({ airportIcao }) => ({
+    label: t('entry.field.airport'),
+    value: airportLabel(airportIcao),
+  }),
+  placeName: stated('placeName'),
+  originIcao: ({ originIcao }) => ({
+    label: t('entry.field.origin'),
+    value: originIcao && airportLabel(originIcao),
+  }),
+  destIcao: ({ destIcao }) => ({
+    label: t('entry.field.destination'),
+    value: destIcao && airportLabel(destIcao),
+  }),
+  flightNumber: stated('flightNumber'),
+  observedAt: (entry) => ({ label: t('entry.field.observedAt'), value: timeFact(entry) }),
+  notes: stated('notes'),
+};
+
+const { kind, registrationRaw, ...DETAILS } = FACTS;
+
+/** Every field but the kind and registration. The list is the same for every entry. */
+export const factsOf = (entry: Entry): Fact[] =>
+  Object.values(DETAILS).map((describe) => describe(entry));
 
 const comparedFacts = (version: Entry): Fact[] => [
   {
     label: t('conflicts.status'),
     value: t(version.deletedAt ? 'conflicts.isDeleted' : 'conflicts.isKept'),
   },
-  { label: t('entry.field.kind'), value: t(`entry.kind.${version.kind}`) },
-  { label: t('entry.field.registration'), value: version.registrationRaw },
+  kind(version),
+  registrationRaw(version),
   ...factsOf(version),
 ];
 

@@ -55,6 +55,9 @@ export const transfer = {
   'import.field.destination': 'To',
   'import.field.flightNumber': 'Flight number',
   'import.field.notes': 'Notes',
+  'import.field.constructionNumber': 'Construction number',
+  'import.field.markings': 'Markings',
+  'import.field.placeName': 'Place name',
 
   'import.problems': 'Rows that are not usable',
   'import.problems.line': 'Line {{line}}',

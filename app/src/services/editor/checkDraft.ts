@@ -1,4 +1,4 @@
-import { checkEntryFields, type EntryFields } from '@spotting/core/entry/fields';
+import { checkEntryFields, type EveryField } from '@spotting/core/entry/fields';
 import type { Draft } from './draft';
 import { draftTime } from './draftTime';
 import { draftValues, type DraftValues } from './draftValues';
@@ -9,7 +9,8 @@ export function checkDraft(draft: Draft, sources: AircraftSources, now: number) 
   const values = draftValues(draft, sources);
   const tidy = (name: Exclude<keyof DraftValues, 'kind'>) =>
     values[name] === draft.original?.[name] ? values[name] : values[name]?.trim() || undefined;
-  const fields: Partial<EntryFields> = {
+  const { observedAt, dateOnly } = draftTime(draft, values.airportIcao, now);
+  const fields: EveryField = {
     kind: values.kind,
     registrationRaw: tidy('registrationRaw') ?? '',
     airlineId: tidy('airlineId'),
@@ -20,7 +21,11 @@ export function checkDraft(draft: Draft, sources: AircraftSources, now: number) 
     destIcao: tidy('destIcao'),
     flightNumber: tidy('flightNumber'),
     notes: tidy('notes'),
-    ...draftTime(draft, values.airportIcao, now),
+    constructionNumber: tidy('constructionNumber'),
+    markings: tidy('markings'),
+    placeName: tidy('placeName'),
+    observedAt,
+    dateOnly,
   };
   return checkEntryFields(fields, now);
 }

@@ -1,5 +1,5 @@
 import { entrySchema } from '@spotting/core/entry/entry';
-import { ENTRY_KINDS, type EntryFields } from '@spotting/core/entry/fields';
+import { ENTRY_KINDS, type EntryFields, type FieldName } from '@spotting/core/entry/fields';
 import { sameIds } from '@spotting/core/sync/merge';
 import { wallClockOf } from '@spotting/core/time/observedAt';
 import { z } from 'zod';
@@ -19,7 +19,10 @@ const valuesSchema = z.object({
   destIcao: text,
   flightNumber: text,
   notes: text,
-});
+  constructionNumber: text,
+  markings: text,
+  placeName: text,
+} satisfies Record<Exclude<FieldName, 'observedAt' | 'dateOnly'>, z.ZodType>);
 
 const choicesSchema = valuesSchema.extend({
   when: z.union([z.literal('now'), wallClockSchema]).optional(),

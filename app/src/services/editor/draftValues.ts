@@ -1,4 +1,4 @@
-import type { EntryKind } from '@spotting/core/entry/fields';
+import type { EntryKind, EveryField } from '@spotting/core/entry/fields';
 import { registrationKey } from '@spotting/core/entry/registration';
 import { catalog } from '@spotting/data/catalog';
 import { baseOf, type Choices, type Draft } from './draft';
@@ -51,5 +51,8 @@ export function draftValues(draft: Draft, sources: AircraftSources): DraftValues
     destIcao: routeEnd('destIcao'),
     flightNumber: value('flightNumber'),
     notes: value('notes'),
-  };
+    constructionNumber: value('constructionNumber'),
+    markings: value('markings'),
+    placeName: value('placeName'),
+  } satisfies Omit<EveryField, 'observedAt' | 'dateOnly'>;
 }

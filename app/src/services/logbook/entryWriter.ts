@@ -1,9 +1,9 @@
-import { entryOf, type Entry } from '@spotting/core/entry/entry';
+import { entryOf, unlessEmpty, type Entry } from '@spotting/core/entry/entry';
 import type { EntryFields } from '@spotting/core/entry/fields';
 import { createEntry, nextVersion, type Author, type NewEntry } from '@spotting/core/sync/edit';
 import { mergeEntries, sameContent, sameIds } from '@spotting/core/sync/merge';
 import { lostEditsAmong } from '@spotting/core/sync/revisions';
-import { backupStateOf, queued, unlessEmpty, type LocalEntry } from './localEntry';
+import { backupStateOf, queued, type LocalEntry } from './localEntry';
 import type { Logbook } from './logbook';
 
 type OnProgress = (share: number) => void;

@@ -1,4 +1,4 @@
-import type { Entry } from '@spotting/core/entry/entry';
+import { unlessEmpty, type Entry } from '@spotting/core/entry/entry';
 
 export const RESTORE_WINDOW_DAYS = 30;
 
@@ -35,10 +35,6 @@ export function isPastRestoring({ deletedAt, lostEdits }: LocalEntry, now: numbe
   if (!deletedAt || lostEdits) return false;
   return now - Date.parse(deletedAt) > RESTORE_WINDOW_DAYS * 86_400_000;
 }
-
-/** Empty lists are left out of the record. */
-export const unlessEmpty = <Item>(items: Item[]): Item[] | undefined =>
-  items.length > 0 ? items : undefined;
 
 /** The record of `version`, queued for upload, with what `previous` still had to send or show. */
 export function queued(version: Entry, previous?: LocalEntry, newPhotoIds: string[] = []) {

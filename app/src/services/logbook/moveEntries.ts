@@ -1,7 +1,7 @@
-import { entryOf } from '@spotting/core/entry/entry';
+import { entryOf, unlessEmpty } from '@spotting/core/entry/entry';
 import { mergeEntries } from '@spotting/core/sync/merge';
 import { lostEditsAmong } from '@spotting/core/sync/revisions';
-import { queued, unlessEmpty } from './localEntry';
+import { queued } from './localEntry';
 import type { Logbook } from './logbook';
 
 /** Copies first and erases after, so a move that is cut short loses nothing and can be rerun. */

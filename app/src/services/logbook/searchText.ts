@@ -1,4 +1,5 @@
 import type { Entry } from '@spotting/core/entry/entry';
+import { ENTRY_FIELD_NAMES, type FieldName } from '@spotting/core/entry/fields';
 import { foldText } from '@spotting/core/text/foldText';
 import { catalog } from '@spotting/data/catalog';
 
@@ -74,16 +75,41 @@ const typeWords = wordsByCode((code) => {
   ];
 });
 
+type Words = (value: string, entry: Entry) => string;
+
+/** What each field adds after the bar. Null where it stands before the bar, or is not searched. */
+const FIELD_WORDS: Record<FieldName, Words | null> = {
+  kind: null,
+  registrationRaw: null,
+  flightNumber: null,
+  observedAt: null,
+  dateOnly: null,
+  aircraftTypeCode: typeWords,
+  airportIcao: airportWords,
+  airlineId: airlineWords,
+  operatorName: searchable,
+  originIcao: (icao, { airportIcao }) => (icao === airportIcao ? '' : airportWords(icao)),
+  destIcao: airportWords,
+  notes: searchable,
+  constructionNumber: searchable,
+  markings: searchable,
+  placeName: searchable,
+};
+
+const SEARCHED = ENTRY_FIELD_NAMES.flatMap((name) => {
+  const wordsOf = FIELD_WORDS[name];
+  return wordsOf ? { name, wordsOf } : [];
+});
+
 function buildLine(entry: Entry): string {
-  const { flightNumber, airlineId, operatorName, originIcao, destIcao, notes } = entry;
   let line = entry.registrationKey.toLowerCase();
-  if (flightNumber) line += ` ${unpunctuated(flightNumber).replace(SPACES, '')}`;
-  line += WORDS_MARK + typeWords(entry.aircraftTypeCode) + airportWords(entry.airportIcao);
-  if (airlineId) line += airlineWords(airlineId);
-  if (operatorName) line += searchable(operatorName);
-  if (originIcao && originIcao !== entry.airportIcao) line += airportWords(originIcao);
-  if (destIcao) line += airportWords(destIcao);
-  return notes ? line + searchable(notes) : line;
+  if (entry.flightNumber) line += ` ${unpunctuated(entry.flightNumber).replace(SPACES, '')}`;
+  line += WORDS_MARK;
+  for (const { name, wordsOf } of SEARCHED) {
+    const value = entry[name];
+    if (value) line += wordsOf(String(value), entry);
+  }
+  return line;
 }
 
 // A changed entry is a new object, so a line never goes stale.

@@ -1,3 +1,4 @@
+import { ENTRY_FIELD_NAMES } from '@spotting/core/entry/fields';
 import { parseJson } from '../../utils/parseJson';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import type { LocalEntry } from './localEntry';
@@ -17,6 +18,8 @@ export interface SyncPosition {
   /** The server's clock less this phone's. */
   clockOffsetMs?: number;
   lastSyncedAt?: number;
+  /** How many fields of an entry the release that stored this knew. */
+  fieldCount?: number;
 }
 
 /** In no server's history, so the server answers `reset` and everything is exchanged again. */
@@ -57,6 +60,8 @@ export class StoredLogbook {
       ...this.bucketKeys,
     ]);
     let position = positionText ? (decode<SyncPosition>(positionText) ?? FORGOTTEN_POSITION) : {};
+    // An earlier release dropped the fields that it did not know, so they are downloaded again.
+    if (position.fieldCount !== ENTRY_FIELD_NAMES.length) delete position.cursor;
     const damaged = new Map<string, string>();
     const buckets = texts.map((text, bucket) => {
       const entries = text === undefined ? [] : decode<LocalEntry[]>(text);
@@ -79,7 +84,10 @@ export class StoredLogbook {
   }
 
   writePosition(position: SyncPosition): Promise<void> {
-    return this.storage.set(this.positionKey, encode(position));
+    return this.storage.set(
+      this.positionKey,
+      encode({ ...position, fieldCount: ENTRY_FIELD_NAMES.length }),
+    );
   }
 
   /** The position goes first: a cursor must never outlive the entries that it covers. */

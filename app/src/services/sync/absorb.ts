@@ -1,8 +1,8 @@
-import { entryOf, type Entry } from '@spotting/core/entry/entry';
+import { entryOf, unlessEmpty, type Entry } from '@spotting/core/entry/entry';
 import { mergeEntries, sameVersion } from '@spotting/core/sync/merge';
 import { lostEditsAmong } from '@spotting/core/sync/revisions';
 import type { PushResult } from '@spotting/core/wire/sync';
-import { unlessEmpty, type LocalEntry } from '../logbook/localEntry';
+import type { LocalEntry } from '../logbook/localEntry';
 
 // How a record changes when the server says what it holds.
 

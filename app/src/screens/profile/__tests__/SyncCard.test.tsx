@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../../test/render';
 import SyncGlance from '../../logbook/SyncGlance';
 import { useSyncStatus } from '../../../store/syncStore';
+import { runSyncTasks, setSyncTasks } from '../../../store/syncTasks';
+import { ApiError } from '../../../api/apiError';
 import SyncCard from '../SyncCard';
 
 function show(status: object) {
@@ -50,4 +52,17 @@ it('gives no sync time to an account that cannot upload, and leads it to the Pay
   expect(screen.queryByText(/Last synced/)).toBeNull();
   fireEvent.press(screen.getByRole('button', { name: 'See Pro plans' }));
   expect(currentRoute()?.name).toBe('Paywall');
+});
+
+it('names a task that failed until it next works, and lets the others run', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  const fleets = jest.fn().mockRejectedValueOnce(new Error('Disk full'));
+  const badges = jest.fn().mockRejectedValue(new ApiError('unreachable', 'No signal'));
+  setSyncTasks({ fleets, badges });
+  show({ state: 'backedUp' });
+  await act(runSyncTasks);
+  expect(screen.getByText(/Could not update the fleet lists\. .*Disk full/)).toBeOnTheScreen();
+  expect(badges).toHaveBeenCalled();
+  await act(runSyncTasks);
+  expect(screen.queryByText(/Could not update/)).toBeNull();
 });
