@@ -1,8 +1,11 @@
 const SEPARATORS = /[\s.\-\u00ad\u058a\u200b-\u2015\u2043\u2060\u2212\u2e3a\u2e3b\u30fc]/g;
-// German military serials are written 10+27.
-const PLUS_BETWEEN_DIGITS = /(\d)\+(?=\d)/g;
+// German military serials are written 10+27 or BB+237.
+const PLUS_BETWEEN_GROUPS = /([A-Z\d])\+(?=[A-Z\d])/gi;
 const PLAIN = /^[A-Z0-9]+(?:-[A-Z0-9]+)?$/;
 const ALPHANUMERIC = /^[A-Z0-9]*$/;
+
+/** The registration of an aircraft that was not identified: an entry, but never an aircraft. */
+export const UNKNOWN = 'UNKNOWN';
 
 /** The form in which registrations are compared, however they were typed. */
 export function registrationKey(raw: string): string {
@@ -11,7 +14,7 @@ export function registrationKey(raw: string): string {
   return raw
     .normalize('NFKC')
     .replace(SEPARATORS, '')
-    .replace(PLUS_BETWEEN_DIGITS, '$1')
+    .replace(PLUS_BETWEEN_GROUPS, '$1')
     .toUpperCase();
 }
 

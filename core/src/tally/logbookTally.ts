@@ -1,3 +1,4 @@
+import { isUnidentified } from '../entry/aircraft';
 import { dayOf, type Entry } from '../entry/entry';
 import type { EntryKind } from '../entry/fields';
 
@@ -13,6 +14,7 @@ function count(counts: Map<string, number>, key: string | undefined, step: numbe
 /** Running totals of the entries that are not deleted, so that a save never rereads the logbook. */
 export class LogbookTally {
   readonly entries: KindCounts = { spotted: 0, flown: 0 };
+  /** By registration key, without the aircraft that were not identified. */
   readonly registrations = new Map<string, KindCounts>();
   readonly airlines = new Map<string, number>();
   readonly aircraftTypes = new Map<string, number>();
@@ -38,18 +40,17 @@ export class LogbookTally {
   private apply(entry: Entry, step: 1 | -1): void {
     if (entry.deletedAt) return;
     this.entries[entry.kind] += step;
-
-    const sightings = this.registrations.get(entry.registrationKey) ?? { spotted: 0, flown: 0 };
-    sightings[entry.kind] += step;
-    if (sightings.spotted + sightings.flown > 0) {
-      this.registrations.set(entry.registrationKey, sightings);
-    } else {
-      this.registrations.delete(entry.registrationKey);
-    }
-
+    if (!isUnidentified(entry)) this.countSighting(entry, step);
     count(this.airlines, entry.airlineId, step);
     count(this.aircraftTypes, entry.aircraftTypeCode, step);
     count(this.airports, entry.airportIcao, step);
     count(this.days, dayOf(entry), step);
+  }
+
+  private countSighting({ registrationKey, kind }: Entry, step: 1 | -1): void {
+    const sightings = this.registrations.get(registrationKey) ?? { spotted: 0, flown: 0 };
+    sightings[kind] += step;
+    if (sightings.spotted + sightings.flown > 0) this.registrations.set(registrationKey, sightings);
+    else this.registrations.delete(registrationKey);
   }
 }

@@ -15,12 +15,17 @@ import { memoize } from '../text/memoize';
 import { exactCell, firstFilled, quoted } from './cellText';
 import type { DateOrder } from './dateText';
 import type { Layout } from './logbookColumns';
+import { oncePerName } from './oncePerName';
 import { splitRegistration } from './registrationText';
-import { createAirlineResolver } from './resolve/airlineResolver';
-import { createAirportResolver } from './resolve/airportResolver';
-import { codeOnDate, MOVED_AIRLINE_CODES, MOVED_AIRPORT_CODES } from './resolve/movedCodes';
-import { nameAndCodes } from './resolve/resolved';
-import { createTypeResolver } from './resolve/typeResolver';
+import { createAirlineResolver } from '../reference/resolve/airlineResolver';
+import { createAirportResolver } from '../reference/resolve/airportResolver';
+import {
+  codeOnDate,
+  MOVED_AIRLINE_CODES,
+  MOVED_AIRPORT_CODES,
+} from '../reference/resolve/movedCodes';
+import { nameAndCodes } from '../reference/resolve/resolved';
+import { createTypeResolver } from '../reference/resolve/typeResolver';
 import { createRowCheck, garbledProblem } from './rowProblem';
 import { dateProblem, observedAtOf, type RowTime } from './rowTime';
 
@@ -65,9 +70,9 @@ interface Draft {
 /** A function that turns a row into an entry's fields, or says why it cannot. */
 export function createRowReader(layout: Layout, { catalog, fleets, now }: ImportSources) {
   const { columns, isOwnExport } = layout;
-  const airportNamed = createAirportResolver(catalog);
-  const airlineNamed = createAirlineResolver(catalog);
-  const typesNamed = createTypeResolver(catalog);
+  const airportNamed = oncePerName('places', createAirportResolver(catalog));
+  const airlineNamed = oncePerName('airlines', createAirlineResolver(catalog));
+  const typesNamed = oncePerName('aircraft types', createTypeResolver(catalog));
   const kindNamed = memoize(readKind);
   const problemWith = createRowCheck(now);
   const textOf = isOwnExport ? exactCell : firstFilled;

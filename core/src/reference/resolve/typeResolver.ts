@@ -1,6 +1,6 @@
-import type { Catalog } from '../../reference/catalog';
-import { UNLISTED } from '../../reference/records';
-import { nameAndCodes, resolver } from './resolved';
+import type { Catalog } from '../catalog';
+import { UNLISTED } from '../records';
+import { nameAndCodes } from './resolved';
 
 /** The types that a name may mean: one for `738`, several for `Boeing 737`, or none. */
 export interface TypeCandidates {
@@ -24,7 +24,7 @@ export function createTypeResolver(catalog: Catalog) {
   const search = (name: string, match: 'exact' | 'words') =>
     catalog.searchAircraftTypes(name, { match }).map((type) => type.code);
 
-  return resolver('aircraft types', (text): TypeCandidates => {
+  return (text: string): TypeCandidates => {
     if (text === UNLISTED) return { codes: [UNLISTED] };
     const plain = text.replace(WING_TIPS, '').trim();
     const { name, codes } = nameAndCodes(plain);
@@ -45,5 +45,5 @@ export function createTypeResolver(catalog: Catalog) {
       if (found.length > 0) return { codes: found, isGuess: dropped > 0 || !/\d/.test(shorter) };
     }
     return { codes: [] };
-  });
+  };
 }

@@ -1,6 +1,6 @@
-import type { Catalog } from '../../reference/catalog';
-import { withoutFiller, wordsOf } from '../../reference/searchIndex';
-import { nameAndCodes, resolver, type Resolved } from './resolved';
+import type { Catalog } from '../catalog';
+import { withoutFiller, wordsOf } from '../searchIndex';
+import { nameAndCodes, type Resolved } from './resolved';
 
 const IATA_CODE = /^(?:[A-Z][A-Z\d]|\d[A-Z])$/i;
 
@@ -17,7 +17,7 @@ export function createAirlineResolver(catalog: Catalog) {
     return alike[0] && { code: alike[0].id, isGuess: alike.length > 1 };
   }
 
-  return resolver('airlines', (text): Resolved | undefined => {
+  return (text: string): Resolved | undefined => {
     const { name, codes } = nameAndCodes(text);
     const coded = catalog.airline(codes.at(-1) ?? '');
     if (coded) {
@@ -28,5 +28,5 @@ export function createAirlineResolver(catalog: Catalog) {
       if (agrees) return { code: coded.id };
     }
     return byName(text) ?? (name && name !== text ? byName(name) : undefined);
-  });
+  };
 }

@@ -1,8 +1,8 @@
-import type { Catalog } from '../../reference/catalog';
-import { UNLISTED, type Airport } from '../../reference/records';
-import { withoutFiller, wordsOf } from '../../reference/searchIndex';
+import type { Catalog } from '../catalog';
+import { UNLISTED, type Airport } from '../records';
+import { withoutFiller, wordsOf } from '../searchIndex';
 import { RETIRED_AIRPORT_CODES } from './movedCodes';
-import { nameAndCodes, resolver, type Resolved } from './resolved';
+import { nameAndCodes, type Resolved } from './resolved';
 
 const CODE = /^(?:[A-Z]{3,4}|[a-z]{3,4})$/;
 const BETWEEN_PARTS = /[/,()]| [-\u2013] /;
@@ -42,7 +42,7 @@ export function createAirportResolver(catalog: Catalog) {
     return airport && { code: airport.icao, isGuess: alike.length > 1 };
   }
 
-  return resolver('places', (text): Resolved | undefined => {
+  return (text: string): Resolved | undefined => {
     if (ANYWHERE.test(text)) return undefined;
     // Lima is in Peru, and LIMA is in Turin.
     if (CODE.test(text)) return byCode(text) ?? (text.length > 3 ? byName(text) : undefined);
@@ -59,5 +59,5 @@ export function createAirportResolver(catalog: Catalog) {
     const code = parts.find((part) => /^[A-Z]{3,4}$/.test(part));
     const inPart = code ? byCode(code) : byName(parts[0] ?? '');
     return inPart && { ...inPart, isGuess: true };
-  });
+  };
 }
