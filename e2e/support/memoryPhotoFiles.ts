@@ -15,12 +15,14 @@ export function memoryPhotoFiles(files = new Map<string, Uint8Array>()): PhotoFi
     async write(id, size, jpeg) {
       files.set(photoFileName(id, size), jpeg);
     },
+    readOriginal: async (id) => files.get(photoFileName(id, 'full')) as Uint8Array<ArrayBuffer>,
     async uploadPart(id) {
       const jpeg = files.get(photoFileName(id, 'full'));
       return jpeg && new Blob([jpeg], { type: 'image/jpeg' });
     },
-    async remove(id) {
-      for (const size of PHOTO_SIZES) files.delete(photoFileName(id, size));
+    async remove(id, sizes = PHOTO_SIZES) {
+      for (const size of sizes) files.delete(photoFileName(id, size));
     },
+    bytesUsed: async () => [...files.values()].reduce((sum, file) => sum + file.length, 0),
   };
 }

@@ -9,10 +9,14 @@ export interface PhotoFileStore {
   /** Takes over a temporary file, such as the image manipulator's output. */
   adopt(id: string, size: PhotoSize, temporaryUri: string): Promise<void>;
   write(id: string, size: PhotoSize, jpeg: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** The full-size photo, or undefined when it is not on this phone. */
+  readOriginal(id: string): Promise<Uint8Array<ArrayBuffer> | undefined>;
   /** The full-size photo, ready to send, or undefined when it is not on this phone. */
   uploadPart(id: string): Promise<UploadPart | undefined>;
-  /** Removes both sizes. */
-  remove(id: string): Promise<void>;
+  /** Removes both sizes, unless `sizes` names fewer. */
+  remove(id: string, sizes?: readonly PhotoSize[]): Promise<void>;
+  /** What every photo on this phone takes, whoever it belongs to. */
+  bytesUsed(): Promise<number>;
 }
 
 export const photoFileName = (id: string, size: PhotoSize): string => `${id}.${size}.jpg`;

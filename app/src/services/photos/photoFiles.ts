@@ -29,15 +29,25 @@ export const photoFiles: PhotoFileStore = {
     await moveIn(partial, id, size);
   },
 
+  async readOriginal(id) {
+    const file = fileOf(id, 'full');
+    return file.exists ? file.bytes() : undefined;
+  },
+
   async uploadPart(id) {
     const file = fileOf(id, 'full');
     return file.exists ? { uri: file.uri, name: file.name, type: 'image/jpeg' } : undefined;
   },
 
-  async remove(id) {
-    for (const size of PHOTO_SIZES) {
+  async remove(id, sizes = PHOTO_SIZES) {
+    for (const size of sizes) {
       const file = fileOf(id, size);
       if (file.exists) file.delete();
     }
+  },
+
+  async bytesUsed() {
+    const folder = new Directory(Paths.document, FOLDER);
+    return (folder.exists && folder.size) || 0;
   },
 };

@@ -1,5 +1,5 @@
 import { PHOTO_SIZES, type PhotoSize } from '@spotting/core/wire/photos';
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, set, values } from 'idb-keyval';
 import { photoFileName, type PhotoFileStore } from './photoFileStore';
 
 const store = createStore('spotting-logbook-photos', 'files');
@@ -25,14 +25,21 @@ export const photoFiles: PhotoFileStore = {
   write: (id, size, jpeg) =>
     set(photoFileName(id, size), new Blob([jpeg], { type: 'image/jpeg' }), store),
 
+  async readOriginal(id) {
+    const blob = await read(id, 'full');
+    return blob && new Uint8Array(await blob.arrayBuffer());
+  },
+
   uploadPart: (id) => read(id, 'full'),
 
-  async remove(id) {
-    for (const size of PHOTO_SIZES) {
+  async remove(id, sizes = PHOTO_SIZES) {
+    for (const size of sizes) {
       const name = photoFileName(id, size);
       URL.revokeObjectURL(objectUrls.get(name) ?? '');
       objectUrls.delete(name);
       await del(name, store);
     }
   },
+
+  bytesUsed: async () => (await values<Blob>(store)).reduce((sum, blob) => sum + blob.size, 0),
 };
