@@ -17,19 +17,19 @@ export const useFleetStore = create<FleetState>(() => ({ fleets: packedStarterFl
 
 let indexed: { fleets: readonly PackedFleet[]; index: FleetIndex } | undefined;
 
-function currentIndex(): FleetIndex {
+export function currentFleetIndex(): FleetIndex {
   const { fleets } = useFleetStore.getState();
   if (indexed?.fleets !== fleets) indexed = { fleets, index: createFleetIndex(fleets) };
   return indexed.index;
 }
 
 export function findFleetAircraft(registrationKey: string): FleetAircraft | undefined {
-  return currentIndex().find(registrationKey);
+  return currentFleetIndex().find(registrationKey);
 }
 
 /** Prefix matches first, then matches without the country prefix, as in "EUOA". */
 export function suggestFleetAircraft(typedKey: string, limit: number): FleetAircraft[] {
-  return currentIndex().suggest(typedKey, limit);
+  return currentFleetIndex().suggest(typedKey, limit);
 }
 
 function showLists(fleets: readonly PackedFleet[]): boolean {

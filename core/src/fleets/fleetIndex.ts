@@ -1,3 +1,10 @@
+import type { AircraftLookup, ListedAircraft } from '../register/aircraftLookup';
+import {
+  characterPatterns,
+  COUNTRY_PREFIX,
+  isTypedKey,
+  nearestKeys,
+} from '../register/keyPatterns';
 import type { FleetAircraft } from '../wire/fleets';
 import { compareLists } from './listOrder';
 import { unpackGroups, withoutHyphens, type PackedFleet, type PackedGroup } from './packedFleet';
@@ -11,10 +18,6 @@ export interface FleetIndex {
 interface IndexedGroup extends PackedGroup {
   airlineId: string;
 }
-
-const KEY = /^[A-Z0-9]+$/;
-// A country prefix ends at the hyphen, except in these three registers, which write none.
-const COUNTRY_PREFIX = '(?:[A-Z0-9]+-|N|JA|HL)';
 
 function groupsByKey(fleets: readonly PackedFleet[]): Map<string, [IndexedGroup, number]> {
   const places = new Map<string, [IndexedGroup, number]>();
@@ -48,11 +51,40 @@ export function createFleetIndex(fleets: readonly PackedFleet[]): FleetIndex {
   }
 
   function suggest(typedKey: string, limit: number): FleetAircraft[] {
-    if (!KEY.test(typedKey)) return [];
-    const keys = new Set(keysMatching([...typedKey].join('-?')));
-    if (keys.size < limit) for (const key of keysMatching(COUNTRY_PREFIX + typedKey)) keys.add(key);
+    if (!isTypedKey(typedKey)) return [];
+    const start = characterPatterns(typedKey).join('');
+    const keys = new Set(keysMatching(start));
+    if (keys.size < limit) for (const key of keysMatching(COUNTRY_PREFIX + start)) keys.add(key);
     return [...keys].slice(0, limit).flatMap((key) => find(key) ?? []);
   }
 
   return { find, suggest };
+}
+
+const MAX_SERIES_SIZE = 36 * 36;
+
+/** The fleet lists as a look-up, to go in front of the registers. */
+export function fleetLookup(index: FleetIndex): AircraftLookup {
+  const listed = ({ status: _status, ...aircraft }: FleetAircraft): ListedAircraft => ({
+    ...aircraft,
+    source: 'fleet',
+  });
+  const find = (key: string) => {
+    const aircraft = index.find(key);
+    return aircraft ? [listed(aircraft)] : [];
+  };
+  return {
+    find,
+    suggest: (typedKey, limit) => index.suggest(typedKey, limit).map(listed),
+    neighbours(key, limit) {
+      const stem = key.slice(0, -2);
+      const series = index.suggest(stem, MAX_SERIES_SIZE).map((one) => one.registrationKey);
+      return nearestKeys(
+        key,
+        series.filter((other) => other.startsWith(stem)),
+        limit,
+      ).flatMap(find);
+    },
+    typeName: () => undefined,
+  };
 }

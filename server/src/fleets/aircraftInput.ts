@@ -1,5 +1,6 @@
 import { aircraftTypeCodeSchema, MAX_REGISTRATION_LENGTH } from '@spotting/core/entry/fields';
 import { registrationKey, registrationProblem } from '@spotting/core/entry/registration';
+import { listedSpelling } from '@spotting/core/register/listedSpelling';
 import { foldText } from '@spotting/core/text/foldText';
 import type { FleetAircraft, FleetAirline } from '@spotting/core/wire/fleets';
 import { catalog } from '@spotting/data/catalog';
@@ -14,15 +15,6 @@ const MAX_NAME_LENGTH = 60;
 
 const plain = (text: string) => foldText(text).trim().replace(/\s+/g, ' ');
 const quoted = (text: string) => `"${text.trim().slice(0, MAX_NAME_LENGTH)}"`;
-
-/** `g euoa` gives `G-EUOA`. */
-const listedSpelling = (raw: string) =>
-  raw
-    .normalize('NFKC')
-    .toUpperCase()
-    .split(/[^A-Z0-9]+/)
-    .filter(Boolean)
-    .join('-');
 
 /** A designator that the type table lacks is allowed: the table may be older than the aircraft. */
 function typeCodeOf(typed: string): string | undefined {

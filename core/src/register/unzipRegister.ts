@@ -1,0 +1,65 @@
+import { Unzip, UnzipInflate, unzipSync, type UnzipFileInfo } from 'fflate';
+import { CsvError } from '../csv/csvError';
+
+export const MAX_REGISTER_BYTES = 200 * 1024 * 1024;
+const BYTES_PER_STEP = 32 * 1024;
+const TABLE_FILE = /^(?!__MACOSX\/)(?!.*(licen[cs]e|readme)).*\.(txt|csv|tsv)$/i;
+
+const damaged = () => new CsvError('The zip file is cut short or damaged. Download it again.');
+
+export const isZip = (bytes: Uint8Array): boolean =>
+  bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 3;
+
+/** Call this with a file's size before reading it. */
+export function checkRegisterSize(byteCount: number): void {
+  if (byteCount <= MAX_REGISTER_BYTES) return;
+  throw new CsvError(
+    `The register is over ${MAX_REGISTER_BYTES / 1024 / 1024} MB. Remove the columns that are not read.`,
+  );
+}
+
+/** Reads only the directory, which is at the end, and so is missing from a file cut short. */
+function tableIn(zip: Uint8Array): UnzipFileInfo {
+  const files: UnzipFileInfo[] = [];
+  try {
+    unzipSync(zip, { filter: (file) => files.push(file) < 0 });
+  } catch {
+    throw damaged();
+  }
+  const [table, another] = files.filter(({ name }) => TABLE_FILE.test(name));
+  if (table && !another) return table;
+  throw new CsvError(
+    table
+      ? 'The zip file holds several tables. Unpack it and load the one that is the register.'
+      : 'This is a workbook, or a zip file with no .txt or .csv file in it. Save the register as "CSV UTF-8".',
+  );
+}
+
+/** The one table in a zip file, inflated a little at a time. */
+export function* unzipRegister(zip: Uint8Array): Generator<number, Uint8Array> {
+  const { name, originalSize } = tableIn(zip);
+  checkRegisterSize(originalSize);
+  const table = new Uint8Array(originalSize);
+  let filled = 0;
+  const unzip = new Unzip((file) => {
+    if (file.name !== name) return;
+    file.ondata = (error, chunk) => {
+      if (error) throw error;
+      // This throws for a file that is larger than its directory says.
+      table.set(chunk, filled);
+      filled += chunk.length;
+    };
+    file.start();
+  });
+  unzip.register(UnzipInflate);
+  for (let at = 0; at < zip.length; at += BYTES_PER_STEP) {
+    try {
+      unzip.push(zip.subarray(at, at + BYTES_PER_STEP), at + BYTES_PER_STEP >= zip.length);
+    } catch {
+      throw damaged();
+    }
+    yield at / zip.length;
+  }
+  if (filled !== originalSize) throw damaged();
+  return table;
+}
