@@ -117,7 +117,10 @@ test('a photo added after a lost reply does not bury an edit from another phone'
   });
   await later.writer.edit(entry, entry, [randomUUID()]);
   await later.sync();
-  expect(later.logbook.get(entry.id)?.lostEdits).toMatchObject([{ notes: 'from the other phone' }]);
+  expect(later.logbook.get(entry.id)).toMatchObject({
+    notes: 'from the other phone',
+    lostEdits: undefined,
+  });
 });
 
 test('an edit made through the API is offered when a phone overwrites it unseen', async () => {

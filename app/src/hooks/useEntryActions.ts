@@ -1,9 +1,10 @@
 import type { Entry } from '@spotting/core/entry/entry';
 import { FREE_ENTRY_LIMIT, roomForEntries } from '@spotting/core/entry/freeLimit';
+import { RESTORE_WINDOW_DAYS } from '@spotting/core/sync/erase';
 import { useNavigation } from '@react-navigation/native';
 import { registrationOf } from './useRegistration';
 import { t } from '../i18n/t';
-import { RESTORE_WINDOW_DAYS, type LocalEntry } from '../services/logbook/localEntry';
+import type { LocalEntry } from '../services/logbook/localEntry';
 import { confirm } from '../store/dialogStore';
 import {
   deleteEntries,
@@ -31,7 +32,7 @@ export function useEntryActions() {
     if (wanted) navigation.navigate('Paywall');
   }
 
-  async function report(write: Promise<void>, success?: Toast): Promise<boolean> {
+  async function report(write: Promise<unknown>, success?: Toast): Promise<boolean> {
     try {
       await write;
     } catch (error) {

@@ -4,6 +4,7 @@ import { roomForEntries } from '@spotting/core/entry/freeLimit';
 import type { NewEntry } from '@spotting/core/sync/edit';
 import type { PhotoSize } from '@spotting/core/wire/photos';
 import { create } from 'zustand';
+import type { Change } from '../services/logbook/entryWriter';
 import { isPastRestoring, type LocalEntry } from '../services/logbook/localEntry';
 import type { OpenLogbook } from '../services/logbook/openLogbook';
 import { getIsPro } from './sessionStore';
@@ -46,7 +47,7 @@ export function getRecentlyDeleted(): LocalEntry[] {
     .sort((a, b) => Date.parse(b.deletedAt ?? '') - Date.parse(a.deletedAt ?? ''));
 }
 
-/** Entries, deleted or not, that hold `lostEdits`. */
+/** Entries, deleted or not, that were changed on two phones. */
 export const getConflicts = (): LocalEntry[] =>
   [...opened().outbox.conflicted].flatMap((id) => getEntry(id) ?? []);
 
@@ -72,15 +73,22 @@ export const editEntry = async (original: Entry, fields: EntryFields, photoIds: 
 export const deleteEntries = async (ids: readonly string[], onProgress?: OnProgress) =>
   opened().writer.setDeleted(ids, true, onProgress);
 
-export async function restoreEntry(id: string): Promise<void> {
-  claimRoom(1);
-  await opened().writer.setDeleted([id], false);
+/** The caller checks the changed fields, and stores the files of added photos, first. */
+export async function changeEntries(changes: readonly Change[], onProgress?: OnProgress) {
+  claimRoom(
+    changes.filter(({ id, deleted }) => deleted === false && getEntry(id)?.deletedAt).length,
+  );
+  await opened().writer.change(changes, onProgress);
 }
 
-/** `chosen` is the entry itself or one of its `lostEdits`. */
-export async function resolveConflict(entry: LocalEntry, chosen: Entry): Promise<void> {
+export const eraseEntries = async (shown: readonly LocalEntry[]) => opened().writer.erase(shown);
+
+export const restoreEntry = (id: string) => changeEntries([{ id, deleted: false }]);
+
+/** Resolves to a function that brings the conflict back. */
+export async function resolveConflict(entry: LocalEntry, chosen: Entry) {
   if (entry.deletedAt && !chosen.deletedAt) claimRoom(1);
-  await opened().writer.resolveConflict(entry, chosen);
+  return opened().writer.resolveConflict(entry, chosen);
 }
 
 /** The photo's address on this phone, downloading it first if need be. */

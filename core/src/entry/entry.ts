@@ -5,6 +5,7 @@ import { ENTRY_FIELD_NAMES, entryFieldsSchema, type EntryFields } from './fields
 export const MAX_PHOTOS_PER_ENTRY = 6;
 export const MAX_REVISIONS = 100;
 export const MAX_PHOTO_IDS = 1000;
+export const MAX_COVER_CHOICES = 20;
 const MAX_CLEARED_FIELDS = 100;
 
 export const idSchema = z.guid('An id is a UUID.').toLowerCase();
@@ -23,6 +24,14 @@ export const entrySchema = z.object({
   deletedAt: stampSchema.optional(),
   /** A random id for each edit that led to this version, oldest first. */
   revisions: z.array(z.string().max(16)).max(MAX_REVISIONS).optional(),
+  /** Only photos changed at this `updatedAt`. The rest is as it was at `contentUpdatedAt`. */
+  photosOnly: z.object({ updatedAt: stampSchema, contentUpdatedAt: stampSchema }).optional(),
+  /** Each choice of cover that led to this version, oldest first. */
+  coverChoices: z.array(z.string().max(64)).max(MAX_COVER_CHOICES).optional(),
+  /** Deleted by somebody who had not seen all its photos, or its cover. */
+  unseenPhotos: z.literal(true).optional(),
+  /** Deleted for good: its free text is gone. */
+  erased: z.literal(true).optional(),
   /** Fields added since the first release that were emptied, and not just left out. */
   clearedFields: z.array(z.string().max(40)).max(MAX_CLEARED_FIELDS).optional(),
 });

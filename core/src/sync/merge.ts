@@ -1,49 +1,50 @@
-import type { Entry } from '../entry/entry';
-import { ENTRY_FIELD_NAMES, type EntryFields } from '../entry/fields';
+import { unlessEmpty, type Entry } from '../entry/entry';
+import { chosenCoverOf, coverChoiceOf, withCoverFirst } from './cover';
+import { withoutText } from './erase';
 import { withFieldsFrom } from './laterFields';
+import { unseenEditKinds } from './revisions';
+import { isLater, outranks, stampsKeeping } from './versions';
 
-type Content = EntryFields & Pick<Entry, 'deletedAt'>;
+function photosOfBoth(winner: Entry, loser: Entry) {
+  const removed = new Set([...(winner.removedPhotoIds ?? []), ...(loser.removedPhotoIds ?? [])]);
+  const kept = [...new Set([...winner.photoIds, ...loser.photoIds])].filter(
+    (id) => !removed.has(id),
+  );
+  const chooser = (coverChoiceOf(loser) ?? '') > (coverChoiceOf(winner) ?? '') ? loser : winner;
+  return {
+    photoIds: withCoverFirst(kept, chosenCoverOf(chooser)),
+    removedPhotoIds: unlessEmpty([...removed]),
+    coverChoices: chooser.coverChoices,
+  };
+}
 
-// A delete sorts last, so it wins a tie.
-const contentKey = (entry: Content) =>
-  JSON.stringify([entry.deletedAt ? 1 : 0, ...ENTRY_FIELD_NAMES.map((name) => entry[name])]);
-
-/** Whether two versions say the same, photos and stamps aside. */
-export const sameContent = (a: Content, b: Content): boolean => contentKey(a) === contentKey(b);
-
-export const sameIds = (a: readonly string[] = [], b: readonly string[] = []): boolean =>
-  a.length === b.length && a.every((id, index) => id === b[index]);
-
-export function sameVersion(a: Entry, b: Entry): boolean {
+/** Whether a photo or a cover goes to the bin that whoever deleted the entry never saw. */
+function binsUnseenPhotos(merged: Entry, winner: Entry, loser: Entry): boolean {
+  if (winner.unseenPhotos || (loser.unseenPhotos && !isLater(winner, loser))) return true;
+  if (loser.deletedAt && !loser.unseenPhotos) return false;
   return (
-    a.updatedAt === b.updatedAt &&
-    sameContent(a, b) &&
-    sameIds(a.photoIds, b.photoIds) &&
-    sameIds(a.removedPhotoIds, b.removedPhotoIds) &&
-    sameIds(a.clearedFields, b.clearedFields) &&
-    sameIds(a.revisions, b.revisions)
+    merged.photoIds.some((id) => !winner.photoIds.includes(id)) ||
+    (merged.coverChoices !== winner.coverChoices && merged.photoIds[0] !== winner.photoIds[0])
   );
 }
 
-/** The latest `updatedAt` wins. Equal stamps are decided by content, the same way everywhere. */
-export function outranks(challenger: Entry, holder: Entry): boolean {
-  const lead = Date.parse(challenger.updatedAt) - Date.parse(holder.updatedAt);
-  return lead === 0 ? contentKey(challenger) > contentKey(holder) : lead > 0;
-}
-
 /**
- * The winning version, with the photos of both and any field that its author did not know.
- * `holder` is the server's side, and keeps a draw.
+ * The winning content, with the photos of both, the later cover, and any field that the winner's
+ * author did not know. `holder` is the server's side, and keeps a draw.
  */
 export function mergeEntries(holder: Entry, challenger: Entry): Entry {
   const [winner, loser] = outranks(challenger, holder)
     ? [challenger, holder]
     : [holder, challenger];
-  const removed = new Set([...(winner.removedPhotoIds ?? []), ...(loser.removedPhotoIds ?? [])]);
-  const photoIds = [...new Set([...winner.photoIds, ...loser.photoIds])];
-  return {
+  const merged: Entry = {
     ...withFieldsFrom(winner, loser),
-    photoIds: photoIds.filter((id) => !removed.has(id)),
-    ...(removed.size > 0 && { removedPhotoIds: [...removed] }),
+    ...photosOfBoth(winner, loser),
+    ...stampsKeeping(winner, (isLater(loser, winner) ? loser : winner).updatedAt),
   };
+  if (!merged.deletedAt) return merged;
+
+  if (binsUnseenPhotos(merged, winner, loser)) merged.unseenPhotos = true;
+  // A later plain delete must not bring back text that was deleted for good.
+  const isErased = winner.erased || (loser.erased && unseenEditKinds(loser, winner).has('erase'));
+  return isErased ? withoutText(merged) : merged;
 }

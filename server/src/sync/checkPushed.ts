@@ -1,6 +1,7 @@
 import { MAX_PHOTO_IDS, type Entry } from '@spotting/core/entry/entry';
 import { futureDateProblem } from '@spotting/core/entry/fields';
 import { registrationKey } from '@spotting/core/entry/registration';
+import { withoutText } from '@spotting/core/sync/erase';
 import { LATER_FIELDS } from '@spotting/core/sync/laterFields';
 import { pushedEntrySchema, type PushResult } from '@spotting/core/wire/sync';
 
@@ -10,6 +11,7 @@ export interface Pushed {
   entry: Entry;
   baseUpdatedAt: string | undefined;
   sentRevisions: boolean;
+  sentCoverChoices: boolean;
 }
 
 const refusal = (id: unknown, reason: string): PushResult => ({
@@ -41,15 +43,18 @@ export function checkPushed(sent: unknown, now: number): Pushed | PushResult {
   const tooFarAhead = data.deletedAt ? undefined : futureDateProblem(data.observedAt, now);
   if (tooFarAhead) return refusal(fields.id, tooFarAhead);
 
-  const { baseUpdatedAt, revisions } = data;
+  const { baseUpdatedAt, revisions, coverChoices } = data;
   data.baseUpdatedAt = undefined;
   if (revisions?.length === 0) data.revisions = undefined;
+  if (coverChoices?.length === 0) data.coverChoices = undefined;
+  if (!data.deletedAt) data.erased = data.unseenPhotos = undefined;
   if (nulled.length > 0) data.clearedFields = nulled;
   data.registrationKey = registrationKey(data.registrationRaw);
   return {
     sentId: fields.id as string,
-    entry: data as Entry,
+    entry: data.erased ? withoutText(data as Entry) : (data as Entry),
     baseUpdatedAt,
     sentRevisions: Boolean(revisions),
+    sentCoverChoices: Boolean(coverChoices),
   };
 }

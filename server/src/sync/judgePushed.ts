@@ -1,20 +1,10 @@
 import { MAX_PHOTO_IDS, type Entry } from '@spotting/core/entry/entry';
-import { mergeEntries, outranks, sameContent, sameVersion } from '@spotting/core/sync/merge';
-import { isUnseenBy, revisionOf, revisionsAfter } from '@spotting/core/sync/revisions';
+import { lostEditsAmong } from '@spotting/core/sync/lostEdits';
+import { mergeEntries } from '@spotting/core/sync/merge';
+import { isLater, outranks, sameContent, sameVersion } from '@spotting/core/sync/versions';
 import type { PushResult } from '@spotting/core/wire/sync';
-import { randomUUID } from 'node:crypto';
 import { tooManyIds, type Pushed } from './checkPushed';
-
-/**
- * A client of the API may leave revisions out, or send back the ones that it pulled. Its edit gets
- * one here, so that a phone can tell whether that edit was overwritten.
- */
-function withRevision({ entry, baseUpdatedAt, sentRevisions }: Pushed, held: Entry): Entry {
-  const sawHeld = (baseUpdatedAt ?? held.updatedAt) === held.updatedAt;
-  const lacksOwn = !sentRevisions || (entry.revisions && revisionOf(entry) === revisionOf(held));
-  if (!lacksOwn || !sawHeld || sameContent(entry, held)) return entry;
-  return { ...entry, revisions: revisionsAfter([held], randomUUID()) };
-}
+import { withInferredHistory } from './inferHistory';
 
 /** The answer to one pushed entry, and the version to write if the server's has to change. */
 export function judgePushed(
@@ -24,7 +14,7 @@ export function judgePushed(
   const { sentId: id, entry: sent, baseUpdatedAt } = pushed;
   if (!held) return { result: { id, status: 'stored' }, toWrite: sent };
 
-  const merged = mergeEntries(held, withRevision(pushed, held));
+  const merged = mergeEntries(held, withInferredHistory(pushed, held));
   if (Math.max(merged.photoIds.length, merged.removedPhotoIds?.length ?? 0) > MAX_PHOTO_IDS) {
     return { result: tooManyIds(id) };
   }
@@ -32,9 +22,9 @@ export function judgePushed(
   return {
     result: {
       id,
-      status: outranks(held, sent) ? 'superseded' : 'stored',
+      status: outranks(held, sent) && !isLater(sent, held) ? 'superseded' : 'stored',
       entry: sameVersion(merged, sent) ? undefined : merged,
-      conflict: editedMeanwhile || isUnseenBy(held, sent) ? held : undefined,
+      conflict: editedMeanwhile || lostEditsAmong([held], sent).length > 0 ? held : undefined,
     },
     toWrite: sameVersion(merged, held) ? undefined : merged,
   };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Notice from '../../components/status/Notice';
 import { useEntryBackup } from '../../hooks/useEntryBackup';
 import { t } from '../../i18n/t';
-import { backupErrorOf, type LocalEntry } from '../../services/logbook/localEntry';
+import { backupErrorOf, hasConflict, type LocalEntry } from '../../services/logbook/localEntry';
 import { useEntryActions } from '../../hooks/useEntryActions';
 
 /** What is wrong with an entry, each with its remedy. */
@@ -27,7 +27,7 @@ export default function EntryNotices({ entry }: { entry: LocalEntry }) {
           action={{ label: t('common.retry'), onPress: () => void retryBackup() }}
         />
       )}
-      {entry.lostEdits && (
+      {hasConflict(entry) && (
         <Notice
           tone="accent"
           icon="code-branch"

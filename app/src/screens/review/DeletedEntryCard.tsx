@@ -1,3 +1,4 @@
+import { RESTORE_WINDOW_DAYS } from '@spotting/core/sync/erase';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
@@ -5,16 +6,16 @@ import Card from '../../components/layout/Card';
 import EntrySummary from '../../components/entries/EntrySummary';
 import { useRegistration } from '../../hooks/useRegistration';
 import { t } from '../../i18n/t';
-import { RESTORE_WINDOW_DAYS, type LocalEntry } from '../../services/logbook/localEntry';
+import { hasConflict, type LocalEntry } from '../../services/logbook/localEntry';
 import { row, space } from '../../theme/tokens';
 import { useEntryActions } from '../../hooks/useEntryActions';
 
 const DAY_MS = 86_400_000;
 
-function timeLeft({ deletedAt = '', lostEdits }: LocalEntry, now = Date.now()): string {
-  if (lostEdits) return t('deleted.keptForConflict');
+function timeLeft(entry: LocalEntry, now = Date.now()): string {
+  if (hasConflict(entry)) return t('deleted.keptForConflict');
   // The stamp is by the server's clock, which may be ahead of this phone's.
-  const daysGone = Math.max(0, Math.floor((now - Date.parse(deletedAt)) / DAY_MS));
+  const daysGone = Math.max(0, Math.floor((now - Date.parse(entry.deletedAt ?? '')) / DAY_MS));
   return t('deleted.daysLeft', { count: RESTORE_WINDOW_DAYS - daysGone });
 }
 

@@ -1,5 +1,5 @@
+import { RESTORE_WINDOW_DAYS } from '@spotting/core/sync/erase';
 import { t } from '../../i18n/t';
-import { RESTORE_WINDOW_DAYS } from '../../services/logbook/localEntry';
 import { getRecentlyDeleted } from '../../store/logbookStore';
 import CardListScreen from './CardListScreen';
 import DeletedEntryCard from './DeletedEntryCard';

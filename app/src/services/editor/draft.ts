@@ -1,6 +1,6 @@
 import { entrySchema } from '@spotting/core/entry/entry';
 import { ENTRY_KINDS, type EntryFields, type FieldName } from '@spotting/core/entry/fields';
-import { sameIds } from '@spotting/core/sync/merge';
+import { sameIds } from '@spotting/core/sync/versions';
 import { wallClockOf } from '@spotting/core/time/observedAt';
 import { z } from 'zod';
 

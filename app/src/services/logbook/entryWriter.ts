@@ -1,12 +1,34 @@
-import { entryOf, unlessEmpty, type Entry } from '@spotting/core/entry/entry';
-import type { EntryFields } from '@spotting/core/entry/fields';
-import { createEntry, nextVersion, type Author, type NewEntry } from '@spotting/core/sync/edit';
-import { mergeEntries, sameContent, sameIds } from '@spotting/core/sync/merge';
-import { lostEditsAmong } from '@spotting/core/sync/revisions';
-import { backupStateOf, queued, type LocalEntry } from './localEntry';
+import { fieldsOf, unlessEmpty, type Entry } from '@spotting/core/entry/entry';
+import type { EntryFields, EveryField } from '@spotting/core/entry/fields';
+import { coverChoiceOf } from '@spotting/core/sync/cover';
+import {
+  createEntry,
+  erasedVersion,
+  nextVersion,
+  type Author,
+  type Edit,
+  type NewEntry,
+} from '@spotting/core/sync/edit';
+import { lostEditsAmong } from '@spotting/core/sync/lostEdits';
+import { editFromForm } from '@spotting/core/sync/rebase';
+import { revisionOf } from '@spotting/core/sync/revisions';
+import { sameContent, sameIds } from '@spotting/core/sync/versions';
+import { backupStateOf, queued, versionsOf, type LocalEntry } from './localEntry';
 import type { Logbook } from './logbook';
 
 type OnProgress = (share: number) => void;
+
+/** Something to do to an entry as it stands. In `fields`, an undefined value empties the field. */
+export interface Change extends Pick<Edit, 'deleted' | 'addPhotoIds' | 'removePhotoIds'> {
+  id: string;
+  fields?: Partial<EveryField>;
+}
+
+/** The record of `next`, which keeps on offer whatever that overwrote unseen. */
+function recordOf(next: Entry, current: LocalEntry, rivals = versionsOf(current)): LocalEntry {
+  const added = next.photoIds.filter((id) => !current.photoIds.includes(id));
+  return { ...queued(next, current, added), lostEdits: unlessEmpty(lostEditsAmong(rivals, next)) };
+}
 
 /** What a user does to entries. Each call resolves once its change is stored and queued. */
 export class EntryWriter {
@@ -31,43 +53,60 @@ export class EntryWriter {
 
   /** `opened` is the version that the editor started from; a sync may have replaced it since. */
   edit(opened: Entry, fields: EntryFields, photoIds: string[]): Promise<void> {
-    const fieldsChanged = !sameContent({ ...fields, deletedAt: opened.deletedAt }, opened);
-    if (!fieldsChanged && sameIds(photoIds, opened.photoIds)) return Promise.resolve();
-    const added = photoIds.filter((id) => !opened.photoIds.includes(id));
-    const removed = opened.photoIds.filter((id) => !photoIds.includes(id));
-
-    return this.revise([opened], (current) => {
-      const edit = fieldsChanged ? { fields, deleted: false, seen: [opened] } : {};
-      const edited = mergeEntries(entryOf(current), {
-        ...nextVersion(current, edit, this.author),
-        photoIds,
-        removedPhotoIds: unlessEmpty(removed),
-      });
-      const lostEdits = lostEditsAmong([...(current.lostEdits ?? []), entryOf(current)], edited);
-      return { ...queued(edited, current, added), lostEdits: unlessEmpty(lostEdits) };
-    });
+    return this.revise([opened], (current) =>
+      this.apply(current, editFromForm(opened, { fields, photoIds }, current)),
+    );
   }
 
-  setDeleted(ids: readonly string[], deleted: boolean, onProgress?: OnProgress): Promise<void> {
+  /** A change that is already made does nothing, and neither does one to an erased entry. */
+  change(changes: readonly Change[], onProgress?: OnProgress): Promise<void> {
     return this.revise(
-      ids.map((id) => ({ id })),
-      (current) =>
-        Boolean(current.deletedAt) === deleted
-          ? current
-          : queued(nextVersion(current, { deleted }, this.author), current),
+      changes,
+      (current, change) => {
+        const fields = { ...fieldsOf(current), ...change.fields } as EntryFields;
+        return current.erased ? current : this.apply(current, { ...change, fields });
+      },
       onProgress,
     );
   }
 
-  /** Ends a conflict with `chosen`, the entry itself or one of its lost edits, on every phone. */
-  resolveConflict(shown: LocalEntry, chosen: Entry): Promise<void> {
-    const seen = [...(shown.lostEdits ?? []), shown];
-    const edit = { fields: chosen, deleted: Boolean(chosen.deletedAt), seen };
-    return this.revise([shown], (current) => {
-      const resolved = nextVersion(current, edit, this.author);
-      const lostEdits = lostEditsAmong([...(current.lostEdits ?? []), entryOf(current)], resolved);
-      return { ...queued(resolved, current), lostEdits: unlessEmpty(lostEdits) };
+  setDeleted(ids: readonly string[], deleted: boolean, onProgress?: OnProgress): Promise<void> {
+    return this.change(
+      ids.map((id) => ({ id, deleted })),
+      onProgress,
+    );
+  }
+
+  /** Deletes for good. An entry that a sync has brought back since it was shown is left alone. */
+  erase(shown: readonly LocalEntry[]): Promise<void> {
+    return this.revise(shown, (current, seen) =>
+      current.deletedAt
+        ? recordOf(erasedVersion(current, versionsOf(seen), this.author), current)
+        : current,
+    );
+  }
+
+  /** Ends a conflict on every phone, with the content and cover of `chosen`. Resolves to its undo. */
+  async resolveConflict(shown: LocalEntry, chosen: Entry): Promise<() => Promise<void>> {
+    const offered = versionsOf(shown);
+    let made: Entry = shown;
+    await this.revise([shown], (current) => {
+      made = nextVersion(current, choosing(chosen, offered), this.author);
+      return recordOf(made, current);
     });
+
+    // The undo has seen the choice itself, but not the lost edits behind it, so they are lost again.
+    const choice = {
+      revisions: [revisionOf(made) ?? []].flat(),
+      coverChoices: [coverChoiceOf(made) ?? []].flat(),
+    };
+    const edit = choosing(shown, [shown, choice]);
+    return () =>
+      this.revise([shown], (current) => {
+        const reopened = nextVersion(current, edit, this.author);
+        if (shown.unseenPhotos) reopened.unseenPhotos = true;
+        return recordOf(reopened, current, [...offered, ...versionsOf(current)]);
+      });
   }
 
   /** Queues everything that the server refused once more. */
@@ -76,18 +115,35 @@ export class EntryWriter {
     return this.revise(failed, (current) => queued(current, current));
   }
 
-  private revise(
-    items: readonly { id: string }[],
-    change: (current: LocalEntry) => LocalEntry,
+  private apply(current: LocalEntry, edit: Edit): LocalEntry {
+    const next = nextVersion(current, edit, this.author);
+    const isSame = sameContent(next, current) && sameIds(next.photoIds, current.photoIds);
+    return isSame ? current : recordOf(next, current);
+  }
+
+  private revise<Item extends { id: string }>(
+    items: readonly Item[],
+    change: (current: LocalEntry, item: Item) => LocalEntry,
     onProgress?: OnProgress,
   ): Promise<void> {
     return this.logbook.update(
       items,
-      (current, { id }) => {
-        if (!current) throw new Error(`No entry ${id} in this logbook.`);
-        return change(current);
+      (current, item) => {
+        if (!current) throw new Error(`No entry ${item.id} in this logbook.`);
+        return change(current, item);
       },
       onProgress,
     );
   }
+}
+
+function choosing(chosen: Entry, seen: Pick<Entry, 'revisions' | 'coverChoices'>[]): Edit {
+  const [photoId] = chosen.photoIds;
+  const coverChoices = seen.flatMap((version) => version.coverChoices ?? []);
+  return {
+    fields: chosen,
+    deleted: Boolean(chosen.deletedAt),
+    replaces: seen.flatMap((version) => version.revisions ?? []),
+    cover: photoId && coverChoices.length > 0 ? { photoId, replaces: coverChoices } : undefined,
+  };
 }

@@ -1,6 +1,5 @@
-import { unlessEmpty, type Entry } from '@spotting/core/entry/entry';
-
-export const RESTORE_WINDOW_DAYS = 30;
+import { entryOf, unlessEmpty, type Entry } from '@spotting/core/entry/entry';
+import { isExpired } from '@spotting/core/sync/erase';
 
 /**
  * An entry as this phone stores it. The queue is part of the record, because storage is atomic for
@@ -30,11 +29,19 @@ export function backupStateOf(entry: LocalEntry): BackupState {
 export const backupErrorOf = (entry: LocalEntry): string | undefined =>
   entry.syncError ?? Object.values(entry.refusedPhotos ?? {})[0];
 
-/** A deleted entry that holds a lost edit stays restorable until the user has chosen. */
-export function isPastRestoring({ deletedAt, lostEdits }: LocalEntry, now: number): boolean {
-  if (!deletedAt || lostEdits) return false;
-  return now - Date.parse(deletedAt) > RESTORE_WINDOW_DAYS * 86_400_000;
-}
+/** Whether the user has yet to choose between changes from two phones. */
+export const hasConflict = (entry: LocalEntry): boolean =>
+  Boolean(entry.lostEdits ?? entry.unseenPhotos);
+
+/** The entry, then each edit that lost to it. */
+export const versionsOf = (entry: LocalEntry): Entry[] => [
+  entryOf(entry),
+  ...(entry.lostEdits ?? []),
+];
+
+/** A deleted entry with a conflict stays restorable until the user has chosen. */
+export const isPastRestoring = (entry: LocalEntry, now: number): boolean =>
+  !hasConflict(entry) && (entry.erased ?? isExpired(entry, now));
 
 /** The record of `version`, queued for upload, with what `previous` still had to send or show. */
 export function queued(version: Entry, previous?: LocalEntry, newPhotoIds: string[] = []) {

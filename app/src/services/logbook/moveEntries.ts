@@ -1,6 +1,6 @@
 import { entryOf, unlessEmpty } from '@spotting/core/entry/entry';
 import { mergeEntries } from '@spotting/core/sync/merge';
-import { lostEditsAmong } from '@spotting/core/sync/revisions';
+import { lostEditsAmong } from '@spotting/core/sync/lostEdits';
 import { queued } from './localEntry';
 import type { Logbook } from './logbook';
 

@@ -1,6 +1,7 @@
 import { entryOf, unlessEmpty, type Entry } from '@spotting/core/entry/entry';
-import { mergeEntries, sameVersion } from '@spotting/core/sync/merge';
-import { lostEditsAmong } from '@spotting/core/sync/revisions';
+import { lostEditsAmong } from '@spotting/core/sync/lostEdits';
+import { mergeEntries } from '@spotting/core/sync/merge';
+import { sameVersion } from '@spotting/core/sync/versions';
 import type { PushResult } from '@spotting/core/wire/sync';
 import type { LocalEntry } from '../logbook/localEntry';
 

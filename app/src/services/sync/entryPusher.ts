@@ -25,6 +25,7 @@ function toPushed(entry: LocalEntry): PushedEntry {
   pushed.baseUpdatedAt = entry.baseUpdatedAt;
   // Left out, the server would take this for a client that keeps none, and guess them.
   pushed.revisions ??= [];
+  pushed.coverChoices ??= [];
   return pushed;
 }
 

@@ -1,4 +1,4 @@
-import { backupStateOf, type LocalEntry } from '../logbook/localEntry';
+import { backupStateOf, hasConflict, type LocalEntry } from '../logbook/localEntry';
 import type { Logbook } from '../logbook/logbook';
 
 function include(ids: Set<string>, id: string, included: unknown): void {
@@ -16,7 +16,7 @@ export class Outbox {
 
   constructor(logbook: Logbook) {
     logbook.forEach((entry) => {
-      if (entry.lostEdits || backupStateOf(entry) !== 'backedUp') this.follow(undefined, entry);
+      if (hasConflict(entry) || backupStateOf(entry) !== 'backedUp') this.follow(undefined, entry);
     });
     logbook.subscribe((changes) => {
       for (const { before, after } of changes) this.follow(before, after);
@@ -32,7 +32,7 @@ export class Outbox {
     include(this.pending, after.id, after.syncState === 'pending');
     include(this.withUnsentPhotos, after.id, after.unsentPhotoIds);
     include(this.failed, after.id, backupStateOf(after) === 'failed');
-    include(this.conflicted, after.id, after.lostEdits);
+    include(this.conflicted, after.id, hasConflict(after));
     this.unsentPhotoCount +=
       (after.unsentPhotoIds?.length ?? 0) - (before?.unsentPhotoIds?.length ?? 0);
   }

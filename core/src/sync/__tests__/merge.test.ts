@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import type { Entry } from '../../entry/entry';
 import { createEntry, nextVersion } from '../edit';
 import { mergeEntries } from '../merge';
-import { lostEditsAmong } from '../revisions';
+import { lostEditsAmong } from '../lostEdits';
 
 const fields = {
   kind: 'spotted',
