@@ -2,6 +2,9 @@ import { readSettings } from './settings';
 import { startServer } from './startServer';
 import { StartupError } from './startupError';
 
+/** A database or store that never answers must not keep a stopping server alive. */
+const EXIT_DEADLINE_MS = 15_000;
+
 /** npm runs a command through a shell, which dies of a signal without passing it on. */
 function stopWithNpm() {
   if (!['start', 'server', 'phone', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) return;
@@ -14,9 +17,12 @@ async function main(): Promise<string> {
   const { url, stop, context } = await startServer(readSettings(process.env));
   // Ctrl+C may arrive twice, from the terminal and from npm.
   let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (stopping ??= stop().then(() => process.exit())));
-  }
+  const stopAndExit = () => {
+    setTimeout(() => process.exit(1), EXIT_DEADLINE_MS);
+    return stop().then(() => process.exit());
+  };
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => (stopping ??= stopAndExit()));
   // Production has already logged its address, as JSON.
   if (context.settings.mode === 'local') console.log(`Aircraft Spotting Logbook is at ${url}`);
   return url;
