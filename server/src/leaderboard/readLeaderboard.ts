@@ -9,10 +9,10 @@ import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Account } from '../accounts/tables';
 import type { Database } from '../db/database';
-import { countAllPushes } from '../standings/countPushes';
+import { countPushesOf } from '../standings/countPushes';
 
 type Reading = {
-  /** Some push is not yet in these figures. */
+  /** A push of the reader's is not yet in these figures. Other accounts' are counted later. */
   stale: boolean;
   top: Omit<LeaderboardRow, 'rank'>[] | null;
   mine: Omit<LeaderboardRow, 'rank' | 'userId' | 'displayName'> | null;
@@ -32,7 +32,7 @@ async function read(db: Database, userId: string, tab: LeaderboardTab): Promise<
   const ranked = sql.identifier(toSnakeCase(RANKED_FIGURE[tab]));
   const { rows } = await db.execute<Reading>(sql`
     select
-      exists (select from tally_changes) as stale,
+      exists (select from tally_changes where user_id = ${userId}) as stale,
       (select json_agg(top) from (
         select user_id as "userId", ${FIGURES},
           (select display_name from users where id = user_id) as "displayName"
@@ -57,7 +57,7 @@ export async function readLeaderboard(
 ): Promise<Leaderboard> {
   let reading = await read(db, userId, tab);
   if (reading.stale) {
-    await countAllPushes(db);
+    await countPushesOf(db, userId);
     reading = await read(db, userId, tab);
   }
 

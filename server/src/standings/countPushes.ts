@@ -1,12 +1,13 @@
 import { badgesReached } from '@spotting/core/badges/evaluate';
 import { bestStreakOf } from '@spotting/core/tally/streaks';
 import { catalog } from '@spotting/data/catalog';
-import { eq, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { confirmedBadgesOf, readUnconfirmed, writeBadges } from '../badges/badgeRows';
 import { userBadges } from '../badges/tables';
 import type { Database } from '../db/database';
+import { turnsByKey } from '../http/turnsByKey';
 import { countAircraft, readFleetShares } from './countedAircraft';
 import { standings, tallies, tallyChanges } from './tables';
 import {
@@ -18,26 +19,34 @@ import {
   type TallyChange,
 } from './tallyChange';
 
+/** About one large push. It keeps the account's lock and a connection for a moment only. */
+const BYTES_PER_PART = 100_000;
+
+/** So that however many wait for an account, they take one connection between them. */
+const inTurn = turnsByKey();
+
 /**
  * Runs `work` in one server copy at a time, unless the account has been deleted. Pushes do not wait
  * for this lock: their foreign keys take a weaker one.
  */
-export function withAccountLock(
+export function withAccountLock<Result>(
   db: Database,
   userId: string,
-  work: (tx: Database) => Promise<void>,
-) {
-  return db.transaction(async (tx) => {
-    const [account] = await tx
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
-    if (account) await work(tx);
-  });
+  work: (tx: Database) => Promise<Result>,
+): Promise<Result | undefined> {
+  return inTurn(userId, () =>
+    db.transaction(async (tx) => {
+      const [account] = await tx
+        .select({ id: users.id })
+        .from(users)
+        .where(eq(users.id, userId))
+        .for('no key update');
+      return account && work(tx);
+    }),
+  );
 }
 
-export async function readTally(db: Database, userId: string): Promise<StoredTally> {
+async function readTally(db: Database, userId: string): Promise<StoredTally> {
   const [row] = await db.select().from(tallies).where(eq(tallies.userId, userId));
   return row ? (JSON.parse(row.json) as StoredTally) : EMPTY_TALLY;
 }
@@ -55,9 +64,23 @@ export async function writeStanding(
     .where(eq(standings.userId, userId));
 }
 
-async function applyChanges(tx: Database, userId: string): Promise<void> {
-  const changes = await tx.delete(tallyChanges).where(eq(tallyChanges.userId, userId)).returning();
-  if (changes.length === 0) return;
+function takeOldestChanges(tx: Database, userId: string) {
+  const isOwn = eq(tallyChanges.userId, userId);
+  const oldest = sql`(
+    select id from (
+      select id, sum(octet_length(json)) over (order by id) - octet_length(json) as bytes_before
+      from tally_changes where ${isOwn}
+    ) as waiting where bytes_before < ${BYTES_PER_PART})`;
+  return tx
+    .delete(tallyChanges)
+    .where(and(isOwn, inArray(tallyChanges.id, oldest)))
+    .returning();
+}
+
+/** Says whether more may be waiting. */
+async function applyChanges(tx: Database, userId: string): Promise<boolean> {
+  const changes = await takeOldestChanges(tx, userId);
+  if (changes.length === 0) return false;
 
   let tally = await readTally(tx, userId);
   let candidates = await readUnconfirmed(tx, userId);
@@ -90,26 +113,14 @@ async function applyChanges(tx: Database, userId: string): Promise<void> {
     airlineCount: tally.airlines.length,
     bestStreak: bestStreakOf(tally.days.map(([day]) => day)),
   });
+  return changes.reduce((bytes, one) => bytes + Buffer.byteLength(one.json), 0) >= BYTES_PER_PART;
 }
 
-const countUnderLock = (db: Database, userId: string) =>
+export const countSomePushes = (db: Database, userId: string) =>
   withAccountLock(db, userId, (tx) => applyChanges(tx, userId));
 
 /** Brings one account's counts, badges and standing up to its last push. */
 export async function countPushesOf(db: Database, userId: string): Promise<void> {
-  if ((await db.$count(tallyChanges, eq(tallyChanges.userId, userId))) > 0)
-    await countUnderLock(db, userId);
-}
-
-/** The same for every account with a push that waits, or with one from before `pushedBy`. */
-export async function countAllPushes(
-  db: Database,
-  pushedBy?: Date,
-  stop?: AbortSignal,
-): Promise<void> {
-  const waiting = await db
-    .selectDistinct({ userId: tallyChanges.userId })
-    .from(tallyChanges)
-    .where(pushedBy && lte(tallyChanges.pushedAt, pushedBy));
-  for (const { userId } of waiting) if (!stop?.aborted) await countUnderLock(db, userId);
+  if ((await db.$count(tallyChanges, eq(tallyChanges.userId, userId))) === 0) return;
+  while (await countSomePushes(db, userId));
 }

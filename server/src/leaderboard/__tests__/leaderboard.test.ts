@@ -18,6 +18,7 @@ const daysAgo = (days: number) => new Date(server.now().getTime() - days * DAY).
 async function spotter(displayName: string, entries: unknown[]) {
   const user = await server.signUpPro({ displayName });
   await user.post('/sync', { entries });
+  await user.get('/leaderboard');
   return user;
 }
 
