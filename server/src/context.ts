@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { IdentityProviders } from './accounts/identityProviders';
 import type { Stores } from './billing/store';
 import type { Database } from './db/database';
+import type { HeavyWork } from './http/heavyWork';
 import type { SendMail } from './mail';
 import type { Settings } from './settings';
 
@@ -18,6 +19,8 @@ export interface Context {
   sendMail?: SendMail;
   identityProviders: IdentityProviders;
   stores: Stores;
+  /** Every large body is received and worked on through this. */
+  heavyWork: HeavyWork;
   /** A feature that keeps an account's data outside the database adds its removal here. */
   afterAccountDeletion: ((userId: string) => Promise<void>)[];
 }

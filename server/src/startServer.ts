@@ -9,6 +9,7 @@ import { openPostgres } from './db/openPostgres';
 import { applySeeds } from './db/seeding';
 import { FEATURE_ROUTES, SEEDS } from './features';
 import { buildApp } from './http/buildApp';
+import { HeavyWork } from './http/heavyWork';
 import type { App } from './http/routes';
 import { createLogger } from './logger';
 import { createMailer } from './mail';
@@ -68,6 +69,7 @@ export async function startServer(
       sendMail: createMailer(settings),
       identityProviders: configuredProviders(settings),
       stores: await configuredStores(settings),
+      heavyWork: new HeavyWork(),
       afterAccountDeletion: [],
       ...overrides,
     };

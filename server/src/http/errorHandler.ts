@@ -2,8 +2,8 @@ import type { ErrorReply } from '@spotting/core/wire/errors';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
-import { driverErrorOf } from '../db/driverError';
-import { accountUnknown, HttpError } from './httpError';
+import { driverErrorOf, isDatabaseUnavailable } from '../db/driverError';
+import { accountUnknown, HttpError, serverBusy } from './httpError';
 
 const CODE_OF_STATUS: Record<number, string> = {
   401: 'unauthorized',
@@ -29,6 +29,7 @@ export function asHttpError(error: FastifyError): HttpError {
     return new HttpError(400, 'invalid_request', issue.message ?? error.message, { field });
   }
   if (lostItsAccount(error)) return accountUnknown();
+  if (isDatabaseUnavailable(error)) return serverBusy();
   if (isUnstorable(error)) {
     return new HttpError(
       400,
@@ -45,6 +46,7 @@ export function asHttpError(error: FastifyError): HttpError {
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { statusCode, code, message, details } = asHttpError(error);
   if (code === 'server_error' || isUnstorable(error)) request.log.error(error);
+  else if (isDatabaseUnavailable(error)) request.log.warn(error);
   if (details.retryAfterSeconds) reply.header('retry-after', Math.ceil(details.retryAfterSeconds));
   const body: ErrorReply = { code, message, field: details.field };
   void reply.status(statusCode).type('application/json').send(JSON.stringify(body));

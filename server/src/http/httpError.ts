@@ -23,6 +23,15 @@ export const invalidField = (field: string, message: string) =>
 
 export const notFound = (message: string) => new HttpError(404, 'not_found', message);
 
+export const tooLarge = (advice: string) =>
+  new HttpError(413, 'too_large', `The request is too large. ${advice}`);
+
+/** The wait varies, so that those who were refused together do not come back together. */
+export const serverBusy = () =>
+  new HttpError(503, 'server_busy', 'The server is busy. Try again shortly.', {
+    retryAfterSeconds: 1 + Math.random() * 3,
+  });
+
 export function tooManyRequests(waitMs: number) {
   const minutes = Math.ceil(waitMs / 60_000);
   const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';

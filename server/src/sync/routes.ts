@@ -6,10 +6,14 @@ import {
   pushReplySchema,
   pushRequestSchema,
 } from '@spotting/core/wire/sync';
+import type { FastifyRequest } from 'fastify';
+import type { Readable } from 'node:stream';
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
 import { pullEntries } from './pull';
 import { pushEntries } from './push';
+import { PushShape } from './pushShape';
+import { readPush } from './readPush';
 
 const PUSH_LIMIT_BYTES = 16 * 1024 * 1024;
 
@@ -21,7 +25,18 @@ const describedRequestSchema = pushRequestSchema.extend({
     .max(MAX_ENTRIES_PER_CALL),
 });
 
+const holderOf = ({ account }: FastifyRequest) => `push ${account.id}`;
+
 export const syncRoutes: Routes = (app, context) => {
+  const { heavyWork } = context;
+  // A push stays bytes until its turn comes, and `readPush` checks it then.
+  app.removeContentTypeParser('application/json');
+  app.addContentTypeParser('application/json', (request: FastifyRequest, body: Readable) =>
+    heavyWork.receive(holderOf(request), body, {
+      maxBytes: PUSH_LIMIT_BYTES,
+      inspect: new PushShape().inspect,
+    }),
+  );
   // Entries were checked on the way in, so the reply schemas here only describe.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
 
@@ -29,14 +44,19 @@ export const syncRoutes: Routes = (app, context) => {
     '/sync',
     {
       config: { access: 'pro' },
-      bodyLimit: PUSH_LIMIT_BYTES,
+      validatorCompiler: () => () => true,
       schema: {
         summary: 'Upload entries',
         body: describedRequestSchema,
         response: { 200: pushReplySchema },
       },
     },
-    ({ account, body }) => pushEntries(context, account.id, body),
+    (request) => {
+      const body = request.body as unknown as Buffer | undefined;
+      return heavyWork.run(holderOf(request), body?.length ?? 0, () =>
+        pushEntries(context, request.account.id, readPush(body)),
+      );
+    },
   );
 
   app.get(

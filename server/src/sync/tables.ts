@@ -32,7 +32,7 @@ export const syncHeads = pgTable('sync_heads', {
   token: text().notNull(),
 });
 
-/** Every head that the account has had. A restored database lacks the later ones. */
+/** The last head of each run of the account's writes. A restored database lacks the later ones. */
 export const syncHistory = pgTable(
   'sync_history',
   { userId: ownerId(), seq: counter(), token: text().notNull() },
