@@ -3,7 +3,13 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = process.env.APP_ID ?? 'org.example.spottinglogbook';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 const NIGHT_NAVY = '#0d1527';
+
+// Google Play takes a whole number up to 2,100,000,000.
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER)) {
+  throw new Error('BUILD_NUMBER must be a whole number of at most 9 digits.');
+}
 
 // Google returns to an iPhone app by its client id, reversed. Its plugin fails without one.
 const googleScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
@@ -21,6 +27,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
@@ -34,6 +41,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     // Android's backup stops at 25 MB, which a few photos fill.
     allowBackup: false,
     adaptiveIcon: {
@@ -57,6 +65,9 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withLargeStorage',
+    // An app built with the iOS 27 SDK dies at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    'expo-background-task',
     '@react-native-community/datetimepicker',
     ...googleSignInPlugins,
     [
@@ -69,7 +80,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: 'Choose photos to add to your logbook entries.',
-        cameraPermission: false,
+        cameraPermission: 'Take a photo of an aircraft for its logbook entry.',
         microphonePermission: false,
       },
     ],
@@ -79,7 +90,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Your location is used only to centre the map.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never asked for, but App Store Connect refuses an app that links Core Motion without it.
+        motionUsagePermission: 'The map’s location library includes motion data. It is never read.',
       },
     ],
   ],

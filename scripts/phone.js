@@ -25,6 +25,12 @@ if (!address && !process.env.EXPO_PUBLIC_API_URL) {
 }
 const apiUrl = process.env.EXPO_PUBLIC_API_URL || `http://${address}:${port}`;
 console.log(`The phone will call ${apiUrl}. Set EXPO_PUBLIC_API_URL if it cannot reach that.`);
+console.log(`
+The stores' Expo Go runs only the newest SDK, and this app is on SDK 57:
+  1. Install Expo Go for SDK 57 from https://expo.dev/go.
+  2. For an iPhone, run "npx expo login" here, and sign in to the same account in Expo Go.
+  3. Scan the QR code below.
+`);
 
 const expo = spawn(process.execPath, [toolPath('expo'), 'start', ...process.argv.slice(2)], {
   cwd: inRoot('app'),
