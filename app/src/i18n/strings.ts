@@ -1,5 +1,6 @@
 import { auth } from './en/auth';
 import { badges } from './en/badges';
+import { batch } from './en/batch';
 import { common } from './en/common';
 import { fleets } from './en/fleets';
 import { editor } from './en/editor';
@@ -20,6 +21,7 @@ import { transfer } from './en/transfer';
 export const STRINGS = {
   ...auth,
   ...badges,
+  ...batch,
   ...common,
   ...fleets,
   ...editor,

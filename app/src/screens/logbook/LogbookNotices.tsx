@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import Notice from '../../components/status/Notice';
+import StoppedBatch from '../../components/status/StoppedBatch';
 import SyncProgressBar from '../../components/status/SyncProgressBar';
 import { t } from '../../i18n/t';
 import { useSyncStatus } from '../../store/syncStore';
@@ -16,6 +17,7 @@ export default function LogbookNotices({ onShowRefused }: { onShowRefused?: () =
   return (
     <View>
       <SyncProgressBar style={listLayout.notice} />
+      <StoppedBatch style={listLayout.notice} />
       {conflicts > 0 && (
         <Notice
           tone="accent"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/controls/IconButton';
 import LogButton from './LogButton';
@@ -8,8 +8,8 @@ import StateCard from '../../components/status/StateCard';
 import SyncGlance from './SyncGlance';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
-import type { EntryFilter } from '../../services/logbook/entrySearch';
 import { useLogbook } from '../../store/logbookStore';
+import { NO_FILTER, setFilter, useLogbookView } from '../../store/logbookViewStore';
 import { row, space } from '../../theme/tokens';
 import EmptyLogbook from './EmptyLogbook';
 import EntryList from './EntryList';
@@ -17,18 +17,17 @@ import LogbookFilters from './LogbookFilters';
 import LogbookNotices from './LogbookNotices';
 import { useRefusedCount } from './useRefusedCount';
 
-const NO_FILTER: EntryFilter = { query: '' };
-
 export default function LogbookScreen() {
   const navigation = useNavigation();
   const isEmpty = useLogbook(({ entries }) => entries.length === 0);
   const hasRefused = useRefusedCount() > 0;
   const isTextLarge = useIsTextLarge();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const filter = useLogbookView((view) => view.filter);
   // A filter that has outlived its entries would hide the next ones.
-  if (filter !== NO_FILTER && (isEmpty || (filter.refusedOnly && !hasRefused))) {
-    setFilter(NO_FILTER);
-  }
+  const isOutlived = isEmpty || (filter.refusedOnly && !hasRefused);
+  useEffect(() => {
+    if (isOutlived) setFilter(NO_FILTER);
+  }, [isOutlived, filter]);
 
   const showRefused = () => setFilter({ ...NO_FILTER, refusedOnly: true });
   const noMatches = (

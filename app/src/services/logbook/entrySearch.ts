@@ -14,6 +14,12 @@ export interface EntryFilter {
   query: string;
   kind?: EntryKind;
   airlineId?: string;
+  aircraftTypeCode?: string;
+  airportIcao?: string;
+  /** The first and last day, as YYYY-MM-DD. */
+  from?: string;
+  to?: string;
+  withPhotos?: boolean;
   refusedOnly?: boolean;
 }
 

@@ -1,5 +1,6 @@
 import { ENTRY_FIELD_NAMES } from '@spotting/core/entry/fields';
 import { parseJson } from '../../utils/parseJson';
+import { StoredBatch } from '../batch/storedBatch';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import type { LocalEntry } from './localEntry';
 
@@ -94,6 +95,7 @@ export class StoredLogbook {
   async erase(): Promise<void> {
     await this.storage.removeMany([this.positionKey]);
     await this.storage.removeMany(this.bucketKeys);
+    await new StoredBatch(this.storage, this.owner).erase();
   }
 
   private bucketKey(bucket: number): string {
