@@ -1,7 +1,7 @@
 import { entryOf, type Entry } from '@spotting/core/entry/entry';
 import { expect } from 'vitest';
 import { backupStateOf } from '../../app/src/services/logbook/localEntry';
-import { sayingOf } from './model';
+import { checkNothingVanished } from './checkNothingVanished';
 import type { SimulatedPhone } from './simulatedPhone';
 import type { World } from './world';
 
@@ -41,12 +41,9 @@ export async function checkConverged(world: World, userId: string) {
 
   for (const [id, modelled] of owned) {
     const entry = held[id];
-    expect(modelled.possibleWinners, `the latest edit of ${id} won`).toContain(sayingOf(entry));
-    const lost = world.phones.flatMap(({ open }) => open.logbook.get(id)?.lostEdits ?? []);
-    expect([entry, ...lost].map(sayingOf), `no edit of ${id} vanished`).toEqual(
-      expect.arrayContaining(modelled.unreplacedSayings),
-    );
-    expect(entry.photoIds.toSorted(), `the photos of ${id}`).toEqual([...modelled.photos].sort());
+    const records = world.phones.map(({ open }) => open.logbook.get(id)!);
+    world.log(`checking ${id.slice(0, 4)}`);
+    checkNothingVanished(modelled, entry, records);
 
     for (const photoId of entry.photoIds) {
       const bytes = world.photoBytes.get(photoId)!;

@@ -1,46 +1,80 @@
 import type { Entry } from '@spotting/core/entry/entry';
 
-/** What a version says. Every simulated edit writes notes of its own. */
-export const sayingOf = (entry: Entry) => (entry.deletedAt ? 'deleted' : entry.notes);
-
-const labelOf = (entry: Entry) => entry.revisions?.at(-1) ?? 'original';
-
-interface Save {
-  label: string;
-  saying: string | undefined;
+/** Something that a user said of an entry, and the stamp of the save that said it. */
+interface Saying<Value> {
+  value: Value;
   stamp: number;
 }
 
+const stampOf = (entry: Entry) => Date.parse(entry.updatedAt);
+
+function latestOf<Value>(sayings: Saying<Value>[]) {
+  const latest = Math.max(...sayings.map(({ stamp }) => stamp));
+  return sayings.filter(({ stamp }) => stamp === latest).map(({ value }) => value);
+}
+
+/** One thing about an entry that users decide, such as its notes. */
+class Decision<Value> {
+  readonly said: Saying<Value>[] = [];
+  /** What a user had in front of them when they said something else. */
+  private readonly replaced: Saying<Value>[] = [];
+
+  constructor(readonly valueIn: (version: Entry) => Value) {}
+
+  record(saved: Entry, seen: Entry[]) {
+    const value = this.valueIn(saved);
+    this.said.push({ value, stamp: stampOf(saved) });
+    for (const version of seen) {
+      const old = this.valueIn(version);
+      if (old !== value) this.replaced.push({ value: old, stamp: stampOf(version) });
+    }
+  }
+
+  /** With equal stamps, any one of them may win. */
+  get latest() {
+    return latestOf(this.said);
+  }
+
+  /** Each of these has to hold, or be on offer. Replacing a value replaces its earlier sayings. */
+  get unreplaced() {
+    return this.said
+      .filter(
+        ({ value, stamp }) =>
+          !this.replaced.some((one) => one.value === value && one.stamp >= stamp),
+      )
+      .map(({ value }) => value);
+  }
+}
+
+export type Decided = 'notes' | 'deleted' | 'cover';
+
 /** What users were told was saved of one entry. It knows nothing of merging or the protocol. */
 export class ModelEntry {
-  readonly saves: Save[] = [];
+  /** Every simulated edit of the fields writes notes of its own. */
+  readonly notes = new Decision((version) => version.notes);
+  readonly deleted = new Decision((version) => Boolean(version.deletedAt));
+  readonly cover = new Decision((version) => version.photoIds[0]);
   readonly photos = new Set<string>();
-  /** Versions that a user had in front of them when they saved another. */
-  private readonly replaced = new Set<string>();
+  /** The versions that somebody had in front of them when they deleted the entry. */
+  readonly knowinglyDeleted: Entry[] = [];
+  wasErased = false;
+  private readonly saves: Saying<{ version: Entry; decided: Decided[] }>[] = [];
 
   /** `owner` is an account id, or the name of the phone whose signed-out logbook holds it. */
   constructor(public owner: string) {}
 
-  recordSave(saved: Entry, seen: Entry[] = []) {
-    const label = labelOf(saved);
-    this.saves.push({ label, saying: sayingOf(saved), stamp: Date.parse(saved.updatedAt) });
-    for (const version of seen) if (labelOf(version) !== label) this.replaced.add(labelOf(version));
+  recordSave(saved: Entry, seen: Entry[], decided: Decided[]) {
+    this.saves.push({ value: { version: saved, decided }, stamp: stampOf(saved) });
+    for (const name of decided) this[name].record(saved, seen);
+    if (saved.deletedAt) this.knowinglyDeleted.push(...seen);
+    this.wasErased ||= Boolean(saved.erased);
   }
 
-  /** The latest save wins. With equal stamps, any one of them may. */
-  get possibleWinners() {
-    const latest = Math.max(...this.saves.map((save) => save.stamp));
-    return this.saves.filter((save) => save.stamp === latest).map((save) => save.saying);
+  hasSaveJustBefore(saved: Entry) {
+    return this.saves.some(({ stamp }) => [1, 2].includes(stampOf(saved) - stamp));
   }
 
-  /** Each of these has to be the entry, or be on offer as a lost edit. */
-  get unreplacedSayings() {
-    const replaced = this.saves.filter((save) => this.replaced.has(save.label));
-    // Two phones may save the same thing, as when both restore. Replacing the later replaces both.
-    return this.saves
-      .filter(
-        ({ saying, stamp }) => !replaced.some((one) => one.saying === saying && one.stamp >= stamp),
-      )
-      .map((save) => save.saying);
+  get latestSaves() {
+    return latestOf(this.saves);
   }
 }

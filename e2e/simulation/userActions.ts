@@ -1,9 +1,14 @@
-import { fieldsOf } from '@spotting/core/entry/entry';
+import { fieldsOf, type Entry } from '@spotting/core/entry/entry';
 import { expect } from 'vitest';
-import type { LocalEntry } from '../../app/src/services/logbook/localEntry';
+import { offersOf } from '../../app/src/services/logbook/conflictOffers';
+import {
+  hasConflict,
+  versionsOf,
+  type LocalEntry,
+} from '../../app/src/services/logbook/localEntry';
 import { sampleEntry, sampleJpeg } from '../../server/test/sampleEntries';
 import { DiskFault } from './faultyDisk';
-import { ModelEntry } from './model';
+import { ModelEntry, type Decided } from './model';
 import type { SimulatedPhone } from './simulatedPhone';
 import { clock, type World } from './world';
 
@@ -33,18 +38,29 @@ async function newPhotos(world: World, phone: SimulatedPhone, count: number) {
   return ids;
 }
 
-function record(world: World, phone: SimulatedPhone, id: string, seen: LocalEntry[] = []) {
+function record(
+  world: World,
+  phone: SimulatedPhone,
+  id: string,
+  seen: Entry[] = [],
+  decided: Decided[] = ['notes'],
+) {
   const entry = phone.open.logbook.get(id)!;
   const owner = phone.open.userId ?? phone.name;
   const modelled = world.model.get(id) ?? new ModelEntry(owner);
   world.model.set(id, modelled);
-  modelled.recordSave(entry, seen);
-  world.log(`  saved ${id.slice(0, 4)} ${entry.notes} ${entry.deletedAt ? 'deleted' : ''}`);
+  const followsAnother = modelled.hasSaveJustBefore(entry);
+  modelled.recordSave(entry, seen, decided);
+  const photos = entry.photoIds.map((photoId) => photoId.slice(0, 4));
+  world.log(
+    `  saved ${id.slice(0, 4)} ${entry.notes} ${entry.deletedAt ? 'deleted' : ''} [${photos}] at ${entry.updatedAt}`,
+  );
 
   const previous = Math.max(0, ...seen.map((version) => Date.parse(version.updatedAt)));
   const stamp = Date.parse(entry.updatedAt);
   expect(stamp, 'an edit is stamped after what it replaces').toBeGreaterThan(previous);
-  if (phone.knowsServerTime.has(phone.open.userId) && stamp !== previous + 1) {
+  // A stamp from a fast clock is only ever passed by a millisecond or two.
+  if (phone.knowsServerTime.has(phone.open.userId) && !followsAnother) {
     expect(Math.abs(stamp - clock.now), "stamps follow the server's clock").toBeLessThan(10_000);
   }
   return modelled;
@@ -97,32 +113,75 @@ export const editTwice: Action = async (world, phone) => {
   }
 };
 
-export const changePhotos: Action = async (world, phone) => {
-  const entry = chooseEntry(world, phone);
-  if (!entry || entry.deletedAt) return;
-  const removed = world.random.chance(0.4) ? entry.photoIds.slice(0, 1) : [];
-  const added = removed.length > 0 ? [] : await newPhotos(world, phone, 1);
-  const photoIds = [...added, ...entry.photoIds.slice(removed.length)];
-  if (!(await saved(phone.open.writer.edit(entry, fieldsOf(entry), photoIds)))) return;
-  const { photos } = record(world, phone, entry.id, [entry]);
+/** Adds a photo, removes one or picks another cover, in an editor that shows `opened`. */
+async function savePhotos(world: World, phone: SimulatedPhone, opened: LocalEntry | undefined) {
+  if (!opened || opened.deletedAt) return;
+  const { random } = world;
+  const removed = random.chance(0.25) ? opened.photoIds.slice(0, 1) : [];
+  const picked = random.chance(0.5) ? opened.photoIds.slice(removed.length + 1).slice(-1) : [];
+  const added = removed.length + picked.length > 0 ? [] : await newPhotos(world, phone, 1);
+  const kept = opened.photoIds.filter((id) => !removed.includes(id));
+  const before = phone.open.logbook.get(opened.id)!;
+  const photoIds = [...new Set([...picked, ...kept, ...added])];
+  if (!(await saved(phone.open.writer.edit(opened, fieldsOf(opened), photoIds)))) return;
+  const after = phone.open.logbook.get(opened.id)!;
+  expect(after.deletedAt, 'a saved entry is in the logbook').toBeUndefined();
+  if (after === before) return;
+
+  const isCover = picked.length > 0 && after.photoIds.includes(picked[0]);
+  if (isCover) expect(after.photoIds[0], 'the picked cover').toBe(picked[0]);
+  const { photos } = record(world, phone, opened.id, [opened], isCover ? ['cover'] : []);
   for (const id of added) photos.add(id);
   for (const id of removed) photos.delete(id);
-};
+}
+
+export const changePhotos: Action = (world, phone) =>
+  savePhotos(world, phone, chooseEntry(world, phone));
+
+/** The editor stays open while `meanwhile` happens, as with a draft that is kept. */
+export const editAround =
+  (meanwhile: Action): Action =>
+  async (world, phone) => {
+    const opened = chooseEntry(world, phone);
+    await meanwhile(world, phone);
+    if (phone.isReady) await world.random.pick([rewrite, savePhotos])(world, phone, opened);
+  };
 
 export const deleteOrRestore: Action = async (world, phone) => {
   const entry = chooseEntry(world, phone);
-  if (entry && (await saved(phone.open.writer.setDeleted([entry.id], !entry.deletedAt)))) {
-    record(world, phone, entry.id, [entry]);
+  if (!entry || entry.erased) return;
+  if (await saved(phone.open.writer.setDeleted([entry.id], !entry.deletedAt))) {
+    record(world, phone, entry.id, [entry], ['deleted']);
   }
 };
 
+export const deleteForGood: Action = async (world, phone) => {
+  const [entry] = phone.open.logbook.filter(({ deletedAt, erased }) => deletedAt && !erased);
+  if (!entry || !(await saved(phone.open.writer.erase([entry])))) return;
+  const { photos } = record(world, phone, entry.id, versionsOf(entry), ['notes', 'deleted']);
+  for (const id of entry.photoIds) photos.delete(id);
+};
+
 export const resolveConflict: Action = async (world, phone) => {
-  const [entry] = phone.open.logbook.filter(({ lostEdits }) => lostEdits);
+  const [entry] = phone.open.logbook.filter(hasConflict);
   if (!entry) return;
-  const offered = [entry, ...entry.lostEdits!] as LocalEntry[];
-  if (await saved(phone.open.writer.resolveConflict(entry, world.random.pick(offered)))) {
-    record(world, phone, entry.id, offered);
-  }
+  const offered = offersOf(entry);
+  const chosen = world.random.pick(offered);
+  let undo: () => Promise<void>;
+  const write = phone.open.writer.resolveConflict(entry, chosen).then((made) => (undo = made));
+  if (!(await saved(write))) return;
+  expect(hasConflict(phone.open.logbook.get(entry.id)!), 'the conflict is over').toBe(false);
+
+  const decided: Decided[] = ['notes', 'deleted'];
+  if (offered.some((version) => version.coverChoices) && entry.photoIds.length > 0)
+    decided.push('cover');
+  if (world.random.chance(0.3) && (await saved(undo!()))) {
+    const reopened = offersOf(phone.open.logbook.get(entry.id)!);
+    const shown = (versions: Entry[]) =>
+      versions.map((one) => [one.notes, !one.deletedAt, one.photoIds[0]]);
+    expect(shown(reopened), 'Undo brings the conflict back').toEqual(shown(offered));
+    record(world, phone, entry.id, [entry], decided);
+  } else record(world, phone, entry.id, offered, decided);
 };
 
 export const viewPhotos: Action = async (_, phone) => {
