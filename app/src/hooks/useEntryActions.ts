@@ -8,7 +8,9 @@ import type { LocalEntry } from '../services/logbook/localEntry';
 import { confirm } from '../store/dialogStore';
 import {
   deleteEntries,
+  eraseEntries,
   FreeLimitError,
+  getEntry,
   restoreEntry,
   resolveConflict,
   useLogbook,
@@ -32,23 +34,27 @@ export function useEntryActions() {
     if (wanted) navigation.navigate('Paywall');
   }
 
-  async function report(write: Promise<unknown>, success?: Toast): Promise<boolean> {
+  async function report<Result>(
+    write: Promise<Result>,
+    success?: (result: Result) => Toast,
+  ): Promise<boolean> {
     try {
-      await write;
+      const result = await write;
+      if (success) showToast(success(result));
+      return true;
     } catch (error) {
       if (error instanceof FreeLimitError) await offerPro();
       else showToast({ tone: 'error', message: t('logbook.writeFailed') });
       return false;
     }
-    if (success) showToast(success);
-    return true;
   }
 
   const restore = (entry: Entry) =>
-    report(restoreEntry(entry.id), {
-      tone: 'success',
-      message: t('deleted.restored', named(entry)),
-    });
+    report(restoreEntry(entry.id), () =>
+      getEntry(entry.id)?.erased
+        ? { tone: 'error', message: t('deleted.erased', { what: registrationOf(entry) }) }
+        : { message: t('deleted.restored', named(entry)) },
+    );
 
   /** Asks first, and resolves to whether the entry was deleted. */
   async function remove(entry: Entry): Promise<boolean> {
@@ -66,14 +72,28 @@ export function useEntryActions() {
       message: t('detail.deleted', named(entry)),
       action: hasRoom ? undo : undefined,
     };
-    return confirmed && report(deleteEntries([entry.id]), deleted);
+    return confirmed && report(deleteEntries([entry.id]), () => deleted);
   }
 
   const resolve = (entry: LocalEntry, chosen: Entry) =>
-    report(resolveConflict(entry, chosen), {
-      tone: 'success',
+    report(resolveConflict(entry, chosen), (undo) => ({
       message: t('conflicts.resolved', named(chosen)),
-    });
+      action: { label: t('common.undo'), onPress: () => void report(undo()) },
+    }));
 
-  return { remove, restore, resolve, retryBackup: () => report(retrySync()) };
+  /** Asks first. */
+  async function erase(entries: LocalEntry[]): Promise<void> {
+    const [only] = entries.length === 1 ? entries : [];
+    const what = only ? registrationOf(only) : t('common.entries', { count: entries.length });
+    const confirmed = await confirm({
+      title: t('deleted.eraseTitle', { what }),
+      message: t('deleted.eraseHint'),
+      confirmLabel: t('deleted.erase'),
+      destructive: true,
+    });
+    if (confirmed)
+      await report(eraseEntries(entries), () => ({ message: t('deleted.erased', { what }) }));
+  }
+
+  return { remove, restore, erase, resolve, retryBackup: () => report(retrySync()) };
 }

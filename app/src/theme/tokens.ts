@@ -56,3 +56,6 @@ export const centered = {
   alignItems: 'center',
   justifyContent: 'center',
 } as const satisfies ViewStyle;
+
+/** Two taps this close in time and place are one double tap. */
+export const DOUBLE_TAP = { withinMs: 450, radius: 24 };

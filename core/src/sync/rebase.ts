@@ -1,4 +1,4 @@
-import { fieldsOf, type Entry } from '../entry/entry';
+import type { Entry } from '../entry/entry';
 import { ENTRY_FIELD_NAMES, type EntryFields, type FieldName } from '../entry/fields';
 import { coverPickedIn } from './cover';
 import type { Edit } from './edit';
@@ -13,8 +13,11 @@ export const withPartner = (name: FieldName): FieldName[] =>
   TOGETHER.find((names) => names.includes(name)) ?? [name];
 
 /** `base`, with the named fields as `source` has them. */
-export const withFieldsOf = (base: EntryFields, source: EntryFields, names: FieldName[]) =>
-  fieldsOf({ ...base, ...Object.fromEntries(names.map((name) => [name, source[name]])) });
+export const withFieldsOf = <Base extends EntryFields>(
+  base: Base,
+  source: EntryFields,
+  names: FieldName[],
+): Base => ({ ...base, ...Object.fromEntries(names.map((name) => [name, source[name]])) });
 
 const differences = (a: EntryFields, b: EntryFields) =>
   ENTRY_FIELD_NAMES.filter((name) => withPartner(name).some((one) => a[one] !== b[one]));

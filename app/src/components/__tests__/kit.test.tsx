@@ -100,3 +100,24 @@ it('offers Retry after a crash', () => {
   expect(screen.getByText('Mended')).toBeOnTheScreen();
   logged.mockRestore();
 });
+
+it('acts once on a double tap, whatever has come under the finger', () => {
+  const [first, second] = [jest.fn(), jest.fn()];
+  renderWithProviders(
+    <>
+      <Button label="Save" onPress={first} />
+      <Button label="Delete" onPress={second} />
+    </>,
+  );
+  const tap = (name: string, timestamp: number, pageX = 100) =>
+    fireEvent.press(screen.getByRole('button', { name }), {
+      nativeEvent: { pageX, pageY: 700, timestamp },
+    });
+  tap('Save', 1000);
+  tap('Save', 1150);
+  tap('Delete', 1300, 108);
+  expect([first.mock.calls.length, second.mock.calls.length]).toEqual([1, 0]);
+  tap('Delete', 1350, 250);
+  tap('Delete', 2000, 250);
+  expect(second).toHaveBeenCalledTimes(2);
+});

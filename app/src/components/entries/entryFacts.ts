@@ -65,26 +65,10 @@ export const FACTS: Record<Exclude<FieldName, 'dateOnly'>, Describe> = {
   notes: stated('notes'),
 };
 
-const { kind, registrationRaw, ...DETAILS } = FACTS;
+const HEADING: string[] = ['kind', 'registrationRaw'] satisfies FieldName[];
 
 /** Every field but the kind and registration. The list is the same for every entry. */
 export const factsOf = (entry: Entry): Fact[] =>
-  Object.values(DETAILS).map((describe) => describe(entry));
-
-const comparedFacts = (version: Entry): Fact[] => [
-  {
-    label: t('conflicts.status'),
-    value: t(version.deletedAt ? 'conflicts.isDeleted' : 'conflicts.isKept'),
-  },
-  kind(version),
-  registrationRaw(version),
-  ...factsOf(version),
-];
-
-/** For each version, the facts on which the versions do not all agree. */
-export function differingFacts(versions: readonly Entry[]): Fact[][] {
-  const lists = versions.map(comparedFacts);
-  return lists.map((facts) =>
-    facts.filter(({ value }, at) => lists.some((other) => other[at]?.value !== value)),
+  Object.entries(FACTS).flatMap(([name, describe]) =>
+    HEADING.includes(name) ? [] : describe(entry),
   );
-}

@@ -6,6 +6,7 @@ import { t } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
 import { column, radius, row, space } from '../../theme/tokens';
 import AppText from '../basics/AppText';
+import { acceptTap } from '../controls/doubleTap';
 import IconButton from '../controls/IconButton';
 import ModalLayer from './ModalLayer';
 
@@ -29,7 +30,12 @@ export default function Sheet({ visible, title, onClose, scroll = true, children
   return (
     <ModalLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => acceptTap(event) && onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           style={[
             styles.sheet,

@@ -71,6 +71,7 @@ export default function PhotoViewer({ photoIds, startIndex, onClose, renderActio
         {photoId && renderActions?.(photoId)}
         <View style={styles.bar}>
           <IconButton
+            repeats
             icon="chevron-left"
             color="onPhoto"
             label={t('photoView.previous')}
@@ -81,6 +82,7 @@ export default function PhotoViewer({ photoIds, startIndex, onClose, renderActio
             {positionOf(index)}
           </AppText>
           <IconButton
+            repeats
             icon="chevron-right"
             color="onPhoto"
             label={t('photoView.next')}

@@ -13,7 +13,7 @@ interface Props {
 
 export default function MapButton({ place, ...button }: Props) {
   const bottom = space.xl + place * (size.touch + space.sm);
-  return <IconButton {...button} style={[useStyles().button, { bottom }]} />;
+  return <IconButton repeats {...button} style={[useStyles().button, { bottom }]} />;
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ComponentType } from 'react';
+import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import LogButton from '../logbook/LogButton';
@@ -17,10 +17,19 @@ interface Props {
   /** Called again after every change to the logbook. */
   getEntries: () => LocalEntry[];
   card: ComponentType<{ entry: LocalEntry }>;
+  /** For the header, while there are several entries. */
+  actionOnAll?: (entries: LocalEntry[]) => ReactNode;
 }
 
 /** A screen that lists some of the logbook's records, a card each. */
-export default function CardListScreen({ title, hint, empty, getEntries, card: Card }: Props) {
+export default function CardListScreen({
+  title,
+  hint,
+  empty,
+  getEntries,
+  card: Card,
+  actionOnAll,
+}: Props) {
   const logbook = useLogbook();
   const entries = useMemo(
     () => (logbook.phase === 'ready' ? getEntries() : []),
@@ -29,7 +38,7 @@ export default function CardListScreen({ title, hint, empty, getEntries, card: C
   const [limit, setLimit] = useState(FIRST_WINDOW);
   const shown = useMemo(() => entries.slice(0, limit), [entries, limit]);
   return (
-    <Screen title={title} scroll={false}>
+    <Screen title={title} scroll={false} actions={entries.length > 1 && actionOnAll?.(entries)}>
       <FlashList
         data={shown}
         keyExtractor={({ id }) => id}

@@ -21,7 +21,7 @@ function timeLeft(entry: LocalEntry, now = Date.now()): string {
 
 export default function DeletedEntryCard({ entry }: { entry: LocalEntry }) {
   const registration = useRegistration(entry);
-  const { restore } = useEntryActions();
+  const { restore, erase } = useEntryActions();
   return (
     <Card style={styles.card}>
       <EntrySummary entry={entry} />
@@ -29,6 +29,12 @@ export default function DeletedEntryCard({ entry }: { entry: LocalEntry }) {
         <AppText variant="small" color="muted" style={styles.timeLeft}>
           {timeLeft(entry)}
         </AppText>
+        <Button
+          variant="plain"
+          label={t('deleted.erase')}
+          aria-label={t('deleted.eraseNamed', { registration })}
+          onPress={() => void erase([entry])}
+        />
         <Button
           variant="plain"
           icon="undo"
@@ -43,6 +49,6 @@ export default function DeletedEntryCard({ entry }: { entry: LocalEntry }) {
 
 const styles = StyleSheet.create({
   card: { padding: space.md, paddingBottom: space.xs },
-  footer: { ...row, gap: space.sm },
-  timeLeft: { flex: 1 },
+  footer: { ...row, flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.xs },
+  timeLeft: { flexGrow: 1 },
 });

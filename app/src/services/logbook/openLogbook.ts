@@ -3,6 +3,7 @@ import { createApiClient, type ApiClientOptions } from '../../api/client';
 import type { Connection } from '../../api/connection';
 import { photosApi } from '../../api/photos';
 import { syncApi } from '../../api/sync';
+import { reportFailure } from '../diagnostics/reportFailure';
 import { cleanUpPhotoFiles } from '../photos/photoCleanup';
 import type { PhotoFileStore } from '../photos/photoFileStore';
 import { createPhotoLoader, type PhotoLoader } from '../photos/photoLoader';
@@ -11,6 +12,7 @@ import { Outbox } from '../sync/outbox';
 import { SyncEngine, type SyncAccess, type SyncActivity } from '../sync/syncEngine';
 import { syncStatusOf, type SyncStatus } from '../sync/syncStatus';
 import { EntryWriter } from './entryWriter';
+import { expireDeleted } from './expireDeleted';
 import { Logbook, SIGNED_OUT_OWNER } from './logbook';
 import { LogbookIndex } from './logbookIndex';
 import { moveEntries } from './moveEntries';
@@ -44,7 +46,10 @@ export async function openLogbook(host: LogbookHost, userId?: string): Promise<O
   const { storage, photoFiles, now } = host;
   const logbook = await Logbook.open(storage, userId ?? SIGNED_OUT_OWNER);
   if (userId) await moveEntries(await Logbook.open(storage, SIGNED_OUT_OWNER), logbook);
-  cleanUpPhotoFiles(logbook, photoFiles, now());
+  cleanUpPhotoFiles(logbook, photoFiles);
+  expireDeleted(logbook, photoFiles, now() + (logbook.position.clockOffsetMs ?? 0)).catch(
+    (error: unknown) => reportFailure('expiring deleted entries', error),
+  );
 
   // Bound to this account: work still under way after a switch must never get the next one's token.
   const own = () => {
