@@ -9,7 +9,7 @@ import { whenOf, type When } from '../../services/editor/draft';
 import { clockAt, withDate } from '../../services/editor/draftTime';
 import { row, space } from '../../theme/tokens';
 import { airportShortLabel } from '../../utils/referenceNames';
-import ClockField from './ClockField';
+import ClockField from '../../components/fields/ClockField';
 import { useEditor, useEditorState } from './editorContext';
 
 const TICK_MS = 10_000;

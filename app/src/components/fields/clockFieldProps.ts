@@ -1,4 +1,4 @@
-import type { FieldProps } from '../../components/fields/Field';
+import type { FieldProps } from './Field';
 
 /** A date (YYYY-MM-DD) or a time (HH:mm) as a calendar or clock shows it, in no time zone. */
 export interface ClockFieldProps extends FieldProps {

@@ -1,7 +1,7 @@
 import type { CSSProperties } from 'react';
 import { View } from 'react-native';
-import Field, { useFieldStyles } from '../../components/fields/Field';
-import IconButton from '../../components/controls/IconButton';
+import Field, { useFieldStyles } from './Field';
+import IconButton from '../controls/IconButton';
 import { t } from '../../i18n/t';
 import { usePalette, useScheme } from '../../theme/themedStyles';
 import { size, space } from '../../theme/tokens';

@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
-import Button from '../../components/controls/Button';
-import PickerField from '../../components/fields/PickerField';
-import Sheet from '../../components/overlays/Sheet';
+import Button from '../controls/Button';
+import PickerField from './PickerField';
+import Sheet from '../overlays/Sheet';
 import { t } from '../../i18n/t';
 import { useScheme } from '../../theme/themedStyles';
 import { formatDate } from '../../utils/formatDate';
