@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { everydayName } from '@spotting/core/reference/everydayName';
 import type { PackedTable } from '@spotting/core/reference/packedTable';
 import { listIn, packTable, readSource } from './packTable';
 
@@ -23,14 +24,20 @@ interface Draft {
 const [CURRENT, ACTIVE_IN_OPENFLIGHTS, DEFUNCT] = [10_000, 10_001, 10_002];
 
 const readAirlines = (file: string) =>
-  (JSON.parse(readFileSync(file, 'utf8')) as SourceAirline[]).filter(
-    ({ icao }) => /^[A-Z]{3}$/.test(icao) && icao !== 'ZZZ',
-  );
+  (JSON.parse(readFileSync(file, 'utf8')) as SourceAirline[])
+    .filter(({ icao }) => /^[A-Z]{3}$/.test(icao) && icao !== 'ZZZ')
+    .map((row) => ({ ...row, name: everydayName(row.name) }));
 // A starred code is shared with another airline, so it does not name this one.
 const iataOf = ({ iata }: SourceAirline) => (/^[A-Z0-9]{2}$/.test(iata) ? iata : '');
 // Some rows of OpenFlights have a call sign where the country belongs.
 const countryOf = ({ country = '' }: SourceAirline) => (/[a-z]/.test(country) ? country : '');
 const firstWord = (name: string) => name.toLowerCase().split(/\W/)[0];
+
+/** Photo sites file armed forces under their country: "Germany - Air Force". */
+function byCountry(name: string, country: string): string[] {
+  const [service] = /Air (?:and Space )?Force|Navy|Army/.exec(name) ?? [];
+  return service ? [`${country} ${service.replace('and Space ', '')}`] : [];
+}
 
 export function buildAirlines(unpack: (spec: string) => string): PackedTable {
   const drafts = new Map<string, Draft>();
@@ -46,9 +53,11 @@ export function buildAirlines(unpack: (spec: string) => string): PackedTable {
     const older = drafts.get(row.icao);
     // Codes are reissued, and the older holder's country would then be wrong.
     const same = older && firstWord(older.name) === firstWord(row.name) ? older : undefined;
+    // This source cuts names short at a hyphen: "Volga" for Volga-Dnepr, "Joint" for a joint-stock firm.
+    if (row.name === 'Joint' && older) continue;
     drafts.set(row.icao, {
       iata: iataOf(row),
-      name: row.name,
+      name: same?.name.startsWith(`${row.name}-`) ? same.name : row.name,
       country: same?.country ?? '',
       otherNames: same ? [same.name] : [],
       standing: CURRENT,
@@ -57,7 +66,13 @@ export function buildAirlines(unpack: (spec: string) => string): PackedTable {
 
   const listed = readSource('airlines');
   listed.forEach(([id = '', iata = '', name = '', country = '', typed], standing) =>
-    drafts.set(id, { iata, name, country, otherNames: listIn(typed), standing }),
+    drafts.set(id, {
+      iata,
+      name,
+      country,
+      otherNames: [...listIn(typed), ...byCountry(name, country)],
+      standing,
+    }),
   );
 
   const records = [...drafts]
@@ -69,4 +84,15 @@ export function buildAirlines(unpack: (spec: string) => string): PackedTable {
       texts: [],
     }));
   return packTable(records, listed.length);
+}
+
+/** Keyed by name, which is all that an entry keeps of them. */
+export function buildNamedOperators(): PackedTable {
+  const records = readSource('namedOperators').map(([name = '', country = '', typed]) => ({
+    code: name,
+    cells: [country],
+    keys: listIn(typed),
+    texts: [],
+  }));
+  return packTable(records, records.length);
 }

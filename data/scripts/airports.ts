@@ -98,6 +98,19 @@ function bySize(a: Draft, b: Draft): number {
   );
 }
 
+/** The airports of a list in data/sources, in its order, with the names that it gives each. */
+function namesIn(source: string, airports: Draft[]): Map<Draft, string[]> {
+  const names = new Map<Draft, string[]>();
+  for (const [codes = '', typed] of readSource(source)) {
+    for (const code of codes.split(/\s+/)) {
+      const draft = airports.find(({ icao, iata }) => icao === code || iata === code);
+      if (!draft) throw new Error(`${source} lists ${code}, which no source has.`);
+      names.set(draft, [...(names.get(draft) ?? []), ...listIn(typed)]);
+    }
+  }
+  return names;
+}
+
 export async function buildAirports(
   unpack: (spec: string) => string,
 ): Promise<PackedTable & { timeZones: string[] }> {
@@ -115,14 +128,8 @@ export async function buildAirports(
   }
 
   const sorted = [...drafts.values()].sort(bySize);
-  const shortNames = new Map<Draft, string[]>();
-  for (const [codes = '', typed] of readSource('busiestAirports')) {
-    for (const code of codes.split(/\s+/)) {
-      const draft = drafts.get(code) ?? sorted.find(({ iata }) => iata === code);
-      if (!draft) throw new Error(`busiestAirports lists ${code}, which no source has.`);
-      shortNames.set(draft, listIn(typed));
-    }
-  }
+  const shortNames = namesIn('busiestAirports', sorted);
+  const knownNames = namesIn('airportNames', sorted);
 
   const timeZones: string[] = [];
   const records = [...new Set([...shortNames.keys(), ...sorted])].map((draft) => {
@@ -133,7 +140,7 @@ export async function buildAirports(
     return {
       code: icao,
       cells: [iata ?? '', name, city, country, ...position, timeZones.indexOf(zone)],
-      keys: [iata ?? '', drafts.has(otherIcao) ? '' : otherIcao],
+      keys: [iata ?? '', drafts.has(otherIcao) ? '' : otherIcao, ...(knownNames.get(draft) ?? [])],
       texts: [name, city, otherName, ...(shortNames.get(draft) ?? [])],
     };
   });

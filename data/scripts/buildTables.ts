@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildAircraftTypes } from './aircraftTypes';
-import { buildAirlines } from './airlines';
+import { buildAirlines, buildNamedOperators } from './airlines';
 import { buildAirports } from './airports';
 import { writeTable } from './packTable';
 
@@ -21,6 +21,7 @@ function unpack(spec: string): string {
 try {
   writeTable('aircraftTypes', buildAircraftTypes());
   writeTable('airlines', buildAirlines(unpack));
+  writeTable('namedOperators', buildNamedOperators());
   writeTable('airports', await buildAirports(unpack));
 } finally {
   rmSync(scratch, { recursive: true });

@@ -15,6 +15,8 @@ export interface Table<Row> {
   get(code: string): Row | undefined;
   all(): Row[];
   search: Search<Row>;
+  indexLineOf(code: string): string | undefined;
+  isWellKnown(code: string): boolean;
 }
 
 function findRow(rows: string, code: string): string[] | undefined {
@@ -47,15 +49,18 @@ export function openTable<Row>(
     return known.get(code);
   }
 
+  const positionOf = (code: string) => parseInt(findRow(rows, code)?.[1] ?? '', POSITION_RADIX);
+
   function indexLineOf(code: string): string | undefined {
-    const position = findRow(rows, code)?.[1];
-    if (position === undefined) return undefined;
-    const start = parseInt(position, POSITION_RADIX);
+    const start = positionOf(code);
+    if (Number.isNaN(start)) return undefined;
     return index.lines.slice(start, index.lines.indexOf('\n', start));
   }
 
   return {
     get,
+    indexLineOf,
+    isWellKnown: (code) => positionOf(code) < index.prominentEnd,
     all: () =>
       rows
         .trimEnd()

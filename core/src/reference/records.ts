@@ -22,6 +22,12 @@ export interface Airline {
   country: string;
 }
 
+/** An operator or a brand with no ICAO code, which an entry holds as its `operatorName`. */
+export interface NamedOperator {
+  name: string;
+  country: string;
+}
+
 export interface AircraftType {
   /** ICAO designator. */
   code: string;

@@ -1,5 +1,6 @@
 import { foldText } from '../text/foldText';
 import type { SearchOptions } from './catalog';
+import { namesWithin } from './namesWithin';
 
 /*
  * A search index is one string, built ahead of time, with a line for each record, biggest first:
@@ -93,6 +94,7 @@ export function searchIndex(
   };
 
   const words = wordsOf(query.slice(0, MAX_QUERY_LENGTH));
+  if (match === 'within') return namesWithin(lines, words).slice(0, limit);
   if (words.length > 0) {
     collectWords(words);
     const telling = withoutFiller(words);

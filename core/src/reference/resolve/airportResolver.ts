@@ -11,6 +11,7 @@ const BETWEEN_PARTS = /[/,()]| [-\u2013] /;
 const ANYWHERE = /^(?:farm|field|strip|home|city|town|park|base|regional|county)?$/i;
 
 const essence = (name: string) => withoutFiller(wordsOf(name)).join(' ');
+const cityOf = ({ city }: Airport) => essence(city.split(/[,(]/)[0] ?? '');
 
 export function createAirportResolver(catalog: Catalog) {
   function byCode(text: string): Resolved | undefined {
@@ -26,9 +27,19 @@ export function createAirportResolver(catalog: Catalog) {
     const wanted = essence(text);
     if (ANYWHERE.test(wanted)) return undefined;
     const isNamed = ({ name }: Airport) => essence(name) === wanted;
-    const isInCity = ({ city }: Airport) => essence(city.split(/[,(]/)[0] ?? '') === wanted;
+    const isInCity = (airport: Airport) => cityOf(airport) === wanted;
+    // York is not New York, though Frankfurt is Frankfurt am Main.
+    const isInOtherCity = (airport: Airport) => cityOf(airport).endsWith(` ${wanted}`);
 
-    const famous = catalog.searchAirports(text, { match: 'words', wellKnown: true });
+    // An island or a former name. A code in lower case is left to the caller.
+    const [known, rival] = catalog
+      .searchAirports(text, { match: 'exact' })
+      .filter(({ icao, iata }) => ![icao, iata].includes(text.toUpperCase()));
+    if (known) return { code: known.icao, isGuess: rival !== undefined };
+
+    const famous = catalog
+      .searchAirports(text, { match: 'words', wellKnown: true })
+      .filter((airport) => !isInOtherCity(airport));
     if (famous[0]) {
       const airport = famous.find(isNamed) ?? famous[0];
       // A city's name has moved to its new airport along with the code.
@@ -39,7 +50,8 @@ export function createAirportResolver(catalog: Catalog) {
     const found = catalog.searchAirports(text, { match: 'words' });
     const alike = found.filter((airport) => isNamed(airport) || isInCity(airport));
     const airport = alike[0] ?? (found.length === 1 && found[0]?.iata ? found[0] : undefined);
-    return airport && { code: airport.icao, isGuess: alike.length > 1 };
+    // The one field that is called York may well not be the writer's York.
+    return airport && { code: airport.icao, isGuess: found.length > 1 };
   }
 
   return (text: string): Resolved | undefined => {

@@ -1,4 +1,4 @@
-import type { Catalog } from '../catalog';
+import type { Catalog, SearchOptions } from '../catalog';
 import { UNLISTED } from '../records';
 import { nameAndCodes } from './resolved';
 
@@ -9,41 +9,54 @@ export interface TypeCandidates {
 }
 
 const WING_TIPS = /\(?\b(?:wl|sl|winglets|sharklets)\b\)?/gi;
+const IN_BRACKETS = /\(.*?\)/g;
 // Spotters write the customer's or engine's variant: 737-8AS, 777-36N(ER), A321-251NX.
-const VARIANT = /(7[0-8]7|A3[0-8]\d)[- ](10(?=\d\d)|\d)[0-9A-Z]{2}(?!\d)[ (/]?(ER|LR|N(?!G))?/i;
+const BOEING = /(7[0-8]7)[- ](\d)[0-9A-Z]{2}(?!\d)[ (/F]*(ER|LR)?/i;
+const AIRBUS = /(?:\bA|Airbus )[- ]?(3[0-8]\d|220)([BCF][24])?[- ](10|\d)\d\d(?!\d) ?(N)?/i;
+const DASH_8 = /(?:DHC|Dash)[- ]?8[- ]Q?([1-4])\d\d/i;
 const FREIGHTER_777 = /777-F/i;
-const MAX_WORDS_DROPPED = 3;
 
+/** The names of the series that a variant belongs to, the most exact first. */
 function seriesNames(name: string): string[] {
   if (FREIGHTER_777.test(name)) return ['777F'];
-  const [, family, series, suffix = ''] = VARIANT.exec(name) ?? [];
-  return family ? [`${family}-${series}00${suffix}`, `${family}-${series}00`] : [];
+  const [, boeing, series, range = ''] = BOEING.exec(name) ?? [];
+  if (boeing) return [`${boeing}-${series}00${range}`, `${boeing}-${series}00`];
+  const [, airbus, mark = '', hundreds, neo = ''] = AIRBUS.exec(name) ?? [];
+  if (airbus) {
+    const model = `A${airbus}-${hundreds}00`;
+    return [neo && `A${airbus}neo`, model, `A${airbus}${mark}`];
+  }
+  const [, dash8] = DASH_8.exec(name) ?? [];
+  return dash8 ? [`Dash 8-${dash8}00`] : [];
 }
 
 export function createTypeResolver(catalog: Catalog) {
-  const search = (name: string, match: 'exact' | 'words') =>
+  const search = (name: string, match: SearchOptions['match']) =>
     catalog.searchAircraftTypes(name, { match }).map((type) => type.code);
+
+  function byExactName(name: string): TypeCandidates | undefined {
+    if (catalog.aircraftType(name.toUpperCase())) return { codes: [name.toUpperCase()] };
+    // A name that types share, such as "A300", most likely means the commonest.
+    const [code, rival] = search(name, 'exact');
+    return code ? { codes: [code], isGuess: rival !== undefined } : undefined;
+  }
 
   return (text: string): TypeCandidates => {
     if (text === UNLISTED) return { codes: [UNLISTED] };
     const plain = text.replace(WING_TIPS, '').trim();
-    const { name, codes } = nameAndCodes(plain);
-    const designator = codes.find((code) => catalog.aircraftType(code));
+    const designator = nameAndCodes(plain).codes.find((code) => catalog.aircraftType(code));
     if (designator) return { codes: [designator] };
 
-    for (const exactName of [plain, ...seriesNames(plain), name]) {
-      const [code] = search(exactName, 'exact');
-      if (code) return { codes: [code] };
+    const name = plain.replace(IN_BRACKETS, '').trim();
+    for (const exactName of new Set([plain, ...seriesNames(plain), name])) {
+      const found = byExactName(exactName);
+      if (found) return found;
     }
-    // Such as "Piper PA-28-161 Warrior II": the model number matters, the last words less so.
-    const words = name.split(' ');
-    for (let dropped = 0; dropped <= MAX_WORDS_DROPPED; dropped++) {
-      const shorter = words.slice(0, Math.max(0, words.length - dropped)).join(' ');
-      const exact = search(shorter, 'exact');
-      const isSpecific = dropped === 0 || /\d/.test(shorter);
-      const found = exact.length > 0 || !isSpecific ? exact.slice(0, 1) : search(shorter, 'words');
-      if (found.length > 0) return { codes: found, isGuess: dropped > 0 || !/\d/.test(shorter) };
+    const alike = search(name, 'words');
+    const [closest] = alike.length === 1 ? [] : search(plain, 'within');
+    if (closest && (alike.length === 0 || alike.includes(closest))) {
+      return { codes: [closest], isGuess: true };
     }
-    return { codes: [] };
+    return { codes: alike, isGuess: alike.length > 0 && !/\d/.test(name) };
   };
 }
