@@ -4,11 +4,13 @@ import type { Stores } from './billing/store';
 import type { Database } from './db/database';
 import type { HeavyWork } from './http/heavyWork';
 import type { SendMail } from './mail';
+import type { FileStore } from './photos/fileStore';
 import type { Settings } from './settings';
 
 /** What every feature is handed. */
 export interface Context {
   db: Database;
+  files: FileStore;
   settings: Settings;
   log: FastifyBaseLogger;
   /** The clock. Tests move it. */

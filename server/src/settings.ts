@@ -42,6 +42,8 @@ const environmentSchema = z.object({
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY: z.string().optional(),
   S3_SECRET_KEY: z.string().optional(),
+  ENTRY_QUOTA_MB: z.coerce.number('must be a number').positive().default(500),
+  PHOTO_QUOTA_GB: z.coerce.number('must be a number').positive().default(200),
   ...liveSettings,
 });
 
@@ -52,6 +54,9 @@ const REQUIRED_IN_PRODUCTION: Partial<Record<keyof Environment, string>> = {
   DATABASE_URL: 'the postgres:// address of the database',
   TOKEN_SECRET: `at least ${MIN_SECRET_LENGTH} random characters that sign session tokens`,
 };
+
+const NO_PLACE_FOR_PHOTOS =
+  'Production needs S3_BUCKET or DATA_DIR: a bucket for photos, or a folder that is kept and that every copy shares.';
 
 /** Settings that are of no use without each other. */
 const SET_TOGETHER: (keyof Environment)[][] = [
@@ -77,6 +82,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     ...Object.entries(isProduction ? REQUIRED_IN_PRODUCTION : {})
       .filter(([name]) => !given[name])
       .map(([name, meaning]) => `Production needs ${name}: ${meaning}.`),
+    ...(isProduction && !given.S3_BUCKET && !given.DATA_DIR ? [NO_PLACE_FOR_PHOTOS] : []),
     ...SET_TOGETHER.flatMap((names) => {
       const present = names.find((name) => given[name]);
       const missing = present ? names.filter((name) => !given[name]) : [];

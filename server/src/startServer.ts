@@ -13,6 +13,7 @@ import { HeavyWork } from './http/heavyWork';
 import type { App } from './http/routes';
 import { createLogger } from './logger';
 import { createMailer } from './mail';
+import { openFileStore } from './photos/openFileStore';
 import type { Settings } from './settings';
 import { StartupError } from './startupError';
 
@@ -62,6 +63,7 @@ export async function startServer(
   try {
     const context: Context = {
       db,
+      files: await openFileStore(settings),
       settings,
       log,
       now: () => new Date(),

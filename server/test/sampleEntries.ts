@@ -34,3 +34,11 @@ export function photoForm(fields: Record<string, string>, file: Buffer) {
   form.append('file', new Blob([file], { type: 'image/jpeg' }), 'photo.jpg');
   return form;
 }
+
+/** A JPEG that does not compress, of about 0.7 bytes a pixel. */
+export function noisyJpeg(width: number, height: number) {
+  const noise = { type: 'gaussian', mean: 128, sigma: 40 } as const;
+  return sharp({ create: { width, height, channels: 3, background: 'black', noise } })
+    .jpeg({ quality: 90 })
+    .toBuffer();
+}

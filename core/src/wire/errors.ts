@@ -13,3 +13,5 @@ export type ErrorReply = z.infer<typeof errorReplySchema>;
 export const PRO_REQUIRED = 'pro_required';
 /** 401: the token is sound, but this server has no such account. */
 export const ACCOUNT_UNKNOWN = 'account_unknown';
+/** 403: the account has no room for this photo. */
+export const QUOTA_EXCEEDED = 'quota_exceeded';

@@ -40,10 +40,14 @@ export const historyFields = {
   serverTime: z.number().describe('Milliseconds since 1970.'),
 };
 
+const missingPhotoIds = z
+  .array(z.string())
+  .describe('The photos of these entries that the server does not have.');
+
 export const pushReplySchema = z.object({
   results: z.array(pushResultSchema),
   cursor: z.string().optional().describe('Present when there is nothing else to pull.'),
-  missingPhotoIds: z.array(z.string()),
+  missingPhotoIds,
   ...historyFields,
 });
 
@@ -52,6 +56,7 @@ export const pullReplySchema = z.object({
   cursor: z.string(),
   hasMore: z.boolean(),
   remaining: z.number().describe('At most this many entries follow this page.'),
+  missingPhotoIds: missingPhotoIds.optional(),
   ...historyFields,
 });
 

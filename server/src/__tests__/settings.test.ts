@@ -21,3 +21,10 @@ test.each([
 ])('%j is explained', (variables, message) => {
   expect(() => readSettings(variables)).toThrow(message);
 });
+
+test('production must be told where photos go', () => {
+  const start = (more: object) => () => readSettings({ NODE_ENV: 'production', ...more });
+  expect(start({})).toThrow('Production needs S3_BUCKET or DATA_DIR');
+  expect(start({ DATA_DIR: '/srv/spotting' })).not.toThrow('Production needs S3_BUCKET');
+  expect(start({ S3_BUCKET: 'photos' })).not.toThrow('Production needs S3_BUCKET');
+});

@@ -1,10 +1,13 @@
 import type { Entry } from '@spotting/core/entry/entry';
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, not, sql } from 'drizzle-orm';
 import { uuidArray } from '../db/arrays';
 import type { Database } from '../db/database';
 import { photos } from './tables';
 
-const among = (userId: string, ids: string[]) =>
+/** A photo released then goes at the next sweep. */
+const LONG_AGO = new Date(0);
+
+export const among = (userId: string, ids: string[]) =>
   and(eq(photos.userId, userId), sql`${photos.id} = any(${uuidArray(ids)})`);
 
 export async function findPhoto(db: Database, userId: string, id: string) {
@@ -13,6 +16,14 @@ export async function findPhoto(db: Database, userId: string, id: string) {
     .from(photos)
     .where(and(eq(photos.userId, userId), eq(photos.id, id)));
   return row;
+}
+
+export async function missingAmong(db: Database, userId: string, ids: string[]) {
+  if (ids.length === 0) return [];
+  const isHeld = and(among(userId, ids), not(photos.isLost));
+  const rows = await db.select({ id: photos.id }).from(photos).where(isHeld);
+  const held = new Set(rows.map((row) => row.id));
+  return ids.filter((id) => !held.has(id));
 }
 
 /**
@@ -36,9 +47,11 @@ export async function followEntries(
   }
   if (named.length === 0) return [];
 
+  const erased = versions.flatMap((entry) => (entry.erased ? entry.photoIds : []));
+  if (erased.length > 0) {
+    await tx.update(photos).set({ releasedAt: LONG_AGO }).where(among(userId, erased));
+  }
   const restored = and(among(userId, inUse), isNotNull(photos.releasedAt));
   await tx.update(photos).set({ releasedAt: null }).where(restored);
-  const rows = await tx.select({ id: photos.id }).from(photos).where(among(userId, named));
-  const stored = new Set(rows.map((row) => row.id));
-  return named.filter((id) => !stored.has(id));
+  return missingAmong(tx, userId, named);
 }

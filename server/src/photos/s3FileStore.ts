@@ -1,7 +1,9 @@
 import {
   DeleteObjectCommand,
   GetObjectCommand,
+  HeadObjectCommand,
   NoSuchKey,
+  NotFound,
   paginateListObjectsV2,
   PutObjectCommand,
   S3Client,
@@ -27,6 +29,9 @@ export function s3FileStore(client: S3Client, Bucket: string): FileStore {
   async function remove(Key: string | undefined) {
     await client.send(new DeleteObjectCommand({ Bucket, Key }));
   }
+  const pagesOf = (folder: string, pageSize?: number) =>
+    paginateListObjectsV2({ client, pageSize }, { Bucket, Prefix: `${folder}/` });
+
   return {
     async put(Key, Body) {
       await client.send(new PutObjectCommand({ Bucket, Key, Body, ContentType: 'image/jpeg' }));
@@ -40,13 +45,24 @@ export function s3FileStore(client: S3Client, Bucket: string): FileStore {
         throw error;
       }
     },
+    async sizeOf(Key) {
+      try {
+        return (await client.send(new HeadObjectCommand({ Bucket, Key }))).ContentLength;
+      } catch (error) {
+        if (error instanceof NotFound) return undefined;
+        throw error;
+      }
+    },
+    async list(folder) {
+      const sizes = new Map<string, number>();
+      for await (const { Contents = [] } of pagesOf(folder)) {
+        for (const { Key = '', Size = 0 } of Contents) sizes.set(Key, Size);
+      }
+      return sizes;
+    },
     remove,
     async removeFolder(folder) {
-      const pages = paginateListObjectsV2(
-        { client, pageSize: 100 },
-        { Bucket, Prefix: `${folder}/` },
-      );
-      for await (const { Contents = [] } of pages) {
+      for await (const { Contents = [] } of pagesOf(folder, 100)) {
         await Promise.all(Contents.map(({ Key }) => remove(Key)));
       }
     },

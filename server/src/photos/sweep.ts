@@ -3,10 +3,16 @@ import { and, eq, lt, notExists } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import type { Routes } from '../http/routes';
+import { checkFolder } from './checkFiles';
+import { dropUploadsIdleSince } from './partRows';
 import { photoPath, type FileStore } from './fileStore';
 import { photoFolders, photos } from './tables';
 
-const KEPT_AFTER_DELETE_MS = 90 * 86_400_000;
+const HOUR_MS = 3_600_000;
+const KEPT_AFTER_DELETE_MS = 90 * 24 * HOUR_MS;
+const UPLOAD_KEPT_MS = 7 * 24 * HOUR_MS;
+const CHECK_EVERY_MS = 24 * HOUR_MS;
 
 /** The row stays locked while its files go, so a restore sees the photo as whole or as missing. */
 function removeOneReleasedBefore(db: Database, files: FileStore, limit: Date): Promise<boolean> {
@@ -24,8 +30,9 @@ function removeOneReleasedBefore(db: Database, files: FileStore, limit: Date): P
   });
 }
 
-/** Removes the files of long-deleted photos and of deleted accounts. Copies may run it at once. */
-export async function sweepPhotos({ db, now }: Context, files: FileStore): Promise<void> {
+/** Removes long-deleted photos, deleted accounts' files and abandoned uploads. */
+export async function sweepPhotos({ db, files, now }: Context): Promise<void> {
+  await dropUploadsIdleSince(db, new Date(now().getTime() - UPLOAD_KEPT_MS));
   const limit = new Date(now().getTime() - KEPT_AFTER_DELETE_MS);
   while (await removeOneReleasedBefore(db, files, limit));
 
@@ -35,3 +42,36 @@ export async function sweepPhotos({ db, now }: Context, files: FileStore): Promi
     await db.delete(photoFolders).where(eq(photoFolders.userId, userId));
   }
 }
+
+/** Compares every account's files with its rows, and removes what killed writes left. */
+export async function checkFolders({ db, files, now }: Context, stop?: AbortSignal): Promise<void> {
+  for (const { userId } of await db.select().from(photoFolders)) {
+    if (stop?.aborted) return;
+    await files.removeLeftovers?.(userId, new Date(now().getTime() - HOUR_MS));
+    await checkFolder(db, files, userId);
+  }
+}
+
+/** Runs both at start, and from then on by the clock. Copies may run them at once. */
+export const sweepInBackground: Routes = (app, context) => {
+  const logFailure = (error: unknown) => app.log.warn(error, 'Could not tidy the photo files');
+  // If this fails, or an upload is still under way, the sweep finishes the job.
+  context.afterAccountDeletion.push((id) => context.files.removeFolder(id).catch(logFailure));
+
+  const stop = new AbortController();
+  let working = Promise.resolve();
+  function every(intervalMs: number, work: () => Promise<void>) {
+    const queue = () => void (working = working.then(work).catch(logFailure));
+    queue();
+    return setInterval(queue, intervalMs).unref();
+  }
+  const timers = [
+    every(HOUR_MS, () => sweepPhotos(context)),
+    every(CHECK_EVERY_MS, () => checkFolders(context, stop.signal)),
+  ];
+  app.addHook('onClose', async () => {
+    timers.forEach(clearInterval);
+    stop.abort();
+    await working;
+  });
+};

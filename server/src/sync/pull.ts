@@ -1,7 +1,15 @@
+import { unlessEmpty } from '@spotting/core/entry/entry';
 import type { PullQuery, PullReply } from '@spotting/core/wire/sync';
 import type { Context } from '../context';
+import { missingAmong } from '../photos/photoRows';
 import { readPage } from './entryRows';
 import { cursorOf, locate, markOf, readHead } from './history';
+
+// Inside a string every quote is escaped, so this matches nothing that a user typed.
+const PHOTO_IDS = /"photoIds":\["([^\]]+)"]/g;
+
+const photoIdsIn = (json: string) =>
+  [...json.matchAll(PHOTO_IDS)].flatMap(([, list = '']) => list.split('","'));
 
 /** The reply as JSON text. Entries go from the database to the phone without being parsed. */
 export async function pullEntries({ db, now }: Context, userId: string, query: PullQuery) {
@@ -15,6 +23,7 @@ export async function pullEntries({ db, now }: Context, userId: string, query: P
     cursor: cursorOf(readUpTo, head),
     hasMore: readUpTo < head.seq,
     remaining: head.seq - readUpTo,
+    missingPhotoIds: unlessEmpty(await missingAmong(db, userId, photoIdsIn(json))),
     mark: markOf(head),
     reset: after === undefined || undefined,
     serverTime: now().getTime(),

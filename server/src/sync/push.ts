@@ -1,21 +1,26 @@
 import type { Entry } from '@spotting/core/entry/entry';
 import type { PushReply, PushRequest } from '@spotting/core/wire/sync';
 import type { Context } from '../context';
+import { glanceAtFiles } from '../photos/checkFiles';
 import { followEntries } from '../photos/photoRows';
+import { entryQuota } from '../quota/entryQuota';
 import { recordTallyChange } from '../standings/tallyChange';
 import { checkPushed } from './checkPushed';
 import { hasEntriesBetween, readEntries, writeEntries } from './entryRows';
 import { advanceHead, cursorOf, locate, lockHead, markOf } from './history';
 import { judgePushed } from './judgePushed';
 
-export function pushEntries(
-  { db, now }: Context,
+export async function pushEntries(
+  context: Context,
   userId: string,
   request: PushRequest,
 ): Promise<PushReply> {
+  const { db, now, settings } = context;
   const receivedAt = now();
   const checked = request.entries.map((sent) => checkPushed(sent, receivedAt.getTime()));
-  const ids = [...new Set(checked.flatMap((one) => ('sentId' in one ? one.entry.id : [])))];
+  const accepted = checked.flatMap((one) => ('sentId' in one ? one.entry : []));
+  const ids = [...new Set(accepted.map((entry) => entry.id))];
+  await glanceAtFiles(context, userId, accepted);
 
   return db.transaction(async (tx) => {
     let head = await lockHead(tx, userId);
@@ -24,11 +29,15 @@ export function pushEntries(
       readUpTo !== undefined && !(await hasEntriesBetween(tx, userId, readUpTo, head.seq));
 
     const held = await readEntries(tx, userId, ids);
+    const quotaProblem = await entryQuota(tx, settings, userId, head.seq);
     const changed = new Map<string, Entry>();
     const results = checked.map((one) => {
       if (!('sentId' in one)) return one;
       const { id } = one.entry;
-      const { result, toWrite } = judgePushed(one, changed.get(id) ?? held.get(id));
+      const before = changed.get(id) ?? held.get(id);
+      const { result, toWrite } = judgePushed(one, before);
+      const reason = toWrite && quotaProblem(toWrite, before);
+      if (reason) return { id: one.sentId, status: 'refused' as const, reason };
       if (toWrite) changed.set(id, toWrite);
       return result;
     });

@@ -7,12 +7,11 @@ import { createTestBucket } from '../../../test/testBucket';
 import type { TestUser } from '../../../test/testClient';
 import { useTestServer } from '../../../test/useTestServer';
 import { photoPath } from '../fileStore';
-import { openFileStore } from '../openFileStore';
 import { sweepPhotos } from '../sweep';
 
 const DAY_MS = 86_400_000;
 const server = await useTestServer({ env: await createTestBucket() });
-const files = await openFileStore(server.context.settings);
+const { files } = server.context;
 const jpeg = await sampleJpeg();
 
 const upload = (user: TestUser, fields: Record<string, string> = {}, file = jpeg) =>
@@ -24,7 +23,7 @@ const hasFiles = async (user: TestUser, id: string) => [
   Boolean(await files.get(photoPath(user.id, id, 'thumbnail'))),
 ];
 const sweepIn = (days: number) =>
-  sweepPhotos({ ...server.context, now: () => new Date(Date.now() + days * DAY_MS) }, files);
+  sweepPhotos({ ...server.context, now: () => new Date(Date.now() + days * DAY_MS) });
 
 describe('uploading', () => {
   it('stores a photo once, whole, with a thumbnail', async () => {
@@ -106,6 +105,15 @@ describe('removing', () => {
     expect(await hasFiles(user, restored)).toEqual([true, true]);
     const undeleted = await push(user, edited(entries[1], {}, 5));
     expect(undeleted.missingPhotoIds).toEqual([deleted, lateComer]);
+  });
+
+  it('removes the files of an entry that was deleted for good at the next sweep', async () => {
+    const user = await server.signUpPro();
+    const entry = sampleEntry({ photoIds: [randomUUID()] });
+    await upload(user, { id: entry.photoIds[0], entryId: entry.id });
+    await push(user, edited(entry, { deletedAt: new Date().toISOString(), erased: true }));
+    await sweepIn(0);
+    expect(await hasFiles(user, entry.photoIds[0])).toEqual([false, false]);
   });
 
   it("removes a deleted account's files, and any that arrive late", async () => {
