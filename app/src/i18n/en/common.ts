@@ -4,6 +4,8 @@ export const common = {
   'common.clear': 'Clear {{label}}',
   'common.clearSearch': 'Clear search',
   'common.close': 'Close',
+  'common.copied': 'Copied. Paste it into a forum or a message.',
+  'common.notCopied': 'The clipboard could not be used.',
   'common.delete': 'Delete',
   'common.discard': 'Discard',
   'common.dismiss': 'Dismiss',
