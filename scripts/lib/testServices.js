@@ -36,27 +36,36 @@ async function freePorts(count) {
   return ports;
 }
 
-/** Starts a server that works in `folder`, and returns what stops it and removes the folder. */
+/** Starts a server that works in `folder`. Its `stop` also removes the folder. */
 async function launch({ program, args, folder, options, stopSignal, probe }) {
   const logFile = join(folder, 'output.log');
   const log = fs.openSync(logFile, 'w');
-  const child = spawn(program, args, { cwd: folder, stdio: ['ignore', log, log], ...options });
-  const exited = once(child, 'exit');
-  async function stop() {
-    child.kill(stopSignal);
+  let child, exited;
+
+  async function end(signal) {
+    child.kill(signal);
     await exited;
+  }
+  async function stop() {
+    await end(stopSignal);
     fs.rmSync(folder, { recursive: true, force: true });
   }
-
-  const deadline = Date.now() + START_DEADLINE_MS;
-  while (child.exitCode === null && Date.now() < deadline) {
-    const [{ status }] = await Promise.allSettled([probe()]);
-    if (status === 'fulfilled') return stop;
-    await sleep(200);
+  async function start() {
+    child = spawn(program, args, { cwd: folder, stdio: ['ignore', log, log], ...options });
+    exited = once(child, 'exit');
+    const deadline = Date.now() + START_DEADLINE_MS;
+    while (child.exitCode === null && Date.now() < deadline) {
+      const [{ status }] = await Promise.allSettled([probe()]);
+      if (status === 'fulfilled') return;
+      await sleep(100);
+    }
+    const output = fs.readFileSync(logFile, 'utf8');
+    await stop();
+    throw new Error(`${program} did not start:\n${output}`);
   }
-  const output = fs.readFileSync(logFile, 'utf8');
-  await stop();
-  throw new Error(`${program} did not start:\n${output}`);
+
+  await start();
+  return { stop, restart: (signal) => end(signal).then(start) };
 }
 
 /** A throw-away PostgreSQL on loopback, with its default settings. */
@@ -76,7 +85,7 @@ export async function startPostgres() {
   const [port] = await freePorts(1);
   const url = `postgres://postgres:${password}@${LOOPBACK}:${port}/postgres`;
   const { default: pg } = await import('pg');
-  const stop = await launch({
+  const running = await launch({
     program: join(initdb, '../postgres'),
     args: ['-D', 'data', '-h', LOOPBACK, '-p', port, '-k', '', '-N', 300].map(String),
     folder,
@@ -88,7 +97,7 @@ export async function startPostgres() {
       await client.end();
     },
   });
-  return { env: { TEST_DATABASE_URL: url }, stop };
+  return { env: { TEST_DATABASE_URL: url }, ...running };
 }
 
 /** A throw-away SeaweedFS on loopback, as an S3 server. Its users make their own buckets. */
@@ -128,7 +137,7 @@ export async function startS3() {
     forcePathStyle: true,
     credentials: { accessKeyId: accessKey, secretAccessKey: secretKey },
   });
-  const stop = await launch({
+  const { stop } = await launch({
     program,
     args: ['server', ...Object.entries(flags).map(([name, value]) => `-${name}=${value}`)],
     folder,
