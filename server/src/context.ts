@@ -17,8 +17,7 @@ export interface Context {
   now: () => Date;
   /** Signs and checks session tokens. */
   tokenKey: Uint8Array;
-  /** Absent when this server has no way to send mail. */
-  sendMail?: SendMail;
+  sendMail: SendMail;
   identityProviders: IdentityProviders;
   stores: Stores;
   /** Every large body is received and worked on through this. */

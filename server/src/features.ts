@@ -1,3 +1,5 @@
+import { deletionPage } from './accounts/deletionPage';
+import { emailRoutes } from './accounts/emailRoutes';
 import { profileRoutes } from './accounts/profileRoutes';
 import { signInRoutes } from './accounts/signInRoutes';
 import { adminRoutes } from './admin/routes';
@@ -22,6 +24,8 @@ export const FEATURE_ROUTES: Routes[] = [
   statusRoutes,
   signInRoutes,
   profileRoutes,
+  emailRoutes,
+  deletionPage,
   billingRoutes,
   badgeRoutes,
   leaderboardRoutes,

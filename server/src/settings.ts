@@ -29,6 +29,9 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().optional(),
   GOOGLE_CLIENT_IDS: listSchema.optional(),
   APPLE_CLIENT_IDS: listSchema.optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_SIGN_IN_KEY_ID: z.string().optional(),
+  APPLE_SIGN_IN_KEY: z.string().optional(),
   APPLE_BUNDLE_ID: z.string().optional(),
   APPLE_APP_ID: z.coerce.number('must be a number').int().positive().optional(),
   APPLE_ISSUER_ID: z.string().optional(),
@@ -53,6 +56,7 @@ type Environment = z.infer<typeof environmentSchema>;
 const REQUIRED_IN_PRODUCTION: Partial<Record<keyof Environment, string>> = {
   DATABASE_URL: 'the postgres:// address of the database',
   TOKEN_SECRET: `at least ${MIN_SECRET_LENGTH} random characters that sign session tokens`,
+  SMTP_URL: 'the smtp(s):// address of the mail server that sends confirmation codes',
 };
 
 const NO_PLACE_FOR_PHOTOS =
@@ -61,6 +65,7 @@ const NO_PLACE_FOR_PHOTOS =
 /** Settings that are of no use without each other. */
 const SET_TOGETHER: (keyof Environment)[][] = [
   ['SMTP_URL', 'MAIL_FROM'],
+  ['APPLE_TEAM_ID', 'APPLE_SIGN_IN_KEY_ID', 'APPLE_SIGN_IN_KEY'],
   ['APPLE_BUNDLE_ID', 'APPLE_APP_ID', 'APPLE_ISSUER_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'],
   ['PLAY_PACKAGE_NAME', 'PLAY_SERVICE_ACCOUNT', 'PLAY_PRIVATE_KEY'],
   ['S3_BUCKET', 'S3_ACCESS_KEY', 'S3_SECRET_KEY'],

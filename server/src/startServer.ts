@@ -75,7 +75,9 @@ export async function startServer(
       afterAccountDeletion: [],
       ...overrides,
     };
-    if (!context.sendMail) log.warn('SMTP_URL is not set, so passwords cannot be reset.');
+    if (context.identityProviders.apple && !context.identityProviders.apple.grants) {
+      log.warn('APPLE_SIGN_IN_KEY is not set, so deleting an account cannot revoke its sign-in.');
+    }
     const app = await buildApp(context, FEATURE_ROUTES);
     await app.ready();
     const url = await listen(app, settings);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { airportCodeSchema } from '../entry/fields';
+import { subscriptionSchema } from './billing';
 
 const emailSchema = z
   .string('Enter your e-mail address.')
@@ -23,16 +24,24 @@ const displayNameSchema = z
   .max(24, 'A display name has at most 24 characters.')
   .refine((name) => !/[\p{Cc}\p{Cs}]/u.test(name), 'A display name has only visible characters.');
 
+const codeSchema = z
+  .string('Enter the code from the e-mail.')
+  .trim()
+  .regex(/^\d{8}$/, 'Enter the 8-digit code from the e-mail.');
+
 export const userSchema = z.object({
   id: z.string(),
   displayName: z.string(),
   /** Absent for Google and Apple accounts. */
   email: z.string().optional(),
+  /** An address whose mailed code is awaited: `email` itself, or the one that will replace it. */
+  unconfirmedEmail: z.string().optional(),
   homeAirportIcao: z.string().optional(),
   createdAt: z.string(),
   isPro: z.boolean(),
   /** Null for someone who has never had Pro. */
   proExpiresAt: z.string().nullable(),
+  subscription: subscriptionSchema.optional(),
   currentStreak: z.number(),
   bestStreak: z.number(),
 });
@@ -54,6 +63,10 @@ export const emailSignInSchema = z.object({
 export const socialSignInSchema = z.object({
   method: z.enum(['google', 'apple']),
   idToken: z.string().max(8192),
+  /** Apple only: the secret whose SHA-256, in hex, is the token's `nonce`. */
+  nonceSecret: z.string().max(200).optional(),
+  /** Apple only: lets the server revoke the sign-in when the account is deleted. */
+  authorizationCode: z.string().max(2000).optional(),
   /** Names a new account. */
   displayName: displayNameSchema.optional(),
 });
@@ -67,12 +80,19 @@ export const resetRequestSchema = z.object({ email: emailSchema });
 
 export const resetSchema = z.object({
   email: emailSchema,
-  code: z
-    .string('Enter the code from the e-mail.')
-    .trim()
-    .regex(/^\d{8}$/, 'Enter the 8-digit code from the e-mail.'),
+  code: codeSchema,
   password: newPasswordSchema,
 });
+
+export const emailChangeSchema = z.object({ email: emailSchema, password: passwordSchema });
+
+export const emailConfirmationSchema = z.object({ code: codeSchema });
+
+/** 403: until its address is confirmed, an account can neither buy Pro nor upload anything. */
+export const EMAIL_UNCONFIRMED = 'email_unconfirmed';
+
+export const mustConfirmEmail = ({ email, unconfirmedEmail }: User): boolean =>
+  email !== undefined && email === unconfirmedEmail;
 
 export const profileChangeSchema = z.object({
   displayName: displayNameSchema.optional(),
@@ -82,10 +102,19 @@ export const profileChangeSchema = z.object({
 /** The reply of a call that has nothing to return. It tells our server from a Wi-Fi portal. */
 export const doneSchema = z.object({ done: z.literal(true) });
 
+export const deletionSchema = doneSchema.extend({
+  /** Apple could not be told, so the user removes the sign-in in the iPhone's settings. */
+  appleGrantRemains: z.literal(true).optional(),
+});
+
+export const accountStandingSchema = z.object({ exists: z.boolean() });
+
 export type User = z.infer<typeof userSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type SignUp = z.infer<typeof signUpSchema>;
 export type SocialSignIn = z.infer<typeof socialSignInSchema>;
 export type SignIn = z.infer<typeof signInSchema>;
 export type PasswordReset = z.infer<typeof resetSchema>;
+export type EmailChange = z.infer<typeof emailChangeSchema>;
+export type Deletion = z.infer<typeof deletionSchema>;
 export type ProfileChange = z.infer<typeof profileChangeSchema>;

@@ -12,6 +12,7 @@ test('local mode needs nothing, and stays on loopback', () => {
 test('production names each missing setting on a line of its own', () => {
   const start = () => readSettings({ NODE_ENV: 'production', TOKEN_SECRET: 'too short' });
   expect(start).toThrow(/^Production needs DATABASE_URL: .+\nProduction needs TOKEN_SECRET: .+/);
+  expect(start).toThrow(/\nProduction needs SMTP_URL: /);
 });
 
 test.each([

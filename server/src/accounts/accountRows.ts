@@ -1,18 +1,22 @@
+import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { driverErrorOf } from '../db/driverError';
-import { HttpError } from '../http/httpError';
+import { accountUnknown, HttpError } from '../http/httpError';
 import { users, type Account } from './tables';
 
 /** Upper case first, so that ß and SS, or σ and ς, are one name. */
 export const displayNameKey = (name: string) => name.normalize('NFKC').toUpperCase().toLowerCase();
 
+export const emailTaken = () =>
+  new HttpError(409, 'email_taken', 'That address already has an account. Sign in.', {
+    field: 'email',
+  });
+
 /** Rethrows a broken uniqueness rule as a 409 that names the field. */
 export function explainClash(error: unknown): never {
   switch (driverErrorOf(error)?.constraint) {
     case 'users_email_unique':
-      throw new HttpError(409, 'email_taken', 'That address already has an account. Sign in.', {
-        field: 'email',
-      });
+      throw emailTaken();
     case 'users_display_name_unique':
       throw new HttpError(409, 'display_name_taken', 'That display name is taken.', {
         field: 'displayName',
@@ -32,4 +36,15 @@ export async function createAccount(
     .returning()
     .catch(explainClash);
   return account as Account;
+}
+
+export async function changeAccount({ db }: Context, id: string, change: Partial<Account>) {
+  const [account] = await db
+    .update(users)
+    .set(change)
+    .where(eq(users.id, id))
+    .returning()
+    .catch(explainClash);
+  if (!account) throw accountUnknown();
+  return account;
 }

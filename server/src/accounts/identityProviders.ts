@@ -1,11 +1,15 @@
 import type { SocialSignIn } from '@spotting/core/wire/accounts';
 import { createRemoteJWKSet, type JWTVerifyGetKey } from 'jose';
+import { readKey } from '../readKey';
 import type { Settings } from '../settings';
+import { appleGrants, type AppleGrants } from './appleGrants';
 
 interface IdentityProvider {
   issuers: string[];
   clientIds: string[];
   keys: JWTVerifyGetKey;
+  /** Apple's, when the server has a Sign in with Apple key. */
+  grants?: AppleGrants;
 }
 
 export type IdentityProviders = Partial<Record<SocialSignIn['method'], IdentityProvider>>;
@@ -13,11 +17,18 @@ export type IdentityProviders = Partial<Record<SocialSignIn['method'], IdentityP
 /** Every app that runs in Expo Go shares this audience. */
 const EXPO_GO = 'host.exp.Exponent';
 
+function configuredGrants(settings: Settings): AppleGrants | undefined {
+  const { APPLE_TEAM_ID: teamId, APPLE_SIGN_IN_KEY_ID: keyId, APPLE_SIGN_IN_KEY: pem } = settings;
+  if (!teamId || !keyId || !pem) return undefined;
+  return appleGrants({ teamId, keyId, privateKey: readKey('APPLE_SIGN_IN_KEY', pem) });
+}
+
 /** A provider with no client id is left out: with no audience, any app's tokens would pass. */
 export function configuredProviders(
-  { GOOGLE_CLIENT_IDS = [], APPLE_CLIENT_IDS = [], mode }: Settings,
+  settings: Settings,
   keysAt: (url: URL) => JWTVerifyGetKey = createRemoteJWKSet,
 ): IdentityProviders {
+  const { GOOGLE_CLIENT_IDS = [], APPLE_CLIENT_IDS = [], mode } = settings;
   const providers: IdentityProviders = {};
   if (GOOGLE_CLIENT_IDS.length > 0) {
     providers.google = {
@@ -32,6 +43,7 @@ export function configuredProviders(
       issuers: ['https://appleid.apple.com'],
       clientIds: appleIds,
       keys: keysAt(new URL('https://appleid.apple.com/auth/keys')),
+      grants: configuredGrants(settings),
     };
   }
   return providers;

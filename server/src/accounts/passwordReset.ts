@@ -1,33 +1,20 @@
 import type { PasswordReset } from '@spotting/core/wire/accounts';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { createHmac, randomInt } from 'node:crypto';
 import type { Context } from '../context';
-import { HttpError, invalidField } from '../http/httpError';
 import { forgetAttempts, spendAttempt } from './attempts';
+import { CODE_MINUTES, digestOf, newCode, wrongCode } from './mailedCode';
 import { hashPassword } from './passwords';
 import { users, type Account } from './tables';
 
-const CODE_MINUTES = 30;
-
-/** Keyed, since eight digits under a plain hash could be read back from a copy of the database. */
-const digestOf = ({ tokenKey }: Context, email: string, code: string) =>
-  createHmac('sha256', tokenKey).update(`reset ${email} ${code}`).digest('base64');
-
 /** Ends the same way whether or not the address has an account. */
 export async function sendResetCode(context: Context, email: string) {
-  const { db, log, now, sendMail } = context;
-  if (!sendMail) {
-    throw new HttpError(403, 'mail_not_offered', 'This server sends no e-mail. Ask its operator.');
-  }
+  const { db, log, sendMail } = context;
   await spendAttempt(context, 'resetMail', email);
 
-  const code = String(randomInt(1e8)).padStart(8, '0');
+  const { code, digest, expiresAt } = newCode(context, `reset ${email}`);
   const [account] = await db
     .update(users)
-    .set({
-      resetCodeDigest: digestOf(context, email, code),
-      resetCodeExpiresAt: new Date(now().getTime() + CODE_MINUTES * 60_000),
-    })
+    .set({ resetCodeDigest: digest, resetCodeExpiresAt: expiresAt })
     .where(eq(users.email, email))
     .returning({ id: users.id });
   if (!account) return;
@@ -59,12 +46,12 @@ export async function resetPassword(
     .where(
       and(
         eq(users.email, email),
-        eq(users.resetCodeDigest, digestOf(context, email, code)),
+        eq(users.resetCodeDigest, digestOf(context, `reset ${email}`, code)),
         gt(users.resetCodeExpiresAt, context.now()),
       ),
     )
     .returning();
-  if (!account) throw invalidField('code', 'That code is wrong or has expired.');
+  if (!account) throw wrongCode();
   await forgetAttempts(context, 'password', email);
   return account;
 }

@@ -9,17 +9,20 @@ import {
 import { withCurrentEntitlement } from '../billing/purchases';
 import type { Routes } from '../http/routes';
 import { createAccount } from './accountRows';
+import { claimAddress, sendConfirmationCode } from './emailAddress';
 import { resetPassword, sendResetCode } from './passwordReset';
 import { hashPassword, signInWithPassword } from './passwords';
-import { openSession } from './sessions';
+import { endSession, openSession } from './sessions';
 import { signInWithProvider } from './socialSignIn';
 import type { Account } from './tables';
 
 /** For each route, from one address: room for a club on one Wi-Fi, while hashing stays bounded. */
 const CALLS_PER_MINUTE = 600;
 
+export const SIGN_IN_CONFIG = { access: 'public', rateLimit: { max: CALLS_PER_MINUTE } } as const;
+
 export const signInRoutes: Routes = (app, context) => {
-  const config = { access: 'public', rateLimit: { max: CALLS_PER_MINUTE } } as const;
+  const config = SIGN_IN_CONFIG;
   const response = { 200: sessionSchema };
   const resume = async (account: Account) =>
     openSession(context, await withCurrentEntitlement(context, account));
@@ -28,9 +31,14 @@ export const signInRoutes: Routes = (app, context) => {
     '/auth/signup',
     { config, schema: { body: signUpSchema, response } },
     async ({ body }) => {
-      const { password, ...fields } = body;
-      const passwordHash = await hashPassword(password);
-      return openSession(context, await createAccount(context, { ...fields, passwordHash }));
+      const account = await createAccount(context, {
+        ...(await claimAddress(context, body.email)),
+        displayName: body.displayName,
+        passwordHash: await hashPassword(body.password),
+      });
+      // Not awaited: the account stands without it, and the app can ask for another code.
+      sendConfirmationCode(context, account).catch((error: Error) => context.log.warn(error));
+      return openSession(context, account);
     },
   );
 
@@ -46,7 +54,20 @@ export const signInRoutes: Routes = (app, context) => {
     },
   );
 
-  app.post('/auth/renew', { schema: { response } }, ({ account }) => openSession(context, account));
+  app.post(
+    '/auth/renew',
+    { config: { access: 'unconfirmed' }, schema: { response } },
+    ({ account, sessionId }) => openSession(context, account, sessionId),
+  );
+
+  app.post(
+    '/auth/signout',
+    { config: { access: 'unconfirmed' }, schema: { response: { 200: doneSchema } } },
+    async ({ account, sessionId }) => {
+      await endSession(context, account.id, sessionId);
+      return { done: true as const };
+    },
+  );
 
   app.post(
     '/auth/reset-code',

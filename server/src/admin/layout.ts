@@ -113,34 +113,39 @@ export interface Page {
   notice?: string;
 }
 
-export function sendPage(
-  reply: FastifyReply,
-  { title, body, problem, notice }: Page,
-  status = problem ? 400 : 200,
-) {
-  const page = html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${title} · Operator's console</title>
-        ${STYLE}
-      </head>
-      <body>
-        <nav>
-          <a href="/admin">Fleets</a>
-          <a href="/admin/upload">Upload a CSV</a>
-          <a href="/admin/pro">Grant Pro</a>
-        </nav>
-        <main>
-          <h1>${title}</h1>
-          ${problem && html`<p role="alert">${problem}</p>`}
-          ${notice && html`<p role="status">${notice}</p>`} ${body}
-        </main>
-      </body>
-    </html>`;
-  return reply.status(status).type('text/html; charset=utf-8').send(page.markup);
-}
+const pageSender =
+  (site: string, nav?: Html) =>
+  (reply: FastifyReply, { title, body, problem, notice }: Page, status = problem ? 400 : 200) => {
+    const page = html`<!doctype html>
+      <html lang="en">
+        <head>
+          <meta charset="utf-8" />
+          <meta name="viewport" content="width=device-width, initial-scale=1" />
+          <title>${title} · ${site}</title>
+          ${STYLE}
+        </head>
+        <body>
+          ${nav}
+          <main>
+            <h1>${title}</h1>
+            ${problem && html`<p role="alert">${problem}</p>`}
+            ${notice && html`<p role="status">${notice}</p>`} ${body}
+          </main>
+        </body>
+      </html>`;
+    return reply.status(status).type('text/html; charset=utf-8').send(page.markup);
+  };
+
+export const sendPage = pageSender(
+  "Operator's console",
+  html`<nav>
+    <a href="/admin">Fleets</a>
+    <a href="/admin/upload">Upload a CSV</a>
+    <a href="/admin/pro">Grant Pro</a>
+  </nav>`,
+);
+
+export const sendPublicPage = pageSender('Aircraft Spotting Logbook');
 
 type Cell = Html | string | number;
 

@@ -1,7 +1,7 @@
 import { eq, or } from 'drizzle-orm';
 import { z } from 'zod';
 import { displayNameKey } from '../accounts/accountRows';
-import { users, type Account } from '../accounts/tables';
+import { isUnconfirmed, users, type Account } from '../accounts/tables';
 import { grantPro, isPro } from '../billing/entitlements';
 import type { Database } from '../db/database';
 import { notFound } from '../http/httpError';
@@ -15,20 +15,25 @@ const grantForm = z.object({
   until: z.iso.date('Enter the last day of Pro, such as 2030-12-31.'),
 });
 
-/** Both, when one account's display name is another's address. */
+/** Several, when an address is also a display name or has unconfirmed claims on it. */
 const findAccounts = (db: Database, typed: string): Promise<Account[]> =>
   db
     .select()
     .from(users)
     .where(
-      or(eq(users.email, typed.toLowerCase()), eq(users.displayNameKey, displayNameKey(typed))),
+      or(
+        eq(users.email, typed.toLowerCase()),
+        eq(users.pendingEmail, typed.toLowerCase()),
+        eq(users.displayNameKey, displayNameKey(typed)),
+      ),
     );
 
 function grantSection(account: Account, now: Date) {
   const lastDay = account.proExpiresAt?.toISOString().slice(0, 10);
   return html`<h2>${account.displayName}</h2>
     <p>
-      ${account.email ?? `Signs in with ${account.provider}`}.
+      ${account.email ?? account.pendingEmail ?? `Signs in with ${account.provider}`}.
+      ${isUnconfirmed(account) && 'The address is not confirmed, and a grant waits until it is.'}
       ${isPro(account, now) ? `Pro until ${lastDay}.` : 'Not Pro.'}
     </p>
     <form method="post" action="/admin/pro">

@@ -1,5 +1,11 @@
-import { Environment, SignedDataVerifier, Status, Type } from '@apple/app-store-server-library';
-import { isProductId } from '@spotting/core/wire/billing';
+import {
+  AutoRenewStatus,
+  Environment,
+  SignedDataVerifier,
+  Status,
+  Type,
+} from '@apple/app-store-server-library';
+import { givesPro } from '@spotting/core/wire/billing';
 import { decodeJwt, decodeProtectedHeader, SignJWT } from 'jose';
 import { createHash, type KeyObject } from 'node:crypto';
 import { z } from 'zod';
@@ -84,18 +90,20 @@ export function appStore(access: AppStoreAccess, apple = APPLE): Store {
 
       const { status, signedTransactionInfo, signedRenewalInfo } = subscription;
       const latest = await verifyTransaction(signedTransactionInfo, environment);
-      if (latest.type !== Type.AUTO_RENEWABLE_SUBSCRIPTION || !isProductId(latest.productId)) {
+      if (latest.type !== Type.AUTO_RENEWABLE_SUBSCRIPTION || !givesPro(latest.productId)) {
         return undefined;
       }
-      let end = latest.revocationDate ?? latest.expiresDate;
-      if (status === Status.BILLING_GRACE_PERIOD) {
-        const verifier = verifierFor(signedRenewalInfo, environment);
-        end = (await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo)).gracePeriodExpiresDate;
-      }
+      const verifier = verifierFor(signedRenewalInfo, environment);
+      const renewal = await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo);
+      const isInGrace = status === Status.BILLING_GRACE_PERIOD;
+      const end = isInGrace
+        ? renewal.gracePeriodExpiresDate
+        : (latest.revocationDate ?? latest.expiresDate);
       return {
         id,
         expiresAt: new Date(end ?? 0),
-        isPaidUp: status === Status.ACTIVE || status === Status.BILLING_GRACE_PERIOD,
+        isPaidUp: status === Status.ACTIVE || isInGrace,
+        willRenew: renewal.autoRenewStatus === AutoRenewStatus.ON,
         buyerId: latest.appAccountToken,
       };
     },

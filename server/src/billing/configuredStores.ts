@@ -1,17 +1,7 @@
-import { createPrivateKey } from 'node:crypto';
+import { readKey } from '../readKey';
 import type { Settings } from '../settings';
-import { StartupError } from '../startupError';
 import { playStore } from './playStore';
 import type { Stores } from './store';
-
-function readKey(name: string, pem: string) {
-  try {
-    // A key copied from JSON, or kept on one line, has its line ends escaped.
-    return createPrivateKey(pem.replaceAll('\\n', '\n'));
-  } catch {
-    throw new StartupError(`${name}: must be a private key in PEM form.`);
-  }
-}
 
 export async function configuredStores(settings: Settings): Promise<Stores> {
   const stores: Stores = {};

@@ -1,5 +1,6 @@
-import { and, eq, max, min, sql, type SQL } from 'drizzle-orm';
-import { users, type Account } from '../accounts/tables';
+import type { Entitlement as EntitlementReply } from '@spotting/core/wire/billing';
+import { and, desc, eq, inArray, max, min, sql, type SQL } from 'drizzle-orm';
+import { isUnconfirmed, users, type Account } from '../accounts/tables';
 import type { Database } from '../db/database';
 import { HttpError } from '../http/httpError';
 import { entitlements } from './tables';
@@ -7,8 +8,16 @@ import { entitlements } from './tables';
 type Entitlement = typeof entitlements.$inferInsert;
 type PurchaseKey = Pick<Entitlement, 'source' | 'purchaseId'>;
 
-export const isPro = ({ proExpiresAt }: Pick<Account, 'proExpiresAt'>, now: Date) =>
-  proExpiresAt !== null && proExpiresAt > now;
+/** The operator's gift to an unconfirmed account waits for the confirmation. */
+const proEndOf = (account: Account) => (isUnconfirmed(account) ? null : account.proExpiresAt);
+
+export const isPro = (account: Account, now: Date) => Number(proEndOf(account)) > now.getTime();
+
+export const describeEntitlement = (account: Account, now: Date): EntitlementReply => ({
+  isPro: isPro(account, now),
+  expiresAt: proEndOf(account)?.toISOString() ?? null,
+  subscription: account.subscription ?? undefined,
+});
 
 export const purchaseTaken = () =>
   new HttpError(
@@ -19,6 +28,16 @@ export const purchaseTaken = () =>
 
 const matching = ({ source, purchaseId }: PurchaseKey) =>
   and(eq(entitlements.source, source), eq(entitlements.purchaseId, purchaseId));
+
+const subscriptionOf = (db: Database, userId: string) =>
+  db
+    .select({
+      value: sql`jsonb_build_object('store', ${entitlements.source}, 'willRenew', ${entitlements.willRenew})`,
+    })
+    .from(entitlements)
+    .where(and(eq(entitlements.userId, userId), inArray(entitlements.source, ['apple', 'google'])))
+    .orderBy(desc(entitlements.willRenew), desc(entitlements.expiresAt))
+    .limit(1);
 
 /** Changes an account's entitlements, and with them the summary that its own row caches. */
 function changeEntitlements(
@@ -37,6 +56,7 @@ function changeEntitlements(
       .set({
         proExpiresAt: summary(max(entitlements.expiresAt)),
         proRecheckAt: summary(min(entitlements.recheckAt)),
+        subscription: sql`(${subscriptionOf(tx, userId)})`,
       })
       .where(theAccount)
       .returning();

@@ -1,4 +1,4 @@
-import { isProductId } from '@spotting/core/wire/billing';
+import { givesPro } from '@spotting/core/wire/billing';
 import { SignJWT } from 'jose';
 import type { KeyObject } from 'node:crypto';
 import { z } from 'zod';
@@ -22,14 +22,26 @@ const NO_SUCH_TOKEN = [400, 404, 410];
 
 const grantSchema = z.object({ access_token: z.string(), expires_in: z.number() });
 
+const identifiersSchema = z
+  .object({ obfuscatedExternalAccountId: z.string().optional() })
+  .optional();
+
 const subscriptionSchema = z.object({
   subscriptionState: z.string(),
   acknowledgementState: z.string().optional(),
   linkedPurchaseToken: z.string().optional(),
-  externalAccountIdentifiers: z
-    .object({ obfuscatedExternalAccountId: z.string().optional() })
+  externalAccountIdentifiers: identifiersSchema,
+  /** Names the buyer of a resubscription made in the Play Store, until it is acknowledged. */
+  outOfAppPurchaseContext: z
+    .object({ expiredExternalAccountIdentifiers: identifiersSchema })
     .optional(),
-  lineItems: z.array(z.object({ productId: z.string(), expiryTime: z.coerce.date().optional() })),
+  lineItems: z.array(
+    z.object({
+      productId: z.string(),
+      expiryTime: z.coerce.date().default(new Date(0)),
+      autoRenewingPlan: z.object({ autoRenewEnabled: z.boolean().optional() }).optional(),
+    }),
+  ),
 });
 
 export function playStore(access: PlayStoreAccess, google = GOOGLE): Store {
@@ -78,18 +90,21 @@ export function playStore(access: PlayStoreAccess, google = GOOGLE): Store {
       const subscription = subscriptionSchema.optional().parse(reply);
       // A change of plan lists the old and the new.
       const [plan] = (subscription?.lineItems ?? [])
-        .filter((item) => isProductId(item.productId))
-        .map(({ productId, expiryTime = new Date(0) }) => ({ productId, expiryTime }))
+        .filter((item) => givesPro(item.productId))
         .sort((a, b) => b.expiryTime.getTime() - a.expiryTime.getTime());
       if (!subscription || !plan) return undefined;
 
       const isUnacknowledged =
         subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
+      const buyer =
+        subscription.externalAccountIdentifiers ??
+        subscription.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
       return {
         id: token,
         expiresAt: plan.expiryTime,
         isPaidUp: PAID_UP_STATE.test(subscription.subscriptionState),
-        buyerId: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId,
+        willRenew: plan.autoRenewingPlan?.autoRenewEnabled === true,
+        buyerId: buyer?.obfuscatedExternalAccountId,
         replacesId: subscription.linkedPurchaseToken,
         // Google refunds what is not acknowledged within three days.
         acknowledge: isUnacknowledged ? () => acknowledge(plan.productId, token) : undefined,

@@ -49,6 +49,7 @@ async function recordPurchase(
     purchaseId,
     userId,
     expiresAt: new Date(end),
+    willRenew: isPaidUp && purchase.willRenew,
     recheckAt: nextRecheck(end, time),
   });
 }
@@ -70,9 +71,9 @@ export async function redeemProof(
 
   const purchase = await store.read(await store.identify(proof)).catch(reportOutage);
   if (!purchase) throw unknownPurchase();
+  if (!purchase.isPaidUp) return account;
   const buyerId = await findBuyer(db, purchase);
   if (buyerId && buyerId !== account.id) throw purchaseTaken();
-  if (!purchase.isPaidUp) return account;
 
   // Apple keeps one id when the same person subscribes again from another of their accounts.
   if (buyerId) await releaseEntitlement(db, { source, purchaseId: purchase.id }, buyerId);
@@ -93,7 +94,7 @@ async function recheck(context: Context, held: Held): Promise<void> {
       await recordPurchase(context, source, purchase, held.userId);
     } else {
       const expiresAt = held.expiresAt < now() ? held.expiresAt : now();
-      await recordEntitlement(db, { ...held, expiresAt, recheckAt: null });
+      await recordEntitlement(db, { ...held, expiresAt, willRenew: false, recheckAt: null });
     }
   } catch (error) {
     log.warn(error, `A subscription could not be re-read from the ${source} store.`);
@@ -123,5 +124,6 @@ export async function withCurrentEntitlement(context: Context, account: Account)
   const current =
     rechecking.get(id) ?? recheckAccount(context, account).finally(() => rechecking.delete(id));
   rechecking.set(id, current);
-  return { ...account, proExpiresAt: (await current).proExpiresAt };
+  const { proExpiresAt, subscription } = await current;
+  return { ...account, proExpiresAt, subscription };
 }

@@ -1,12 +1,11 @@
 import {
   entitlementSchema,
   purchaseProofSchema,
-  type Entitlement,
   type ProductId,
 } from '@spotting/core/wire/billing';
 import type { Account } from '../accounts/tables';
 import type { Routes } from '../http/routes';
-import { isPro, recordEntitlement } from './entitlements';
+import { describeEntitlement, recordEntitlement } from './entitlements';
 import { redeemProof, storeNotOffered } from './purchases';
 
 const SIMULATED_DAYS = { pro_monthly: 30, pro_yearly: 365 };
@@ -16,10 +15,7 @@ const PROOFS_PER_MINUTE = 60;
 export const billingRoutes: Routes = (app, context) => {
   const { db, now, settings } = context;
   const response = { 200: entitlementSchema };
-  const describe = (account: Account): Entitlement => ({
-    isPro: isPro(account, now()),
-    expiresAt: account.proExpiresAt?.toISOString() ?? null,
-  });
+  const describe = (account: Account) => describeEntitlement(account, now());
 
   function simulatePurchase({ id }: Account, productId: ProductId) {
     if (settings.mode === 'production') throw storeNotOffered();

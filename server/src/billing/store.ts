@@ -7,6 +7,8 @@ export interface Purchase {
   expiresAt: Date;
   /** False when it is pending, on hold, paused, refunded or over, whatever its expiry. */
   isPaidUp: boolean;
+  /** False once the buyer has cancelled. */
+  willRenew: boolean;
   /** The account that the app named when buying. */
   buyerId?: string;
   /** The purchase that this one took over from, on a change of plan. */

@@ -1,4 +1,4 @@
-import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { ownerId } from '../accounts/tables';
 import { instant } from '../db/columns';
 
@@ -11,6 +11,7 @@ export const entitlements = pgTable(
     purchaseId: text().notNull(),
     userId: ownerId(),
     expiresAt: instant().notNull(),
+    willRenew: boolean().notNull().default(false),
     /** When to ask its store about it again, if ever. */
     recheckAt: instant(),
   },

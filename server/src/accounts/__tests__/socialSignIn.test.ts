@@ -1,41 +1,33 @@
-import { createRemoteJWKSet, customFetch, exportJWK, generateKeyPair, SignJWT } from 'jose';
-import { expect, test } from 'vitest';
+import { generateKeyPair } from 'jose';
+import { createHash } from 'node:crypto';
+import { afterAll, expect, test } from 'vitest';
 import { useTestServer } from '../../../test/useTestServer';
-import { readSettings } from '../../settings';
 import { configuredProviders } from '../identityProviders';
+import { CLAIMS, SETTINGS as settings, startProviders } from './providersStandIn';
 
-const { publicKey, privateKey } = await generateKeyPair('RS256');
-const keySet = { keys: [await exportJWK(publicKey)] };
-let answerKeyFetch = async () => Response.json(keySet);
-
-const settings = readSettings({
-  GOOGLE_CLIENT_IDS: 'web-client, ios-client',
-  APPLE_CLIENT_IDS: 'org.example.logbook',
-});
-const identityProviders = configuredProviders(settings, (url) =>
-  createRemoteJWKSet(url, { cacheMaxAge: 0, [customFetch]: () => answerKeyFetch() }),
-);
+const providers = await startProviders();
+afterAll(providers.close);
 const server = await useTestServer({
   env: { LOG_LEVEL: 'silent' },
-  overrides: { identityProviders },
+  overrides: { identityProviders: providers.identityProviders },
 });
-
-const CLAIMS = {
-  google: { iss: 'accounts.google.com', aud: 'ios-client' },
-  apple: { iss: 'https://appleid.apple.com', aud: 'org.example.logbook' },
-};
 
 async function signIn(
   method: 'google' | 'apple',
   claims: object,
   displayName?: string,
-  key = privateKey,
+  key?: CryptoKey,
 ) {
-  const iat = Math.floor(Date.now() / 1000);
-  const idToken = await new SignJWT({ ...CLAIMS[method], iat, exp: iat + 600, ...claims })
-    .setProtectedHeader({ alg: 'RS256' })
-    .sign(key);
+  const idToken = await providers.idToken(method, claims, key);
   return server.post('/auth/signin', { method, idToken, displayName });
+}
+
+async function appleAccount(sub: string, authorizationCode?: string) {
+  const idToken = await providers.idToken('apple', { sub });
+  const request = { method: 'apple', idToken, authorizationCode };
+  expect((await server.post('/auth/signin', request)).body.code).toBe('display_name_needed');
+  const { body } = await server.post('/auth/signin', { ...request, displayName: sub });
+  return server.withToken(body.token);
 }
 
 test.each(['google', 'apple'] as const)('a new %s user chooses a name, once', async (method) => {
@@ -70,10 +62,51 @@ test('a token signed with another key, and text that is no token, are refused', 
   expect((await server.post('/auth/signin', { method: 'apple', idToken: '..' })).status).toBe(401);
 });
 
+test("Apple's token needs the secret behind its nonce, and Google's own nonce is no bar", async () => {
+  const nonce = createHash('sha256').update('secret').digest('hex');
+  const idToken = await providers.idToken('apple', { sub: 'nonce', nonce });
+  const statusWith = async (nonceSecret?: string) =>
+    (
+      await server.post('/auth/signin', {
+        method: 'apple',
+        idToken,
+        nonceSecret,
+        displayName: 'Nonce',
+      })
+    ).status;
+  expect([await statusWith(), await statusWith(nonce), await statusWith('secret')]).toEqual([
+    401, 401, 200,
+  ]);
+  expect((await signIn('google', { sub: 'nonce', nonce }, 'Own nonce')).status).toBe(200);
+});
+
+test('deleting an account revokes its Sign in with Apple', async () => {
+  const account = await appleAccount('leaver', providers.authorize('leaver'));
+  expect(providers.revoked).toEqual([]);
+  expect((await account.delete('/me')).body).toEqual({ done: true });
+  expect(providers.revoked).toEqual(['leaver']);
+});
+
+test('an account that Apple cannot be told about is still deleted, and says so', async () => {
+  const accounts = [
+    await appleAccount('no code'),
+    await appleAccount('stale code', 'used or expired'),
+    await appleAccount('wrong code', providers.authorize('someone else')),
+  ];
+  const remains = { done: true, appleGrantRemains: true };
+  for (const account of accounts) expect((await account.delete('/me')).body).toEqual(remains);
+
+  const duringOutage = await appleAccount('outage', providers.authorize('outage'));
+  providers.state.isDown = true;
+  expect((await duringOutage.delete('/me')).body).toEqual(remains);
+  providers.state.isDown = false;
+  expect((await duringOutage.get('/me')).body.code).toBe('account_unknown');
+});
+
 test('being unable to fetch the keys is an outage, and no fault of the user', async () => {
-  answerKeyFetch = async () => new Response('', { status: 502 });
+  providers.state.isDown = true;
   expect((await signIn('google', { sub: 'x' })).status).toBe(503);
-  answerKeyFetch = () => Promise.reject(new TypeError('fetch failed'));
+  await providers.close();
   expect((await signIn('google', { sub: 'x' })).status).toBe(503);
 });
 

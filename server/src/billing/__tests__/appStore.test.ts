@@ -27,6 +27,7 @@ test.each(['Production', 'Sandbox'])(
     expect((await send(user, proof)).body).toEqual({
       isPro: true,
       expiresAt: new Date(expiresDate).toISOString(),
+      subscription: { store: 'apple', willRenew: true },
     });
   },
 );
@@ -100,4 +101,34 @@ test('subscribing again from another account moves the subscription there', asyn
 
   expect((await send(next, proof)).body.isPro).toBe(true);
   expect(await isPro(user)).toBe(false);
+});
+
+test('a cancelled subscription stops renewing, runs to its end, and can be taken up again', async () => {
+  const { user, sold, proof } = await buy({ expiresDate: inDays(3) });
+  await send(user, proof);
+  const standing = async () => {
+    const { isPro, subscription } = (await user.get('/me')).body;
+    return { isPro, willRenew: subscription.willRenew };
+  };
+
+  sold.renewal = { autoRenewStatus: 0 };
+  server.advanceClock(DAY);
+  expect(await standing()).toEqual({ isPro: true, willRenew: false });
+  sold.status = 2;
+  server.advanceClock(3 * DAY);
+  expect(await standing()).toEqual({ isPro: false, willRenew: false });
+
+  Object.assign(sold, { status: 1, renewal: {} });
+  sold.transaction.expiresDate = inDays(30);
+  server.advanceClock(DAY);
+  expect(await standing()).toEqual({ isPro: true, willRenew: true });
+});
+
+test("another account's ended subscription is answered, so that the phone can finish it", async () => {
+  const { sold, proof } = await buy();
+  sold.status = 2;
+  expect((await send(await server.signUp(), proof)).body).toEqual({
+    isPro: false,
+    expiresAt: null,
+  });
 });

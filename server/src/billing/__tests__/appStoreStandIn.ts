@@ -68,7 +68,7 @@ export async function startAppStore() {
       originalTransactionId: id,
       status: found.status,
       signedTransactionInfo: await chain.sign(found.transaction),
-      signedRenewalInfo: await chain.sign({ environment, ...found.renewal }),
+      signedRenewalInfo: await chain.sign({ environment, autoRenewStatus: 1, ...found.renewal }),
     };
     return { data: [{ lastTransactions: [latest] }] };
   });

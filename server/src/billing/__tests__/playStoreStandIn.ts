@@ -30,10 +30,14 @@ export async function startPlayStore() {
     state.reads++;
     return subscriptions.get(params.token) ?? reply.status(400).send({ error: { code: 400 } });
   });
-  api.post(`${PURCHASES}/subscriptions/pro_yearly/tokens/:call`, ({ params }: any, reply) => {
+  api.post(`${PURCHASES}/subscriptions/:product/tokens/:call`, ({ params }: any, reply) => {
     const [token, verb] = params.call.split(':');
-    if (verb !== 'acknowledge') return reply.status(404).send();
-    subscriptions.get(token).acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
+    const subscription = subscriptions.get(token);
+    if (verb !== 'acknowledge' || params.product !== subscription.lineItems[0].productId) {
+      return reply.status(404).send();
+    }
+    subscription.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
+    delete subscription.outOfAppPurchaseContext;
     return reply.status(204).send();
   });
   const url: string = await api.listen({ host: '127.0.0.1', port: 0 });
@@ -52,7 +56,14 @@ export async function startPlayStore() {
         subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
         acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
         externalAccountIdentifiers: { obfuscatedExternalAccountId: accountId },
-        lineItems: [{ productId: 'pro_yearly', expiryTime }],
+        lineItems: [
+          {
+            productId: 'pro',
+            expiryTime,
+            offerDetails: { basePlanId: 'yearly' },
+            autoRenewingPlan: { autoRenewEnabled: true },
+          },
+        ],
         ...fields,
       };
       subscriptions.set(token, subscription);
