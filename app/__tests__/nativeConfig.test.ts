@@ -7,7 +7,13 @@ const printed = execFileSync(
   [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
   {
     cwd: join(__dirname, '..'),
-    env: { ...process.env, BUILD_NUMBER: '42', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' },
+    env: {
+      ...process.env,
+      BUILD_NUMBER: '42',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_DOTENV: '1',
+    },
   },
 );
 const config = JSON.parse(String(printed));
@@ -40,7 +46,7 @@ it('has the scene life cycle, background work and the build number that it was g
   expect([ios.infoPlist.CFBundleVersion, config.android.versionCode]).toEqual(['42', 42]);
 });
 
-it.skip('links store billing on both platforms', () => {
+it('links store billing on both platforms', () => {
   for (const platform of ['apple', 'android']) {
     const search = ['search', '--json', '--platform', platform];
     const tool = require.resolve('expo-modules-autolinking/bin/expo-modules-autolinking');

@@ -29,14 +29,19 @@ export async function restorePurchases(userId: string): Promise<Entitlement> {
 let deliveredFor: string | undefined;
 
 /**
- * Hands the server what the store says is paid for: once after each launch, and then for as long
- * as Pro is missing. That covers a pending purchase, and one that the server never heard of.
+ * Hands the server what the store says is paid for: once after each launch, while Pro is missing,
+ * and whenever the store is waiting to hear. That covers purchases completed outside the app,
+ * which Google refunds after three days.
  */
 export async function deliverPurchases(): Promise<void> {
   const { status, user } = useSession.getState();
-  if (status !== 'signedIn' || !user || (deliveredFor === user.id && getIsPro())) return;
-  if (!(await findNativeStore()?.owned())?.length) return;
+  const native = findNativeStore();
+  if (status !== 'signedIn' || !user || !native) return;
   const billing = await billingFor(user.id);
-  if (billing) await setEntitlement(user.id, await billing.entitlement());
+  if (!billing || billing.isSimulated) return;
+
+  const isSettled = deliveredFor === user.id && getIsPro();
+  const waiting = [...(await native.unfinished()), ...(isSettled ? [] : await native.owned())];
+  if (waiting.length > 0) await setEntitlement(user.id, await billing.entitlement());
   deliveredFor = user.id;
 }

@@ -20,6 +20,7 @@ const fakeStore = () => ({
   ]),
   purchase: jest.fn().mockResolvedValue({ status: 'purchased', purchase: PAID }),
   owned: jest.fn().mockResolvedValue([]),
+  unfinished: jest.fn().mockResolvedValue([]),
   refresh: jest.fn(),
   finish: jest.fn(),
 });
@@ -50,7 +51,7 @@ it('buys the chosen plan for this account, unlocks Pro and closes', async () => 
   await press('Purchase');
 
   await screen.findByText('Pro is unlocked');
-  expect(native.purchase).toHaveBeenCalledWith('pro_yearly', FREE_USER.id);
+  expect(native.purchase).toHaveBeenCalledWith('pro_yearly', FREE_USER.id, undefined);
   expect(redeem).toHaveBeenCalledWith({ store: 'apple', proof: 'signed' });
   expect(native.finish).toHaveBeenCalledWith('17');
   expect([getIsPro(), currentRoute()?.name]).toEqual([true, 'Tabs']);
@@ -95,6 +96,33 @@ it('does not sell a second plan to someone who is paying for one', async () => {
   await press('Purchase');
   await screen.findByText('Pro is unlocked');
   expect(native.purchase).not.toHaveBeenCalled();
+});
+
+it("sells Google's base plans of one product", async () => {
+  Object.assign(native, { store: 'google' }).products.mockResolvedValue([
+    { id: 'pro', basePlanId: 'yearly', price: '€20.00' },
+    { id: 'pro', basePlanId: 'monthly', price: '€2.00' },
+  ]);
+  answers['GET /config'] = () => [200, { stores: ['google'], signInProviders: [] }];
+  open();
+  await screen.findByRole('radio', { name: 'Monthly, €2.00 a month' });
+  await press('Yearly, €20.00 a year', 'radio');
+  await press('Purchase');
+  await screen.findByText('Pro is unlocked');
+  expect(native.products).toHaveBeenCalledWith(['pro']);
+  expect(native.purchase).toHaveBeenCalledWith('pro', FREE_USER.id, 'yearly');
+});
+
+it('finishes an old transaction before it buys', async () => {
+  native.unfinished.mockResolvedValue([{ ...PAID, proof: 'ended', transactionId: '3' }]);
+  redeem.mockReturnValueOnce([200, { isPro: false, expiresAt: null }]);
+  open();
+  await press('Purchase');
+  await screen.findByText('Pro is unlocked');
+  expect(native.finish.mock.calls).toEqual([['3'], ['17']]);
+  expect(native.finish.mock.invocationCallOrder[0]).toBeLessThan(
+    native.purchase.mock.invocationCallOrder[0],
+  );
 });
 
 it('restores, or says why it cannot', async () => {
