@@ -45,6 +45,7 @@ const ROUTES: RouteName[] = [
   'Conflicts',
   'FleetDetail',
   'Paywall',
+  'Totals',
   'Badges',
   'Leaderboard',
   'Locations',

@@ -97,6 +97,7 @@ async function logbookScreens(phone: Phone, user: TestUser) {
   await visit(phone, phone.button('Review'), phone.text('Earlier change'));
 
   await deleteEntry(phone, 'G-XLEA');
+  await phone.tap('Logbook menu');
   await visit(phone, phone.button('Recently deleted'), phone.button('Restore G-XLEA'));
 }
 

@@ -41,6 +41,7 @@ test('Recently deleted restores an entry, and leaves out one past 30 days', asyn
   ]);
   await phone.signIn(user);
   await deleteEntry(phone, 'G-EUOA');
+  await phone.tap('Logbook menu');
   await phone.tap('Recently deleted');
   await expect(phone.button(/^Restore /)).toHaveCount(2);
   await expect(phone.text('30 days left')).toBeVisible();

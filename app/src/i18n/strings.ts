@@ -1,6 +1,7 @@
 import { auth } from './en/auth';
 import { badges } from './en/badges';
 import { batch } from './en/batch';
+import { bulk } from './en/bulk';
 import { common } from './en/common';
 import { fleets } from './en/fleets';
 import { editor } from './en/editor';
@@ -15,6 +16,7 @@ import { profile } from './en/profile';
 import { review } from './en/review';
 import { shell } from './en/shell';
 import { syncStatus } from './en/syncStatus';
+import { totals } from './en/totals';
 import { transfer } from './en/transfer';
 
 /** One file per feature, each with its own key prefix and declared `as const`. */
@@ -22,6 +24,7 @@ export const STRINGS = {
   ...auth,
   ...badges,
   ...batch,
+  ...bulk,
   ...common,
   ...fleets,
   ...editor,
@@ -36,5 +39,6 @@ export const STRINGS = {
   ...review,
   ...shell,
   ...syncStatus,
+  ...totals,
   ...transfer,
 };

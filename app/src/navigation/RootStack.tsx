@@ -14,6 +14,7 @@ import LeaderboardScreen from '../screens/leaderboard/LeaderboardScreen';
 import AboutScreen from '../screens/profile/AboutScreen';
 import EditProfileScreen from '../screens/profile/EditProfileScreen';
 import PaywallScreen from '../screens/paywall/PaywallScreen';
+import TotalsScreen from '../screens/totals/TotalsScreen';
 import ExportScreen from '../screens/transfer/ExportScreen';
 import ImportScreen from '../screens/transfer/ImportScreen';
 import { inertWhenCovered } from './InertWhenCovered';
@@ -39,6 +40,7 @@ export default function RootStack() {
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="Conflicts" component={ConflictsScreen} />
       <Stack.Screen name="FleetDetail" component={FleetDetailScreen} />
+      <Stack.Screen name="Totals" component={TotalsScreen} />
       <Stack.Screen name="Badges" component={BadgesScreen} />
       <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />

@@ -23,6 +23,7 @@ export type StackRoutes = {
   Conflicts: undefined;
   FleetDetail: { airlineId: string };
   Paywall: undefined;
+  Totals: undefined;
   Badges: undefined;
   Leaderboard: undefined;
   Locations: { airportIcao?: string } | undefined;

@@ -12,16 +12,25 @@ const LOOKS = {
   failed: { icon: 'exclamation-triangle', iconColor: 'error', color: 'error' },
 } as const;
 
-export default function BackupMark({ backup }: { backup: EntryBackup }) {
+interface Props {
+  backup: EntryBackup;
+  /** Only a problem gets words. The rest keep theirs for a screen reader. */
+  quiet?: boolean;
+}
+
+export default function BackupMark({ backup, quiet }: Props) {
   const { icon, iconColor, color } = LOOKS[backup];
   return (
     <View style={styles.mark}>
       <Icon name={icon} size={10} color={iconColor} />
-      <AppText variant="meta" color={color}>
+      <AppText variant="meta" color={color} style={quiet && color === 'muted' && styles.unseen}>
         {t(`entry.backup.${backup}`)}
       </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ mark: { ...row, gap: space.xs } });
+const styles = StyleSheet.create({
+  mark: { ...row, gap: space.xs },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+});

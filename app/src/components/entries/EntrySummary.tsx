@@ -1,57 +1,68 @@
+import { isUnidentified } from '@spotting/core/entry/aircraft';
 import type { Entry } from '@spotting/core/entry/entry';
+import { UNLISTED } from '@spotting/core/reference/records';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useRegistration } from '../../hooks/useRegistration';
 import { t } from '../../i18n/t';
 import { useIsPro } from '../../store/sessionStore';
 import { themedStyles } from '../../theme/themedStyles';
 import { centered, radius, row, space } from '../../theme/tokens';
-import { formatObserved } from '../../utils/formatDate';
-import { aircraftTypeLabel, airportShortLabel, operatorLabel } from '../../utils/referenceNames';
 import AppText from '../basics/AppText';
 import Icon from '../basics/Icon';
-import KindTag from './KindTag';
-import PhotoThumbnail from '../photos/PhotoThumbnail';
 import RegistrationText from '../basics/RegistrationText';
+import PhotoThumbnail from '../photos/PhotoThumbnail';
+import StatusTag from '../status/StatusTag';
+import { aircraftLine, placeLine } from './entryLines';
+import KindTag from './KindTag';
 
-const COVER_SIZE = 56;
-
-export const aircraftLine = (entry: Entry): string =>
-  [aircraftTypeLabel(entry.aircraftTypeCode), operatorLabel(entry)].filter(Boolean).join(' · ');
-
-export function placeLine(entry: Entry): string {
-  const { airportIcao, originIcao, destIcao } = entry;
-  const place =
-    originIcao && destIcao
-      ? t('entry.route', { from: airportShortLabel(originIcao), to: airportShortLabel(destIcao) })
-      : airportShortLabel(airportIcao);
-  return `${place} · ${formatObserved(entry)}`;
+interface Props {
+  entry: Entry;
+  isNew?: boolean;
+  /** Ends the last line. */
+  children?: ReactNode;
 }
 
-/** An entry in three lines beside its cover. `children` end the last line. */
-export default function EntrySummary({ entry, children }: { entry: Entry; children?: ReactNode }) {
+/** An entry in three lines, beside its cover or else its type's designator. */
+export default function EntrySummary({ entry, isNew, children }: Props) {
   const styles = useStyles();
   const registration = useRegistration(entry);
+  const isTextLarge = useIsTextLarge();
   const coverId = useIsPro() ? entry.photoIds[0] : undefined;
   return (
     <View style={styles.summary}>
       {coverId ? (
         <PhotoThumbnail photoId={coverId} style={styles.cover} />
       ) : (
-        <View style={[styles.cover, styles.noCover]}>
-          <Icon name="plane" size={20} />
+        <View aria-hidden style={[styles.cover, styles.noCover]}>
+          <Icon name="plane" size={14} />
+          {entry.aircraftTypeCode !== UNLISTED && (
+            <RegistrationText variant="meta" color="on:neutral" maxFontSizeMultiplier={1.3}>
+              {entry.aircraftTypeCode}
+            </RegistrationText>
+          )}
         </View>
       )}
       <View style={styles.lines}>
         <View style={styles.line}>
-          <RegistrationText style={styles.shrinking}>{registration}</RegistrationText>
-          <KindTag kind={entry.kind} />
+          <RegistrationText
+            variant="strong"
+            color={isUnidentified(entry) ? 'muted' : 'text'}
+            style={styles.registration}
+          >
+            {registration}
+          </RegistrationText>
+          {isNew && <StatusTag small tone="accent" label={t('entry.new')} />}
+          <View style={styles.end}>
+            <KindTag small kind={entry.kind} />
+          </View>
         </View>
-        <AppText variant="small" numberOfLines={2}>
+        <AppText variant="small" numberOfLines={isTextLarge ? 3 : 2}>
           {aircraftLine(entry)}
         </AppText>
         <View style={styles.line}>
-          <AppText variant="meta" color="muted" style={styles.shrinking}>
+          <AppText variant="meta" color="muted" style={styles.place}>
             {placeLine(entry)}
           </AppText>
           {children}
@@ -63,9 +74,11 @@ export default function EntrySummary({ entry, children }: { entry: Entry; childr
 
 const useStyles = themedStyles((palette) => ({
   summary: { ...row, gap: space.md },
-  cover: { width: COVER_SIZE, height: COVER_SIZE },
-  noCover: { ...centered, borderRadius: radius.field, backgroundColor: palette.tones.neutral.tint },
-  lines: { flex: 1, gap: 2 },
-  line: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
-  shrinking: { flexShrink: 1 },
+  cover: { width: 72, height: 48, borderRadius: radius.tag },
+  noCover: { ...centered, gap: 2, backgroundColor: palette.tones.neutral.tint },
+  lines: { flex: 1 },
+  line: { ...row, flexWrap: 'wrap', columnGap: 6 },
+  registration: { fontSize: 16, flexShrink: 1 },
+  end: { marginLeft: 'auto' },
+  place: { flexGrow: 1, flexShrink: 1 },
 }));

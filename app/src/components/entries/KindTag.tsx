@@ -7,6 +7,8 @@ const LOOKS = {
   flown: { tone: 'info', icon: 'plane' },
 } as const;
 
-export default function KindTag({ kind }: { kind: EntryKind }) {
-  return <StatusTag label={t(`entry.kind.${kind}`)} {...LOOKS[kind]} />;
+export default function KindTag({ kind, small }: { kind: EntryKind; small?: boolean }) {
+  const { tone, icon } = LOOKS[kind];
+  const label = t(`entry.kind.${kind}`);
+  return <StatusTag label={label} tone={tone} icon={small ? undefined : icon} small={small} />;
 }

@@ -21,7 +21,14 @@ const CONVERT = {
   },
 };
 
-export default function ClockField({ mode, value, fallback, onChange, ...field }: ClockFieldProps) {
+export default function ClockField({
+  mode,
+  value,
+  fallback,
+  emptyLabel,
+  onChange,
+  ...field
+}: ClockFieldProps) {
   const scheme = useScheme();
   const [onWheel, setOnWheel] = useState<Date>();
   const { toInstant, toText } = CONVERT[mode];
@@ -45,9 +52,9 @@ export default function ClockField({ mode, value, fallback, onChange, ...field }
       <PickerField
         {...field}
         value={value && mode === 'date' ? formatDate(value) : value}
-        placeholder={t('editor.timeUnknown')}
+        placeholder={emptyLabel ?? t('editor.timeUnknown')}
         onPress={open}
-        onClear={mode === 'time' ? () => onChange(undefined) : undefined}
+        onClear={mode === 'time' || emptyLabel ? () => onChange(undefined) : undefined}
       />
       {onWheel && (
         <Sheet visible title={field.label} onClose={close}>

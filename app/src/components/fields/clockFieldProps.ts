@@ -4,6 +4,8 @@ import type { FieldProps } from './Field';
 export interface ClockFieldProps extends FieldProps {
   mode: 'date' | 'time';
   value?: string;
+  /** Stands for no value, on a date that may be left empty. */
+  emptyLabel?: string;
   /** Where the picker starts while there is no value. */
   fallback: string;
   /** Undefined when the field is cleared. */

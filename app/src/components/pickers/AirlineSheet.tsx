@@ -6,13 +6,13 @@ import ChoiceSheet, { type ChoiceSheetProps } from './ChoiceSheet';
 export default function AirlineSheet({
   value,
   ...sheet
-}: ChoiceSheetProps<Operator> & { value: Operator }) {
+}: ChoiceSheetProps<Operator> & { value?: Operator }) {
   return (
     <ChoiceSheet
       {...sheet}
       title={t('pickers.airline')}
       searchLabel={t('pickers.searchAirlines')}
-      selectedKey={operatorKey(value)}
+      selectedKey={value && operatorKey(value)}
       searchWith={operatorSearch}
     />
   );

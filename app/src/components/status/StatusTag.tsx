@@ -10,14 +10,20 @@ interface Props {
   /** Spotted is `success` and flown is `info`, as on the fleet tiles. */
   tone?: Tone;
   icon?: IconName;
+  /** For a tag that every row of a list repeats. */
+  small?: boolean;
 }
 
-export default function StatusTag({ label, tone = 'neutral', icon }: Props) {
+export default function StatusTag({ label, tone = 'neutral', icon, small }: Props) {
   const backgroundColor = usePalette().tones[tone].tint;
   return (
-    <View style={[styles.tag, { backgroundColor }]}>
+    <View style={[styles.tag, small && styles.smallTag, { backgroundColor }]}>
       {icon && <Icon name={icon} size={10} color={`on:${tone}`} />}
-      <AppText variant="meta" color={`on:${tone}`} style={styles.label}>
+      <AppText
+        variant="meta"
+        color={`on:${tone}`}
+        style={[styles.label, small && styles.smallLabel]}
+      >
         {label}
       </AppText>
     </View>
@@ -33,4 +39,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.tag,
   },
   label: { fontWeight: '700', flexShrink: 1 },
+  smallTag: { paddingHorizontal: 6, paddingVertical: 1 },
+  smallLabel: { fontSize: 11, fontWeight: '600' },
 });

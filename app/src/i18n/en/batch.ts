@@ -1,4 +1,6 @@
 export const batch = {
+  'batch.undoTitle': 'Undo this?',
+  'batch.described': '{{label}}, {{when}}.',
   'batch.undoing': 'Undoing…',
   'batch.finishing': 'Finishing…',
   'batch.undone': { one: 'Undone for {{count}} entry', other: 'Undone for {{count}} entries' },

@@ -1,6 +1,7 @@
 export const entry = {
   'entry.kind.spotted': 'Spotted',
   'entry.kind.flown': 'Flown',
+  'entry.new': 'New',
   'entry.route': '{{from}} → {{to}}',
   'entry.field.kind': 'Kind',
   'entry.field.registration': 'Registration',
@@ -40,6 +41,11 @@ export const entry = {
   'detail.refused': 'Not backed up: {{reason}}',
   'detail.conflict': 'This entry was changed on two phones.',
   'detail.otherSightings': { one: '{{count}} other sighting', other: '{{count}} other sightings' },
-  'detail.onlySighting': 'Your only sighting of this aircraft so far.',
+  'detail.registeredAs': 'as {{registration}}',
+  'detail.firstSeen': 'First seen',
+  'detail.lastSeen': 'Last seen',
+  'detail.seen': 'Seen',
+  'detail.times': { one: 'Once', other: '{{count}} times' },
+  'detail.fleet': '{{airline}} fleet',
   'detail.moreSightings': 'Show more sightings',
 } as const;

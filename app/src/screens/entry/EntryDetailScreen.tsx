@@ -1,21 +1,24 @@
+import { isUnidentified } from '@spotting/core/entry/aircraft';
 import { ScrollView, View } from 'react-native';
 import Button from '../../components/controls/Button';
-import Card from '../../components/layout/Card';
-import LogButton from '../logbook/LogButton';
+import IconButton from '../../components/controls/IconButton';
 import Screen, { SCROLL_CONTENT } from '../../components/layout/Screen';
 import StateCard from '../../components/status/StateCard';
+import { useEntryActions } from '../../hooks/useEntryActions';
+import { useOtherSightings } from '../../hooks/useSightingsOf';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
+import type { LocalEntry } from '../../services/logbook/localEntry';
 import { useEntry } from '../../store/logbookStore';
 import { themedStyles } from '../../theme/themedStyles';
-import { size, space } from '../../theme/tokens';
-import { factsOf } from '../../components/entries/entryFacts';
+import { row, size, space } from '../../theme/tokens';
+import LogButton from '../logbook/LogButton';
+import AircraftRecord from './AircraftRecord';
 import EntryGallery from './EntryGallery';
 import EntryHeading from './EntryHeading';
 import EntryNotices from './EntryNotices';
-import FactList from '../../components/entries/FactList';
 import OtherSightings from './OtherSightings';
-import { useEntryActions } from '../../hooks/useEntryActions';
+import SightingFacts from './SightingFacts';
 
 export default function EntryDetailScreen({ navigation, route }: ScreenProps<'EntryDetail'>) {
   const styles = useStyles();
@@ -41,29 +44,20 @@ export default function EntryDetailScreen({ navigation, route }: ScreenProps<'En
   };
   return (
     <Screen title={t('detail.title')} scroll={false}>
-      <ScrollView contentContainerStyle={SCROLL_CONTENT}>
-        <EntryHeading entry={entry} />
-        <EntryNotices entry={entry} />
-        <EntryGallery photoIds={entry.photoIds} />
-        <Card style={styles.facts}>
-          <FactList facts={factsOf(entry).filter(({ value }) => value)} />
-        </Card>
-        <OtherSightings
-          entry={entry}
-          onOpen={({ id }) => navigation.push('EntryDetail', { entryId: id })}
-        />
-      </ScrollView>
+      <EntryPage
+        entry={entry}
+        onOpen={({ id }) => navigation.push('EntryDetail', { entryId: id })}
+      />
       <View style={styles.actions}>
         {!entry.deletedAt && (
           <>
-            <Button
-              variant="danger"
+            <IconButton
               icon="trash"
+              color="muted"
               label={t('common.delete')}
               onPress={() => void deleteAndLeave()}
             />
             <Button
-              variant="secondary"
               icon="pen"
               label={t('common.edit')}
               onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
@@ -77,20 +71,31 @@ export default function EntryDetailScreen({ navigation, route }: ScreenProps<'En
   );
 }
 
+function EntryPage({ entry, onOpen }: { entry: LocalEntry; onOpen: (other: LocalEntry) => void }) {
+  const others = useOtherSightings(entry);
+  return (
+    <ScrollView contentContainerStyle={SCROLL_CONTENT}>
+      <EntryGallery photoIds={entry.photoIds} />
+      <EntryHeading entry={entry} />
+      <EntryNotices entry={entry} />
+      {!isUnidentified(entry) && <AircraftRecord entry={entry} others={others} />}
+      <SightingFacts entry={entry} />
+      <OtherSightings entry={entry} others={others} onOpen={onOpen} />
+    </ScrollView>
+  );
+}
+
 const useStyles = themedStyles((palette) => ({
-  facts: { paddingVertical: space.xs },
   // The "+" floats at the end of this row.
   actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
+    ...row,
     gap: space.sm,
     minHeight: size.floatingClearance,
     paddingVertical: space.sm,
-    paddingLeft: space.gutter,
+    paddingLeft: space.sm,
     paddingRight: size.floatingClearance,
     borderTopWidth: 1,
     borderTopColor: palette.border,
   },
-  edit: { flexGrow: 1 },
+  edit: { flex: 1 },
 }));

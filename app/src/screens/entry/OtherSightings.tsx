@@ -1,38 +1,52 @@
 import { useState } from 'react';
-import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
-import EntryRow from '../../components/entries/EntryRow';
-import SectionLabel from '../../components/basics/SectionLabel';
+import { joinParts, routeOf } from '../../components/entries/entryLines';
+import KindTag from '../../components/entries/KindTag';
+import SettingsGroup from '../../components/layout/SettingsGroup';
+import SettingsRow from '../../components/layout/SettingsRow';
+import { registrationOf } from '../../hooks/useRegistration';
 import { t } from '../../i18n/t';
 import type { LocalEntry } from '../../services/logbook/localEntry';
-import { getSightings, useLogbook } from '../../store/logbookStore';
+import { formatObserved } from '../../utils/formatDate';
+import { airportLabel, operatorLabel } from '../../utils/referenceNames';
 
 const FIRST_FEW = 5;
 const MORE = 20;
 
 interface Props {
   entry: LocalEntry;
+  others: readonly LocalEntry[];
   onOpen: (entry: LocalEntry) => void;
 }
 
-export default function OtherSightings({ entry, onOpen }: Props) {
-  const sightings = useLogbook(() => getSightings().get(entry.registrationKey));
-  const [shown, setShown] = useState(FIRST_FEW);
-  const others = sightings?.filter(({ id }) => id !== entry.id) ?? [];
+/** Where it was, and its registration or operator only if that was another. */
+function circumstancesOf(other: LocalEntry, entry: LocalEntry): string {
+  const operator = operatorLabel(other);
+  return joinParts(
+    routeOf(other) ?? other.placeName ?? airportLabel(other.airportIcao),
+    other.registrationKey !== entry.registrationKey &&
+      t('detail.registeredAs', { registration: registrationOf(other) }),
+    operator !== operatorLabel(entry) && operator,
+  );
+}
 
-  if (others.length === 0) {
-    return entry.deletedAt ? null : (
-      <AppText variant="small" color="muted" center>
-        {t('detail.onlySighting')}
-      </AppText>
-    );
-  }
+export default function OtherSightings({ entry, others, onOpen }: Props) {
+  const [shown, setShown] = useState(FIRST_FEW);
+  if (others.length === 0) return null;
   return (
     <>
-      <SectionLabel>{t('detail.otherSightings', { count: others.length })}</SectionLabel>
-      {others.slice(0, shown).map((other) => (
-        <EntryRow key={other.id} entry={other} onPress={onOpen} />
-      ))}
+      <SettingsGroup title={t('detail.otherSightings', { count: others.length })}>
+        {others.slice(0, shown).map((other) => (
+          <SettingsRow
+            key={other.id}
+            icon="calendar-day"
+            label={formatObserved(other)}
+            detail={circumstancesOf(other, entry)}
+            trailing={<KindTag small kind={other.kind} />}
+            onPress={() => onOpen(other)}
+          />
+        ))}
+      </SettingsGroup>
       {others.length > shown && (
         <Button
           variant="plain"

@@ -1,35 +1,37 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { RefreshControl, View } from 'react-native';
-import EntryRow from '../../components/entries/EntryRow';
-import LoadingState from '../../components/status/LoadingState';
-import { t } from '../../i18n/t';
-import type { EntryFilter } from '../../services/logbook/entrySearch';
+import { RefreshControl } from 'react-native';
+import { listLayout } from '../../components/entries/listLayout';
+import type { EntryFilter } from '../../services/logbook/entryFilter';
+import { FIRST_WINDOW } from '../../services/logbook/entrySearch';
 import type { LocalEntry } from '../../services/logbook/localEntry';
 import { syncNow } from '../../store/syncStore';
 import { usePalette } from '../../theme/themedStyles';
 import DayHeading from './DayHeading';
 import { withDayHeadings, type DayRow } from './dayRows';
-import { listLayout } from '../../components/entries/listLayout';
-import { useEntrySearch } from './useEntrySearch';
+import EntryRow from './EntryRow';
+import LogbookNotices from './LogbookNotices';
 
 interface Props {
+  found: readonly LocalEntry[];
+  /** A new filter starts again from the top. */
   filter: EntryFilter;
-  header: ReactElement;
-  empty: ReactElement;
+  empty: ReactElement | null;
 }
 
-const keyOf = (row: DayRow) => (typeof row === 'string' ? row : row.id);
-const typeOf = (row: DayRow) => typeof row;
+const keyOf = (row: DayRow) => ('day' in row ? row.day : row.entry.id);
+const typeOf = (row: DayRow) => ('day' in row ? 'day' : 'entry');
 // FlashList would otherwise hold the old first row in place, and hide a new entry above it.
 const NO_ANCHORING = { disabled: true };
 
-export default function EntryList({ filter, header, empty }: Props) {
+/** The list is handed more of `found` as it nears its end, so it never holds the whole logbook. */
+export default function EntryList({ found, filter, empty }: Props) {
   const navigation = useNavigation();
   const palette = usePalette();
-  const { found, searching, showMore } = useEntrySearch(filter);
-  const rows = useMemo(() => withDayHeadings(found), [found]);
+  const [grown, setGrown] = useState({ filter, limit: FIRST_WINDOW });
+  const limit = grown.filter === filter ? grown.limit : FIRST_WINDOW;
+  const rows = useMemo(() => withDayHeadings(found, limit), [found, limit]);
 
   const list = useRef<FlashListRef<DayRow>>(null);
   useScrollToTop(list);
@@ -46,15 +48,8 @@ export default function EntryList({ filter, header, empty }: Props) {
     [navigation],
   );
   const renderRow = useCallback(
-    ({ item }: { item: DayRow }) => (
-      <View style={listLayout.item}>
-        {typeof item === 'string' ? (
-          <DayHeading day={item} />
-        ) : (
-          <EntryRow entry={item} onPress={open} />
-        )}
-      </View>
-    ),
+    ({ item }: { item: DayRow }) =>
+      'day' in item ? <DayHeading {...item} /> : <EntryRow {...item} onOpen={open} />,
     [open],
   );
 
@@ -66,15 +61,14 @@ export default function EntryList({ filter, header, empty }: Props) {
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      onEndReached={showMore}
+      onEndReached={() => found.length >= limit && setGrown({ filter, limit: limit * 2 })}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={listLayout.content}
-      ListHeaderComponent={header}
-      ListEmptyComponent={searching ? null : empty}
-      ListFooterComponent={searching ? <LoadingState label={t('logbook.searching')} /> : null}
+      ListHeaderComponent={LogbookNotices}
+      ListEmptyComponent={empty}
       refreshControl={
         <RefreshControl
           refreshing={refreshing}

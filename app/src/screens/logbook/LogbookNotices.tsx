@@ -4,16 +4,19 @@ import Notice from '../../components/status/Notice';
 import StoppedBatch from '../../components/status/StoppedBatch';
 import SyncProgressBar from '../../components/status/SyncProgressBar';
 import { t } from '../../i18n/t';
+import { NO_FILTER, setFilter, useLogbookView } from '../../store/logbookViewStore';
 import { useSyncStatus } from '../../store/syncStore';
 import FreeAllowance from './FreeAllowance';
 import { listLayout } from '../../components/entries/listLayout';
 import { useRefusedCount } from './useRefusedCount';
 
-/** What needs the user's hand. `onShowRefused` is left out while those entries are on show. */
-export default function LogbookNotices({ onShowRefused }: { onShowRefused?: () => void }) {
+/** What needs the user's hand. */
+export default function LogbookNotices() {
   const navigation = useNavigation();
   const conflicts = useSyncStatus((status) => status.conflicts);
   const refused = useRefusedCount();
+  const areRefusedShown = useLogbookView(({ filter }) => filter.refusedOnly);
+  const showRefused = () => setFilter({ ...NO_FILTER, refusedOnly: true });
   return (
     <View>
       <SyncProgressBar style={listLayout.notice} />
@@ -30,11 +33,11 @@ export default function LogbookNotices({ onShowRefused }: { onShowRefused?: () =
           style={listLayout.notice}
         />
       )}
-      {refused > 0 && onShowRefused && (
+      {refused > 0 && !areRefusedShown && (
         <Notice
           tone="error"
           message={t('logbook.refused', { count: refused })}
-          action={{ label: t('logbook.showRefused'), onPress: onShowRefused }}
+          action={{ label: t('logbook.showRefused'), onPress: showRefused }}
           style={listLayout.notice}
         />
       )}

@@ -1,30 +1,33 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useToday } from '../../hooks/useToday';
+import { testsOf, type EntryFilter } from '../../services/logbook/entryFilter';
 import {
   continueSearch,
   FIRST_WINDOW,
   prepareSearch,
   startSearch,
-  type EntryFilter,
   type Search,
 } from '../../services/logbook/entrySearch';
 import { useLogbook } from '../../store/logbookStore';
+import { isNew } from './isNew';
 
-/** The first entries that match, and more on request, so the list never holds the whole logbook. */
+/** The entries that match: the first rows at once, and all of them when `searching` is over. */
 export function useEntrySearch(filter: EntryFilter) {
   const entries = useLogbook((logbook) => logbook.entries);
   useEffect(() => prepareSearch(entries), [entries]);
-  const [grown, setGrown] = useState({ filter, limit: FIRST_WINDOW });
-  const limit = grown.filter === filter ? grown.limit : FIRST_WINDOW;
+  const today = useToday();
+  const tests = useMemo(() => testsOf(filter, { today, isNew }), [filter, today]);
 
-  const started = useMemo(() => startSearch({ entries, filter, limit }), [entries, filter, limit]);
+  const started = useMemo(() => startSearch({ entries, tests }), [entries, tests]);
   const [continued, setContinued] = useState(started);
   const search = continued.request === started.request ? continued : started;
   useEffect(() => {
     if (search.finished) return;
-    // A slice that finds nothing has nothing to draw.
+    // Only a slice that adds to the first rows, or the last one, has anything to draw.
     function lookFurther(from: Search): void {
       const next = continueSearch(from);
-      if (next.finished || next.found.length > from.found.length) setContinued(next);
+      const addsRows = from.found.length < Math.min(next.found.length, FIRST_WINDOW);
+      if (next.finished || addsRows) setContinued(next);
       else timer = setTimeout(() => lookFurther(next));
     }
     let timer = setTimeout(() => lookFurther(search));
@@ -34,14 +37,7 @@ export function useEntrySearch(filter: EntryFilter) {
   // While the same filter is run again, its last rows stay up, or the list would jump.
   const [lastFinished, setLastFinished] = useState(search);
   if (search.finished && lastFinished !== search) setLastFinished(search);
-  const { found } =
-    !search.finished && lastFinished.request.filter === filter ? lastFinished : search;
-
-  return {
-    found,
-    searching: !search.finished,
-    showMore() {
-      if (found.length === limit) setGrown({ filter, limit: limit * 2 });
-    },
-  };
+  const { found, finished } =
+    !search.finished && lastFinished.request.tests === tests ? lastFinished : search;
+  return { found, searching: !finished };
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Button from '../../components/controls/Button';
 import Screen from '../../components/layout/Screen';
 import SettingsGroup from '../../components/layout/SettingsGroup';
 import SettingsRow from '../../components/layout/SettingsRow';
@@ -18,6 +19,12 @@ export default function ProfileScreen() {
     <Screen title={t('tabs.Profile')}>
       <IdentityCard>
         <LogbookCounts />
+        <Button
+          variant="secondary"
+          icon="chart-bar"
+          label={t('totals.open')}
+          onPress={() => navigation.navigate('Totals')}
+        />
       </IdentityCard>
       <SyncCard />
       <SettingsGroup title={t('profile.subscription')}>

@@ -1,6 +1,6 @@
-import type { EntryKind } from '@spotting/core/entry/fields';
-import { backupStateOf, type LocalEntry } from './localEntry';
-import { hasSearchLine, hasTerms, searchLineOf, searchTermsOf } from './searchText';
+import type { EntryTest } from './entryFilter';
+import type { LocalEntry } from './localEntry';
+import { hasSearchLine, searchLineOf } from './searchLine';
 
 /** How many entries a list starts with: several screenfuls. */
 export const FIRST_WINDOW = 60;
@@ -10,24 +10,9 @@ const SLICE_MS = 8;
 const ENTRIES_PER_CLOCK_READ = 32;
 const PREPARING = { afterMs: 1000, entriesAtOnce: 500, pauseMs: 16, atMost: 50_000 };
 
-export interface EntryFilter {
-  query: string;
-  kind?: EntryKind;
-  airlineId?: string;
-  aircraftTypeCode?: string;
-  airportIcao?: string;
-  /** The first and last day, as YYYY-MM-DD. */
-  from?: string;
-  to?: string;
-  withPhotos?: boolean;
-  refusedOnly?: boolean;
-}
-
 export interface SearchRequest {
   entries: readonly LocalEntry[];
-  filter: EntryFilter;
-  /** The search stops once it has this many. */
-  limit: number;
+  tests: readonly EntryTest[];
 }
 
 export interface Search {
@@ -38,35 +23,30 @@ export interface Search {
   finished: boolean;
 }
 
-/** Looks further for one slice of time. */
-export function continueSearch({ request, ...soFar }: Search): Search {
-  const { entries, filter, limit } = request;
-  const { kind, airlineId, refusedOnly } = filter;
+/** Looks further for one slice of time, or until it has found `enough` in all. */
+export function continueSearch({ request, ...soFar }: Search, enough = Infinity): Search {
+  const { entries, tests } = request;
   const deadline = performance.now() + SLICE_MS;
-  const terms = searchTermsOf(filter.query);
   const found = soFar.found.slice();
   let { position } = soFar;
 
-  while (position < entries.length && found.length < limit) {
+  while (position < entries.length && found.length < enough) {
     const entry = entries[position++] as LocalEntry;
-    const matches =
-      (!kind || entry.kind === kind) &&
-      (!airlineId || entry.airlineId === airlineId) &&
-      (!refusedOnly || backupStateOf(entry) === 'failed') &&
-      (terms.length === 0 || hasTerms(searchLineOf(entry), terms));
-    if (matches) found.push(entry);
+    let passed = 0;
+    while (tests[passed]?.(entry)) passed++;
+    if (passed === tests.length) found.push(entry);
     if (position % ENTRIES_PER_CLOCK_READ === 0 && performance.now() > deadline) break;
   }
-  return {
-    request,
-    found,
-    position,
-    finished: position === entries.length || found.length === limit,
-  };
+  return { request, found, position, finished: position === entries.length };
 }
 
-export const startSearch = (request: SearchRequest): Search =>
-  continueSearch({ request, found: [], position: 0, finished: false });
+/** Finds only the first rows, so that a keystroke never waits for the count. */
+export function startSearch(request: SearchRequest): Search {
+  const { entries, tests } = request;
+  return tests.length === 0
+    ? { request, found: entries, position: entries.length, finished: true }
+    : continueSearch({ request, found: [], position: 0, finished: false }, FIRST_WINDOW);
+}
 
 /** Builds the search text in the background, ahead of the first search. Returns how to stop. */
 export function prepareSearch(entries: readonly LocalEntry[]): () => void {

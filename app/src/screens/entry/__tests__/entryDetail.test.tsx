@@ -41,10 +41,32 @@ it('shows every field at the time of its own place, and the other sightings', as
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
-  await press(/^G-EUOA, Spotted/);
+  await press(/^15 Jul 1998/);
   expect(screen.getByText('15 Jul 1998, time unknown')).toBeOnTheScreen();
   await press('Edit');
   expect(currentRoute()).toMatchObject({ name: 'EntryEditor', params: { entryId: earlier.id } });
+});
+
+it('leads with the aircraft, and counts its airframe under another registration', async () => {
+  const on = (day: string) => ({ observedAt: `${day}T10:00:00+01:00` });
+  const entry = record('G-EUOA', { ...on('2020-01-02'), constructionNumber: '1513' });
+  const { currentRoute } = await show('free', entry, [
+    record('G-EUOA', { ...on('2010-03-04'), airportIcao: 'EHAM' }),
+    record('9H-XYZ', { ...on('2024-05-06'), constructionNumber: '01513', airlineId: 'KLM' }),
+  ]);
+  for (const figure of ['First seen: 4 Mar 2010', 'Last seen: 6 May 2024', 'Seen: 3 times']) {
+    expect(screen.getByLabelText(figure)).toBeOnTheScreen();
+  }
+  expect(screen.getByText(/^LHR · .* · as 9H-XYZ · KLM/)).toBeOnTheScreen();
+  expect(screen.getAllByText(/G-EUOA/)).toHaveLength(1);
+  expect(screen.queryByText('New')).toBeNull();
+  await press('British Airways fleet');
+  expect(currentRoute()).toMatchObject({ name: 'FleetDetail', params: { airlineId: 'BAW' } });
+});
+
+it('never takes two unidentified aircraft for one', async () => {
+  await show('free', record('UNKNOWN'), [record('UNKNOWN')]);
+  expect(screen.queryByText(/First seen|other sighting|^New$/)).toBeNull();
 });
 
 it('stays put when a delete cannot be stored, and undoes one that was', async () => {

@@ -11,17 +11,12 @@ import { catalog } from '@spotting/data/catalog';
  * Before the bar come the registration and flight number, which match anywhere. The words after it
  * match from their start, so that "ana" does not find Canada.
  */
-const WORDS_MARK = '|';
+export const WORDS_MARK = '|';
 const PUNCTUATION = /[!-/:-@[-`{-~\u00ad\u058a\u200b-\u2027\u2043\u2060\u2212\u2e3a\u2e3b\u30fc]/g;
 const SPACES = /\s+/g;
+const PICKER_SEPARATORS = /[| ]+/;
 const LINE_BREAKS = /[\t-\r]/g;
 const NOT_PLAIN = /[^a-z0-9 ]/;
-
-export interface SearchTerm {
-  anywhere: string;
-  /** What must be found among the words. */
-  asWord: string;
-}
 
 /** Both ways of reading punctuation, so that "orly" and "paris-orly" find Paris-Orly. */
 function searchable(text: string): string {
@@ -32,22 +27,23 @@ function searchable(text: string): string {
   return joined === folded ? ` ${folded}` : ` ${joined} ${folded.replace(PUNCTUATION, ' ')}`;
 }
 
-const unpunctuated = (text: string) => foldText(text).replace(PUNCTUATION, '');
+export const unpunctuated = (text: string) => foldText(text).replace(PUNCTUATION, '');
 
-export function searchTermsOf(query: string): SearchTerm[] {
-  const words = [...new Set(unpunctuated(query).split(SPACES))].filter(Boolean);
-  // The longest is the likeliest to rule an entry out. Numbers, and scripts that are written
-  // without spaces, may start in the middle of a word.
-  return words
-    .sort((a, b) => b.length - a.length)
-    .map((word) => ({ anywhere: word, asWord: /^[a-z]/.test(word) ? ` ${word}` : word }));
-}
-
-function wordsByCode(namesOf: (code: string) => (string | undefined)[]) {
+/** A record's own names, then the short forms and nicknames that the pickers know it by. */
+function wordsByCode(
+  namesOf: (code: string) => (string | undefined)[],
+  pickerLineOf: (code: string) => string | undefined,
+) {
   const known = new Map<string, string>();
   return (code: string): string => {
     let words = known.get(code);
-    if (words === undefined) known.set(code, (words = searchable(namesOf(code).join(' '))));
+    if (words === undefined) {
+      words = searchable(namesOf(code).join(' '));
+      for (const word of pickerLineOf(code)?.toLowerCase().split(PICKER_SEPARATORS) ?? []) {
+        if (!words.includes(` ${word}`)) words += ` ${word}`;
+      }
+      known.set(code, words);
+    }
     return words;
   };
 }
@@ -55,12 +51,12 @@ function wordsByCode(namesOf: (code: string) => (string | undefined)[]) {
 const airlineWords = wordsByCode((id) => {
   const airline = catalog.airline(id);
   return [id, airline?.iata, airline?.name];
-});
+}, catalog.searchLine.airline);
 
 const airportWords = wordsByCode((icao) => {
   const airport = catalog.airport(icao);
   return [icao, airport?.iata, airport?.city, airport?.name];
-});
+}, catalog.searchLine.airport);
 
 const typeWords = wordsByCode((code) => {
   const name = catalog.aircraftType(code)?.name;
@@ -73,7 +69,13 @@ const typeWords = wordsByCode((code) => {
       ?.slice(1)
       .join(''),
   ];
-});
+}, catalog.searchLine.aircraftType);
+
+export const wordsOfCode = {
+  airlineId: airlineWords,
+  airportIcao: airportWords,
+  aircraftTypeCode: typeWords,
+};
 
 type Words = (value: string, entry: Entry) => string;
 
@@ -121,13 +123,4 @@ export function searchLineOf(entry: Entry): string {
   let line = lines.get(entry);
   if (line === undefined) lines.set(entry, (line = buildLine(entry)));
   return line;
-}
-
-export function hasTerms(line: string, terms: readonly SearchTerm[]): boolean {
-  for (let index = 0; index < terms.length; index++) {
-    const term = terms[index] as SearchTerm;
-    const at = line.indexOf(term.anywhere);
-    if (at < 0 || (at > line.indexOf(WORDS_MARK) && !line.includes(term.asWord))) return false;
-  }
-  return true;
 }

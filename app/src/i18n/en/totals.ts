@@ -1,0 +1,16 @@
+export const totals = {
+  'totals.title': 'Totals',
+  'totals.open': 'See totals',
+  'totals.empty': 'Your totals start with your first entry',
+  'totals.allTime': 'All time',
+  'totals.soFar': '{{year}} so far',
+  'totals.entries': 'Entries',
+  'totals.newAircraft': 'New aircraft',
+  'totals.byNowIn': '{{count}} by this date in {{year}}',
+  'totals.in': '{{count}} in {{year}}',
+  'totals.byYear': 'Entries by year',
+  'totals.byMonth': 'Entries by month, {{year}}',
+  'totals.top.aircraftTypeCode': 'Top types',
+  'totals.top.airlineId': 'Top airlines',
+  'totals.top.airportIcao': 'Top airports',
+} as const;

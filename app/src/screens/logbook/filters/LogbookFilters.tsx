@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../../../components/controls/IconButton';
+import SearchField from '../../../components/fields/SearchField';
+import { t } from '../../../i18n/t';
+import { changeFilter, useLogbookView } from '../../../store/logbookViewStore';
+import { row, space } from '../../../theme/tokens';
+import { openSheet } from '../OpenSheet';
+import FilterChips from './FilterChips';
+import FilterSheet from './FilterSheet';
+
+export default function LogbookFilters() {
+  const query = useLogbookView(({ filter }) => filter.query);
+  return (
+    <View>
+      <View style={styles.search}>
+        <View style={styles.field}>
+          <SearchField
+            label={t('logbook.search')}
+            value={query}
+            onChangeText={(typed) => changeFilter({ query: typed })}
+          />
+        </View>
+        <IconButton
+          icon="sliders-h"
+          label={t('logbook.filters')}
+          onPress={() => openSheet(<FilterSheet />)}
+        />
+      </View>
+      <FilterChips />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { ...row, gap: space.xs, paddingLeft: space.gutter, paddingRight: space.sm },
+  field: { flex: 1 },
+});

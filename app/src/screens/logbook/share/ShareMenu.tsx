@@ -1,0 +1,16 @@
+import MenuSheet from '../../../components/overlays/MenuSheet';
+import { t } from '../../../i18n/t';
+import type { LocalEntry } from '../../../services/logbook/localEntry';
+import { closeSheet } from '../OpenSheet';
+import { shareItems } from './shareItems';
+
+export default function ShareMenu({ entries }: { entries: readonly LocalEntry[] }) {
+  return (
+    <MenuSheet
+      visible
+      title={t('share.title', { count: entries.length })}
+      onClose={closeSheet}
+      items={shareItems(entries)}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import type { Entry } from '@spotting/core/entry/entry';
+import {
+  countsByPeriod,
+  mostLogged,
+  type Counts,
+  type RankedField,
+} from '@spotting/core/tally/totals';
+import dayjs from 'dayjs';
+import { codeLabel } from '../../components/entries/entryLines';
+import type { EntryFilter } from '../../services/logbook/entryFilter';
+
+const TOP = 5;
+const NONE: Counts = { entries: 0, newAircraft: 0 };
+
+type Days = ReadonlyMap<string, Counts>;
+
+export interface Bar {
+  label: string;
+  entries: number;
+  newAircraft?: number;
+  /** Shows the bar's entries in the Logbook. */
+  filter: Partial<EntryFilter>;
+}
+
+const daysOf = (year: string) => ({ from: `${year}-01-01`, to: `${year}-12-31` });
+
+/** Each year that has entries, the latest first. */
+export const yearBars = (days: Days): Bar[] =>
+  [...countsByPeriod(days, (day) => day.slice(0, 4))]
+    .reverse()
+    .map(([year, counts]) => ({ label: year, ...counts, filter: daysOf(year) }));
+
+/** A year's months from January, less the empty ones that are yet to come. */
+export function monthBars(days: Days, year: string, today: string): Bar[] {
+  const months = countsByPeriod(days, (day) => day.slice(0, 7));
+  return Array.from({ length: 12 }, (_, at) => dayjs(`${year}-01-01`).month(at)).flatMap(
+    (start) => {
+      const month = start.format('YYYY-MM');
+      if (month > today && !months.has(month)) return [];
+      const filter = { from: `${month}-01`, to: `${month}-${start.daysInMonth()}` };
+      return { label: start.format('MMMM'), ...(months.get(month) ?? NONE), filter };
+    },
+  );
+}
+
+/** The most logged of a year, or with none of the whole logbook. */
+export function topBars(entries: readonly Entry[], field: RankedField, year?: string): Bar[] {
+  const within = year ? entries.filter(({ observedAt }) => observedAt.startsWith(year)) : entries;
+  return mostLogged(within, field, TOP).map(([code, count]) => ({
+    label: codeLabel(field, code),
+    entries: count,
+    filter: { [field]: code, ...(year && daysOf(year)) },
+  }));
+}
+
+/** A year beside the one before. A year under way is set against the same part of the last. */
+export function compareYears(days: Days, year: string, today: string) {
+  const lastYear = String(Number(year) - 1);
+  const isUnderWay = today.startsWith(year);
+  const lastDay = lastYear + (isUnderWay ? today.slice(4) : '-12-31');
+  const years = countsByPeriod(days, (day) =>
+    day <= lastDay || day.startsWith(year) ? day.slice(0, 4) : undefined,
+  );
+  return {
+    lastYear,
+    isUnderWay,
+    now: years.get(year) ?? NONE,
+    before: years.get(lastYear) ?? NONE,
+  };
+}
