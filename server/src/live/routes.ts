@@ -13,6 +13,7 @@ import {
 } from '@spotting/core/wire/live';
 import { sampleFlights } from '@spotting/data/sampleFlights';
 import { HttpError, invalidField } from '../http/httpError';
+import { repeatJob } from '../http/repeatJob';
 import type { Routes } from '../http/routes';
 import { requireAirport } from '../reference/requireAirport';
 import { dropExpiredBoards, sharedBoard } from './sharedBoard';
@@ -38,10 +39,7 @@ function askedWindow(query: LiveQuery, now: Date): TimeWindow {
 export const liveRoutes: Routes = (app, context) => {
   const { db, settings, now } = context;
   // The source's terms limit how long its data is kept, also when nobody is asking.
-  const sweeping = setInterval(() => {
-    dropExpiredBoards(context).catch((error: unknown) => app.log.warn(error));
-  }, HOUR_MS).unref();
-  app.addHook('onClose', async () => clearInterval(sweeping));
+  repeatJob(app, HOUR_MS, () => dropExpiredBoards(context));
 
   app.get(
     '/live',

@@ -3,6 +3,7 @@ import { and, eq, lt, notExists } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { repeatJob } from '../http/repeatJob';
 import type { Routes } from '../http/routes';
 import { checkFolder } from './checkFiles';
 import { dropUploadsIdleSince } from './partRows';
@@ -58,20 +59,6 @@ export const sweepInBackground: Routes = (app, context) => {
   // If this fails, or an upload is still under way, the sweep finishes the job.
   context.afterAccountDeletion.push((id) => context.files.removeFolder(id).catch(logFailure));
 
-  const stop = new AbortController();
-  let working = Promise.resolve();
-  function every(intervalMs: number, work: () => Promise<void>) {
-    const queue = () => void (working = working.then(work).catch(logFailure));
-    queue();
-    return setInterval(queue, intervalMs).unref();
-  }
-  const timers = [
-    every(HOUR_MS, () => sweepPhotos(context)),
-    every(CHECK_EVERY_MS, () => checkFolders(context, stop.signal)),
-  ];
-  app.addHook('onClose', async () => {
-    timers.forEach(clearInterval);
-    stop.abort();
-    await working;
-  });
+  repeatJob(app, HOUR_MS, () => sweepPhotos(context));
+  repeatJob(app, CHECK_EVERY_MS, (stop) => checkFolders(context, stop));
 };

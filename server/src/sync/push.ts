@@ -7,6 +7,7 @@ import { entryQuota } from '../quota/entryQuota';
 import { recordTallyChange } from '../standings/tallyChange';
 import { checkPushed } from './checkPushed';
 import { hasEntriesBetween, readEntries, writeEntries } from './entryRows';
+import { noteDeleted } from './expireDeleted';
 import { advanceHead, cursorOf, locate, lockHead, markOf } from './history';
 import { judgePushed } from './judgePushed';
 
@@ -44,6 +45,7 @@ export async function pushEntries(
 
     if (changed.size > 0) {
       await writeEntries(tx, userId, head.seq, { held, changed });
+      await noteDeleted(tx, userId, changed.values(), receivedAt);
       await recordTallyChange(tx, userId, { held, changed }, receivedAt);
       head = await advanceHead(tx, userId, head.seq + changed.size);
     }

@@ -9,7 +9,9 @@ import {
 import type { FastifyRequest } from 'fastify';
 import type { Readable } from 'node:stream';
 import { z } from 'zod';
+import { repeatJob } from '../http/repeatJob';
 import type { Routes } from '../http/routes';
+import { expireDeleted } from './expireDeleted';
 import { pullEntries } from './pull';
 import { pushEntries } from './push';
 import { PushShape } from './pushShape';
@@ -27,7 +29,11 @@ const describedRequestSchema = pushRequestSchema.extend({
 
 const holderOf = ({ account }: FastifyRequest) => `push ${account.id}`;
 
+const HOUR_MS = 3_600_000;
+
 export const syncRoutes: Routes = (app, context) => {
+  repeatJob(app, HOUR_MS, (stop) => expireDeleted(context, stop));
+
   const { heavyWork } = context;
   // A push stays bytes until its turn comes, and `readPush` checks it then.
   app.removeContentTypeParser('application/json');

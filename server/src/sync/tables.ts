@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerId } from '../accounts/tables';
+import { instant } from '../db/columns';
 
 const counter = () => bigint({ mode: 'number' }).notNull();
 
@@ -37,4 +38,14 @@ export const syncHistory = pgTable(
   'sync_history',
   { userId: ownerId(), seq: counter(), token: text().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.seq] })],
+);
+
+/** Deleted entries that still hold their text, and when to see whether they are past restoring. */
+export const binnedEntries = pgTable(
+  'binned_entries',
+  { userId: ownerId(), id: uuid().notNull(), lookAt: instant().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('binned_entries_due').on(table.lookAt),
+  ],
 );

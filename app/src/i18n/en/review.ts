@@ -8,7 +8,7 @@ export const review = {
   'deleted.restoreNamed': 'Restore {{registration}}',
   'deleted.restored': '{{registration}} restored',
   'deleted.erase': 'Delete for good',
-  'deleted.eraseNamed': 'Delete {{registration}} for good',
+  'deleted.eraseNamed': 'Delete for good: {{registration}}',
   'deleted.eraseAll': 'Delete all for good',
   'deleted.eraseTitle': 'Delete {{what}} for good?',
   'deleted.eraseHint':
@@ -19,7 +19,7 @@ export const review = {
 
   'conflicts.title': 'Conflicts',
   'conflicts.hint':
-    'These entries were changed on two phones. The latest change applies, and the earlier one is kept until you choose. Keep one version, or tick what to keep from each. Photos from both are kept.',
+    'These entries were changed on two phones. The latest change applies until you keep one version, or tick what to keep from each. Photos from both are kept.',
   'conflicts.empty': 'No conflicts',
   'conflicts.emptyHint': 'When an entry is changed on two phones at once, you choose here.',
   'conflicts.current': 'Latest change',

@@ -25,10 +25,10 @@ export default function DeletedEntryCard({ entry }: { entry: LocalEntry }) {
   return (
     <Card style={styles.card}>
       <EntrySummary entry={entry} />
+      <AppText variant="small" color="muted">
+        {timeLeft(entry)}
+      </AppText>
       <View style={styles.footer}>
-        <AppText variant="small" color="muted" style={styles.timeLeft}>
-          {timeLeft(entry)}
-        </AppText>
         <Button
           variant="plain"
           label={t('deleted.erase')}
@@ -36,7 +36,7 @@ export default function DeletedEntryCard({ entry }: { entry: LocalEntry }) {
           onPress={() => void erase([entry])}
         />
         <Button
-          variant="plain"
+          variant="secondary"
           icon="undo"
           label={t('deleted.restore')}
           aria-label={t('deleted.restoreNamed', { registration })}
@@ -48,7 +48,6 @@ export default function DeletedEntryCard({ entry }: { entry: LocalEntry }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.md, paddingBottom: space.xs },
-  footer: { ...row, flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.xs },
-  timeLeft: { flexGrow: 1 },
+  card: { padding: space.md, gap: space.sm },
+  footer: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.xs },
 });
