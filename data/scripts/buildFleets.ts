@@ -1,10 +1,10 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 
 import { packAircraft } from '@spotting/core/fleets/packedFleet';
 
 import { FAA_RULES } from '../sources/fleets/faaRules';
 import { aircraftUnderRule, downloadFaaRegister } from './fleets/faaRegister';
-import { readSeriesFile } from './fleets/series';
+import { readSeriesFolder } from './fleets/series';
 
 /** Raise it with every change to the series, or servers and phones keep the list they have. */
 const SERIES_COMPILED_AT = '2027-01-06T00:00:00.000Z';
@@ -13,9 +13,7 @@ const sources = new URL('../sources/fleets/', import.meta.url);
 const register = downloadFaaRegister();
 const records = Object.values(register.records);
 
-const fleets = readdirSync(sources)
-  .filter((file) => file.endsWith('.txt'))
-  .flatMap((file) => readSeriesFile(readFileSync(new URL(file, sources), 'utf8')))
+const fleets = readSeriesFolder(sources)
   .sort((a, b) => a.airline.name.localeCompare(b.airline.name, 'en'))
   .map(({ airline, aircraft: compiled }) => {
     const rule = FAA_RULES[airline.id];

@@ -40,7 +40,7 @@ export const credits: readonly Credit[] = [
     url: npmPage('aircodes'),
   },
   {
-    subject: 'Starter fleets of the US airlines',
+    subject: 'US aircraft, and the starter fleets of the US airlines',
     source: 'FAA aircraft register, through @squawk/icao-registry-data',
     licence: 'Public domain',
     url: npmPage('@squawk/icao-registry-data'),
@@ -52,7 +52,7 @@ export const credits: readonly Credit[] = [
     url: npmPage('world-atlas'),
   },
   {
-    subject: 'Aircraft types, closed airports, short names and the other starter fleets',
+    subject: 'Aircraft types, closed airports, short names the other starter fleets and airline series',
     source: 'Model-compiled for this app',
     licence: 'Part of this app',
   },

@@ -3,6 +3,10 @@ import { characterPatterns, COUNTRY_PREFIX, isTypedKey, nearestKeys } from './ke
 import { KIND_RADIX, TAIL_LENGTH, withoutSeparators, type PackedRegister } from './packedRegister';
 
 export interface Register extends AircraftLookup {
+  source: AircraftSource;
+  typeCodes(): string[];
+  /** Aircraft from all over the register, for a preview. */
+  sample(size: number): ListedAircraft[];
   /** Every aircraft of one airline. It reads the whole register, so it is not for a phone. */
   ofAirline(airlineId: string): ListedAircraft[];
 }
@@ -134,6 +138,20 @@ export function openRegister(packed: PackedRegister, source: AircraftSource): Re
     );
   }
 
+  function sample(size: number): ListedAircraft[] {
+    const step = Math.ceil(stems.length / size);
+    return stems.flatMap((_stem, block) => (block % step === 0 ? inBlock(block, '', 1) : []));
+  }
+
   const typeNames = new Map(Object.entries(packed.typeNames));
-  return { find, suggest, neighbours, ofAirline, typeName: (code) => typeNames.get(code) };
+  return {
+    source,
+    find,
+    suggest,
+    neighbours,
+    ofAirline,
+    sample,
+    typeName: (code) => typeNames.get(code),
+    typeCodes: () => kinds.map((kind) => kind.slice(0, kind.indexOf('|'))),
+  };
 }

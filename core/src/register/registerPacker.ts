@@ -18,7 +18,7 @@ interface Member {
 const LAST_TWO = /[A-Z0-9][-+]?[A-Z0-9]$/;
 const BLOCKS_PER_STEP = 500;
 
-const cell = (text = '') => text.replace(/[\s|;]+/g, ' ');
+const cell = (text = '') => text.replace(/[\s|]+/g, ' ');
 const compare = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
 /** Collects aircraft in any order. Of rows with one spelling and type, it keeps the first. */
@@ -40,7 +40,7 @@ export function createRegisterPacker() {
     const line = `${aircraftTypeCode}|${airlineId}|${cell(row.operatorName)}`;
     const kind = kinds.get(line) ?? { line, count: 0, number: '' };
     if (kind.count++ === 0) kinds.set(line, kind);
-    const member = { tail, kind, constructionNumber: cell(row.constructionNumber) };
+    const member = { tail, kind, constructionNumber: cell(row.constructionNumber).replaceAll(';', ',') };
     if (members.push(member) === 1) blocks.set(stem, members);
     return true;
   }

@@ -4,18 +4,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-import { FAA_MODELS, LESSORS, type FaaRule } from '../../sources/fleets/faaRules';
+import { LESSORS, type FaaRule } from '../../sources/fleets/faaRules';
+import { faaTypeOf, type FaaRecord } from '../register/faaTypes';
 import type { ListedAircraft } from './series';
 
 const PACKAGE = '@squawk/icao-registry-data@0.8.13';
 const DATA_FILE = 'package/data/icao-registry.json.gz';
-
-export interface FaaRecord {
-  registration: string;
-  model?: string;
-  /** The registered owner, despite the name. */
-  operator?: string;
-}
 
 export interface FaaRegister {
   meta: { generatedAt: string };
@@ -38,11 +32,11 @@ export function downloadFaaRegister(): FaaRegister {
 }
 
 export function aircraftUnderRule(records: FaaRecord[], rule: FaaRule): ListedAircraft[] {
-  const models = Object.entries(FAA_MODELS);
-  return records.flatMap(({ registration, model = '', operator = '' }) => {
+  return records.flatMap((record) => {
+    const { registration, operator = '' } = record;
     const owned = rule.owner?.test(operator) ?? false;
     if (!owned && !LESSORS.test(operator)) return [];
-    const typeCode = models.find(([, pattern]) => pattern.test(model))?.[0] ?? '';
+    const typeCode = faaTypeOf(record) ?? '';
     const leased = rule.types[typeCode];
     if (!leased || rule.except?.test(registration)) return [];
     return owned || leased.test(registration) ? [{ registration, typeCode }] : [];

@@ -1,4 +1,5 @@
 import type { Airline } from '@spotting/core/reference/records';
+import { readdirSync, readFileSync } from 'node:fs';
 
 export interface ListedAircraft {
   registration: string;
@@ -40,7 +41,7 @@ export function expandSeries(series: string, skipped = ''): string[] {
   return parts.flatMap((part) => expandSeries(series.replace(group, part), skipped));
 }
 
-export function readSeriesFile(text: string): ListedFleet[] {
+function readSeriesFile(text: string): ListedFleet[] {
   return text
     .replace(/^#.*$/gm, '')
     .split(/^airline /m)
@@ -59,3 +60,8 @@ export function readSeriesFile(text: string): ListedFleet[] {
       return { airline: { id, name, iata, country }, aircraft };
     });
 }
+
+export const readSeriesFolder = (folder: URL): ListedFleet[] =>
+  readdirSync(folder)
+    .filter((file) => file.endsWith('.txt'))
+    .flatMap((file) => readSeriesFile(readFileSync(new URL(file, folder), 'utf8')));

@@ -1,33 +1,3 @@
-/** The register's model names, by ICAO designator. The first match wins. */
-export const FAA_MODELS: Record<string, RegExp> = {
-  A319: /^A319-/,
-  A20N: /^A320-2..N/,
-  A320: /^A320-/,
-  A21N: /^A321-2..N/,
-  A321: /^A321-/,
-  A332: /^A330-2/,
-  A333: /^A330-3/,
-  A339: /^A330-9/,
-  A359: /^A350-9/,
-  BCS1: /^BD-500-1A10/,
-  BCS3: /^BD-500-1A11/,
-  B712: /^717-2/,
-  B38M: /^737-8$/,
-  B39M: /^737-9$/,
-  B737: /^737-7../,
-  B738: /^737-8../,
-  B739: /^737-9../,
-  B752: /^757-2/,
-  B753: /^757-3/,
-  B763: /^767-3/,
-  B764: /^767-4/,
-  B772: /^777-2/,
-  B77W: /^777-3/,
-  B788: /^787-8/,
-  B789: /^787-9/,
-  B78X: /^787-10/,
-};
-
 /** Owners that hold aircraft for an airline. Part-out firms and manufacturers do not match. */
 export const LESSORS = /TRUST|LEASING|OWNER|^(ALC|AIRCOL|BC2|NAVIGATOR) /;
 

@@ -1,10 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 
 import { FAA_RULES } from '../../../sources/fleets/faaRules';
 import { starterFleet } from '../../../src/starterFleets';
 import { aircraftUnderRule } from '../faaRegister';
-import { expandSeries, readSeriesFile } from '../series';
+import { expandSeries, readSeriesFolder } from '../series';
 
 describe('registration series', () => {
   it.each([
@@ -21,9 +20,7 @@ describe('registration series', () => {
 
   it('are all in the built table', () => {
     const folder = new URL('../../../sources/fleets/', import.meta.url);
-    const fleets = readdirSync(folder)
-      .filter((file) => file.endsWith('.txt'))
-      .flatMap((file) => readSeriesFile(readFileSync(new URL(file, folder), 'utf8')));
+    const fleets = readSeriesFolder(folder);
     expect(fleets).toHaveLength(48);
     for (const { airline, aircraft } of fleets) {
       const built = starterFleet(airline.id)!
@@ -38,7 +35,9 @@ describe('registration series', () => {
 it("takes an airline's own and leased aircraft from the FAA register, and no others", () => {
   const record = (registration: string, model: string, operator: string) => ({
     registration,
+    make: 'BOEING',
     model,
+    engineType: 'turboFan',
     operator,
   });
   const found = aircraftUnderRule(
