@@ -16,13 +16,12 @@ function write(name: string, rows: RegisterRow[]): void {
   console.log(`${name}: ${rows.length} aircraft`);
 }
 
-const compiled: RegisterRow[] = readSeriesFolder(SERIES).flatMap(
-  ({ airline, aircraft }) =>
-    aircraft.map(({ registration, typeCode }) => ({
-      registrationDisplay: registration,
-      aircraftTypeCode: typeCode,
-      airlineId: airline.id,
-    })),
+const compiled: RegisterRow[] = readSeriesFolder(SERIES).flatMap(({ airline, aircraft }) =>
+  aircraft.map(({ registration, typeCode }) => ({
+    registrationDisplay: registration,
+    aircraftTypeCode: typeCode,
+    airlineId: airline.id,
+  })),
 );
 const stated: RegisterRow[] = [];
 

@@ -52,7 +52,8 @@ export const credits: readonly Credit[] = [
     url: npmPage('world-atlas'),
   },
   {
-    subject: 'Aircraft types, closed airports, short names the other starter fleets and airline series',
+    subject:
+      'Aircraft types, closed airports, short names the other starter fleets and airline series',
     source: 'Model-compiled for this app',
     licence: 'Part of this app',
   },

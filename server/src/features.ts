@@ -16,6 +16,7 @@ import { leaderboardRoutes } from './leaderboard/routes';
 import { liveRoutes } from './live/routes';
 import { locationRoutes } from './locations/routes';
 import { referenceSeeds } from './reference/seeds';
+import { registerRoutes } from './register/routes';
 import { countInBackground } from './standings/countInBackground';
 import { syncRoutes } from './sync/routes';
 
@@ -31,6 +32,7 @@ export const FEATURE_ROUTES: Routes[] = [
   leaderboardRoutes,
   countInBackground,
   fleetRoutes,
+  registerRoutes,
   adminRoutes,
   syncRoutes,
   photoRoutes,

@@ -9,6 +9,7 @@ import { refreshFleets } from './fleetStore';
 import { sendHomeAirport } from './homeAirportStore';
 import { useLogbook } from './logbookStore';
 import { useNetwork } from './networkStore';
+import { openBuiltInRegisters, refreshRegisters } from './registerStore';
 import { getIsPro, loadSession, renewSession, useSession } from './sessionStore';
 import { refreshSyncStatus, syncNow } from './syncStore';
 import { runSyncTasks, setSyncTasks, type SyncTasks } from './syncTasks';
@@ -19,6 +20,7 @@ const SYNC_TASKS: Required<SyncTasks> = {
   purchases: deliverPurchases,
   homeAirport: sendHomeAirport,
   fleets: refreshFleets,
+  register: refreshRegisters,
   trackedFleets: syncTrackedFleets,
   badges: refreshBadges,
 };
@@ -41,6 +43,8 @@ let isWatching = false;
 
 /** Call at launch, and again to retry when the logbook's phase is `failed`. Never rejects. */
 export async function startApp(): Promise<void> {
+  // At once, since a browser has to fetch them while it still has a connection.
+  void openBuiltInRegisters();
   try {
     checkServerAddress(connection);
     if (!isOnlyWriter)

@@ -40,7 +40,11 @@ export function createRegisterPacker() {
     const line = `${aircraftTypeCode}|${airlineId}|${cell(row.operatorName)}`;
     const kind = kinds.get(line) ?? { line, count: 0, number: '' };
     if (kind.count++ === 0) kinds.set(line, kind);
-    const member = { tail, kind, constructionNumber: cell(row.constructionNumber).replaceAll(';', ',') };
+    const member = {
+      tail,
+      kind,
+      constructionNumber: cell(row.constructionNumber).replaceAll(';', ','),
+    };
     if (members.push(member) === 1) blocks.set(stem, members);
     return true;
   }

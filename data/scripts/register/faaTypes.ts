@@ -30,7 +30,10 @@ function readRule(text: string) {
   return { code, model: new RegExp(`^(?:${model})`), before: Number(before), turbine };
 }
 
-const sections = readFileSync(new URL('../../sources/register/faaTypes.txt', import.meta.url), 'utf8')
+const sections = readFileSync(
+  new URL('../../sources/register/faaTypes.txt', import.meta.url),
+  'utf8',
+)
   .replace(/^#.*$/gm, '')
   .split(/^make /m)
   .slice(1)

@@ -56,7 +56,11 @@ export const FAA_OPERATORS: readonly FaaOperator[] = [
   { airlineId: 'MRA', owner: /^MARTINAIRE AVIATION/ },
   { airlineId: 'BMJ', owner: /^BEMIDJI AVIATION/ },
   { airlineId: 'BRG', owner: /^BERING AIR INC/ },
-  { airlineId: 'EJA', owner: /^NETJETS/, series: /^N\d+QS (C56X|C68[0A]|C700|CL35|CL60|GL..|E55P|E545)$/ },
+  {
+    airlineId: 'EJA',
+    owner: /^NETJETS/,
+    series: /^N\d+QS (C56X|C68[0A]|C700|CL35|CL60|GL..|E55P|E545)$/,
+  },
   { airlineId: 'LXJ', owner: /^FLEXJET/, series: /^N\d+FX (CL3[05]|E55P|E545|E550|GLF[46])$/ },
   { airlineId: 'AAL', owner: /^AMERICAN AIRLINES/ },
   { airlineId: 'DAL', owner: /^DELTA AIR ?LINES/ },

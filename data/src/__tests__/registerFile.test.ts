@@ -25,9 +25,16 @@ const EXPORT = Buffer.from(
 const ZIP = zipSync({ LICENSE: strToU8('A licence'), 'icao24plus.txt': EXPORT });
 
 describe('a register file', () => {
-  it.each([['zipped', ZIP], ['unpacked', EXPORT]])('may be the open export, %s', (_how, file) => {
+  it.each([
+    ['zipped', ZIP],
+    ['unpacked', EXPORT],
+  ])('may be the open export, %s', (_how, file) => {
     const { packed, ...reading } = read(file);
-    expect(reading).toMatchObject({ aircraftCount: 3, exportedOn: '02.01.2027', leftOut: { noType: 1, repeated: 1, unreadable: 0 } });
+    expect(reading).toMatchObject({
+      aircraftCount: 3,
+      exportedOn: '02.01.2027',
+      leftOut: { noType: 1, repeated: 1, unreadable: 0 },
+    });
     const register = openRegister(packed, 'loaded');
     expect(register.find('1027')).toMatchObject([{ registrationDisplay: '10+27' }]);
     expect(register.typeName('XQ1')).toBe('Example Sprite');
@@ -40,7 +47,12 @@ describe('a register file', () => {
     );
     const register = openRegister(packed, 'loaded');
     expect(register.find('PHHXA')).toMatchObject([
-      { registrationDisplay: 'PH-HXA', aircraftTypeCode: 'B738', airlineId: 'TRA', constructionNumber: '62149' },
+      {
+        registrationDisplay: 'PH-HXA',
+        aircraftTypeCode: 'B738',
+        airlineId: 'TRA',
+        constructionNumber: '62149',
+      },
     ]);
     expect(register.find('GTEST')).toMatchObject([{ operatorName: 'Kite; Club' }]);
     expect(JSON.stringify(packed)).not.toContain('Person');

@@ -5,12 +5,17 @@ import { readAircraft, removeAircraft, saveAircraft } from '../fleets/editAircra
 import { writeFleetCsv } from '../fleets/fleetCsv';
 import { readAirlines, readFleet } from '../fleets/fleetRows';
 import type { Routes } from '../http/routes';
-import { aircraftPage, airlinesPage, fleetPage } from './fleetPages';
+import { aircraftPage, airlinesPage, fleetPage, removalPage } from './fleetPages';
 import { sendPage } from './layout';
 
-const ofFleet = z.object({ airlineId: z.string() });
+export const ofFleet = z.object({ airlineId: z.string() });
 const ofAircraft = z.object({ key: z.string() });
-const newAircraftForm = z.object({
+/** `back` is the airline's page to return to, and `seen` the aircraft as the form showed it. */
+const anyForm = z.object({
+  back: z.enum(['fleets', 'disagreements']).default('fleets'),
+  seen: z.string().optional(),
+});
+const newAircraftForm = anyForm.extend({
   registration: z.string(),
   type: z.string(),
   status: z.string(),
@@ -18,7 +23,7 @@ const newAircraftForm = z.object({
 const aircraftForm = newAircraftForm.extend({ airline: z.string() });
 
 // Only these can be put into a notice through the address.
-const outcome = z.object({
+export const outcome = z.object({
   done: z.enum(['Saved', 'Removed']).optional(),
   aircraft: z
     .string()
@@ -26,9 +31,17 @@ const outcome = z.object({
     .optional(),
 });
 
-const backToFleet = (reply: FastifyReply, done: 'Saved' | 'Removed', aircraft: FleetAircraft) =>
+export const noticeOf = ({ done, aircraft }: z.infer<typeof outcome>): string | undefined =>
+  done && aircraft && `${done} ${aircraft}.`;
+
+const goBack = (
+  reply: FastifyReply,
+  back: string,
+  done: 'Saved' | 'Removed',
+  aircraft: FleetAircraft,
+) =>
   reply.redirect(
-    `/admin/fleets/${aircraft.airlineId}?done=${done}&aircraft=${aircraft.registrationDisplay}`,
+    `/admin/${back}/${aircraft.airlineId}?done=${done}&aircraft=${aircraft.registrationDisplay}`,
     303,
   );
 
@@ -43,7 +56,7 @@ export const fleetEditRoutes: Routes = (app, context) => {
     '/admin/fleets/:airlineId',
     { schema: { params: ofFleet, querystring: outcome } },
     async ({ params, query }, reply) => {
-      const notice = query.done && query.aircraft && `${query.done} ${query.aircraft}.`;
+      const notice = noticeOf(query);
       return sendPage(reply, { ...fleetPage(await readFleet(db, params.airlineId)), notice });
     },
   );
@@ -65,7 +78,7 @@ export const fleetEditRoutes: Routes = (app, context) => {
     { schema: { params: ofFleet, body: newAircraftForm } },
     async ({ params: { airlineId }, body }, reply) => {
       const { aircraft, problem } = await saveAircraft(context, { ...body, airline: airlineId });
-      if (aircraft) return backToFleet(reply, 'Saved', aircraft);
+      if (aircraft) return goBack(reply, body.back, 'Saved', aircraft);
       return sendPage(reply, { ...fleetPage(await readFleet(db, airlineId), body), problem });
     },
   );
@@ -78,17 +91,24 @@ export const fleetEditRoutes: Routes = (app, context) => {
     '/admin/aircraft/:key',
     { schema: { params: ofAircraft, body: aircraftForm } },
     async ({ params: { key }, body }, reply) => {
-      const { aircraft, problem } = await saveAircraft(context, body, key);
-      if (aircraft) return backToFleet(reply, 'Saved', aircraft);
+      const { aircraft, problem } = await saveAircraft(context, body, { key, seen: body.seen });
+      if (aircraft) return goBack(reply, body.back, 'Saved', aircraft);
       const page = aircraftPage(await readAircraft(db, key), await readAirlines(db), body);
       return sendPage(reply, { ...page, problem });
     },
   );
 
+  app.get(
+    '/admin/aircraft/:key/remove',
+    { schema: { params: ofAircraft, querystring: anyForm } },
+    async ({ params, query }, reply) =>
+      sendPage(reply, removalPage(await readAircraft(db, params.key), query.back)),
+  );
+
   app.post(
     '/admin/aircraft/:key/remove',
-    { schema: { params: ofAircraft } },
-    async ({ params }, reply) =>
-      backToFleet(reply, 'Removed', await removeAircraft(context, params.key)),
+    { schema: { params: ofAircraft, body: anyForm } },
+    async ({ params: { key }, body: { back, seen } }, reply) =>
+      goBack(reply, back, 'Removed', await removeAircraft(context, { key, seen })),
   );
 };

@@ -1,8 +1,9 @@
 import type { Fleet, FleetAircraft, FleetAirline } from '@spotting/core/wire/fleets';
 import { catalog } from '@spotting/data/catalog';
-import type { AircraftInput } from '../fleets/aircraftInput';
-import { html } from './html';
-import { table, type Page } from './layout';
+import { asInput, type AircraftInput } from '../fleets/aircraftInput';
+import { stateOf } from '../fleets/editAircraft';
+import { html, type Html } from './html';
+import { hiddenFields, table, type Page } from './layout';
 
 const SOURCES = {
   'model-compiled': 'Starter, model-compiled',
@@ -14,6 +15,9 @@ const dateOf = ({ fleetUpdatedAt }: FleetAirline) => fleetUpdatedAt.slice(0, 10)
 
 export const describeType = (code: string): string =>
   `${code} (${catalog.aircraftType(code)?.name ?? 'not in the type table'})`;
+
+export const aircraftLink = ({ registrationKey, registrationDisplay }: FleetAircraft): Html =>
+  html`<a href="/admin/aircraft/${registrationKey}">${registrationDisplay}</a>`;
 
 export const airlinesPage = (airlines: FleetAirline[]): Page => ({
   title: 'Fleets',
@@ -54,7 +58,8 @@ export function fleetPage({ airline, aircraft }: Fleet, typed: Partial<AircraftI
     body: html`<p>
         ${active} active, ${aircraft.length - active} stored. ${SOURCES[airline.fleetSource]},
         ${dateOf(airline)}.
-        <a href="/admin/fleets/${airline.id}/csv">Download as CSV</a>
+        <a href="/admin/fleets/${airline.id}/csv">Download as CSV</a> ·
+        <a href="/admin/disagreements/${airline.id}">Compare with the register</a>
       </p>
       <form method="post" action="/admin/fleets/${airline.id}">
         ${aircraftFields(typed)}
@@ -62,11 +67,7 @@ export function fleetPage({ airline, aircraft }: Fleet, typed: Partial<AircraftI
       </form>
       ${table(
         ['Registration', 'Type', 'Status'],
-        aircraft.map((one) => [
-          html`<a href="/admin/aircraft/${one.registrationKey}">${one.registrationDisplay}</a>`,
-          describeType(one.aircraftTypeCode),
-          one.status,
-        ]),
+        aircraft.map((one) => [aircraftLink(one), describeType(one.aircraftTypeCode), one.status]),
       )}`,
   };
 }
@@ -76,13 +77,8 @@ export function aircraftPage(
   airlines: FleetAirline[],
   typed?: AircraftInput,
 ): Page {
-  const { airlineId, registrationKey, registrationDisplay, aircraftTypeCode, status } = aircraft;
-  const values = typed ?? {
-    airline: airlineId,
-    registration: registrationDisplay,
-    type: aircraftTypeCode,
-    status,
-  };
+  const { registrationKey, registrationDisplay } = aircraft;
+  const values = typed ?? asInput(aircraft);
   return {
     title: registrationDisplay,
     body: html`<form method="post" action="/admin/aircraft/${registrationKey}">
@@ -92,15 +88,25 @@ export function aircraftPage(
             ${airlines.map(({ id, name }) => option(id, name, values.airline))}
           </select></label
         >
-        ${aircraftFields(values)}
+        ${aircraftFields(values)} ${hiddenFields({ seen: stateOf(aircraft) })}
         <button>Save</button>
       </form>
-      <p>
-        A stored aircraft stays in the list, and does not count towards progress. Removing one
-        changes no user's entries.
-      </p>
-      <form method="post" action="/admin/aircraft/${registrationKey}/remove">
+      <p>A stored aircraft stays in the list, and does not count towards progress.</p>
+      <form action="/admin/aircraft/${registrationKey}/remove">
         <button class="danger">Remove from the fleet</button>
       </form>`,
   };
 }
+
+export const removalPage = (aircraft: FleetAircraft, back: string): Page => ({
+  title: `Remove ${aircraft.registrationDisplay}?`,
+  body: html`<p>
+      ${describeType(aircraft.aircraftTypeCode)} leaves the ${aircraft.airlineId} list on every
+      phone. No user's entries change.
+    </p>
+    <form method="post" action="/admin/aircraft/${aircraft.registrationKey}/remove">
+      ${hiddenFields({ seen: stateOf(aircraft), back })}
+      <button class="danger">Remove ${aircraft.registrationDisplay}</button>
+      <a href="/admin/${back}/${aircraft.airlineId}">Keep it</a>
+    </form>`,
+});

@@ -1,108 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import { html, type Html } from './html';
-
-const STYLE = html`<style>
-  :root {
-    color-scheme: dark light;
-    --accent: #f59e0b;
-    --ground: #0d1527;
-    --card: #1a2744;
-    --line: #2d3f63;
-    --text: #e2e8f0;
-    --bad: #f87171;
-  }
-  @media (prefers-color-scheme: light) {
-    :root {
-      --accent: #b45309;
-      --ground: #f4f4f5;
-      --card: #fff;
-      --line: #d1d5db;
-      --text: #111827;
-      --bad: #b91c1c;
-    }
-  }
-  body {
-    max-width: 56rem;
-    margin: auto;
-    padding: 1rem;
-    background: var(--ground);
-    color: var(--text);
-    font:
-      1rem/1.5 system-ui,
-      sans-serif;
-  }
-  a {
-    color: var(--accent);
-  }
-  nav,
-  form {
-    display: flex;
-    flex-wrap: wrap;
-    align-items: end;
-    gap: 0.75rem 1rem;
-    margin-bottom: 1rem;
-  }
-  nav a,
-  td a {
-    display: inline-block;
-    padding-block: 0.625rem;
-  }
-  label {
-    display: grid;
-    gap: 0.25rem;
-    max-width: 100%;
-  }
-  input,
-  select,
-  button {
-    box-sizing: border-box;
-    min-height: 44px;
-    max-width: 100%;
-    padding: 0.5rem 0.75rem;
-    border: 1px solid var(--line);
-    border-radius: 10px;
-    background: var(--card);
-    color: inherit;
-    font: inherit;
-  }
-  input[type='file'] {
-    width: 100%;
-  }
-  button {
-    background: var(--accent);
-    color: var(--ground);
-    font-weight: 700;
-    cursor: pointer;
-  }
-  button:active {
-    opacity: 0.65;
-  }
-  button.danger {
-    background: var(--card);
-    color: var(--bad);
-  }
-  table {
-    width: 100%;
-    border-collapse: collapse;
-    overflow-wrap: anywhere;
-  }
-  th,
-  td {
-    height: 2rem;
-    padding-right: 0.5rem;
-    border-bottom: 1px solid var(--line);
-    text-align: left;
-  }
-  [role='alert'],
-  [role='status'] {
-    padding: 0.75rem;
-    border-left: 4px solid var(--accent);
-    background: var(--card);
-  }
-  [role='alert'] {
-    border-color: var(--bad);
-  }
-</style>`;
+import { STYLE } from './style';
 
 export interface Page {
   title: string;
@@ -141,6 +39,8 @@ export const sendPage = pageSender(
   html`<nav>
     <a href="/admin">Fleets</a>
     <a href="/admin/upload">Upload a CSV</a>
+    <a href="/admin/register">Register</a>
+    <a href="/admin/disagreements">Disagreements</a>
     <a href="/admin/pro">Grant Pro</a>
   </nav>`,
 );
@@ -165,3 +65,14 @@ export const table = (headings: string[], rows: Cell[][]): Html =>
       ${rows.map(tableRow)}
     </tbody>
   </table>`;
+
+/** A table under a heading, or nothing when it has no rows. */
+export const section = (title: string, headings: string[], rows: Cell[][]): Html | false =>
+  rows.length > 0 &&
+  html`<h2>${title}</h2>
+    ${table(headings, rows)}`;
+
+export const hiddenFields = (fields: Record<string, string>): Html[] =>
+  Object.entries(fields).map(
+    ([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`,
+  );

@@ -1,13 +1,18 @@
 import formBody from '@fastify/formbody';
+import multipart from '@fastify/multipart';
 import type { FastifyError } from 'fastify';
 import { asHttpError, sendError } from '../http/errorHandler';
 import type { Routes } from '../http/routes';
+import { disagreementRoutes } from './disagreementRoutes';
 import { fleetEditRoutes } from './fleetEditRoutes';
 import { guardConsole } from './guard';
 import { html } from './html';
 import { sendPage } from './layout';
 import { proRoutes } from './proRoutes';
+import { registerLoadRoutes } from './registerLoadRoutes';
 import { uploadRoutes } from './uploadRoutes';
+
+const PAGES = [fleetEditRoutes, uploadRoutes, registerLoadRoutes, disagreementRoutes, proRoutes];
 
 /** The operator's console. Without ADMIN_PASSWORD, its addresses do not exist. */
 export const adminRoutes: Routes = async (app, context) => {
@@ -16,6 +21,7 @@ export const adminRoutes: Routes = async (app, context) => {
 
   await guardConsole(app, password);
   await app.register(formBody);
+  await app.register(multipart, { limits: { parts: 2 }, throwFileSizeLimit: false });
   app.setErrorHandler((error: FastifyError, request, reply) => {
     const { statusCode, message } = asHttpError(error);
     if (statusCode >= 429) return sendError(error, request, reply);
@@ -25,5 +31,5 @@ export const adminRoutes: Routes = async (app, context) => {
       statusCode,
     );
   });
-  for (const routes of [fleetEditRoutes, uploadRoutes, proRoutes]) await routes(app, context);
+  for (const routes of PAGES) await routes(app, context);
 };

@@ -3,7 +3,7 @@ import type { FleetChanges } from '../fleets/fleetChanges';
 import { MAX_PROBLEMS, type RowProblem } from '../fleets/fleetCsv';
 import { describeType } from './fleetPages';
 import { html } from './html';
-import { table, type Page } from './layout';
+import { hiddenFields, section, table, type Page } from './layout';
 
 export const UPLOAD_PAGE: Page = {
   title: 'Upload a CSV',
@@ -37,19 +37,13 @@ export const summaryOf = ({ airlineIds, added, changed, removed }: FleetChanges)
 const describe = (one: FleetAircraft) =>
   `${one.airlineId} ${one.registrationDisplay}, ${describeType(one.aircraftTypeCode)}, ${one.status}`;
 
-const section = (title: string, headings: string[], rows: string[][]) =>
-  rows.length > 0 &&
-  html`<h2>${title}</h2>
-    ${table(headings, rows)}`;
-
 /** The form carries the upload, so the server keeps nothing between the two steps. */
 export function previewPage(changes: FleetChanges, form: { csv: string; digest: string }): Page {
   return {
     title: 'Preview',
     notice: `Not applied yet. ${summaryOf(changes)}`,
     body: html`<form method="post" action="/admin/upload/apply">
-        <input type="hidden" name="csv" value="${form.csv}" />
-        <input type="hidden" name="digest" value="${form.digest}" />
+        ${hiddenFields(form)}
         <button>Apply these changes</button>
       </form>
       ${section(

@@ -1,13 +1,13 @@
-import multipart from '@fastify/multipart';
 import { CsvError } from '@spotting/core/csv/csvError';
 import { decodeCsv } from '@spotting/core/csv/decodeCsv';
 import type { FastifyRequest } from 'fastify';
 import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import type { Context } from '../context';
+import { aircraftChecker } from '../fleets/aircraftInput';
 import { applyChanges, planReplacement } from '../fleets/fleetChanges';
 import { MAX_FLEET_FILE_BYTES, readFleetCsv, writeFleetCsv } from '../fleets/fleetCsv';
-import { lockFleets, readAirlines } from '../fleets/fleetRows';
+import { lockFleets } from '../fleets/fleetRows';
 import type { Routes } from '../http/routes';
 import { sendPage, type Page } from './layout';
 import { badRowsPage, previewPage, summaryOf, UPLOAD_PAGE } from './uploadPages';
@@ -15,7 +15,7 @@ import { badRowsPage, previewPage, summaryOf, UPLOAD_PAGE } from './uploadPages'
 const applyForm = z.object({ csv: z.string(), digest: z.string() });
 
 async function uploadedText(request: FastifyRequest): Promise<string> {
-  const file = await request.file();
+  const file = await request.file({ limits: { fileSize: MAX_FLEET_FILE_BYTES + 1 } });
   if (!file) throw new CsvError('Choose a CSV file.');
   // A file that was cut short is one byte over the limit, which `decodeCsv` then names.
   return decodeCsv(await file.toBuffer(), MAX_FLEET_FILE_BYTES);
@@ -23,7 +23,7 @@ async function uploadedText(request: FastifyRequest): Promise<string> {
 
 /** Previews the file's changes, or applies them if they are exactly those that were approved. */
 async function takeUpload({ db, now }: Context, text: string, approved?: string): Promise<Page> {
-  const { aircraft, problems } = readFleetCsv(text, await readAirlines(db));
+  const { aircraft, problems } = readFleetCsv(text, await aircraftChecker(db));
   if (problems.length > 0) return badRowsPage(problems);
 
   return db.transaction(async (tx) => {
@@ -44,12 +44,7 @@ function explainUnreadable(error: unknown): Page {
   throw error;
 }
 
-export const uploadRoutes: Routes = async (app, context) => {
-  await app.register(multipart, {
-    limits: { fileSize: MAX_FLEET_FILE_BYTES + 1, parts: 2 },
-    throwFileSizeLimit: false,
-  });
-
+export const uploadRoutes: Routes = (app, context) => {
   app.get('/admin/upload', (_request, reply) => sendPage(reply, UPLOAD_PAGE));
 
   app.post('/admin/upload', async (request, reply) => {

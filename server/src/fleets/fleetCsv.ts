@@ -2,8 +2,8 @@ import type { ColumnNames } from '@spotting/core/csv/columns';
 import { CsvError } from '@spotting/core/csv/csvError';
 import { openCsv } from '@spotting/core/csv/csvTable';
 import { unguardCell, writeCsv } from '@spotting/core/csv/writeCsv';
-import type { FleetAircraft, FleetAirline } from '@spotting/core/wire/fleets';
-import { aircraftChecker, type AircraftInput } from './aircraftInput';
+import type { FleetAircraft } from '@spotting/core/wire/fleets';
+import type { AircraftCheck, AircraftInput } from './aircraftInput';
 
 export const MAX_FLEET_FILE_BYTES = 10 * 1024 * 1024;
 const MAX_AIRCRAFT = 30_000;
@@ -36,7 +36,7 @@ export const writeFleetCsv = (aircraft: FleetAircraft[]): string =>
   ]);
 
 /** Throws a `CsvError` for a file that cannot be read at all, and stops at `MAX_PROBLEMS` bad rows. */
-export function readFleetCsv(text: string, airlines: FleetAirline[]) {
+export function readFleetCsv(text: string, check: AircraftCheck) {
   const { columns, batches } = openCsv(text, HEADINGS);
   // Status too: under an unknown heading, every stored aircraft would silently become active.
   const missing = FIELDS.filter((field) => columns[field] === undefined);
@@ -46,7 +46,6 @@ export function readFleetCsv(text: string, airlines: FleetAirline[]) {
     );
   }
 
-  const check = aircraftChecker(airlines);
   const aircraft: FleetAircraft[] = [];
   const problems: RowProblem[] = [];
   const firstLines = new Map<string, number>();

@@ -49,3 +49,10 @@ export async function insertAircraft(tx: Database, aircraft: FleetAircraft[]): P
     )
     on conflict do nothing`);
 }
+
+export async function readListedTypeCodes(db: Database): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ code: fleetAircraft.aircraftTypeCode })
+    .from(fleetAircraft);
+  return rows.map(({ code }) => code);
+}

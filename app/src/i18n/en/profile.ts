@@ -43,6 +43,8 @@ export const profile = {
   'about.version': 'Version {{version}}',
   'about.data': 'Data credits',
   'about.credit': '{{source}}. {{licence}}.',
+  'about.register': 'The aircraft register',
+  'about.registerUncredited': 'Loaded by the operator of this server.',
   'about.design': 'Type and icons',
   'about.typeface': 'Registration typeface',
   'about.typefaceCredit': 'B612 Mono, by the B612 Project Authors. SIL Open Font License 1.1.',

@@ -3,6 +3,7 @@ const tasks = {
   'sync.task.purchases': 'your purchases',
   'sync.task.homeAirport': 'your home airport',
   'sync.task.fleets': 'the fleet lists',
+  'sync.task.register': 'the aircraft register',
   'sync.task.trackedFleets': 'your tracked fleets',
   'sync.task.badges': 'your badges',
 } as const;

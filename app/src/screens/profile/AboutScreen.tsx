@@ -9,6 +9,7 @@ import SettingsRow from '../../components/layout/SettingsRow';
 import { t } from '../../i18n/t';
 import { showError } from '../../store/toastStore';
 import { space } from '../../theme/tokens';
+import RegisterCredit from './RegisterCredit';
 
 export default function AboutScreen() {
   const version = Constants.expoConfig?.version;
@@ -32,6 +33,7 @@ export default function AboutScreen() {
             onPress={url ? () => void Linking.openURL(url).catch(showError) : undefined}
           />
         ))}
+        <RegisterCredit />
       </SettingsGroup>
       <SettingsGroup title={t('about.design')}>
         <SettingsRow icon="font" label={t('about.typeface')} detail={t('about.typefaceCredit')} />

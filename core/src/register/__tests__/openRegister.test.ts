@@ -11,12 +11,14 @@ import { createRegisterPacker } from '../registerPacker';
 function registerOf(rows: string[], source: AircraftSource = 'loaded') {
   const packer = createRegisterPacker();
   for (const row of rows) {
-    const [registrationDisplay = '', aircraftTypeCode = '', airlineId, constructionNumber] = row.split(' ');
+    const [registrationDisplay = '', aircraftTypeCode = '', airlineId, constructionNumber] =
+      row.split(' ');
     packer.add({ registrationDisplay, aircraftTypeCode, airlineId, constructionNumber });
   }
   return openRegister(runToEnd(packer.pack()), source);
 }
-const spellings = (found: ListedAircraft[]) => found.map((one) => one.registrationDisplay).join(' ');
+const spellings = (found: ListedAircraft[]) =>
+  found.map((one) => one.registrationDisplay).join(' ');
 
 describe('a register', () => {
   const register = registerOf([
@@ -36,7 +38,9 @@ describe('a register', () => {
       },
     ]);
     expect(register.find('205').map((one) => one.aircraftTypeCode)).toEqual(['F16', 'C130']);
-    expect(spellings(['1027', 'N1', 'PHBX', 'PHBX?', 'P', ''].flatMap(register.find))).toBe('10+27 N1');
+    expect(spellings(['1027', 'N1', 'PHBX', 'PHBX?', 'P', ''].flatMap(register.find))).toBe(
+      '10+27 N1',
+    );
   });
 
   it.each([
@@ -57,21 +61,42 @@ describe('a register', () => {
 
   it('suggests every aircraft that a plain search finds', () => {
     const spelling = fc.stringMatching(/^[AB]{1,2}-?[AB1]{2,4}$/);
-    const property = fc.property(fc.uniqueArray(spelling), fc.stringMatching(/^[AB1?]{1,5}$/), (all, typed) => {
-      const fits = (text: string) => new RegExp(`^${typed.replaceAll('?', '.')}`).test(text);
-      const expected = all.filter((one) => fits(one.replace('-', '')) || (typed.length > 2 && fits(one.split('-')[1] ?? '')));
-      const found = registerOf(all.map((one) => `${one} C172`)).suggest(typed, 100);
-      expect(new Set(found.map((one) => one.registrationKey))).toEqual(new Set(expected.map((one) => one.replace('-', ''))));
-    });
+    const property = fc.property(
+      fc.uniqueArray(spelling),
+      fc.stringMatching(/^[AB1?]{1,5}$/),
+      (all, typed) => {
+        const fits = (text: string) => new RegExp(`^${typed.replaceAll('?', '.')}`).test(text);
+        const expected = all.filter(
+          (one) =>
+            fits(one.replace('-', '')) || (typed.length > 2 && fits(one.split('-')[1] ?? '')),
+        );
+        const found = registerOf(all.map((one) => `${one} C172`)).suggest(typed, 100);
+        expect(new Set(found.map((one) => one.registrationKey))).toEqual(
+          new Set(expected.map((one) => one.replace('-', ''))),
+        );
+      },
+    );
     fc.assert(property, { seed: 12, numRuns: 300 });
   });
 });
 
 describe('the layers', () => {
-  const airline = { id: 'KLM', name: 'KLM', country: '', fleetUpdatedAt: '2026-01-01T00:00:00Z', fleetSource: 'operator' } as const;
+  const airline = {
+    id: 'KLM',
+    name: 'KLM',
+    country: '',
+    fleetUpdatedAt: '2026-01-01T00:00:00Z',
+    fleetSource: 'operator',
+  } as const;
   const lookup = layeredLookup({
     fleets: createFleetIndex([{ airline, packed: 'B738 active PH-BXW PH-BXY' }]),
-    loaded: registerOf(['PH-BXW B738  30360', 'PH-BXY C172  1', 'PH-HXA B738', 'PH-HXB A21N', 'N240SY E170']),
+    loaded: registerOf([
+      'PH-BXW B738  30360',
+      'PH-BXY C172  1',
+      'PH-HXA B738',
+      'PH-HXB A21N',
+      'N240SY E170',
+    ]),
     builtIn: [
       registerOf(['PH-HXA B738 TRA', 'PH-HXB B738 TRA'], 'model-compiled'),
       registerOf(['N240SY E75L SKW'], 'faa-register'),
@@ -85,7 +110,9 @@ describe('the layers', () => {
     ['PHHXB', ['loaded', 'A21N', undefined, undefined]],
     ['N240SY', ['loaded', 'E170', 'SKW', undefined]],
   ])('complete %s only from records of the same aircraft', (key, expected) => {
-    const told = lookup.find(key).map((one) => [one.source, one.aircraftTypeCode, one.airlineId, one.constructionNumber]);
+    const told = lookup
+      .find(key)
+      .map((one) => [one.source, one.aircraftTypeCode, one.airlineId, one.constructionNumber]);
     expect(told).toEqual([expected]);
   });
 

@@ -51,13 +51,17 @@ describe('the built-in register', () => {
   });
 
   it("holds no name but the listed firms'", () => {
-    expect(unknown(2, (name) => FAA_OPERATORS.some((one) => one.operatorName === name))).toEqual([]);
+    expect(unknown(2, (name) => FAA_OPERATORS.some((one) => one.operatorName === name))).toEqual(
+      [],
+    );
   });
 
   it('holds each aircraft of the series once, and none that a starter fleet has', () => {
     const lookup = builtInLookup();
     const wrong = readSeriesFolder(new URL('../../../sources/register/series/', import.meta.url))
-      .flatMap(({ airline, aircraft }) => aircraft.map((one) => ({ ...one, airlineId: airline.id })))
+      .flatMap(({ airline, aircraft }) =>
+        aircraft.map((one) => ({ ...one, airlineId: airline.id })),
+      )
       .filter(({ registration, typeCode, airlineId }) => {
         const found = lookup.find(registration.replace('-', ''));
         const told = found.map((one) => [one.aircraftTypeCode, one.airlineId, one.source]).join();

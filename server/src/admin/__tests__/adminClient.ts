@@ -27,13 +27,18 @@ export function adminClient(url: string, password = ADMIN_PASSWORD) {
   const post = (path: string, fields: Record<string, string> = {}, headers = {}) =>
     send(path, new URLSearchParams(fields), headers);
 
-  function preview(file: string | Uint8Array) {
+  function preview(file: string | Uint8Array, path = '/admin/upload') {
     const form = new FormData();
     form.set('file', new Blob([file]), 'fleets.csv');
-    return send('/admin/upload', form);
+    return send(path, form);
   }
 
   const upload = async (file: string) => post('/admin/upload/apply', (await preview(file)).hidden);
 
-  return { get: (path: string) => send(path), post, preview, upload };
+  async function loadRegister(file: string | Uint8Array, credit = '') {
+    const { hidden } = await preview(file, '/admin/register');
+    return post('/admin/register/apply', { ...hidden, credit });
+  }
+
+  return { loadRegister, get: (path: string) => send(path), post, preview, upload };
 }

@@ -35,6 +35,25 @@ describe('editing an aircraft', () => {
     expect(await listed('BAW', 'GXLEA')).toBeDefined();
   });
 
+  it('refuses a designator that nothing knows', async () => {
+    const fields = { registration: 'G-TYPO', type: 'A32O', status: 'active' };
+    expect((await admin.post('/admin/fleets/BAW', fields)).text).toContain('Type "A32O" does not');
+    expect(await listed('BAW', 'GTYPO')).toBeUndefined();
+  });
+
+  it('asks before a removal, and lets no stale form undo a newer change', async () => {
+    const fields = { airline: 'BAW', registration: 'G-XLEB', type: 'A388', status: 'active' };
+    const edit = await admin.get('/admin/aircraft/GXLEB');
+    const removal = await admin.get('/admin/aircraft/GXLEB/remove');
+    expect(removal.text).toContain('Remove G-XLEB?');
+
+    await admin.post('/admin/aircraft/GXLEB', { ...edit.hidden, ...fields, status: 'stored' });
+    const stale = await admin.post('/admin/aircraft/GXLEB', { ...edit.hidden, ...fields });
+    expect(stale.text).toContain('is now BAW, G-XLEB, A388, stored');
+    expect((await admin.post('/admin/aircraft/GXLEB/remove', removal.hidden)).status).toBe(409);
+    expect(await listed('BAW', 'GXLEB')).toMatchObject({ status: 'stored' });
+  });
+
   it('keeps what was typed, as text', async () => {
     const registration = '"><b>G-EUOA';
     const page = await admin.post('/admin/fleets/BAW', { registration, type: 'A319', status: '' });
