@@ -52,8 +52,8 @@ test('each entry takes the offset of its airport on its date, and shows its own 
     .poll(() => backedUp(user))
     .toMatchObject(wanted.map(([, observedAt]) => ({ observedAt })));
   await expect(phone.button(/LHR.*12:00/)).toHaveCount(2);
-  await expect(phone.heading('Sun 10 Mar 2024')).toBeVisible();
-  await expect(phone.heading('Sat 9 Mar 2024')).toBeVisible();
+  await expect(phone.heading(/^Sun 10 Mar 2024 · /)).toBeVisible();
+  await expect(phone.heading(/^Sat 9 Mar 2024 · /)).toBeVisible();
 });
 
 test('a date with no time stays so when only the airline is changed', async ({

@@ -78,7 +78,7 @@ test('search and filters narrow the list, alone and together', async ({ phone, s
   ]);
   await phone.signIn(user);
   await expectRegistrations(phone, ['G-EUOA', 'HB-JNA', 'G-XLEA']);
-  await expect(phone.heading('Tue 3 Sep 2024')).toBeVisible();
+  await expect(phone.heading(/^Tue 3 Sep 2024 · /)).toBeVisible();
 
   const search = phone.page.getByRole('searchbox', { name: 'Search your logbook' });
   for (const [query, found] of Object.entries({

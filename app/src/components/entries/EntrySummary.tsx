@@ -1,11 +1,9 @@
 import { isUnidentified } from '@spotting/core/entry/aircraft';
 import type { Entry } from '@spotting/core/entry/entry';
-import { UNLISTED } from '@spotting/core/reference/records';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useRegistration } from '../../hooks/useRegistration';
-import { t } from '../../i18n/t';
 import { useIsPro } from '../../store/sessionStore';
 import { themedStyles } from '../../theme/themedStyles';
 import { centered, radius, row, space } from '../../theme/tokens';
@@ -13,19 +11,17 @@ import AppText from '../basics/AppText';
 import Icon from '../basics/Icon';
 import RegistrationText from '../basics/RegistrationText';
 import PhotoThumbnail from '../photos/PhotoThumbnail';
-import StatusTag from '../status/StatusTag';
 import { aircraftLine, placeLine } from './entryLines';
 import KindTag from './KindTag';
 
 interface Props {
   entry: Entry;
-  isNew?: boolean;
   /** Ends the last line. */
   children?: ReactNode;
 }
 
-/** An entry in three lines, beside its cover or else its type's designator. */
-export default function EntrySummary({ entry, isNew, children }: Props) {
+/** An entry in three lines beside its cover. */
+export default function EntrySummary({ entry, children }: Props) {
   const styles = useStyles();
   const registration = useRegistration(entry);
   const isTextLarge = useIsTextLarge();
@@ -35,13 +31,8 @@ export default function EntrySummary({ entry, isNew, children }: Props) {
       {coverId ? (
         <PhotoThumbnail photoId={coverId} style={styles.cover} />
       ) : (
-        <View aria-hidden style={[styles.cover, styles.noCover]}>
-          <Icon name="plane" size={14} />
-          {entry.aircraftTypeCode !== UNLISTED && (
-            <RegistrationText variant="meta" color="on:neutral" maxFontSizeMultiplier={1.3}>
-              {entry.aircraftTypeCode}
-            </RegistrationText>
-          )}
+        <View style={[styles.cover, styles.noCover]}>
+          <Icon name="plane" size={18} />
         </View>
       )}
       <View style={styles.lines}>
@@ -53,10 +44,7 @@ export default function EntrySummary({ entry, isNew, children }: Props) {
           >
             {registration}
           </RegistrationText>
-          {isNew && <StatusTag small tone="accent" label={t('entry.new')} />}
-          <View style={styles.end}>
-            <KindTag small kind={entry.kind} />
-          </View>
+          <KindTag small kind={entry.kind} />
         </View>
         <AppText variant="small" numberOfLines={isTextLarge ? 3 : 2}>
           {aircraftLine(entry)}
@@ -75,10 +63,9 @@ export default function EntrySummary({ entry, isNew, children }: Props) {
 const useStyles = themedStyles((palette) => ({
   summary: { ...row, gap: space.md },
   cover: { width: 72, height: 48, borderRadius: radius.tag },
-  noCover: { ...centered, gap: 2, backgroundColor: palette.tones.neutral.tint },
+  noCover: { ...centered, backgroundColor: palette.tones.neutral.tint },
   lines: { flex: 1 },
   line: { ...row, flexWrap: 'wrap', columnGap: 6 },
-  registration: { fontSize: 16, flexShrink: 1 },
-  end: { marginLeft: 'auto' },
+  registration: { fontSize: 16, flexGrow: 1, flexShrink: 1 },
   place: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,16 +1,16 @@
 import dayjs from 'dayjs';
-import { useId, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/basics/AppText';
-import Icon from '../../components/basics/Icon';
+import IconButton from '../../components/controls/IconButton';
 import Touchable from '../../components/controls/Touchable';
-import { joinParts, shortPlaceOf } from '../../components/entries/entryLines';
+import { shortPlaceOf } from '../../components/entries/entryLines';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n/t';
 import { isFiltered } from '../../services/logbook/entryFilter';
 import { useLogbookView } from '../../store/logbookViewStore';
 import { toggleSelected, useAreSelected } from '../../store/selectionStore';
-import { row, space } from '../../theme/tokens';
+import { centered, row, space } from '../../theme/tokens';
 import { formatDayHeading } from '../../utils/formatDate';
 import DayMenu from './DayMenu';
 import type { Day } from './dayRows';
@@ -40,53 +40,53 @@ export default function DayHeading({ day, entries }: Day) {
     count: entries.length,
   });
   const fresh = newCount > 0 && t('logbook.day.new', { count: newCount });
-  const summary = joinParts(places, counted, fresh);
-  const wordsId = useId();
-  // A phone's screen reader takes the hint, and a browser's the words themselves.
-  const described = { accessibilityHint: summary, 'aria-describedby': wordsId };
-  const control =
+  const act = () =>
     selected === undefined
-      ? {
-          'aria-label': t('logbook.day.actions', { day: name }),
-          onPress: () => openSheet(<DayMenu title={name} day={day} entries={entries} />),
-        }
-      : {
-          role: 'checkbox' as const,
-          'aria-checked': selected,
-          'aria-label': t('logbook.day.select', { day: name }),
-          onPress: () => toggleSelected(entries),
-        };
+      ? openSheet(<DayMenu title={name} day={day} entries={entries} />)
+      : toggleSelected(entries);
 
   return (
-    <View role="heading" aria-level={2} aria-label={name}>
-      <Touchable {...control} {...described} style={styles.heading}>
-        {selected !== undefined && (
-          <View style={styles.tick}>
-            <SelectionTick selected={selected} />
-          </View>
-        )}
-        <AppText id={wordsId} variant="small" color="muted" style={styles.words}>
-          <AppText variant="label" style={styles.name}>
-            {name}
-          </AppText>
-          {` · ${places} · ${counted}`}
-          {fresh && ' · '}
-          {fresh && (
-            <AppText variant="label" color="on:accent">
-              {fresh}
-            </AppText>
-          )}
+    // A finger may land anywhere on the heading. A screen reader finds its words, and its control.
+    <Touchable role="none" accessible={false} tabIndex={-1} onPress={act} style={styles.heading}>
+      {selected !== undefined && (
+        <Touchable
+          role="checkbox"
+          aria-checked={selected}
+          aria-label={t('logbook.day.select', { day: name })}
+          onPress={act}
+          style={styles.tick}
+        >
+          <SelectionTick selected={selected} />
+        </Touchable>
+      )}
+      <AppText role="heading" aria-level={2} variant="small" color="muted" style={styles.words}>
+        <AppText variant="label" style={styles.name}>
+          {name}
         </AppText>
-        {selected === undefined && <Icon name="ellipsis-h" size={14} />}
-      </Touchable>
-    </View>
+        {` · ${places} · ${counted}`}
+        {fresh && ' · '}
+        {fresh && (
+          <AppText variant="label" color="on:accent">
+            {fresh}
+          </AppText>
+        )}
+      </AppText>
+      {selected === undefined && (
+        <IconButton
+          icon="ellipsis-h"
+          color="muted"
+          label={t('logbook.day.actions', { day: name })}
+          onPress={act}
+        />
+      )}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { ...row, gap: 10, paddingTop: space.xs, paddingLeft: space.xs, paddingRight: 10 },
+  heading: { ...row, marginTop: space.xs },
   // In line with the rows' ticks.
-  tick: { marginLeft: 7 },
-  words: { flex: 1 },
+  tick: { ...centered, marginLeft: -1, marginRight: -space.xs },
+  words: { flex: 1, padding: space.xs, paddingRight: 0 },
   name: { fontWeight: '700' },
 });

@@ -5,6 +5,7 @@ import Touchable from '../../components/controls/Touchable';
 import BackupMark from '../../components/entries/BackupMark';
 import { aircraftLine, placeLine } from '../../components/entries/entryLines';
 import EntrySummary from '../../components/entries/EntrySummary';
+import StatusTag from '../../components/status/StatusTag';
 import { useEntryBackup } from '../../hooks/useEntryBackup';
 import { useRegistration } from '../../hooks/useRegistration';
 import { useIsFirstSighting } from '../../hooks/useSightingsOf';
@@ -52,7 +53,8 @@ function EntryRow({ entry, isFirst, isLast, onOpen }: Props) {
     >
       {isSelecting && <SelectionTick selected={selected} />}
       <View style={styles.content}>
-        <EntrySummary entry={entry} isNew={isNew}>
+        <EntrySummary entry={entry}>
+          {isNew && <StatusTag small tone="accent" label={t('entry.new')} />}
           <BackupMark quiet backup={backup} />
         </EntrySummary>
         {refusal ? (

@@ -4,7 +4,6 @@ import Touchable from '../../components/controls/Touchable';
 import { t } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
 import { row, space } from '../../theme/tokens';
-import { formatCount } from '../../utils/formatNumber';
 
 interface Props {
   label: string;
@@ -19,12 +18,11 @@ interface Props {
 export default function BarRow({ label, entries, newAircraft, most, onPress }: Props) {
   const styles = useStyles();
   const width = (count: number) => ({ width: `${(count / most) * 100}%` }) as const;
+  const counted = t('common.entries', { count: entries });
   const fresh = newAircraft ? t('logbook.day.new', { count: newAircraft }) : undefined;
   return (
     <Touchable
-      aria-label={[label, t('common.entries', { count: entries }), fresh]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[label, counted, fresh].filter(Boolean).join(', ')}
       disabled={entries === 0}
       onPress={onPress}
       style={styles.row}
@@ -33,14 +31,14 @@ export default function BarRow({ label, entries, newAircraft, most, onPress }: P
         <AppText variant="label" numberOfLines={2} style={styles.label}>
           {label}
         </AppText>
+        <AppText variant="small" color="muted">
+          {counted}
+        </AppText>
         {fresh && (
-          <AppText variant="small" color="on:accent">
+          <AppText variant="label" color="on:accent">
             {fresh}
           </AppText>
         )}
-        <AppText variant="label" style={styles.count}>
-          {formatCount(entries)}
-        </AppText>
       </View>
       <View style={styles.track}>
         {entries > 0 && <View style={[styles.bar, width(entries)]} />}
@@ -54,9 +52,8 @@ const BAR = { height: 8, borderRadius: 4 };
 
 const useStyles = themedStyles((palette) => ({
   row: { justifyContent: 'center', gap: space.xs, paddingVertical: 6 },
-  words: { ...row, gap: space.sm },
-  label: { flex: 1 },
-  count: { minWidth: 28, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  words: { ...row, flexWrap: 'wrap', columnGap: space.sm },
+  label: { flexGrow: 1, flexBasis: 80 },
   track: { ...BAR, backgroundColor: palette.tones.neutral.tint },
   bar: { ...BAR, position: 'absolute', minWidth: 4, backgroundColor: palette.tones.info.ink },
   fresh: { backgroundColor: palette.accent },
