@@ -1,3 +1,4 @@
+import { wallClockAt } from '@spotting/core/time/observedAt';
 import { create } from 'zustand';
 import { badgesApi } from '../api/badges';
 import { BadgeCase, NO_BADGES, storedBadges, type Badges } from '../services/badges/badgeCase';
@@ -26,8 +27,9 @@ function keepBadges(open: OpenLogbook, userId: string) {
   });
 
   function award() {
-    const totals = () => running.read(open.index.tally, useFleetStore.getState().fleets);
     const now = Date.now() + (open.logbook.position.clockOffsetMs ?? 0);
+    const totals = () =>
+      running.read(open.index.tally, useFleetStore.getState().fleets, wallClockAt(now).date);
     return badgeCase.award(totals, new Date(now).toISOString());
   }
 

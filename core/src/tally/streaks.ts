@@ -7,24 +7,32 @@ export interface Streaks {
 
 const dayNumber = (day: string) => Date.parse(day) / DAY_MS;
 
-/**
- * Runs of consecutive days, from distinct days written YYYY-MM-DD. The latest run is current
- * while it reaches yesterday, since today is not over.
- */
-export function streaksOf(days: Iterable<string>, today: string): Streaks {
+function runsOf(days: Iterable<string>, yesterday: number): Streaks {
   let best = 0;
   let run = 0;
   let last = -Infinity;
-  let current = 0;
-  const yesterday = dayNumber(today) - 1;
   for (const day of Float64Array.from(days, dayNumber).sort()) {
     run = day === last + 1 ? run + 1 : 1;
     last = day;
     best = Math.max(best, run);
-    if (day >= yesterday) current = Math.max(current, run);
   }
-  return { current, best };
+  return { current: last >= yesterday ? run : 0, best };
 }
 
-/** The longest run, which is the same whatever today is. */
-export const bestStreakOf = (days: Iterable<string>): number => streaksOf(days, '1970-01-01').best;
+/**
+ * Runs of consecutive days, from distinct days written YYYY-MM-DD. The latest run is current
+ * while it reaches yesterday, since today is not over. A later day counts once it has come.
+ */
+export function streaksOf(days: Iterable<string>, today: string): Streaks {
+  const begun = [...days].filter((day) => day <= today);
+  return runsOf(begun, dayNumber(today) - 1);
+}
+
+/** The longest run among days that have all begun. */
+export const bestStreakOf = (days: Iterable<string>): number => runsOf(days, 0).best;
+
+/** Entries by day, without the days that are still to come. */
+export function daysUpTo(days: ReadonlyMap<string, number>, today: string) {
+  const isAhead = [...days.keys()].some((day) => day > today);
+  return isAhead ? new Map([...days].filter(([day]) => day <= today)) : days;
+}

@@ -1,5 +1,5 @@
-import { isMetric } from '@spotting/core/badges/metrics';
-import type { BadgeCategory, BadgeDef } from '@spotting/core/wire/badges';
+import { isMetric, type Metric } from '@spotting/core/badges/metrics';
+import type { BadgeDef } from '@spotting/core/wire/badges';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Card from '../../components/layout/Card';
@@ -10,13 +10,24 @@ import { t } from '../../i18n/t';
 import { space } from '../../theme/tokens';
 import { formatLocalDate } from '../../utils/formatDate';
 
-const ICONS: Record<BadgeCategory, IconName> = {
-  logging: 'book',
-  fleets: 'th',
-  airlines: 'flag',
-  types: 'plane',
-  streaks: 'fire',
-  explorer: 'globe-europe',
+const ICONS: Record<Metric, IconName> = {
+  entries: 'book',
+  busiestDay: 'bolt',
+  fleetAircraft: 'th',
+  fleetPercent: 'chart-pie',
+  completeTypes: 'check-double',
+  airlines: 'tags',
+  oneAirline: 'heart',
+  airlineCountries: 'flag',
+  types: 'shapes',
+  manufacturers: 'industry',
+  oneType: 'clone',
+  giants: 'weight-hanging',
+  bestStreak: 'fire',
+  days: 'calendar-check',
+  airports: 'map-marked-alt',
+  countries: 'globe-europe',
+  flights: 'plane-departure',
 };
 
 interface Props {
@@ -27,7 +38,7 @@ interface Props {
 }
 
 export default function BadgeTile({ badge, value, earnedAt }: Props) {
-  const { title, category, metric, threshold } = badge;
+  const { title, metric, threshold } = badge;
   const goal = isMetric(metric) ? t(`badges.goal.${metric}`, { count: threshold }) : undefined;
   const status = earnedAt
     ? t('badges.earnedOn', { date: formatLocalDate(earnedAt) })
@@ -38,7 +49,10 @@ export default function BadgeTile({ badge, value, earnedAt }: Props) {
   const label = [title, goal, status].filter(Boolean).join(', ');
   return (
     <Card accessible role="group" aria-label={label} style={styles.tile}>
-      <IconDisc icon={ICONS[category]} tone={earnedAt ? 'accent' : 'neutral'} />
+      <IconDisc
+        icon={isMetric(metric) ? ICONS[metric] : 'medal'}
+        tone={earnedAt ? 'accent' : 'neutral'}
+      />
       <View style={styles.words}>
         <AppText variant="strong">{title}</AppText>
         <AppText variant="meta" color="muted">

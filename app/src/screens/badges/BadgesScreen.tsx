@@ -1,6 +1,6 @@
 import { measurer } from '@spotting/core/badges/metrics';
-import { BADGE_CATEGORIES } from '@spotting/core/wire/badges';
-import { useCallback, useEffect } from 'react';
+import { BADGE_CATEGORIES, type BadgeCategory } from '@spotting/core/wire/badges';
+import { useCallback, useDeferredValue, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import HeroCard from '../../components/layout/HeroCard';
@@ -9,6 +9,7 @@ import ProgressBar from '../../components/status/ProgressBar';
 import ProLocked from '../../components/status/ProLocked';
 import Screen from '../../components/layout/Screen';
 import { useTally } from '../../hooks/useTally';
+import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n/t';
 import { RunningTotals } from '../../services/badges/runningTotals';
 import { useBadges } from '../../store/badgeStore';
@@ -20,8 +21,17 @@ import BadgeSection from './BadgeSection';
 
 function BadgeList({ earned, total }: { earned: number; total: number }) {
   const fleets = useFleetStore((state) => state.fleets);
+  const today = useToday();
   const valueOf = useTally(
-    useCallback((tally) => measurer(new RunningTotals().read(tally, fleets)), [fleets]),
+    useCallback(
+      (tally) => measurer(new RunningTotals().read(tally, fleets, today)),
+      [fleets, today],
+    ),
+  );
+  // One section fills the screen, so the others are drawn after it has opened.
+  const categories = useDeferredValue<readonly BadgeCategory[]>(
+    BADGE_CATEGORIES,
+    BADGE_CATEGORIES.slice(0, 1),
   );
   useEffect(() => void runSyncTask('badges'), []);
 
@@ -38,7 +48,7 @@ function BadgeList({ earned, total }: { earned: number; total: number }) {
         </View>
         <ProgressBar label={t('badges.title')} value={earned} max={total} />
       </HeroCard>
-      {BADGE_CATEGORIES.map((category) => (
+      {categories.map((category) => (
         <BadgeSection key={category} category={category} valueOf={valueOf} />
       ))}
     </>

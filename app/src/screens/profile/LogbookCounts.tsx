@@ -1,16 +1,17 @@
 import type { LogbookTally } from '@spotting/core/tally/logbookTally';
 import { streaksOf } from '@spotting/core/tally/streaks';
-import dayjs from 'dayjs';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import { useTally } from '../../hooks/useTally';
+import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
 import { radius, space } from '../../theme/tokens';
 import { formatCount } from '../../utils/formatNumber';
 
-function countsOf({ entries, registrations, airlines, days }: LogbookTally) {
-  const { current, best } = streaksOf(days.keys(), dayjs().format('YYYY-MM-DD'));
+function countsOf({ entries, registrations, airlines, days }: LogbookTally, today: string) {
+  const { current, best } = streaksOf(days.keys(), today);
   return [
     ['spotted', entries.spotted],
     ['flown', entries.flown],
@@ -23,7 +24,8 @@ function countsOf({ entries, registrations, airlines, days }: LogbookTally) {
 
 export default function LogbookCounts() {
   const styles = useStyles();
-  const counts = useTally(countsOf);
+  const today = useToday();
+  const counts = useTally(useCallback((tally) => countsOf(tally, today), [today]));
   return (
     <View style={styles.grid}>
       {counts.map(([name, value]) => {

@@ -2,6 +2,7 @@ import { fleetShares } from '@spotting/core/badges/evaluate';
 import type { BadgeTotals, Share } from '@spotting/core/badges/metrics';
 import { withoutHyphens, type PackedFleet } from '@spotting/core/fleets/packedFleet';
 import type { LogbookTally } from '@spotting/core/tally/logbookTally';
+import { daysUpTo } from '@spotting/core/tally/streaks';
 import { catalog } from '@spotting/data/catalog';
 
 const RECOUNT_ALL_PAST_KEYS = 50;
@@ -18,7 +19,7 @@ export class RunningTotals {
     });
   }
 
-  read(tally: LogbookTally, lists: readonly PackedFleet[]): BadgeTotals {
+  read(tally: LogbookTally, lists: readonly PackedFleet[], today: string): BadgeTotals {
     const fleets = lists.map((fleet) => {
       const count = this.counted.get(fleet) ?? {
         keys: withoutHyphens(fleet.packed),
@@ -27,6 +28,6 @@ export class RunningTotals {
       this.counted.set(fleet, count);
       return count.shares;
     });
-    return { tally, fleets, catalog };
+    return { tally: { ...tally, days: daysUpTo(tally.days, today) }, fleets, catalog };
   }
 }

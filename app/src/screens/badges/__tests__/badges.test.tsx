@@ -3,6 +3,7 @@ import { BADGE_DEFINITIONS } from '@spotting/core/badges/definitions';
 import { createEntry } from '@spotting/core/sync/edit';
 import { starterFleet } from '@spotting/data/starterFleets';
 import { act, screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync } from 'expo-haptics';
 import { renderScreen } from '../../../../test/render';
@@ -132,4 +133,18 @@ it('keeps badges to their account, through a lapse and a failed read', async () 
   await become(userId, false);
   await act(refreshBadges);
   expect(screen.getByText('Your badge is kept, and is back when Pro is.')).toBeOnTheScreen();
+});
+
+it('counts a day that is logged ahead only once it has come', async () => {
+  const ahead = entries(0, 3).map(({ id, fields }, days) => {
+    const observedAt = `${dayjs().add(days, 'day').format('YYYY-MM-DD')}T00:00:00+14:00`;
+    return { id, fields: { ...fields, observedAt } };
+  });
+  await act(() => addEntries(ahead));
+  await settled();
+  expect(screen.getByLabelText(/3 days in a row, 1 of 3$/)).toBeOnTheScreen();
+
+  jest.setSystemTime(dayjs().add(2, 'day').toDate());
+  await act(() => refreshBadges().catch(() => undefined));
+  expect(earnedIds()).toEqual(['bestStreak-3']);
 });
