@@ -40,7 +40,7 @@ test('acceptance check 3: one aircraft, spotted and flown, counts once and is go
   const row = await fleetRow(phone, 'British Airways');
   await expect(row).toHaveAccessibleName(/1 spotted · 1 flown, 1 of \d+$/);
   await row.click();
-  await expect(phone.text(/Starter list of .*, model-compiled/)).toBeVisible();
+  await expect(phone.text(/Starter list of .*may miss new deliveries/)).toBeVisible();
   await expect(phone.button('G-EUOA, spotted and flown')).toHaveCSS('background-color', GOLD_TINT);
 
   await phone.tap('G-EUOA, spotted and flown');

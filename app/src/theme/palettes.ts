@@ -14,6 +14,8 @@ export interface Palette {
   /** A card or a field that sits on a surface. */
   inset: string;
   border: string;
+  /** A dark field stands out by its fill. A light one needs an edge. */
+  fieldEdge: string;
   text: string;
   textMuted: string;
   accent: string;
@@ -61,6 +63,7 @@ export const PALETTES: Record<Scheme, Palette> = {
     surface: '#1a2744',
     inset: '#162035',
     border: '#2d3f63',
+    fieldEdge: '#1a2744',
     text: '#e2e8f0',
     textMuted: '#94a3b8',
     accent: '#f59e0b',
@@ -76,6 +79,7 @@ export const PALETTES: Record<Scheme, Palette> = {
     surface: '#ffffff',
     inset: '#fafafa',
     border: '#e5e7eb',
+    fieldEdge: '#838b99',
     text: '#111827',
     textMuted: '#5b6472',
     accent: '#b45309',

@@ -48,7 +48,7 @@ export const useFieldStyles = themedStyles((palette) => ({
     backgroundColor: palette.surface,
     borderRadius: radius.field,
     borderWidth: 1,
-    borderColor: palette.surface,
+    borderColor: palette.fieldEdge,
   },
   focused: { borderColor: palette.accent },
   invalid: { borderColor: palette.error },

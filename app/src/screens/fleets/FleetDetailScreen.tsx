@@ -1,20 +1,24 @@
 import { FlashList } from '@shopify/flash-list';
 import { unpackAircraft, type PackedFleet } from '@spotting/core/fleets/packedFleet';
-import { fleetProgress } from '@spotting/core/fleets/progress';
+import { catchState, fleetProgress, type CatchState } from '@spotting/core/fleets/progress';
 import type { FleetAircraft } from '@spotting/core/wire/fleets';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Button from '../../components/controls/Button';
 import Screen from '../../components/layout/Screen';
 import SectionLabel from '../../components/basics/SectionLabel';
 import StateCard from '../../components/status/StateCard';
+import { useBusyAction } from '../../hooks/useBusyAction';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFleetStore } from '../../store/fleetStore';
+import { shareText } from '../../store/shareText';
 import { space } from '../../theme/tokens';
 import { aircraftTypeLabel } from '../../utils/referenceNames';
 import AircraftSheet from './AircraftSheet';
 import FleetSummary from './FleetSummary';
 import { gridRows, type GridRow } from './gridRows';
+import { needsText } from './needsText';
 import TileRow, { useTileColumns } from './TileRow';
 import TrackButton from './TrackButton';
 import TypeChips from './TypeChips';
@@ -30,6 +34,7 @@ function NoAircraft() {
 function FleetGrid({ fleet }: { fleet: PackedFleet }) {
   const seen = useSightings();
   const [chosenType, setChosenType] = useState<string>();
+  const [chosenState, setChosenState] = useState<CatchState>();
   const [opened, setOpened] = useState<FleetAircraft>();
 
   const aircraft = useMemo(() => unpackAircraft(fleet), [fleet]);
@@ -40,11 +45,22 @@ function FleetGrid({ fleet }: { fleet: PackedFleet }) {
   // A newer list may no longer have the chosen type.
   const shownType = chosenType && byType.has(chosenType) ? chosenType : undefined;
   const columns = useTileColumns(aircraft);
-  const rows = useMemo(() => {
-    if (!shownType) return gridRows(aircraft, [...byType.keys()], columns);
-    const ofType = aircraft.filter((one) => one.aircraftTypeCode === shownType);
-    return gridRows(ofType, [shownType], columns);
-  }, [aircraft, byType, shownType, columns]);
+  const shown = useMemo(() => {
+    const ofType = shownType
+      ? aircraft.filter((one) => one.aircraftTypeCode === shownType)
+      : aircraft;
+    // As in the legend's counts, a stored aircraft is in no state.
+    const isInState = ({ status, registrationKey }: FleetAircraft) =>
+      status === 'active' && catchState(seen.sightings, registrationKey) === chosenState;
+    return chosenState ? ofType.filter(isInState) : ofType;
+  }, [aircraft, shownType, chosenState, seen]);
+  const rows = useMemo(
+    () => gridRows(shown, [...byType.keys()], columns),
+    [shown, byType, columns],
+  );
+  const sharing = useBusyAction(() =>
+    shareText(needsText(fleet.airline.name, shown, [...byType.keys()])),
+  );
 
   const renderRow = ({ item }: { item: GridRow }) => {
     if (item.kind === 'tiles') {
@@ -79,11 +95,35 @@ function FleetGrid({ fleet }: { fleet: PackedFleet }) {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <>
-            <FleetSummary airline={fleet.airline} progress={overall} />
+            <FleetSummary
+              airline={fleet.airline}
+              progress={overall}
+              chosen={chosenState}
+              onChoose={setChosenState}
+            />
             <TypeChips byType={byType} chosen={shownType} onChoose={setChosenType} />
+            {chosenState === 'unseen' && shown.length > 0 && (
+              <Button
+                variant="secondary"
+                icon="share-alt"
+                label={t('fleets.shareNeeds', { count: shown.length })}
+                style={styles.share}
+                {...sharing}
+              />
+            )}
           </>
         }
-        ListEmptyComponent={NoAircraft}
+        ListEmptyComponent={
+          chosenState ? (
+            <StateCard
+              icon="filter"
+              title={t('fleets.noneInState')}
+              message={t('fleets.noneInStateHint')}
+            />
+          ) : (
+            <NoAircraft />
+          )
+        }
       />
       {opened && <AircraftSheet aircraft={opened} onClose={() => setOpened(undefined)} />}
     </>
@@ -108,5 +148,6 @@ export default function FleetDetailScreen({ route }: ScreenProps<'FleetDetail'>)
 
 const styles = StyleSheet.create({
   list: { padding: space.gutter, paddingTop: space.xs },
+  share: { marginTop: space.sm },
   stored: { paddingTop: space.gutter, paddingBottom: space.xs },
 });

@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { fleetProgress, progressTotals } from '@spotting/core/fleets/progress';
-import { foldText } from '@spotting/core/text/foldText';
-import type { FleetAirline } from '@spotting/core/wire/fleets';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import FilterChip from '../../components/controls/FilterChip';
 import Screen from '../../components/layout/Screen';
 import SearchField from '../../components/fields/SearchField';
 import StateCard from '../../components/status/StateCard';
@@ -11,15 +10,11 @@ import { t } from '../../i18n/t';
 import { useFleetStore } from '../../store/fleetStore';
 import { useTrackedAirlineIds } from '../../store/trackedFleetStore';
 import { space } from '../../theme/tokens';
+import { airlineMatcher } from './airlineSearch';
 import FleetRow, { type FleetRowProps } from './FleetRow';
 import { useSightings } from './useSightings';
 
-function matches({ id, iata = '', name, country }: FleetAirline, query: string): boolean {
-  const text = foldText(` ${id} ${iata} ${name} ${country}`);
-  return foldText(query)
-    .split(/\s+/)
-    .every((word) => text.includes(word.length > 2 ? word : ` ${word}`));
-}
+const shareCaught = ({ totals }: FleetRowProps) => totals.caught / (totals.size || 1);
 
 const renderRow = ({ item }: { item: FleetRowProps }) => <FleetRow {...item} />;
 
@@ -28,6 +23,7 @@ export default function FleetsScreen() {
   const tracked = useTrackedAirlineIds();
   const seen = useSightings();
   const [query, setQuery] = useState('');
+  const [byProgress, setByProgress] = useState(false);
 
   const rows = useMemo(
     () =>
@@ -37,16 +33,33 @@ export default function FleetsScreen() {
       })),
     [fleets, seen],
   );
-  const found = rows.filter(({ airline }) => matches(airline, query));
+  const matches = airlineMatcher(query);
+  const found = rows.filter(({ airline }) => matches(airline));
+  if (byProgress) found.sort((a, b) => shareCaught(b) - shareCaught(a));
   const isTracked = ({ airline }: FleetRowProps) => tracked.includes(airline.id);
 
   return (
-    <Screen title={t('tabs.Fleets')} scroll={false}>
+    <Screen
+      title={t('tabs.Fleets')}
+      actions={
+        <FilterChip
+          icon="sort-amount-down"
+          label={t('fleets.byProgress')}
+          selected={byProgress}
+          onPress={() => setByProgress(!byProgress)}
+        />
+      }
+      scroll={false}
+    >
       <View style={styles.search}>
         <SearchField label={t('fleets.search')} value={query} onChangeText={setQuery} />
       </View>
       <FlashList
-        data={[...found.filter(isTracked), ...found.filter((row) => !isTracked(row))]}
+        data={
+          byProgress
+            ? found
+            : [...found.filter(isTracked), ...found.filter((row) => !isTracked(row))]
+        }
         renderItem={renderRow}
         keyExtractor={({ airline }) => airline.id}
         // Otherwise a newly starred fleet lands above the top of the view.

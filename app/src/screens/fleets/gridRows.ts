@@ -13,7 +13,7 @@ function tileRows(aircraft: FleetAircraft[], columns: number): GridRow[] {
   );
 }
 
-/** A heading and its tiles for each of these types, then the stored aircraft. */
+/** A heading and its tiles for each of these types that has any, then the stored aircraft. */
 export function gridRows(
   aircraft: FleetAircraft[],
   typeCodes: string[],
@@ -21,13 +21,11 @@ export function gridRows(
 ): GridRow[] {
   const active = aircraft.filter(({ status }) => status === 'active');
   const stored = aircraft.filter(({ status }) => status === 'stored');
-  const rows = typeCodes.flatMap((typeCode): GridRow[] => [
-    { kind: 'type', key: `type ${typeCode}`, typeCode },
-    ...tileRows(
-      active.filter(({ aircraftTypeCode }) => aircraftTypeCode === typeCode),
-      columns,
-    ),
-  ]);
+  const rows = typeCodes.flatMap((typeCode): GridRow[] => {
+    const ofType = active.filter(({ aircraftTypeCode }) => aircraftTypeCode === typeCode);
+    if (ofType.length === 0) return [];
+    return [{ kind: 'type', key: `type ${typeCode}`, typeCode }, ...tileRows(ofType, columns)];
+  });
   if (stored.length > 0) rows.push({ kind: 'stored', key: 'stored' }, ...tileRows(stored, columns));
   return rows;
 }

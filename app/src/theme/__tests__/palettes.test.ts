@@ -28,3 +28,9 @@ it.each(Object.entries(PALETTES))('keeps a contrast of 4.5 in the %s scheme', (_
   ];
   expect(pairs.filter((pair) => contrast(pair) < 4.5)).toEqual([]);
 });
+
+it('gives a light field an edge with a contrast of 3', () => {
+  const { fieldEdge, background, surface } = PALETTES.light;
+  for (const ground of [background, surface])
+    expect(contrast([fieldEdge, ground])).toBeGreaterThan(3);
+});
