@@ -3,6 +3,7 @@ import { listing, sourceTime, startFlightSource } from '../../server/test/flight
 import { pick, picker, saveEntry } from './support/editor';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
+import { seedEntries } from './support/seedEntries';
 
 const withSource = test.extend<object, { source: Awaited<ReturnType<typeof startFlightSource>> }>({
   source: [
@@ -52,6 +53,28 @@ withSource(
     await saveEntry(phone);
     await phone.openTab('Logbook');
     await expect(phone.text(sourceTime(departure.at).local.slice(11, 16))).toBeVisible();
+  },
+);
+
+withSource(
+  'Live opens on today’s airport, and marks and filters what is needed',
+  async ({ phone, server, source }) => {
+    source.reset();
+    source.listings = ['EI-DCL', 'EI-DWF', undefined].map((reg, n) =>
+      listing('departures', 30 + n, { aircraft: { reg } }),
+    );
+    const user = await server.signUpPro();
+    await user.patch('/me', { homeAirportIcao: 'EGLL' });
+    const observedAt = new Date().toISOString();
+    await seedEntries(user, [{ registrationRaw: 'ei dcl', airportIcao: 'EGSS', observedAt }]);
+    await phone.signIn(user);
+    await phone.openTab('Live');
+    await expect(phone.button(/^Airport: STN/)).toBeVisible();
+    await expect(flights(phone)).toHaveCount(3);
+    await expect(flights(phone).filter({ hasText: 'Needed' })).toHaveText([/EI-DWF/]);
+
+    await phone.page.getByRole('checkbox', { name: 'Needed' }).click();
+    await expect(flights(phone)).toHaveText([/EI-DWF/]);
   },
 );
 
@@ -107,4 +130,20 @@ test('Live and Map are locked without Pro, and lead to the Paywall', async ({ ph
     await expect(phone.button(/^Restore/)).toBeVisible();
     await phone.tap('Back');
   }
+});
+
+test('another account opens Live on its own airport', async ({ phone, server }) => {
+  const second = await server.signUpPro();
+  await second.patch('/me', { homeAirportIcao: 'EDDF' });
+  await phone.signIn(await server.signUpPro());
+  await openLive(phone, 'EGLL');
+  await expect(flights(phone)).not.toHaveCount(0);
+
+  await phone.openTab('Profile');
+  await phone.tap(/^Sign out/);
+  await phone.answer('Sign out');
+  await phone.tap(/^Sign in/);
+  await phone.signIn(second);
+  await phone.openTab('Live');
+  await expect(phone.button(/^Airport: FRA/)).toBeVisible();
 });

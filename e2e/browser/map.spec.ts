@@ -192,3 +192,24 @@ test('signed out, the list of locations asks for an account', async ({ phone }) 
   await phone.tap('Sign in');
   await expect(phone.button('Create account')).toBeVisible();
 });
+
+test('counts from the home airport can be read at any zoom, and an arc can be tapped', async ({
+  phone,
+  server,
+}) => {
+  const user = await server.signUpPro();
+  await user.patch('/me', { homeAirportIcao: 'EGLL' });
+  const [far, near] = [flown('EGLL', 'KJFK'), flown('EGLL', 'EHAM')];
+  await seedEntries(user, [far, far, far, near, near]);
+  await phone.signIn(user);
+  await phone.openTab('Map');
+  const counts = phone.text(/×\d$/);
+  await expect(counts).toHaveText(['×3', 'AMS ×2']);
+
+  const { x, y } = await middleOf(counts.first());
+  await phone.page.mouse.click(x, y);
+  await expect(phone.text('LHR and JFK: 3 flights')).toBeVisible();
+
+  for (let step = 0; step < 3; step++) await phone.tap('Zoom out');
+  await expect(counts).toHaveText(['JFK ×3', 'AMS ×2']);
+});

@@ -1,10 +1,11 @@
+import { doneSchema } from '@spotting/core/wire/accounts';
 import {
   locationsSchema,
   ratingSummarySchema,
   spottingLocationSchema,
   type LocationsQuery,
   type NewLocation,
-  type Rating,
+  type NewRating,
 } from '@spotting/core/wire/locations';
 import type { ApiClient } from './client';
 
@@ -13,6 +14,10 @@ export const locationsApi = ({ call }: ApiClient) => ({
     (await call(locationsSchema, { url: '/locations', params })).locations,
   add: (data: NewLocation) =>
     call(spottingLocationSchema, { method: 'POST', url: '/locations', data }),
-  rate: (id: string, data: Rating) =>
+  change: ({ id, ...data }: NewLocation) =>
+    call(spottingLocationSchema, { method: 'PATCH', url: `/locations/${id}`, data }),
+  remove: (id: string) => call(doneSchema, { method: 'DELETE', url: `/locations/${id}` }),
+  report: (id: string) => call(doneSchema, { method: 'PUT', url: `/locations/${id}/report` }),
+  rate: (id: string, data: NewRating) =>
     call(ratingSummarySchema, { method: 'PUT', url: `/locations/${id}/rating`, data }),
 });

@@ -6,7 +6,8 @@ import { explainError } from '../api/explainError';
 
 /**
  * A small form of text fields that is sent to the server. `schema` is the server's own, and a
- * refusal that names a field is shown beside that field. What was typed is always kept.
+ * refusal that names a field is shown beside that field. What was typed is always kept, and a
+ * field that was not touched follows `initial`.
  */
 export function useForm<Name extends string, Checked>(
   initial: Record<Name, string>,
@@ -15,7 +16,8 @@ export function useForm<Name extends string, Checked>(
 ) {
   type Errors = Partial<Record<Name | 'form', string>>;
   const names = Object.keys(initial) as Name[];
-  const [values, setValues] = useState(initial);
+  const [typed, setTyped] = useState<Partial<Record<Name, string>>>({});
+  const values = { ...initial, ...typed };
   const [errors, setErrors] = useState<Errors>({});
   const [busy, setBusy] = useState(false);
   const inputs = useRef(new Map<Name, TextInput | null>());
@@ -60,7 +62,7 @@ export function useForm<Name extends string, Checked>(
       enterKeyHint: following.length > 0 ? 'next' : 'go',
       submitBehavior: 'submit',
       onChangeText(text: string) {
-        setValues((current) => ({ ...current, [name]: text }));
+        setTyped((current) => ({ ...current, [name]: text }));
         setErrors((current) => ({ ...current, [name]: undefined, form: undefined }));
       },
       onSubmitEditing() {

@@ -1,28 +1,27 @@
 import type { LeaderboardTab } from '@spotting/core/wire/leaderboard';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { leaderboardApi } from '../api/leaderboard';
-import { useNetwork } from '../store/networkStore';
-import { api, useSession } from '../store/sessionStore';
+import { api } from '../store/sessionStore';
 import { useSyncStatus } from '../store/syncStore';
+import { queryClient } from './queryClient';
+import { useServerQuery } from './useServerQuery';
 
-/** Read again when the connection returns, and when this phone's entries have all been sent. */
+const leaderboard = leaderboardApi(api);
+const readAgain = () => queryClient.invalidateQueries({ queryKey: ['leaderboard'] });
+
+/** Also read again when this phone's entries have all been sent. */
 export function useLeaderboard(tab: LeaderboardTab) {
-  const userId = useSession((session) => session.user?.id);
-  const query = useQuery({
-    queryKey: ['leaderboard', userId, tab],
-    queryFn: () => leaderboardApi(api).read(tab),
-  });
-
-  const { refetch } = query;
-  useEffect(() => {
-    const stops = [
-      useNetwork.subscribe((now, before) => now.online && !before.online && void refetch()),
+  useEffect(
+    () =>
       useSyncStatus.subscribe((now, before) => {
-        if (now.waitingEntries === 0 && before.waitingEntries > 0) void refetch();
+        if (now.waitingEntries === 0 && before.waitingEntries > 0) void readAgain();
       }),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [refetch]);
-  return query;
+    [],
+  );
+  return useServerQuery(['leaderboard', tab], () => leaderboard.read(tab));
+}
+
+export async function reportName(userId: string): Promise<void> {
+  await leaderboard.report(userId);
+  await readAgain();
 }

@@ -49,6 +49,14 @@ export function routesThrough(routes: readonly FlownRoute[], area: MapArea): Flo
   return routes.filter(({ arc }) => angleToArc(arc, centre) <= reach);
 }
 
+/** The routes under a fingertip, nearest first. */
+export function routesAt(routes: readonly FlownRoute[], fingertip: MapArea): FlownRoute[] {
+  const centre = vectorOf(fingertip);
+  return routesThrough(routes, fingertip).sort(
+    (a, b) => angleToArc(a.arc, centre) - angleToArc(b.arc, centre),
+  );
+}
+
 /** Each is a native view of 64 points on a phone. */
 const MAX_ROUTES_DRAWN = 400;
 

@@ -70,6 +70,14 @@ export function arcSegments(arc: Arc): Position[][] {
   return lines;
 }
 
+/** How far along the arc, from 0 to 1, it comes nearest to a place. */
+export function shareNearest({ start, end, heading, length }: Arc, place: Vector): number {
+  const along = Math.atan2(dot(place, heading), dot(place, start));
+  return along >= 0 && along <= length
+    ? along / length
+    : Number(dot(place, end) > dot(place, start));
+}
+
 /** The angle, in radians, from a place to the nearest point of the arc. */
 export function angleToArc({ start, end, heading, axis, length }: Arc, place: Vector): number {
   const along = Math.atan2(dot(place, heading), dot(place, start));

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { airportCodeSchema } from '../entry/fields';
+import { publicName } from '../text/publicName';
 import { subscriptionSchema } from './billing';
 
 const emailSchema = z
@@ -16,13 +17,16 @@ const passwordSchema = z
 
 const newPasswordSchema = passwordSchema.min(8, 'A password has at least 8 characters.');
 
-const displayNameSchema = z
-  .string('Choose a display name.')
-  .trim()
-  .normalize('NFC')
-  .min(3, 'A display name has at least 3 characters.')
-  .max(24, 'A display name has at most 24 characters.')
-  .refine((name) => !/[\p{Cc}\p{Cs}]/u.test(name), 'A display name has only visible characters.');
+export const displayNameSchema = publicName(
+  z
+    .string('Choose a display name.')
+    .trim()
+    .normalize('NFC')
+    .min(3, 'A display name has at least 3 characters.')
+    .max(24, 'A display name has at most 24 characters.'),
+  3,
+  'A display name has only visible characters.',
+);
 
 const codeSchema = z
   .string('Enter the code from the e-mail.')

@@ -13,6 +13,7 @@ const leaderboardRowSchema = z.object({
   rank: z.number().describe('Equal figures share a rank: 1, 2, 2, 4.'),
   userId: z.string(),
   displayName: z.string(),
+  isHidden: z.boolean().optional().describe('The caller reported this name, so it is not given.'),
   aircraftCount: z.number(),
   airlineCount: z.number(),
   bestStreak: z.number(),

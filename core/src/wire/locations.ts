@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../entry/entry';
+import { publicName } from '../text/publicName';
 
 const MAX_LOCATION_NAME_LENGTH = 60;
 const MAX_RATING_NOTE_LENGTH = 200;
@@ -18,15 +19,20 @@ const airportSchema = z.string('Choose an airport.').toUpperCase();
 export const newLocationSchema = z.object({
   id: idSchema,
   airportIcao: airportSchema,
-  name: z
-    .string('Give the location a name.')
-    .trim()
-    .min(1, 'Give the location a name.')
-    .max(MAX_LOCATION_NAME_LENGTH, `A name has at most ${MAX_LOCATION_NAME_LENGTH} characters.`)
-    .refine((name) => !/[\p{Cc}\p{Cs}]/u.test(name), 'A name has only visible characters.'),
+  name: publicName(
+    z
+      .string('Give the location a name.')
+      .trim()
+      .min(1, 'Give the location a name.')
+      .max(MAX_LOCATION_NAME_LENGTH, `A name has at most ${MAX_LOCATION_NAME_LENGTH} characters.`),
+    1,
+    'A name has only visible characters.',
+  ),
   lat: latSchema,
   lon: lonSchema,
 });
+
+export const locationChangeSchema = newLocationSchema.omit({ id: true }).partial();
 
 export const ratingSchema = z.object({
   stars: z.literal(STAR_CHOICES, 'Choose 1 to 5 stars.'),
@@ -36,6 +42,10 @@ export const ratingSchema = z.object({
     .max(MAX_RATING_NOTE_LENGTH, `A note has at most ${MAX_RATING_NOTE_LENGTH} characters.`)
     .refine((note) => !note.includes('\0'), 'A note cannot hold a NUL character.')
     .optional(),
+});
+
+export const newRatingSchema = ratingSchema.extend({
+  keepNote: z.boolean().optional().describe('Leaves the stored note as it is.'),
 });
 
 export const ratingSummarySchema = z.object({
@@ -59,6 +69,7 @@ export const spottingLocationSchema = z.object({
 /** One airport's locations, best rated first, or else those nearest to a point. */
 export const locationsQuerySchema = z.object({
   airportIcao: airportSchema.optional(),
+  own: z.stringbool().optional().describe('Only those that the caller added.'),
   lat: z.coerce.number().pipe(latSchema).default(0),
   lon: z.coerce.number().pipe(lonSchema).default(0),
 });
@@ -66,7 +77,8 @@ export const locationsQuerySchema = z.object({
 export const locationsSchema = z.object({ locations: z.array(spottingLocationSchema) });
 
 export type NewLocation = z.infer<typeof newLocationSchema>;
-export type Rating = z.infer<typeof ratingSchema>;
+export type LocationChange = z.infer<typeof locationChangeSchema>;
+export type NewRating = z.infer<typeof newRatingSchema>;
 export type RatingSummary = z.infer<typeof ratingSummarySchema>;
 export type SpottingLocation = z.infer<typeof spottingLocationSchema>;
 export type LocationsQuery = z.infer<typeof locationsQuerySchema>;

@@ -1,3 +1,4 @@
+import { visibleText } from '@spotting/core/text/publicName';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { driverErrorOf } from '../db/driverError';
@@ -5,7 +6,8 @@ import { accountUnknown, HttpError } from '../http/httpError';
 import { users, type Account } from './tables';
 
 /** Upper case first, so that ß and SS, or σ and ς, are one name. */
-export const displayNameKey = (name: string) => name.normalize('NFKC').toUpperCase().toLowerCase();
+export const displayNameKey = (name: string) =>
+  visibleText(name).normalize('NFKC').toUpperCase().toLowerCase();
 
 export const emailTaken = () =>
   new HttpError(409, 'email_taken', 'That address already has an account. Sign in.', {

@@ -12,6 +12,11 @@ export const live = {
   'live.none.departure': 'No departures listed',
   'live.none.arrival': 'No arrivals listed',
   'live.noneDetail': 'Nothing in the past 2 hours or the next 12. Try another airport.',
+  'live.needed': 'Needed',
+  'live.onlyNeeded': 'Needed',
+  'live.noneNeeded': 'Nothing here that you need',
+  'live.noneNeededDetail':
+    'Flights with no registration yet are left out. Turn off “Needed” to see them all.',
   'live.offline': 'Live flights need a connection',
   'live.unavailable': 'Live data unavailable, try again shortly',
   'live.notConfigured': 'This server has no live flights',

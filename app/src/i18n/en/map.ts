@@ -2,11 +2,15 @@ export const map = {
   'map.locked': 'The route map is part of Pro',
   'map.lockedDetail': 'See every route that you have flown, and add your own spotting locations.',
   'map.noKey': 'This build has no map',
-  'map.noKeyDetail': 'It was made without a Google Maps key. Spotting locations are still listed.',
+  'map.noKeyDetail':
+    'On Android the map needs a build with a Google Maps key, which Expo Go is not. Spotting locations are still listed.',
   'map.canvas': 'World map',
   'map.centre': 'Centre the map',
   'map.nowhere': 'Allow location, or set a home airport in Profile, to centre the map.',
   'map.addHere': 'Add a spotting location at the centre',
+  'map.moveHere': 'Move the location to the centre',
+  'map.moving': 'Press and hold where {{name}} belongs.',
+  'map.choosePin': 'Which location?',
   'map.zoomIn': 'Zoom in',
   'map.zoomOut': 'Zoom out',
   'map.hint': 'Press and hold to add a spotting location.',
@@ -22,7 +26,7 @@ export const map = {
     other: '{{airport}}: {{count}} local flights',
   },
   'map.times': '×{{count}}',
-  'map.localTimes': '{{airport}} ×{{count}}',
+  'map.namedTimes': '{{airport}} ×{{count}}',
   'map.home': 'Home airport: {{airport}}',
   'map.pinsFailed': 'Spotting locations could not be loaded.',
 
@@ -47,8 +51,26 @@ export const map = {
   'locations.ratingSaved': 'Rating saved',
   'locations.new': 'New spotting location',
   'locations.name': 'Name',
-  'locations.nameHint': 'Every spotter will see this name and place: {{lat}}, {{lon}}.',
+  'locations.nameHint':
+    'This will be public. Every spotter will see the name and place: {{lat}}, {{lon}}.',
+  'locations.duplicate':
+    '“{{name}}” is already listed here. If it is the same place, rate that one instead.',
+  'locations.far': 'This is {{km}} km from {{airport}}. Check the place and the airport.',
   'locations.add': 'Add location',
   'locations.added': '{{name}} added. Tap its pin to rate it.',
   'locations.discard': 'Close without saving?',
+  'locations.rename': 'Rename',
+  'locations.move': 'Move',
+  'locations.edit': 'Edit location',
+  'locations.save': 'Save location',
+  'locations.changed': '{{name}} saved',
+  'locations.deleteQuestion': 'Delete {{name}}?',
+  'locations.deleteDetail': 'It goes from every spotter’s map, with its ratings.',
+  'locations.deleted': '{{name}} deleted',
+
+  'report.action': 'Report and hide',
+  'report.question': 'Report “{{name}}”?',
+  'report.detail':
+    'It is hidden from you at once, and sent for review. Its author is not told who reported it.',
+  'report.done': 'Reported and hidden',
 } as const;

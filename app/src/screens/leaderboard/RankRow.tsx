@@ -5,10 +5,14 @@ import {
 } from '@spotting/core/wire/leaderboard';
 import { View } from 'react-native';
 import AppText from '../../components/basics/AppText';
+import IconButton from '../../components/controls/IconButton';
 import Card from '../../components/layout/Card';
+import { reportName } from '../../hooks/useLeaderboard';
 import { t } from '../../i18n/t';
+import { reportPublicText } from '../../store/reportPublicText';
+import { showError } from '../../store/toastStore';
 import { themedStyles } from '../../theme/themedStyles';
-import { row, space } from '../../theme/tokens';
+import { row, size, space } from '../../theme/tokens';
 import { formatCount } from '../../utils/formatNumber';
 
 const PODIUM = 3;
@@ -21,38 +25,54 @@ interface Props {
 
 export default function RankRow({ standing, tab, isMine }: Props) {
   const styles = useStyles();
-  const { rank, displayName } = standing;
+  const { rank, userId, displayName, isHidden } = standing;
   const name = isMine ? t('leaderboard.you', { name: displayName }) : displayName;
   const figure = t(`leaderboard.figure.${tab}`, { count: standing[RANKED_FIGURE[tab]] });
+  const report = () => void reportPublicText(name, () => reportName(userId)).catch(showError);
   return (
-    <Card
-      accessible
-      role="group"
-      aria-label={t('leaderboard.row', { rank, name, figure })}
-      style={[styles.row, isMine && styles.mine]}
-    >
-      <AppText
-        variant="title"
-        color={rank <= PODIUM ? 'accent' : 'muted'}
-        center
-        style={styles.rank}
+    <Card style={[styles.card, isMine && styles.mine]}>
+      <View
+        accessible
+        role="group"
+        aria-label={t('leaderboard.row', { rank, name, figure })}
+        style={styles.row}
       >
-        {formatCount(rank)}
-      </AppText>
-      <View style={styles.words}>
-        <AppText variant="strong" style={styles.name}>
-          {name}
+        <AppText
+          variant="title"
+          color={rank <= PODIUM ? 'accent' : 'muted'}
+          center
+          style={styles.rank}
+        >
+          {formatCount(rank)}
         </AppText>
-        <AppText variant="small" color="muted">
-          {figure}
-        </AppText>
+        <View style={styles.words}>
+          <AppText variant="strong" color={isHidden ? 'muted' : 'text'} style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="small" color="muted">
+            {figure}
+          </AppText>
+        </View>
       </View>
+      {isMine || isHidden ? (
+        <View style={styles.noButton} />
+      ) : (
+        <IconButton
+          icon="flag"
+          outline
+          color="muted"
+          label={t('leaderboard.report', { name })}
+          onPress={report}
+        />
+      )}
     </Card>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { ...row, gap: space.md },
+  card: { ...row, padding: 0 },
+  row: { ...row, flex: 1, gap: space.md, padding: space.card, paddingRight: 0 },
+  noButton: { width: size.touch },
   mine: { borderColor: palette.accent },
   rank: { minWidth: 32 },
   words: {

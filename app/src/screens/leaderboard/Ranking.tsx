@@ -1,5 +1,4 @@
 import type { LeaderboardTab } from '@spotting/core/wire/leaderboard';
-import { ApiError } from '../../api/apiError';
 import { explainError } from '../../api/explainError';
 import ErrorState from '../../components/status/ErrorState';
 import LoadingState from '../../components/status/LoadingState';
@@ -11,25 +10,23 @@ import { t } from '../../i18n/t';
 import RankRow from './RankRow';
 
 export default function Ranking({ tab }: { tab: LeaderboardTab }) {
-  const { data, error, refetch } = useLeaderboard(tab);
-  const retry = () => void refetch();
-  const offline = error instanceof ApiError && error.isOffline;
+  const { data, error, isOffline, retry } = useLeaderboard(tab);
+  const failure = error ? explainError(error) : undefined;
+  const offline = isOffline ? t('leaderboard.offline') : undefined;
+  const reason = offline ? `${offline}.` : failure;
 
   if (!data) {
-    if (!error) return <LoadingState />;
-    const title = offline ? t('leaderboard.offline') : undefined;
-    return (
-      <ErrorState offline={offline} title={title} message={explainError(error)} onRetry={retry} />
-    );
+    if (!reason) return <LoadingState />;
+    return <ErrorState offline={isOffline} title={offline} message={failure} onRetry={retry} />;
   }
 
   const { rows, me } = data;
   return (
     <>
-      {error && (
+      {reason && (
         <Notice
           tone="accent"
-          message={t('leaderboard.outOfDate', { reason: explainError(error) })}
+          message={t('leaderboard.outOfDate', { reason })}
           action={{ label: t('common.retry'), onPress: retry }}
         />
       )}

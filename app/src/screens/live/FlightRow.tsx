@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Card from '../../components/layout/Card';
 import RegistrationText from '../../components/basics/RegistrationText';
+import StatusTag from '../../components/status/StatusTag';
 import { t } from '../../i18n/t';
 import { row, space } from '../../theme/tokens';
 import { formatTime, formatWeekday } from '../../utils/formatDate';
@@ -12,6 +13,8 @@ import { aircraftTypeLabel, airportShortLabel, operatorLabel } from '../../utils
 interface Props {
   flight: LiveFlight;
   isPast: boolean;
+  /** Its aircraft is not in the logbook. */
+  isNeeded: boolean;
   onPress: () => void;
 }
 
@@ -23,7 +26,7 @@ function otherPlace({ direction, otherIcao, otherName }: LiveFlight): string | u
   return place && t(`live.other.${direction}`, { place });
 }
 
-export default function FlightRow({ flight, isPast, onPress }: Props) {
+export default function FlightRow({ flight, isPast, isNeeded, onPress }: Props) {
   const { flightNumber, airlineId, airlineName, typeCode, registration } = flight;
   const place = otherPlace(flight);
   const airline = operatorLabel({ airlineId, operatorName: airlineName });
@@ -40,7 +43,10 @@ export default function FlightRow({ flight, isPast, onPress }: Props) {
       </View>
       <View style={styles.facts}>
         <View style={styles.codes}>
-          <AppText variant="strong">{flightNumber}</AppText>
+          <AppText variant="strong" style={styles.number}>
+            {flightNumber}
+          </AppText>
+          {isNeeded && <StatusTag tone="accent" label={t('live.needed')} />}
           {registration ? <RegistrationText variant="body">{registration}</RegistrationText> : null}
         </View>
         {place ? <AppText variant="small">{place}</AppText> : null}
@@ -53,9 +59,10 @@ export default function FlightRow({ flight, isPast, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: space.card, marginBottom: space.sm },
+  card: { flexDirection: 'row', gap: space.card, paddingVertical: space.sm, marginBottom: 6 },
   time: { fontVariant: ['tabular-nums'] },
   when: { alignItems: 'center' },
-  facts: { flex: 1, gap: 2 },
-  codes: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  facts: { flex: 1 },
+  codes: { ...row, flexWrap: 'wrap', columnGap: space.sm },
+  number: { flexGrow: 1 },
 });

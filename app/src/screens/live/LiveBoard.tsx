@@ -1,7 +1,9 @@
 import { FLIGHT_DIRECTIONS, type FlightDirection } from '@spotting/core/wire/live';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import AirportPicker from '../../components/pickers/AirportPicker';
+import AppText from '../../components/basics/AppText';
+import FilterChip from '../../components/controls/FilterChip';
+import AirportSheet from '../../components/pickers/AirportSheet';
 import ErrorState from '../../components/status/ErrorState';
 import IconButton from '../../components/controls/IconButton';
 import LoadingState from '../../components/status/LoadingState';
@@ -10,15 +12,12 @@ import Screen, { SCROLL_CONTENT } from '../../components/layout/Screen';
 import SegmentedControl from '../../components/controls/SegmentedControl';
 import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
-import { space } from '../../theme/tokens';
+import { row, space } from '../../theme/tokens';
+import AirportButton from './AirportButton';
 import FlightList from './FlightList';
 import { useLiveBoard } from './useLiveBoard';
 
-const DIRECTIONS = FLIGHT_DIRECTIONS.map((value) => ({
-  value,
-  label: t(`live.${value}`),
-  icon: `plane-${value}` as const,
-}));
+const DIRECTIONS = FLIGHT_DIRECTIONS.map((value) => ({ value, label: t(`live.${value}`) }));
 
 function NoFlights({ icao, problem, isStarting, refresh }: ReturnType<typeof useLiveBoard>) {
   if (!icao && !isStarting) {
@@ -36,39 +35,70 @@ function NoFlights({ icao, problem, isStarting, refresh }: ReturnType<typeof use
   );
 }
 
-export default function LiveBoard() {
-  const [chosenIcao, setChosenIcao] = useState<string>();
+export default function LiveBoard({ userId }: { userId: string }) {
+  const [isChoosing, setIsChoosing] = useState(false);
   const [direction, setDirection] = useState<FlightDirection>('departure');
-  const live = useLiveBoard(chosenIcao);
+  const [onlyNeeded, setOnlyNeeded] = useState(false);
+  const live = useLiveBoard(userId);
   const { icao, board, problem, isFetching, refresh } = live;
 
-  const refreshButton = icao && (
-    <IconButton icon="sync-alt" label={t('live.refresh')} disabled={isFetching} onPress={refresh} />
+  const actions = (
+    <>
+      <AirportButton icao={icao} onPress={() => setIsChoosing(true)} />
+      {icao && (
+        <IconButton
+          icon="sync-alt"
+          label={t('live.refresh')}
+          disabled={isFetching}
+          onPress={refresh}
+        />
+      )}
+    </>
   );
   return (
-    <Screen title={t('tabs.Live')} actions={refreshButton} scroll={false}>
+    <Screen title={t('tabs.Live')} actions={actions} scroll={false}>
       <View style={styles.controls}>
-        <AirportPicker label={t('pickers.airport')} value={icao} onChange={setChosenIcao} />
-        <SegmentedControl
-          label={t('live.direction')}
-          options={DIRECTIONS}
-          value={direction}
-          onChange={setDirection}
-        />
+        <View style={styles.filters}>
+          <View style={styles.direction}>
+            <SegmentedControl
+              label={t('live.direction')}
+              options={DIRECTIONS}
+              value={direction}
+              onChange={setDirection}
+            />
+          </View>
+          <FilterChip
+            label={t('live.onlyNeeded')}
+            selected={onlyNeeded}
+            onPress={() => setOnlyNeeded(!onlyNeeded)}
+          />
+        </View>
         {board && problem && (
           <Notice
             tone={problem === 'offline' ? 'neutral' : 'error'}
             message={t(`live.${problem}`)}
           />
         )}
-        {board?.flights[0]?.isSample && <Notice tone="accent" message={t('live.sample')} />}
+        {board?.flights[0]?.isSample && (
+          <AppText variant="label" color="accent" center>
+            {t('live.sample')}
+          </AppText>
+        )}
       </View>
       {board ? (
-        <FlightList key={`${icao} ${direction}`} board={board} direction={direction} />
+        <FlightList
+          key={`${icao} ${direction} ${onlyNeeded}`}
+          board={board}
+          direction={direction}
+          onlyNeeded={onlyNeeded}
+        />
       ) : (
         <ScrollView contentContainerStyle={SCROLL_CONTENT}>
           <NoFlights {...live} />
         </ScrollView>
+      )}
+      {isChoosing && (
+        <AirportSheet value={icao} onPick={live.choose} onClose={() => setIsChoosing(false)} />
       )}
     </Screen>
   );
@@ -76,4 +106,6 @@ export default function LiveBoard() {
 
 const styles = StyleSheet.create({
   controls: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  filters: { ...row, flexWrap: 'wrap', columnGap: space.sm },
+  direction: { flexGrow: 1, flexBasis: 190 },
 });

@@ -7,8 +7,8 @@ import LiveBoard from './LiveBoard';
 
 export default function LiveScreen() {
   const isPro = useIsPro();
-  const isSignedIn = useSession(({ status }) => status === 'signedIn');
-  if (isPro && isSignedIn) return <LiveBoard />;
+  const userId = useSession(({ status, user }) => (status === 'signedIn' ? user?.id : undefined));
+  if (isPro && userId) return <LiveBoard key={userId} userId={userId} />;
   return (
     <Screen title={t('tabs.Live')}>
       {isPro ? (

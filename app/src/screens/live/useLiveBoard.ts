@@ -1,10 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { liveWindowAt } from '@spotting/core/live/liveWindow';
 import { LIVE_NOT_CONFIGURED } from '@spotting/core/wire/live';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 import { ApiError, isApiFailure } from '../../api/apiError';
 import { liveApi } from '../../api/live';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import { reportFailure } from '../../services/diagnostics/reportFailure';
 import {
   isCurrent,
   KEEP_BOARD_MS,
@@ -12,9 +13,9 @@ import {
   readKeptBoard,
   type Board,
 } from '../../services/live/keptBoard';
-import { useHomeAirport } from '../../store/homeAirportStore';
 import { useNetwork } from '../../store/networkStore';
 import { api } from '../../store/sessionStore';
+import { useLiveAirport } from './useLiveAirport';
 
 const REFRESH_MS = 2 * 60_000;
 
@@ -27,10 +28,10 @@ function problemOf(error: Error | null): LiveProblem | undefined {
   return code === LIVE_NOT_CONFIGURED ? 'notConfigured' : 'unavailable';
 }
 
-async function loadBoard(icao: string): Promise<Board> {
+async function loadBoard(userId: string, icao: string): Promise<Board> {
   const flights = await liveApi(api).flights(icao, liveWindowAt(Date.now()));
-  const board = { icao, flights, receivedAt: Date.now() };
-  keptBoard.write(board).catch(console.warn);
+  const board = { userId, icao, flights, receivedAt: Date.now() };
+  keptBoard.write(board).catch((error: unknown) => reportFailure('keeping live flights', error));
   return board;
 }
 
@@ -48,30 +49,32 @@ function useWhileCurrent(board: Board | undefined): Board | undefined {
   return useSyncExternalStore(subscribe, () => (board && isCurrent(board) ? board : undefined));
 }
 
-/** The flights of the chosen airport, or else of the one seen last, or else of the home airport. */
-export function useLiveBoard(chosenIcao: string | undefined) {
+export function useLiveBoard(userId: string) {
   const online = useNetwork((network) => network.online);
-  const home = useHomeAirport();
-  const isFocused = useIsFocused();
-  const kept = useQuery({ queryKey: ['keptBoard'], queryFn: readKeptBoard });
-  const icao = chosenIcao ?? (kept.isPending ? undefined : (kept.data?.icao ?? home));
+  const kept = useQuery({
+    queryKey: ['keptBoard', userId],
+    queryFn: () => readKeptBoard(userId),
+    // Read once each time that Live opens: later on, the board in memory is the newer.
+    gcTime: 0,
+    staleTime: Infinity,
+  });
+  const airport = useLiveAirport(kept.data?.icao);
+  const icao = kept.isPending ? undefined : airport.icao;
 
-  const query = useQuery({
-    queryKey: ['live', icao],
-    queryFn: () => loadBoard(icao ?? ''),
-    enabled: icao !== undefined && online && isFocused,
+  const query = useServerQuery(['live', icao], () => loadBoard(userId, icao ?? ''), {
+    enabled: icao !== undefined,
     staleTime: REFRESH_MS,
-    refetchInterval: REFRESH_MS,
-    refetchOnWindowFocus: true,
+    refreshEveryMs: REFRESH_MS,
   });
   const keptHere = kept.data && kept.data.icao === icao ? kept.data : undefined;
 
   return {
     icao,
+    choose: airport.choose,
     board: useWhileCurrent(query.data ?? keptHere),
-    problem: online ? problemOf(query.isFetching ? null : query.error) : 'offline',
+    problem: online ? problemOf(query.error) : 'offline',
     isStarting: kept.isPending,
     isFetching: query.isFetching,
-    refresh: () => void query.refetch(),
+    refresh: query.retry,
   };
 }

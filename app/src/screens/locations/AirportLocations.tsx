@@ -1,21 +1,16 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { explainError } from '../../api/explainError';
-import AppText from '../../components/basics/AppText';
-import Card from '../../components/layout/Card';
 import ErrorState from '../../components/status/ErrorState';
 import LoadingState from '../../components/status/LoadingState';
 import Notice from '../../components/status/Notice';
 import StateCard from '../../components/status/StateCard';
-import StatusTag from '../../components/status/StatusTag';
 import { useLocations } from '../../hooks/useLocations';
 import { t } from '../../i18n/t';
-import { row, space } from '../../theme/tokens';
-import CommunityRating from './CommunityRating';
+import LocationCard from './LocationCard';
 import LocationSheet from './LocationSheet';
 
 export default function AirportLocations({ airportIcao }: { airportIcao: string }) {
-  const { locations, error, isOffline, retry } = useLocations({ airportIcao });
+  const { data: locations, error, isOffline, retry } = useLocations({ airportIcao });
   const [openId, setOpenId] = useState<string>();
 
   if (!locations) {
@@ -26,6 +21,13 @@ export default function AirportLocations({ airportIcao }: { airportIcao: string 
   return (
     <>
       {isOffline && <Notice tone="neutral" icon="wifi" message={t('locations.offline')} />}
+      {error && !isOffline && (
+        <Notice
+          tone="error"
+          message={explainError(error)}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      )}
       {locations.length === 0 && (
         <StateCard
           icon="binoculars"
@@ -33,23 +35,14 @@ export default function AirportLocations({ airportIcao }: { airportIcao: string 
           message={t('locations.noneDetail')}
         />
       )}
-      {locations.map(({ id, name, avgRating, ratingCount, myRating }) => (
-        <Card key={id} onPress={() => setOpenId(id)} style={styles.card}>
-          <View style={styles.facts}>
-            <AppText variant="strong">{name}</AppText>
-            <CommunityRating avgRating={avgRating} ratingCount={ratingCount} />
-          </View>
-          {myRating && (
-            <StatusTag tone="accent" label={t('locations.yours', { stars: myRating.stars })} />
-          )}
-        </Card>
+      {locations.map((location) => (
+        <LocationCard
+          key={location.id}
+          location={location}
+          onPress={() => setOpenId(location.id)}
+        />
       ))}
       {open && <LocationSheet location={open} onClose={() => setOpenId(undefined)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { ...row, gap: space.sm },
-  facts: { flex: 1, gap: space.xs },
-});

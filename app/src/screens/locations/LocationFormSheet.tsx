@@ -9,14 +9,16 @@ import { useNetwork } from '../../store/networkStore';
 interface Props extends ComponentProps<typeof SubmitButton> {
   title: string;
   /** Closing then asks first. */
-  hasUnsavedText: boolean;
+  hasUnsavedChanges: boolean;
   onClose: () => void;
   children: ReactNode;
+  /** Under the main button. */
+  footer?: ReactNode;
 }
 
 /** A sheet with a small form that only the server can save. */
 export default function LocationFormSheet(props: Props) {
-  const { title, hasUnsavedText, onClose, children, label, form } = props;
+  const { title, hasUnsavedChanges, onClose, children, footer, label, form } = props;
   const online = useNetwork((network) => network.online);
   const mayDiscard = () =>
     confirm({
@@ -26,7 +28,7 @@ export default function LocationFormSheet(props: Props) {
       destructive: true,
     });
   const close = async () => {
-    if (!hasUnsavedText || (await mayDiscard())) onClose();
+    if (!hasUnsavedChanges || (await mayDiscard())) onClose();
   };
   return (
     <Sheet visible title={title} onClose={close}>
@@ -35,6 +37,7 @@ export default function LocationFormSheet(props: Props) {
         <Notice tone="neutral" icon="wifi" message={t('locations.offline')} />
       )}
       <SubmitButton label={label} form={form} />
+      {footer}
     </Sheet>
   );
 }

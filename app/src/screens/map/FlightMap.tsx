@@ -1,24 +1,31 @@
-import type { MapArea } from '@spotting/core/map/flownRoutes';
+import { routesAt, type FlownRoute, type MapArea } from '@spotting/core/map/flownRoutes';
 import type { Position } from '@spotting/core/map/sphere';
 import type { SpottingLocation } from '@spotting/core/wire/locations';
 import { catalog } from '@spotting/data/catalog';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
-import Notice from '../../components/status/Notice';
+import Sheet from '../../components/overlays/Sheet';
 import { useLocationsAround } from '../../hooks/useLocations';
 import { t } from '../../i18n/t';
 import { useHomeAirport } from '../../store/homeAirportStore';
 import { space } from '../../theme/tokens';
+import LocationCard from '../locations/LocationCard';
 import LocationSheet from '../locations/LocationSheet';
-import NewLocationSheet from '../locations/NewLocationSheet';
+import PlaceSheet from '../locations/PlaceSheet';
 import MapButton from './MapButton';
 import MapCanvas from './MapCanvas';
-import { mapLabels } from './mapLabels';
+import { describeRoute, mapLabels } from './mapLabels';
+import MapNotice from './MapNotice';
+import { areWithin, degreesHigh } from './nearness';
+import PinsNotice from './PinsNotice';
 import { useCamera } from './useCamera';
 import { useMapRoutes } from './useMapRoutes';
 
 const NO_LOCATIONS: SpottingLocation[] = [];
+const PIN = { width: 1 / 8, height: 1 / 8 };
+const THUMB_REACH = 1 / 18;
+const MAX_ROUTES_TOLD = 3;
 
 function routeSummary(shown: number, count: number): string {
   if (count === 0) return t('map.noRoutes');
@@ -31,11 +38,32 @@ export default function FlightMap() {
   const [area, setArea] = useState<MapArea>({ ...camera, radius: camera.span });
   const { drawn, total } = useMapRoutes(area);
   const labels = useMemo(() => mapLabels(drawn, home, area), [drawn, home, area]);
-  const { locations = NO_LOCATIONS, error, isOffline, retry } = useLocationsAround(area);
-  const [openId, setOpenId] = useState<string>();
+  const pins = useLocationsAround(area);
+  const locations = pins.data ?? NO_LOCATIONS;
+
+  const [tappedRoutes, setTappedRoutes] = useState<FlownRoute[]>([]);
+  const [tappedIds, setTappedIds] = useState<string[]>([]);
+  const [moving, setMoving] = useState<SpottingLocation>();
   const [newPlace, setNewPlace] = useState<Position>();
-  const open = locations.find(({ id }) => id === openId);
-  const closeNewPlace = () => setNewPlace(undefined);
+  const tapped = locations.filter(({ id }) => tappedIds.includes(id));
+  const open = tapped.length === 1 ? tapped[0] : undefined;
+  const closePins = () => setTappedIds([]);
+
+  // A pin may be hiding others, so a tap takes all that lie under it.
+  const tapPin = (pin: SpottingLocation) =>
+    setTappedIds(locations.filter((it) => areWithin(PIN, pin, it, area)).map(({ id }) => id));
+  const tapMap = (place: Position) => {
+    const radius = degreesHigh(THUMB_REACH, place, area);
+    setTappedRoutes(routesAt(drawn, { ...place, radius }).slice(0, MAX_ROUTES_TOLD));
+  };
+  const startMoving = () => {
+    setMoving(open);
+    closePins();
+  };
+  const stopPlacing = () => {
+    setNewPlace(undefined);
+    setMoving(undefined);
+  };
 
   return (
     <>
@@ -46,21 +74,28 @@ export default function FlightMap() {
           labels={labels}
           locations={locations}
           onAreaChange={setArea}
-          onPressLocation={setOpenId}
+          onPressLocation={tapPin}
+          onPress={tapMap}
           onLongPress={setNewPlace}
         />
-        {(isOffline || error) && (
-          <Notice
-            tone={isOffline ? 'neutral' : 'error'}
-            message={t(isOffline ? 'locations.offline' : 'map.pinsFailed')}
-            action={{ label: t('common.retry'), onPress: retry }}
-            style={styles.notice}
+        {moving ? (
+          <MapNotice
+            message={t('map.moving', { name: moving.name })}
+            action={{ label: t('common.cancel'), onPress: stopPlacing }}
           />
+        ) : tappedRoutes.length > 0 ? (
+          <MapNotice
+            icon="plane"
+            message={tappedRoutes.map(describeRoute).join('\n')}
+            onDismiss={() => setTappedRoutes([])}
+          />
+        ) : (
+          <PinsNotice {...pins} />
         )}
         <MapButton icon="crosshairs" label={t('map.centre')} place={0} onPress={centre} />
         <MapButton
           icon="map-marker-alt"
-          label={t('map.addHere')}
+          label={t(moving ? 'map.moveHere' : 'map.addHere')}
           place={1}
           onPress={() => setNewPlace(area)}
         />
@@ -68,14 +103,18 @@ export default function FlightMap() {
       <AppText variant="meta" color="muted" center style={styles.summary}>
         {routeSummary(drawn.length, total)} {t('map.hint')}
       </AppText>
-      {open && <LocationSheet location={open} onClose={() => setOpenId(undefined)} />}
-      {newPlace && <NewLocationSheet position={newPlace} onClose={closeNewPlace} />}
+      <Sheet visible={tapped.length > 1} title={t('map.choosePin')} onClose={closePins}>
+        {tapped.map((it) => (
+          <LocationCard key={it.id} location={it} onPress={() => setTappedIds([it.id])} />
+        ))}
+      </Sheet>
+      {open && <LocationSheet location={open} onMove={startMoving} onClose={closePins} />}
+      {newPlace && <PlaceSheet position={newPlace} existing={moving} onClose={stopPlacing} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
-  notice: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm },
   summary: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
 });

@@ -6,6 +6,7 @@ import MapView, {
   Marker,
   Polyline,
   PROVIDER_GOOGLE,
+  type LatLng,
   type MapMarker,
   type Region,
 } from 'react-native-maps';
@@ -20,6 +21,8 @@ const MAX_SPAN = 170;
 const CENTRED = { x: 0.5, y: 0.5 };
 
 const coordinateOf = ({ lat, lon }: Position) => ({ latitude: lat, longitude: lon });
+
+const positionOf = ({ latitude, longitude }: LatLng) => ({ lat: latitude, lon: longitude });
 
 const regionOf = (camera: Camera): Region => ({
   ...coordinateOf(camera),
@@ -65,37 +68,44 @@ function LabelMarker({ label }: { label: MapLabel }) {
 }
 
 export default function MapCanvas(props: CanvasProps) {
-  const { camera, routes, labels, locations, onAreaChange, onPressLocation, onLongPress } = props;
+  const { camera, routes, labels, locations, onAreaChange, onPressLocation, onPress, onLongPress } =
+    props;
   const map = useRef<MapView>(null);
   const palette = usePalette();
   const scheme = useScheme();
   const [isReady, setIsReady] = useState(false);
+  const [lastRegion, setLastRegion] = useState<Region>();
 
   useEffect(() => {
     if (isReady) map.current?.animateToRegion(regionOf(camera));
   }, [camera, isReady]);
 
-  const reportArea = ({ latitude, longitude, latitudeDelta, longitudeDelta }: Region) => {
+  const reportArea = (region: Region) => {
+    const { latitudeDelta, longitudeDelta } = region;
+    setLastRegion(region);
     // Across the antimeridian, east minus west is negative.
     const width = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
-    onAreaChange({ lat: latitude, lon: longitude, radius: Math.hypot(latitudeDelta, width) / 2 });
+    onAreaChange({ ...positionOf(region), radius: Math.hypot(latitudeDelta, width) / 2 });
   };
 
   return (
     <MapView
+      // Android reads the map's style only when it is made.
+      key={scheme}
       ref={map}
       testID="map"
       style={StyleSheet.absoluteFill}
       provider={mapProvider() === 'google' ? PROVIDER_GOOGLE : undefined}
-      initialRegion={regionOf(camera)}
+      initialRegion={lastRegion ?? regionOf(camera)}
       userInterfaceStyle={scheme}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={reportArea}
-      onLongPress={({ nativeEvent: { coordinate } }) =>
-        onLongPress({ lat: coordinate.latitude, lon: coordinate.longitude })
-      }
+      onPress={({ nativeEvent: { action, coordinate } }) => {
+        if (action !== 'marker-press') onPress(positionOf(coordinate));
+      }}
+      onLongPress={({ nativeEvent }) => onLongPress(positionOf(nativeEvent.coordinate))}
     >
       {routes.map(
         ({ key, from, to }) =>
@@ -113,7 +123,7 @@ export default function MapCanvas(props: CanvasProps) {
           pinColor={palette.accent}
           zIndex={1}
           accessibilityLabel={location.name}
-          onPress={() => onPressLocation(location.id)}
+          onPress={() => onPressLocation(location)}
         />
       ))}
     </MapView>

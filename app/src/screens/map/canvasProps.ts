@@ -17,7 +17,9 @@ export interface CanvasProps {
   locations: readonly SpottingLocation[];
   /** Called when the map has come to rest. */
   onAreaChange: (area: MapArea) => void;
-  onPressLocation: (id: string) => void;
+  onPressLocation: (location: SpottingLocation) => void;
+  /** A tap on the map itself, which may be on an arc. */
+  onPress: (position: Position) => void;
   onLongPress: (position: Position) => void;
 }
 

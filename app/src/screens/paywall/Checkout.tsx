@@ -1,11 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
-import { ApiError } from '../../api/apiError';
 import { explainError } from '../../api/explainError';
 import Button from '../../components/controls/Button';
 import ErrorState from '../../components/status/ErrorState';
 import LoadingState from '../../components/status/LoadingState';
 import Notice from '../../components/status/Notice';
 import { useRestorePurchases } from '../../hooks/useRestorePurchases';
+import { useServerQuery } from '../../hooks/useServerQuery';
 import { t } from '../../i18n/t';
 import { billingFor } from '../../store/billingStore';
 import LegalLinks from './LegalLinks';
@@ -23,22 +22,23 @@ async function loadOffer(userId: string) {
 }
 
 export default function Checkout({ userId, onUnlocked }: Props) {
-  const offer = useQuery({ queryKey: ['offer', userId], queryFn: () => loadOffer(userId) });
+  const offer = useServerQuery(['offer'], () => loadOffer(userId));
   const { restore, restoring } = useRestorePurchases();
 
-  if (offer.isPending) return <LoadingState />;
-  if (offer.isError) {
+  if (offer.data === undefined) {
+    if (!offer.error && !offer.isOffline) return <LoadingState />;
     return (
       <ErrorState
         title={t('paywall.loadFailed')}
-        message={explainError(offer.error)}
-        offline={offer.error instanceof ApiError && offer.error.isOffline}
-        onRetry={() => void offer.refetch()}
+        message={offer.isOffline ? t('common.unreachable') : explainError(offer.error)}
+        offline={offer.isOffline}
+        onRetry={offer.retry}
       />
     );
   }
   return (
     <>
+      {offer.isOffline && <Notice tone="neutral" icon="wifi" message={t('common.unreachable')} />}
       {offer.data ? (
         <PurchaseForm {...offer.data} userId={userId} onUnlocked={onUnlocked} />
       ) : (

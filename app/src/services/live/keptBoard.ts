@@ -5,6 +5,8 @@ import { storedValue } from '../storage/storedValue';
 export const KEEP_BOARD_MS = 5 * 60_000;
 
 const boardSchema = z.object({
+  /** Absent from what the first release kept. */
+  userId: z.string().optional(),
   icao: z.string(),
   receivedAt: z.number(),
   flights: liveFlightsSchema,
@@ -18,11 +20,13 @@ export const keptBoard = storedValue('live/last', boardSchema);
 export const isCurrent = ({ receivedAt }: Board): boolean =>
   Math.abs(Date.now() - receivedAt) < KEEP_BOARD_MS;
 
-/** Once its flights are too old they are erased, and only the airport is remembered. */
-export async function readKeptBoard(): Promise<Board | null> {
+/** The account's own. Once its flights are too old they are erased, and only the airport is kept. */
+export async function readKeptBoard(userId: string): Promise<Board | null> {
   const board = await keptBoard.read();
-  if (!board || isCurrent(board)) return board ?? null;
-  const emptied = { ...board, receivedAt: 0, flights: [] };
+  if (!board) return null;
+  const isOwn = (board.userId ?? userId) === userId;
+  if (isCurrent(board)) return isOwn ? board : null;
+  const emptied = { userId, ...board, receivedAt: 0, flights: [] };
   await keptBoard.write(emptied);
-  return emptied;
+  return isOwn ? emptied : null;
 }

@@ -5,6 +5,7 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { renderWithProviders } from '../../../../test/render';
 import { useLogbook } from '../../../store/logbookStore';
+import { usePreferences } from '../../../store/preferencesStore';
 import { useSession } from '../../../store/sessionStore';
 import MapScreen from '../MapScreen';
 
@@ -88,9 +89,20 @@ it('uses Google with a key, and never mounts Google’s view without one', async
   expect(currentRoute()?.name).toBe('Locations');
 });
 
-it('in Expo Go, uses the map that Expo Go has', async () => {
-  await openMap({ hasKey: Platform.OS === 'ios', inExpoGo: true });
-  expect(map().props.provider).toBe(Platform.OS === 'android' ? 'google' : undefined);
+it('in Expo Go, uses Apple’s map on iOS, and says that Android has none', async () => {
+  await openMap({ inExpoGo: true });
+  if (Platform.OS === 'ios') expect(map()).not.toHaveProp('provider', 'google');
+  else expect(screen.getByText('This build has no map')).toBeOnTheScreen();
+});
+
+it('makes the map anew for another theme, where it was left', async () => {
+  await openMap();
+  const region = { latitude: 50, longitude: 8, latitudeDelta: 4, longitudeDelta: 4 };
+  fireEvent(map(), 'regionChangeComplete', region);
+  const before = map();
+  act(() => usePreferences.setState({ theme: 'light' }));
+  expect(map() === before).toBe(false);
+  expect(map()).toHaveProp('initialRegion', region);
 });
 
 it('draws a route once with its count, splits it at 180 degrees, and marks a local flight', async () => {

@@ -35,7 +35,8 @@ const SURFACE: CSSProperties = {
 const Tag = memo(StatusTag);
 
 export default function SvgMap({ size, ...props }: CanvasProps & { size: Size }) {
-  const { camera, routes, labels, locations, onAreaChange, onPressLocation, onLongPress } = props;
+  const { camera, routes, labels, locations, onAreaChange, onPressLocation, onPress, onLongPress } =
+    props;
   const [shown, setShown] = useState({ camera, view: viewportOf(camera, size) });
   if (shown.camera !== camera) setShown({ camera, view: viewportOf(camera, size) });
   const { view } = shown;
@@ -49,6 +50,7 @@ export default function SvgMap({ size, ...props }: CanvasProps & { size: Size })
     setShown((last) => ({ ...last, view: moved(last.view, size, from, to, factor) }));
   const gestures = usePointerGestures({
     onMove: move,
+    onPress: (pixel) => onPress(positionAt(pixel, view, size)),
     onLongPress: (pixel) => onLongPress(positionAt(pixel, view, size)),
   });
   const middle = middleOf(size);
@@ -75,11 +77,11 @@ export default function SvgMap({ size, ...props }: CanvasProps & { size: Size })
             <Tag tone="info" label={text} />
           </View>
         ))}
-        {onScreen(locations).map(({ place: { id, name }, at }) => (
+        {onScreen(locations).map(({ place, at }) => (
           <Touchable
-            key={id}
-            aria-label={name}
-            onPress={() => onPressLocation(id)}
+            key={place.id}
+            aria-label={place.name}
+            onPress={() => onPressLocation(place)}
             style={[styles.pin, at]}
           >
             <Icon name="map-marker-alt" size={28} color="accent" />

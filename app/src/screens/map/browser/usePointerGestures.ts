@@ -8,6 +8,7 @@ const WHEEL_PIXELS_PER_DOUBLING = 250;
 
 interface Handlers {
   onMove: (from: Point, to: Point, zoomFactor: number) => void;
+  onPress: (at: Point) => void;
   onLongPress: (at: Point) => void;
 }
 
@@ -18,8 +19,12 @@ function pointOf({ currentTarget, clientX, clientY }: MouseEvent): Point {
   return { x: clientX - left, y: clientY - top };
 }
 
-/** Drag, pinch, wheel and long press, with a mouse or with fingers. */
-export function usePointerGestures({ onMove, onLongPress }: Handlers): ComponentProps<'div'> {
+/** Drag, pinch, wheel, tap and long press, with a mouse or with fingers. */
+export function usePointerGestures({
+  onMove,
+  onPress,
+  onLongPress,
+}: Handlers): ComponentProps<'div'> {
   const pointers = useRef(new Map<number, Point>());
   const phase = useRef<'held' | 'moving' | 'longPressed'>('held');
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -55,6 +60,9 @@ export function usePointerGestures({ onMove, onLongPress }: Handlers): Component
       pointers.current.set(event.pointerId, to);
       const other = [...pointers.current.values()].find((point) => point !== to);
       onMove(from, to, (other && distance(to, other) / distance(from, other)) || 1);
+    },
+    onClick(event) {
+      if (phase.current === 'held') onPress(pointOf(event));
     },
     onPointerUp: release,
     onPointerCancel: release,
