@@ -17,6 +17,7 @@ import { liveRoutes } from './live/routes';
 import { locationRoutes } from './locations/routes';
 import { referenceSeeds } from './reference/seeds';
 import { registerRoutes } from './register/routes';
+import { reportRoutes } from './reports/routes';
 import { countInBackground } from './standings/countInBackground';
 import { syncRoutes } from './sync/routes';
 
@@ -38,6 +39,7 @@ export const FEATURE_ROUTES: Routes[] = [
   photoRoutes,
   liveRoutes,
   locationRoutes,
+  reportRoutes,
 ];
 
 /** Applied in this order at start-up. */

@@ -8,7 +8,7 @@ import { sendPublicPage } from '../admin/layout';
 import { asHttpError } from '../http/errorHandler';
 import { HttpError } from '../http/httpError';
 import type { Routes } from '../http/routes';
-import { deleteAccount } from './deleteAccount';
+import { deleteAccount, deletionChoicesSchema } from './deleteAccount';
 import { signInWithPassword } from './passwords';
 import { authenticate, openSession } from './sessions';
 import { SIGN_IN_CONFIG } from './signInRoutes';
@@ -21,7 +21,8 @@ const title = 'Delete your account';
 const WHAT_GOES = html`<p>
     This erases your Aircraft Spotting Logbook account from the server at once and for good, with
     its backed-up entries and photos, ratings and badges. Spotting locations that you added stay,
-    without your name. Each of your phones then offers to keep what it holds.
+    without your name, unless you withdraw them. Each of your phones then offers to keep what it
+    holds.
   </p>
   <p>It does not cancel a subscription: do that in the store where you bought it.</p>`;
 
@@ -62,6 +63,13 @@ export const deletionPage: Routes = async (app, context) => {
     const body = html`${WHAT_GOES}
       <form method="post" action="${PATH}/confirm">
         <input type="hidden" name="token" value="${token}" />
+        <label
+          >Spotting locations that you added
+          <select name="withdrawLocations">
+            <option value="false">Leave them for others</option>
+            <option value="true">Withdraw them</option>
+          </select></label
+        >
         <button>Delete ${account.displayName} for good</button>
       </form>`;
     return sendPublicPage(reply.header('cache-control', 'no-store'), { title, body });
@@ -94,8 +102,9 @@ export const deletionPage: Routes = async (app, context) => {
     return askToConfirm(reply, account);
   });
 
-  app.post(`${PATH}/confirm`, options(z.object({ token: z.string() })), async ({ body }, reply) => {
-    await deleteAccount(context, (await authenticate(context, body.token)).account);
+  const confirmation = deletionChoicesSchema.extend({ token: z.string() });
+  app.post(`${PATH}/confirm`, options(confirmation), async ({ body }, reply) => {
+    await deleteAccount(context, (await authenticate(context, body.token)).account, body);
     return sendPublicPage(reply, { title, notice: 'Your account has been deleted.', body: html`` });
   });
 };

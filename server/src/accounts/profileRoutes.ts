@@ -9,7 +9,7 @@ import { z } from 'zod';
 import type { Routes } from '../http/routes';
 import { requireAirport } from '../reference/requireAirport';
 import { changeAccount, displayNameKey } from './accountRows';
-import { deleteAccount } from './deleteAccount';
+import { deleteAccount, deletionChoicesSchema } from './deleteAccount';
 import { describeUser } from './sessions';
 import { users } from './tables';
 
@@ -34,8 +34,10 @@ export const profileRoutes: Routes = (app, context) => {
     },
   );
 
-  app.delete('/me', { config, schema: { response: { 200: deletionSchema } } }, ({ account }) =>
-    deleteAccount(context, account),
+  app.delete(
+    '/me',
+    { config, schema: { querystring: deletionChoicesSchema, response: { 200: deletionSchema } } },
+    ({ account, query }) => deleteAccount(context, account, query),
   );
 
   // Lets a phone learn that a logbook which was left on it has lost its account.

@@ -42,6 +42,7 @@ export const sendPage = pageSender(
     <a href="/admin/register">Register</a>
     <a href="/admin/disagreements">Disagreements</a>
     <a href="/admin/pro">Grant Pro</a>
+    <a href="/admin/reports">Reports</a>
   </nav>`,
 );
 

@@ -10,9 +10,17 @@ import { html } from './html';
 import { sendPage } from './layout';
 import { proRoutes } from './proRoutes';
 import { registerLoadRoutes } from './registerLoadRoutes';
+import { reportReviewRoutes } from './reportRoutes';
 import { uploadRoutes } from './uploadRoutes';
 
-const PAGES = [fleetEditRoutes, uploadRoutes, registerLoadRoutes, disagreementRoutes, proRoutes];
+const PAGES = [
+  fleetEditRoutes,
+  uploadRoutes,
+  registerLoadRoutes,
+  disagreementRoutes,
+  proRoutes,
+  reportReviewRoutes,
+];
 
 /** The operator's console. Without ADMIN_PASSWORD, its addresses do not exist. */
 export const adminRoutes: Routes = async (app, context) => {

@@ -13,7 +13,7 @@ export const badgeRoutes: Routes = (app, context) => {
     '/badges',
     { config, schema: { summary: 'Every badge, and those that the caller has earned', response } },
     async ({ account }) => {
-      await countPushesOf(db, account.id);
+      await countPushesOf(context, account.id);
       return readBadges(db, account.id);
     },
   );

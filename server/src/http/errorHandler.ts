@@ -18,7 +18,7 @@ const isUnstorable = (error: unknown) => driverErrorOf(error)?.code?.startsWith(
 
 /** The account was deleted while this request was writing for it. */
 const lostItsAccount = (error: unknown) =>
-  driverErrorOf(error)?.constraint?.endsWith('_users_id_fk');
+  /(user_id|created_by)_users_id_fk$/.test(driverErrorOf(error)?.constraint ?? '');
 
 export function asHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;

@@ -8,13 +8,16 @@ import {
 import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Account } from '../accounts/tables';
-import type { Database } from '../db/database';
+import type { Context } from '../context';
 import { countPushesOf } from '../standings/countPushes';
+import { isDue } from '../standings/dueChanges';
 
 type Reading = {
   /** A push of the reader's is not yet in these figures. Other accounts' are counted later. */
   stale: boolean;
   top: Omit<LeaderboardRow, 'rank'>[] | null;
+  /** The accounts whose names the reader has reported. */
+  hidden: string[] | null;
   mine: Omit<LeaderboardRow, 'rank' | 'userId' | 'displayName'> | null;
   ahead: number;
 };
@@ -25,14 +28,15 @@ const FIGURES = sql.raw(
     .join(', '),
 );
 
+const HIDDEN_NAME = { displayName: 'Hidden name', isHidden: true };
 const NOTHING_SYNCED = { aircraftCount: 0, airlineCount: 0, bestStreak: 0, badgeCount: 0 };
 
 /** One statement, so that all of it comes from one moment and in one round trip. */
-async function read(db: Database, userId: string, tab: LeaderboardTab): Promise<Reading> {
+async function read({ db, now }: Context, userId: string, tab: LeaderboardTab): Promise<Reading> {
   const ranked = sql.identifier(toSnakeCase(RANKED_FIGURE[tab]));
   const { rows } = await db.execute<Reading>(sql`
     select
-      exists (select from tally_changes where user_id = ${userId}) as stale,
+      exists (select from tally_changes where ${isDue(now(), userId)}) as stale,
       (select json_agg(top) from (
         select user_id as "userId", ${FIGURES},
           (select display_name from users where id = user_id) as "displayName"
@@ -41,6 +45,7 @@ async function read(db: Database, userId: string, tab: LeaderboardTab): Promise<
         order by ${ranked} desc, user_id
         limit ${LEADERBOARD_LENGTH}
       ) as top) as top,
+      (select json_agg(subject_id) from name_reports where user_id = ${userId}) as hidden,
       (select to_json(mine) from (
         select ${FIGURES} from standings where user_id = ${userId}
       ) as mine) as mine,
@@ -51,21 +56,22 @@ async function read(db: Database, userId: string, tab: LeaderboardTab): Promise<
 }
 
 export async function readLeaderboard(
-  db: Database,
+  context: Context,
   { id: userId, displayName }: Account,
   tab: LeaderboardTab,
 ): Promise<Leaderboard> {
-  let reading = await read(db, userId, tab);
+  let reading = await read(context, userId, tab);
   if (reading.stale) {
-    await countPushesOf(db, userId);
-    reading = await read(db, userId, tab);
+    await countPushesOf(context, userId);
+    reading = await read(context, userId, tab);
   }
 
   const figure = RANKED_FIGURE[tab];
+  const hidden = new Set(reading.hidden);
   let rank = 0;
   const rows = (reading.top ?? []).map((row, place, top) => {
     if (row[figure] !== top[place - 1]?.[figure]) rank = place + 1;
-    return { rank, ...row };
+    return { rank, ...row, ...(hidden.has(row.userId) && HIDDEN_NAME) };
   });
   const me = { rank: reading.ahead + 1, userId, displayName, ...(reading.mine ?? NOTHING_SYNCED) };
   return { rows, me };

@@ -2,7 +2,7 @@ import { leaderboardQuerySchema, leaderboardSchema } from '@spotting/core/wire/l
 import type { Routes } from '../http/routes';
 import { readLeaderboard } from './readLeaderboard';
 
-export const leaderboardRoutes: Routes = (app, { db }) => {
+export const leaderboardRoutes: Routes = (app, context) => {
   app.get(
     '/leaderboard',
     {
@@ -13,6 +13,6 @@ export const leaderboardRoutes: Routes = (app, { db }) => {
         response: { 200: leaderboardSchema },
       },
     },
-    ({ account, query }) => readLeaderboard(db, account, query.tab),
+    ({ account, query }) => readLeaderboard(context, account, query.tab),
   );
 };

@@ -3,9 +3,11 @@ import {
   type LocationsQuery,
   type SpottingLocation,
 } from '@spotting/core/wire/locations';
-import { and, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
+import { notFound } from '../http/httpError';
+import { locationReports } from '../reports/tables';
 import { locationRatings, spottingLocations } from './tables';
 
 // Worked out on each read, so no concurrent rating or deleted account can leave it stale.
@@ -14,7 +16,7 @@ const ratingCount = count(locationRatings.stars);
 const mine = alias(locationRatings, 'mine');
 
 /** Locations as `userId` may see them: no other account's id or note is among the fields. */
-async function readLocations(db: Database, userId: string, which: SQL) {
+async function readLocations(db: Database, userId: string, which: SQL | undefined) {
   const rows = await db
     .select({
       place: spottingLocations,
@@ -39,20 +41,31 @@ async function readLocations(db: Database, userId: string, which: SQL) {
   }));
 }
 
-export async function findLocation(db: Database, userId: string, id: string) {
+export async function existingLocation(db: Database, userId: string, id: string) {
   const [location] = await readLocations(db, userId, eq(spottingLocations.id, id));
+  if (!location) throw notFound('There is no such location.');
   return location;
 }
 
+/** Without those that `userId` has reported. */
 export function listLocations(db: Database, userId: string, query: LocationsQuery) {
-  const { id, airportIcao, lat, lon } = spottingLocations;
-  if (query.airportIcao) return readLocations(db, userId, eq(airportIcao, query.airportIcao));
+  const { id, airportIcao, createdBy, lat, lon } = spottingLocations;
+  if (query.own) return readLocations(db, userId, eq(createdBy, userId));
+  const reported = db
+    .select({ id: locationReports.subjectId })
+    .from(locationReports)
+    .where(eq(locationReports.userId, userId));
+  const isShown = notInArray(id, reported);
+  if (query.airportIcao) {
+    return readLocations(db, userId, and(eq(airportIcao, query.airportIcao), isShown));
+  }
 
   const closeness = sql`sind(${lat}) * sind(${query.lat})
     + cosd(${lat}) * cosd(${query.lat}) * cosd(${lon} - ${query.lon})`;
   const nearest = db
     .select({ id })
     .from(spottingLocations)
+    .where(isShown)
     .orderBy(desc(closeness))
     .limit(MAX_LOCATIONS_LISTED);
   return readLocations(db, userId, inArray(id, nearest));

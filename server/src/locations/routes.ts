@@ -1,26 +1,23 @@
 import { idSchema } from '@spotting/core/entry/entry';
+import { doneSchema } from '@spotting/core/wire/accounts';
 import {
+  locationChangeSchema,
   locationsQuerySchema,
   locationsSchema,
   newLocationSchema,
-  ratingSchema,
+  newRatingSchema,
   ratingSummarySchema,
   spottingLocationSchema,
 } from '@spotting/core/wire/locations';
 import { z } from 'zod';
-import { notFound } from '../http/httpError';
 import type { Routes } from '../http/routes';
 import { requireAirport } from '../reference/requireAirport';
-import { addLocation } from './addLocation';
-import { findLocation, listLocations } from './locationQueries';
+import { existingLocation, listLocations } from './locationQueries';
+import { addLocation, changeLocation, deleteLocation } from './ownLocations';
 import { locationRatings } from './tables';
 
 export const locationRoutes: Routes = (app, { db, now }) => {
-  async function existingLocation(userId: string, id: string) {
-    const location = await findLocation(db, userId, id);
-    if (!location) throw notFound('There is no such location.');
-    return location;
-  }
+  const params = z.object({ id: idSchema });
 
   app.get(
     '/locations',
@@ -38,24 +35,32 @@ export const locationRoutes: Routes = (app, { db, now }) => {
       config: { access: 'pro' },
       schema: { body: newLocationSchema, response: { 200: spottingLocationSchema } },
     },
-    async ({ account, body }) => {
-      await requireAirport(db, 'airportIcao', body.airportIcao);
-      return addLocation(db, account.id, body);
+    ({ account, body }) => addLocation(db, account.id, body),
+  );
+
+  // An author whose Pro has lapsed can still correct or withdraw what they made public.
+  app.patch(
+    '/locations/:id',
+    { schema: { params, body: locationChangeSchema, response: { 200: spottingLocationSchema } } },
+    ({ account, params, body }) => changeLocation(db, account.id, params.id, body),
+  );
+
+  app.delete(
+    '/locations/:id',
+    { schema: { params, response: { 200: doneSchema } } },
+    async ({ account, params }) => {
+      await deleteLocation(db, account.id, params.id);
+      return { done: true as const };
     },
   );
 
   app.put(
     '/locations/:id/rating',
-    {
-      schema: {
-        params: z.object({ id: idSchema }),
-        body: ratingSchema,
-        response: { 200: ratingSummarySchema },
-      },
-    },
+    { schema: { params, body: newRatingSchema, response: { 200: ratingSummarySchema } } },
     async ({ account, params, body }) => {
-      await existingLocation(account.id, params.id);
-      const rating = { stars: body.stars, note: body.note || null, updatedAt: now() };
+      await existingLocation(db, account.id, params.id);
+      const note = body.keepNote ? undefined : body.note || null;
+      const rating = { stars: body.stars, note, updatedAt: now() };
       await db
         .insert(locationRatings)
         .values({ locationId: params.id, userId: account.id, ...rating })
@@ -63,7 +68,7 @@ export const locationRoutes: Routes = (app, { db, now }) => {
           target: [locationRatings.locationId, locationRatings.userId],
           set: rating,
         });
-      const { avgRating, ratingCount } = await existingLocation(account.id, params.id);
+      const { avgRating, ratingCount } = await existingLocation(db, account.id, params.id);
       return { avgRating, ratingCount };
     },
   );

@@ -6,9 +6,11 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { confirmedBadgesOf, readUnconfirmed, writeBadges } from '../badges/badgeRows';
 import { userBadges } from '../badges/tables';
+import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { turnsByKey } from '../http/turnsByKey';
 import { countAircraft, readFleetShares } from './countedAircraft';
+import { isDue } from './dueChanges';
 import { standings, tallies, tallyChanges } from './tables';
 import {
   EMPTY_TALLY,
@@ -64,8 +66,8 @@ export async function writeStanding(
     .where(eq(standings.userId, userId));
 }
 
-function takeOldestChanges(tx: Database, userId: string) {
-  const isOwn = eq(tallyChanges.userId, userId);
+function takeOldestChanges(tx: Database, userId: string, now: Date) {
+  const isOwn = isDue(now, userId);
   const oldest = sql`(
     select id from (
       select id, sum(octet_length(json)) over (order by id) - octet_length(json) as bytes_before
@@ -78,8 +80,8 @@ function takeOldestChanges(tx: Database, userId: string) {
 }
 
 /** Says whether more may be waiting. */
-async function applyChanges(tx: Database, userId: string): Promise<boolean> {
-  const changes = await takeOldestChanges(tx, userId);
+async function applyChanges(tx: Database, userId: string, now: Date): Promise<boolean> {
+  const changes = await takeOldestChanges(tx, userId, now);
   if (changes.length === 0) return false;
 
   let tally = await readTally(tx, userId);
@@ -116,11 +118,11 @@ async function applyChanges(tx: Database, userId: string): Promise<boolean> {
   return changes.reduce((bytes, one) => bytes + Buffer.byteLength(one.json), 0) >= BYTES_PER_PART;
 }
 
-export const countSomePushes = (db: Database, userId: string) =>
-  withAccountLock(db, userId, (tx) => applyChanges(tx, userId));
+export const countSomePushes = ({ db, now }: Context, userId: string) =>
+  withAccountLock(db, userId, (tx) => applyChanges(tx, userId, now()));
 
 /** Brings one account's counts, badges and standing up to its last push. */
-export async function countPushesOf(db: Database, userId: string): Promise<void> {
-  if ((await db.$count(tallyChanges, eq(tallyChanges.userId, userId))) === 0) return;
-  while (await countSomePushes(db, userId));
+export async function countPushesOf(context: Context, userId: string): Promise<void> {
+  if ((await context.db.$count(tallyChanges, isDue(context.now(), userId))) === 0) return;
+  while (await countSomePushes(context, userId));
 }

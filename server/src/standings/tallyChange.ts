@@ -1,7 +1,9 @@
 import type { BadgeTally } from '@spotting/core/badges/metrics';
-import type { Entry } from '@spotting/core/entry/entry';
+import { dayOf, type Entry } from '@spotting/core/entry/entry';
 import { LogbookTally } from '@spotting/core/tally/logbookTally';
+import { and, eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { dayBeginsAfter } from './dueChanges';
 import { tallyChanges } from './tables';
 
 /** Entries by key, as stored. In a change a count may be negative. None is 0. */
@@ -73,19 +75,54 @@ export const toBadgeTally = (tally: StoredTally): BadgeTally => ({
   days: new Map(tally.days),
 });
 
-/** All that a push does for the standings: one row, and none if no count has changed. */
+/** The steps on days that have not begun, by when each begins. */
+function daysToCome(before: Entry[], after: Entry[], now: Date): Map<number, Counts> {
+  const beginOf = dayBeginsAfter(now);
+  const steps = new Map<number, Counts>();
+  const note = (sign: 1 | -1) => (entry: Entry) => {
+    const begins = !entry.deletedAt && beginOf(entry);
+    if (begins) steps.set(begins, combine(steps.get(begins) ?? [], [[dayOf(entry), 1]], sign));
+  };
+  before.forEach(note(-1));
+  after.forEach(note(1));
+  return steps;
+}
+
+async function writeChange(tx: Database, userId: string, pushedAt: Date, change: TallyChange) {
+  if (Object.values(change).every((counts) => counts.length === 0)) return;
+  await tx.insert(tallyChanges).values({ userId, pushedAt, json: JSON.stringify(change) });
+}
+
+/** One row for each such moment, so that an entry deleted before its day never counts for it. */
+async function putOff(tx: Database, userId: string, until: Date, steps: Counts) {
+  const [waiting] = await tx
+    .delete(tallyChanges)
+    .where(and(eq(tallyChanges.userId, userId), eq(tallyChanges.pushedAt, until)))
+    .returning();
+  const days = combine(waiting ? (JSON.parse(waiting.json) as TallyChange).days : [], steps, 1);
+  await writeChange(tx, userId, until, { ...EMPTY_TALLY, registrations: [], days });
+}
+
+/**
+ * All that a push does for the standings: one row, and none if no count has changed. An entry that
+ * is dated ahead counts at once, but its day waits in a row that is dated for when it begins.
+ */
 export async function recordTallyChange(
   tx: Database,
   userId: string,
   { held, changed }: Record<'held' | 'changed', ReadonlyMap<string, Entry>>,
   pushedAt: Date,
 ): Promise<void> {
-  const before = countsOf([...held.values()].filter(({ id }) => changed.has(id)));
-  const after = countsOf(changed.values());
+  const replaced = [...held.values()].filter(({ id }) => changed.has(id));
+  const written = [...changed.values()];
+  const [before, after] = [countsOf(replaced), countsOf(written)];
   const change: TallyChange = {
     ...eachList((name) => combine(after[name], before[name], -1)),
     registrations: combine(after.registrations, before.registrations, -1),
   };
-  if (Object.values(change).every((counts) => counts.length === 0)) return;
-  await tx.insert(tallyChanges).values({ userId, pushedAt, json: JSON.stringify(change) });
+  for (const [begins, steps] of daysToCome(replaced, written, pushedAt)) {
+    change.days = combine(change.days, steps, -1);
+    await putOff(tx, userId, new Date(begins), steps);
+  }
+  await writeChange(tx, userId, pushedAt, change);
 }

@@ -88,6 +88,24 @@ it("feeds the account's streaks, and ends the current one as days pass", async (
   expect((await ann.get('/me')).body).toMatchObject({ currentStreak: 0, bestStreak: 3 });
 });
 
+it('counts a day that was logged ahead once it has begun, unless its entry has gone', async () => {
+  // Noon, so that no day begins by itself during the test.
+  server.advanceClock(DAY * 1.5 - (server.now().getTime() % DAY));
+  const entries = [0, -1, -1.9].map((days) => sampleEntry({ observedAt: daysAgo(days) }));
+  const ann = await spotter('Ann', entries);
+  const streaks = async () => [
+    (await ann.get('/me')).body.currentStreak,
+    (await ann.get('/leaderboard')).body.me.bestStreak,
+  ];
+  await ann.put('/badges', { earned: [{ badgeId: 'bestStreak-3', earnedAt: daysAgo(0) }] });
+  expect(await streaks()).toEqual([1, 1]);
+
+  await ann.post('/sync', { entries: [edited(entries[2], { deletedAt: daysAgo(0) })] });
+  server.advanceClock(2 * DAY);
+  expect(await streaks()).toEqual([2, 2]);
+  expect((await ann.get('/leaderboard')).body.me.badgeCount).toBe(0);
+});
+
 it('needs Pro, and names a tab that it does not have', async () => {
   expect((await (await server.signUp()).get('/leaderboard')).status).toBe(403);
   const reply = await (await server.signUpPro()).get('/leaderboard?tab=photos');
@@ -95,7 +113,7 @@ it('needs Pro, and names a tab that it does not have', async () => {
 });
 
 it.runIf(server.env.DATABASE_URL)('is current on another copy while pushes overlap', async () => {
-  const other = await startServer(readSettings(server.env));
+  const other = await startServer(readSettings(server.env), { now: server.now });
   try {
     const ann = await server.signUpPro();
     const copies = [ann, apiAt(() => other.url).withToken(ann.token)];

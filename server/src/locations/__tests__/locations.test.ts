@@ -3,7 +3,7 @@ import { MAX_LOCATIONS_LISTED } from '@spotting/core/wire/locations';
 import { expect, test } from 'vitest';
 import type { TestUser } from '../../../test/testClient';
 import { useTestServer } from '../../../test/useTestServer';
-import { MAX_LOCATIONS_PER_ACCOUNT } from '../addLocation';
+import { MAX_LOCATIONS_PER_ACCOUNT } from '../ownLocations';
 import { spottingLocations } from '../tables';
 
 const server = await useTestServer();
@@ -53,7 +53,7 @@ test('nobody sees who added or rated a location, or their note', async () => {
   expect(await seenBy(free, location.id)).toEqual({ ...location, avgRating: 5, ratingCount: 1 });
 });
 
-test('adding is idempotent, and never changes a stored location', async () => {
+test('adding is idempotent, and never changes another account’s location', async () => {
   const location = place();
   const [first, repeat] = await Promise.all([1, 2].map(() => pro.post('/locations', location)));
   expect(first!.body).toEqual({ ...location, createdBy: pro.id, avgRating: 0, ratingCount: 0 });
@@ -63,6 +63,47 @@ test('adding is idempotent, and never changes a stored location', async () => {
   const taken = await other.post('/locations', { ...location, name: 'Mine now' });
   expect(taken).toMatchObject({ status: 409, body: { field: 'id' } });
   expect(await seenBy(pro, location.id)).toEqual(first!.body);
+});
+
+test('a rating can leave its note as it is', async () => {
+  const id = await add(pro);
+  await rate(free, id, 4, 'Written on another phone');
+  await free.put(`/locations/${id}/rating`, { stars: 5, keepNote: true });
+  expect((await seenBy(free, id)).myRating).toEqual({ stars: 5, note: 'Written on another phone' });
+});
+
+test('adding again after a lost reply stores the corrected name', async () => {
+  const location = place({ name: 'Mirtle Avenue' });
+  await pro.post('/locations', location);
+  await pro.post('/locations', { ...location, name: 'Myrtle Avenue' });
+  expect((await seenBy(free, location.id)).name).toBe('Myrtle Avenue');
+});
+
+test('only its author renames, moves and deletes a location', async () => {
+  const id = await add(pro);
+  const path = `/locations/${id}`;
+  await rate(free, id, 3);
+  expect((await free.patch(path, { name: 'Mine now' })).status).toBe(403);
+  expect((await free.delete(path)).status).toBe(403);
+  expect((await pro.patch(path, { name: '\u202eevil' })).body.field).toBe('name');
+
+  for (const change of [{}, { name: 'The green' }, { lat: 51.5 }]) {
+    expect((await pro.patch(path, change)).status).toBe(200);
+  }
+  const changed = { name: 'The green', lat: 51.5, lon: -0.4262, ratingCount: 1 };
+  expect(await seenBy(free, id)).toMatchObject(changed);
+  await pro.delete(path);
+  expect(await seenBy(free, id)).toBeUndefined();
+  expect((await pro.patch(path, { name: 'Gone' })).status).toBe(404);
+});
+
+test('an account can take its locations with it', async () => {
+  const author = await server.signUpPro();
+  const [id, anothers] = [await add(author), await add(pro)];
+  expect((await author.get('/locations?own=true')).body.locations).toMatchObject([{ id }]);
+  await author.delete('/me?withdrawLocations=true');
+  expect(await seenBy(free, id)).toBeUndefined();
+  expect(await seenBy(free, anothers)).toBeDefined();
 });
 
 test('an account’s limit holds when it adds several at once', async () => {
@@ -96,6 +137,7 @@ test.each([
   [{ name: ' ' }, 'name'],
   [{ name: 'x'.repeat(61) }, 'name'],
   [{ name: 'nul\0' }, 'name'],
+  [{ name: 'Myrtle\u200d Avenue' }, 'name'],
   [{ airportIcao: 'QQQQ' }, 'airportIcao'],
   [{ id: '7' }, 'id'],
 ])('a location with %j names %s', async (change, field) => {
