@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
-// Stands in for expo-image-manipulator's native side. A picture is a file that holds its size, as
+// Stands in for expo-image-manipulator's native side. A picture is a file that ends in its size, as
 // in "6000x4000". Like the real one, `resize` enlarges, and a released object cannot be used.
 
 export const unreleased = new Set<object>();
@@ -12,6 +12,19 @@ export function pictureFile(content: string | Uint8Array): string {
   return file.uri;
 }
 
+/** A real JPEG with these EXIF tags, and XMP if given, as a picker hands it over. */
+export async function cameraFile(name: string, tags: Record<string, string> = {}, xmp?: string) {
+  const create = { width: 9, height: 6, channels: 3, background: 'navy' };
+  const { Model = 'R7', ImageDescription = 'CAMERA', ...clock } = tags;
+  const image = require('sharp')({ create }).withExif({
+    IFD0: { Model, ImageDescription },
+    IFD2: clock,
+  });
+  const jpeg = await (xmp ? image.withXmp(xmp) : image).jpeg().toBuffer();
+  const uri = pictureFile(Uint8Array.from([...jpeg, ...Buffer.from(' 900x600')]));
+  return { uri, name, fileName: name };
+}
+
 function shared<Members extends object>(members: Members) {
   const object = { ...members, release: () => void unreleased.delete(object) };
   unreleased.add(object);
@@ -20,9 +33,9 @@ function shared<Members extends object>(members: Members) {
 
 function sizeOf(source: any): [number, number] {
   if (unreleased.has(source)) return [source.width, source.height];
-  const size = new File(source).textSync().split('x').map(Number);
-  if (size.some(Number.isNaN)) throw new Error('Could not load the image');
-  return size as [number, number];
+  const [, width, height] = /(\d+)x(\d+)$/.exec(new File(source).textSync()) ?? [];
+  if (!width) throw new Error('Could not load the image');
+  return [Number(width), Number(height)];
 }
 
 /** What a saved picture holds. Replace `encode` where it has to be a real JPEG. */

@@ -34,6 +34,9 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digest: async (name: string, bytes: Uint8Array) =>
+    require('node:crypto').createHash(name).update(bytes).digest(),
   getRandomBytes: (count: number) => new Uint8Array(require('node:crypto').randomBytes(count)),
 }));
 

@@ -53,6 +53,7 @@ const ROUTES: RouteName[] = [
   'About',
   'Import',
   'Export',
+  'PhotoReview',
 ];
 
 // A cache timer would keep jest running.

@@ -15,6 +15,7 @@ import AboutScreen from '../screens/profile/AboutScreen';
 import EditProfileScreen from '../screens/profile/EditProfileScreen';
 import PaywallScreen from '../screens/paywall/PaywallScreen';
 import TotalsScreen from '../screens/totals/TotalsScreen';
+import PhotoReviewScreen from '../screens/photos/PhotoReviewScreen';
 import ExportScreen from '../screens/transfer/ExportScreen';
 import ImportScreen from '../screens/transfer/ImportScreen';
 import { inertWhenCovered } from './InertWhenCovered';
@@ -46,6 +47,7 @@ export default function RootStack() {
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="PhotoReview" component={PhotoReviewScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="Locations" component={LocationsScreen} />

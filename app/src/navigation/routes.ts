@@ -30,7 +30,9 @@ export type StackRoutes = {
   EditProfile: undefined;
   About: undefined;
   Import: undefined;
-  Export: undefined;
+  Export: { entryIds: readonly string[] } | undefined;
+  /** Opened through `useAddPhotos`, which fills it. */
+  PhotoReview: { day?: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;

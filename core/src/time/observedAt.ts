@@ -12,7 +12,11 @@ export interface WallClock {
 
 const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
 
-function formatOffset(minutes: number): string {
+/** "+05:30" as minutes east of UTC. */
+export const zoneMinutes = (offset: string): number =>
+  (offset.startsWith('-') ? -1 : 1) * (Number(offset.slice(1, 3)) * 60 + Number(offset.slice(4)));
+
+export function formatOffset(minutes: number): string {
   const size = Math.abs(minutes);
   return `${minutes < 0 ? '-' : '+'}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}`;
 }

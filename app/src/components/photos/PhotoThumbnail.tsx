@@ -1,30 +1,30 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { usePhoto } from '../../hooks/usePhoto';
-import { themedStyles } from '../../theme/themedStyles';
-import { centered, radius, size } from '../../theme/tokens';
 import Icon from '../basics/Icon';
+import PhotoFrame from './PhotoFrame';
 
 interface Props {
   photoId: string;
   /** Swaps in the full-size photo once that has loaded, for a frame too big for a thumbnail. */
   sharp?: boolean;
+  /** Give it a width, and the height follows. */
   style?: StyleProp<ViewStyle>;
 }
 
-/** A cropped photo, 72 points square unless styled. The control around it carries the label. */
+/** A photo, uncropped, so that no nose or tail is lost. The control around it carries the label. */
 export default function PhotoThumbnail({ photoId, sharp = false, style }: Props) {
-  const styles = useStyles();
   const thumbnail = usePhoto(photoId, 'thumbnail');
   const full = usePhoto(photoId, 'full', sharp);
   const uri = full.uri ?? thumbnail.uri;
   return (
-    <View aria-hidden style={[styles.frame, style]}>
+    <PhotoFrame style={style}>
       {uri ? (
         <Image
           testID="photo-thumbnail"
           accessibilityLabel=""
           source={{ uri }}
+          contentFit="contain"
           recyclingKey={photoId}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
@@ -32,17 +32,6 @@ export default function PhotoThumbnail({ photoId, sharp = false, style }: Props)
       ) : (
         <Icon name={thumbnail.problem ? 'cloud-download-alt' : 'image'} size={20} />
       )}
-    </View>
+    </PhotoFrame>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  frame: {
-    ...centered,
-    width: size.thumbnail,
-    height: size.thumbnail,
-    borderRadius: radius.field,
-    overflow: 'hidden',
-    backgroundColor: palette.tones.neutral.tint,
-  },
-}));

@@ -15,12 +15,12 @@ interface Props {
   photoIds: readonly string[];
   startIndex: number;
   onClose: () => void;
-  /** Controls for the photo in view, shown under it. */
-  renderActions?: (photoId: string) => ReactNode;
+  /** Shown under the photo in view. */
+  renderFooter?: (photoId: string, index: number) => ReactNode;
 }
 
 /** Photos on the whole screen, one swipe apart. Mount it to open it. */
-export default function PhotoViewer({ photoIds, startIndex, onClose, renderActions }: Props) {
+export default function PhotoViewer({ photoIds, startIndex, onClose, renderFooter }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -29,6 +29,7 @@ export default function PhotoViewer({ photoIds, startIndex, onClose, renderActio
   const total = photoIds.length;
   const index = Math.max(0, Math.min(page, total - 1));
   const photoId = photoIds[index];
+  const first = Math.max(0, index - 1);
   const positionOf = (at: number) => t('photoView.position', { number: at + 1, total });
   const turnTo = (to: number) => {
     setPage(to);
@@ -60,15 +61,20 @@ export default function PhotoViewer({ photoIds, startIndex, onClose, renderActio
           onContentSizeChange={() => turnTo(index)}
           onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
         >
-          {photoIds.map((id, at) => (
-            <View key={id} style={[styles.page, { width }]}>
-              {Math.abs(at - index) <= 1 && (
-                <FullPhoto photoId={id} label={positionOf(at)} inView={at === index} />
-              )}
-            </View>
-          ))}
+          {/* Only three pages exist, so that a wall's thousands cost no more than an entry's six. */}
+          <View style={[styles.pages, { width: total * width, paddingLeft: first * width }]}>
+            {photoIds.slice(first, index + 2).map((id, at) => (
+              <View key={first + at} style={{ width }}>
+                <FullPhoto
+                  photoId={id}
+                  label={positionOf(first + at)}
+                  inView={first + at === index}
+                />
+              </View>
+            ))}
+          </View>
         </ScrollView>
-        {photoId && renderActions?.(photoId)}
+        {photoId && renderFooter?.(photoId, index)}
         <View style={styles.bar}>
           <IconButton
             repeats
@@ -98,6 +104,6 @@ export default function PhotoViewer({ photoIds, startIndex, onClose, renderActio
 const useStyles = themedStyles((palette) => ({
   viewer: { flex: 1, backgroundColor: palette.photoBackdrop },
   close: { alignSelf: 'flex-end', margin: space.sm },
-  page: { height: '100%' },
+  pages: { flexDirection: 'row', height: '100%' },
   bar: { ...column, ...row, justifyContent: 'space-between', padding: space.sm },
 }));

@@ -86,10 +86,6 @@ export const editor = {
     one: 'An entry holds up to {{limit}} photos, so the last one was left out.',
     other: 'An entry holds up to {{limit}} photos, so the last {{count}} were left out.',
   },
-  'editor.photosUnreadable': {
-    one: 'One file could not be read as a picture, and was left out.',
-    other: '{{count}} files could not be read as pictures, and were left out.',
-  },
   'editor.photosUnstored': {
     one: 'One photo could not be stored. The phone may be full: free some space and add it again.',
     other:

@@ -6,15 +6,16 @@ import { openSystemSettings } from '../../services/permissions/systemSettings';
 import type { PhotoTrouble } from '../../store/editor/draftStore';
 import { showError } from '../../store/toastStore';
 import { formatDate } from '../../utils/formatDate';
+import { describeUnreadable } from '../../utils/listNames';
 import { useEditor, useEditorState } from './editorContext';
 
 function explain({ denied, full, pickerFailed, leftOut, unreadable, unstored }: PhotoTrouble) {
   return [
-    denied && t('editor.photosDenied'),
+    denied && t(denied === 'camera' ? 'photos.cameraDenied' : 'editor.photosDenied'),
     full && t('editor.tooManyPhotos', { limit }),
     pickerFailed && t('editor.pickerFailed'),
     leftOut && t('editor.photosLeftOut', { limit, count: leftOut }),
-    unreadable && t('editor.photosUnreadable', { count: unreadable }),
+    unreadable && describeUnreadable(unreadable),
     unstored && t('editor.photosUnstored', { count: unstored }),
   ]
     .filter(Boolean)

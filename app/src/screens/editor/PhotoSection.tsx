@@ -1,18 +1,20 @@
 import { MAX_PHOTOS_PER_ENTRY } from '@spotting/core/entry/entry';
 import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, View, type LayoutChangeEvent } from 'react-native';
-import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
 import Field from '../../components/fields/Field';
 import Icon from '../../components/basics/Icon';
+import AddPhotoBox from '../../components/photos/AddPhotoBox';
+import PhotoFrame from '../../components/photos/PhotoFrame';
 import PhotosLocked from '../../components/photos/PhotosLocked';
 import PhotoThumbnail from '../../components/photos/PhotoThumbnail';
 import PhotoViewer from '../../components/photos/PhotoViewer';
 import Touchable from '../../components/controls/Touchable';
 import { t } from '../../i18n/t';
+import { hasCamera } from '../../services/photos/photoPicker';
 import { useIsPro } from '../../store/sessionStore';
 import { themedStyles, usePalette } from '../../theme/themedStyles';
-import { centered, column, radius, size, space } from '../../theme/tokens';
+import { column, radius, space } from '../../theme/tokens';
 import { useEditor, useEditorState } from './editorContext';
 import PhotoNotices from './PhotoNotices';
 
@@ -43,9 +45,9 @@ function Photos({ onGrown }: Props) {
   useEffect(() => {
     hasPicked.current = false;
   }, [draftId]);
-  const pick = () => {
+  const addBy = (add: () => Promise<void>) => () => {
     hasPicked.current = true;
-    void photos.pick();
+    void add();
   };
   const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     if (hasPicked.current && layout.height > height.current) onGrown();
@@ -100,16 +102,23 @@ function Photos({ onGrown }: Props) {
             </Touchable>
           ))}
           {Array.from({ length: inProgress }, (_, index) => (
-            <View key={index} style={styles.box}>
+            <PhotoFrame key={index} aria-hidden={false}>
               <ActivityIndicator aria-label={t('editor.storingPhoto')} color={accent} />
-            </View>
+            </PhotoFrame>
           ))}
-          <Touchable aria-label={t('editor.addPhotos')} onPress={pick} style={styles.box}>
-            <Icon name="images" size={18} color="accent" />
-            <AppText variant="meta" color="muted">
-              {t('editor.add')}
-            </AppText>
-          </Touchable>
+          <AddPhotoBox
+            icon="images"
+            label={t('editor.add')}
+            aria-label={t('editor.addPhotos')}
+            onPress={addBy(() => photos.pick())}
+          />
+          {hasCamera && (
+            <AddPhotoBox
+              icon="camera"
+              label={t('photos.take')}
+              onPress={addBy(() => photos.take())}
+            />
+          )}
         </View>
       </Field>
       <PhotoNotices />
@@ -118,7 +127,7 @@ function Photos({ onGrown }: Props) {
           photoIds={photoIds}
           startIndex={viewing}
           onClose={() => setViewing(undefined)}
-          renderActions={renderActions}
+          renderFooter={renderActions}
         />
       )}
     </View>
@@ -128,16 +137,6 @@ function Photos({ onGrown }: Props) {
 const useStyles = themedStyles((palette) => ({
   section: { gap: space.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  box: {
-    ...centered,
-    gap: space.xs,
-    minWidth: size.thumbnail,
-    minHeight: size.thumbnail,
-    borderRadius: radius.field,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: palette.textMuted,
-  },
   coverMark: {
     position: 'absolute',
     top: space.xs,

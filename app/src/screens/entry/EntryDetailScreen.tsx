@@ -75,7 +75,7 @@ function EntryPage({ entry, onOpen }: { entry: LocalEntry; onOpen: (other: Local
   const others = useOtherSightings(entry);
   return (
     <ScrollView contentContainerStyle={SCROLL_CONTENT}>
-      <EntryGallery photoIds={entry.photoIds} />
+      <EntryGallery entry={entry} />
       <EntryHeading entry={entry} />
       <EntryNotices entry={entry} />
       {!isUnidentified(entry) && <AircraftRecord entry={entry} others={others} />}

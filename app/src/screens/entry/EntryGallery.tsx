@@ -1,21 +1,29 @@
+import { MAX_PHOTOS_PER_ENTRY, type Entry } from '@spotting/core/entry/entry';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Touchable from '../../components/controls/Touchable';
+import AddPhotoBox from '../../components/photos/AddPhotoBox';
+import PhotoCaption from '../../components/photos/PhotoCaption';
 import PhotosLocked from '../../components/photos/PhotosLocked';
 import PhotoThumbnail from '../../components/photos/PhotoThumbnail';
 import PhotoViewer from '../../components/photos/PhotoViewer';
-import Touchable from '../../components/controls/Touchable';
+import { useBusyAction } from '../../hooks/useBusyAction';
 import { t } from '../../i18n/t';
+import { addPhotosToEntry } from '../../store/photos/addToEntry';
 import { useIsPro } from '../../store/sessionStore';
-import { radius, space } from '../../theme/tokens';
+import { radius, size, space } from '../../theme/tokens';
 
-/** The cover, large, over the other photos. Each opens the viewer. */
-export default function EntryGallery({ photoIds }: { photoIds: readonly string[] }) {
+/** The cover, large, over the other photos and the box that adds one. */
+export default function EntryGallery({ entry }: { entry: Entry }) {
   const isPro = useIsPro();
   const [viewing, setViewing] = useState<number>();
+  const adding = useBusyAction(() => addPhotosToEntry(entry.id));
+  const { photoIds } = entry;
   const total = photoIds.length;
+  const hasRoom = !entry.deletedAt && total < MAX_PHOTOS_PER_ENTRY;
 
-  if (total === 0) return null;
-  if (!isPro) return <PhotosLocked count={total} />;
+  if (!isPro) return total > 0 && <PhotosLocked count={total} />;
+  if (total === 0 && !hasRoom) return null;
   return (
     <View style={styles.gallery}>
       {photoIds.map((photoId, index) => (
@@ -23,16 +31,29 @@ export default function EntryGallery({ photoIds }: { photoIds: readonly string[]
           key={photoId}
           aria-label={t('photoView.position', { number: index + 1, total })}
           onPress={() => setViewing(index)}
-          style={index === 0 ? styles.cover : styles.small}
+          style={index === 0 && styles.wide}
         >
-          <PhotoThumbnail photoId={photoId} sharp={index === 0} style={styles.photo} />
+          <PhotoThumbnail
+            photoId={photoId}
+            sharp={index === 0}
+            style={index === 0 && styles.cover}
+          />
         </Touchable>
       ))}
+      {hasRoom && (
+        <AddPhotoBox
+          icon="camera"
+          label={t('photos.addOne')}
+          {...adding}
+          style={total < 2 && styles.strip}
+        />
+      )}
       {viewing !== undefined && (
         <PhotoViewer
           photoIds={photoIds}
           startIndex={viewing}
           onClose={() => setViewing(undefined)}
+          renderFooter={(photoId) => <PhotoCaption entry={entry} photoId={photoId} />}
         />
       )}
     </View>
@@ -40,9 +61,8 @@ export default function EntryGallery({ photoIds }: { photoIds: readonly string[]
 }
 
 const styles = StyleSheet.create({
-  gallery: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, columnGap: '2%' },
-  cover: { width: '100%', aspectRatio: 3 / 2 },
-  // Five fit a row, so a full set of six takes two.
-  small: { width: '18.3%', aspectRatio: 1 },
-  photo: { width: '100%', height: '100%', borderRadius: radius.card },
+  gallery: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  wide: { width: '100%' },
+  cover: { width: '100%', borderRadius: radius.card },
+  strip: { width: '100%', minHeight: size.touch, flexDirection: 'row', gap: space.sm },
 });

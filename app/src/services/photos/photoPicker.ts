@@ -1,48 +1,41 @@
 import {
   getPendingResultAsync,
+  launchCameraAsync,
   launchImageLibraryAsync,
-  type ImagePickerAsset,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import { z } from 'zod';
+import { Platform } from 'react-native';
+import type { PickedFile } from '../storage/pickedFile';
+import { pickPictureFiles } from './pickPictureFiles';
 
-export interface PickedPhoto {
-  uri: string;
-  /** ISO 8601, with an offset only if the file has one. A browser gives no time. */
-  takenAt?: string;
-}
+// At full quality the pickers hand over the file as it is, with its EXIF.
+const UNTOUCHED = { mediaTypes: 'images', quality: 1 } as const;
 
-const EXIF_TIME = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/;
-const EXIF_OFFSET = /^[+-]\d\d:\d\d$/;
-const realTime = z.iso.datetime({ local: true, offset: true });
-
-function takenAt({ exif }: ImagePickerAsset): string | undefined {
-  const [, year, month, day, time] = EXIF_TIME.exec(String(exif?.DateTimeOriginal)) ?? [];
-  const offset = EXIF_OFFSET.exec(String(exif?.OffsetTimeOriginal))?.[0] ?? '';
-  // A camera whose clock was never set writes zeros, which `Date.parse` accepts on Hermes.
-  return realTime.safeParse(`${year}-${month}-${day}T${time}${offset}`).data;
-}
-
-const photosOf = ({ assets }: ImagePickerResult): PickedPhoto[] =>
-  (assets ?? []).map((asset) => ({ uri: asset.uri, takenAt: takenAt(asset) }));
+const filesOf = ({ assets }: ImagePickerResult): PickedFile[] =>
+  (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? uri.replace(/.*\//, '') }));
 
 /** Opens the system's picker. `limit` must be at least 1, and a browser ignores it. */
-export async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
-  return photosOf(
+export async function pickPhotos(limit: number): Promise<PickedFile[]> {
+  // The image picker of a browser loads every picture, and refuses them all for one text file.
+  if (Platform.OS === 'web') return pickPictureFiles();
+  return filesOf(
     await launchImageLibraryAsync({
-      mediaTypes: ['images'],
+      ...UNTOUCHED,
       allowsMultipleSelection: true,
       orderedSelection: true,
       selectionLimit: limit,
-      exif: true,
-      quality: 1,
     }),
   );
 }
 
+export const hasCamera = Platform.OS !== 'web';
+
+export const takePhoto = async (): Promise<PickedFile[]> =>
+  filesOf(await launchCameraAsync(UNTOUCHED));
+
 /** What was picked while Android had ended the app behind the picker. It is given out once. */
-export async function recoverPickedPhotos(): Promise<PickedPhoto[]> {
+export async function recoverPickedPhotos(): Promise<PickedFile[]> {
   const result = await getPendingResultAsync();
   if (result && 'code' in result) throw new Error(result.message);
-  return result ? photosOf(result) : [];
+  return result ? filesOf(result) : [];
 }

@@ -1,25 +1,21 @@
-import type { DocumentPickerAsset } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { bytesOf } from '../storage/fileBytes';
+import { outgoingFile } from '../storage/outgoingFile';
 import { discardPickedCopy } from '../storage/pickedCopy';
+import type { PickedFile } from '../storage/pickedFile';
 
 /** `checkSize` may throw, before anything is read. */
-export async function readPickedFile(
-  { uri }: DocumentPickerAsset,
-  checkSize: (byteCount: number) => void,
-): Promise<Uint8Array> {
-  const file = new File(uri);
+export async function readPickedFile(picked: PickedFile, checkSize: (byteCount: number) => void) {
   try {
-    checkSize(file.size);
-    return await file.bytes();
+    const { size, read } = bytesOf(picked);
+    checkSize(size);
+    return await read(0, size);
   } finally {
-    discardPickedCopy(uri);
+    discardPickedCopy(picked.uri);
   }
 }
 
-/** Hands a file to the user. It stays in the cache, since the receiving app may read it later. */
 export async function shareCsv(name: string, text: string): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.write(text);
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  const file = outgoingFile(name, 'text/csv');
+  file.append(text);
+  await file.share();
 }

@@ -9,13 +9,13 @@ import { photoFiles } from '../../services/photos/photoFiles';
 import { getEntry } from '../logbookStore';
 import { aircraftSources } from './aircraftSources';
 
-/** Why some photos were not added. The numbers count files. */
+/** Why some photos were not added. The numbers count files, and the list names them. */
 export interface PhotoTrouble {
-  denied?: boolean;
+  denied?: 'photos' | 'camera';
   full?: boolean;
   pickerFailed?: boolean;
   leftOut?: number;
-  unreadable?: number;
+  unreadable?: string[];
   unstored?: number;
 }
 
@@ -49,7 +49,7 @@ export class DraftStore {
   closed = false;
 
   constructor(
-    private readonly shelf: DraftShelf,
+    private readonly shelf: Pick<DraftShelf, 'keep' | 'drop'>,
     draft: Draft,
     restored: boolean,
   ) {

@@ -3,7 +3,6 @@ import { randomUUID } from 'expo-crypto';
 import { carriedAfter } from '../../services/editor/carryOver';
 import { checkDraft } from '../../services/editor/checkDraft';
 import { startDraft, type Draft } from '../../services/editor/draft';
-import { photoFiles } from '../../services/photos/photoFiles';
 import { addEntries, deleteEntries, editEntry, FreeLimitError } from '../logbookStore';
 import { aircraftSources } from './aircraftSources';
 import { DraftPhotos } from './draftPhotos';
@@ -53,13 +52,12 @@ export class EditorSession {
   async undo({ draft }: Saved): Promise<void> {
     await deleteEntries([draft.id]);
     // The deleted entry keeps its id and its photos, and can still be restored.
-    const uris = await Promise.all(draft.photoIds.map((id) => photoFiles.uri(id, 'full')));
     if (this.drafts.closed || this.drafts.hasChanges) return;
     this.lastSavedAt = -Infinity;
     const { prefill, carried, chosen } = draft;
     await Promise.all([
       this.drafts.change({ prefill, carried, chosen }),
-      this.photos.add(uris.flatMap((uri) => (uri ? { uri } : []))),
+      this.photos.copy(draft.photoIds),
     ]);
   }
 

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as picker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
-import { pictureFile } from '../../../../test/imageManipulator';
+import { cameraFile, pictureFile } from '../../../../test/imageManipulator';
 import { renderScreen } from '../../../../test/render';
 import { photoFiles } from '../../../services/photos/photoFiles';
 import { useInterruptedEditor } from '../useInterruptedEditor';
@@ -22,6 +22,8 @@ jest.mock('expo-image-manipulator', () => require('../../../../test/imageManipul
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
   getPendingResultAsync: jest.fn(),
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
@@ -31,7 +33,7 @@ const library = jest.mocked(picker.launchImageLibraryAsync);
 const folder = new Directory(Paths.document, 'photos');
 const fileCount = () => (folder.exists ? folder.list().length : 0);
 
-const asset = (content = '900x600', exif?: object) => ({ uri: pictureFile(content), exif });
+const asset = (content = '900x600', fileName?: string) => ({ uri: pictureFile(content), fileName });
 const result = (...assets: object[]): any => ({ canceled: false, assets });
 
 async function add(...assets: object[]) {
@@ -88,6 +90,28 @@ it('asks the picker for the places left, and does not open it for a seventh', as
   expect(screen.getByText(/up to 6 photos. Remove one/)).toBeOnTheScreen();
 });
 
+it('takes a photo with the camera, once that is allowed', async () => {
+  const cameraPermission = jest.mocked<any>(picker.requestCameraPermissionsAsync);
+  cameraPermission.mockResolvedValueOnce({ granted: false });
+  await tap('Take photo');
+  expect(screen.getByText(/no access to the camera/)).toBeOnTheScreen();
+  expect(picker.launchCameraAsync).not.toHaveBeenCalled();
+
+  cameraPermission.mockResolvedValueOnce({ granted: true });
+  jest.mocked(picker.launchCameraAsync).mockResolvedValueOnce(result(asset()));
+  await tap('Take photo');
+  await saveAndNext();
+  expect([entries()[0]?.photoIds.length, fileCount()]).toEqual([1, 2]);
+});
+
+it('names an unreadable file, and gives its place to the next photo', async () => {
+  await add(asset('a film', 'landing.mov'), ...Array.from({ length: 6 }, () => asset()));
+  expect(button('Photo 6')).toBeOnTheScreen();
+  expect(
+    screen.getByText('landing.mov could not be read as a picture, and was skipped.'),
+  ).toBeOnTheScreen();
+});
+
 it('carries on after a cancelled or failed pick, and after a full disk', async () => {
   library.mockResolvedValueOnce({ canceled: true, assets: null });
   await tap('Add photos');
@@ -107,11 +131,11 @@ it('offers the time that a photo was taken, unless the camera had none', async (
   // Hermes rolls any month or day over, where Node answers NaN.
   const { parse } = Date;
   const lenient = jest.spyOn(Date, 'parse').mockImplementation((text) => parse(text) || 0);
-  await add(asset('900x600', { DateTimeOriginal: '0000:00:00 00:00:00' }));
+  await add(await cameraFile('a.jpg', { DateTimeOriginal: '0000:00:00 00:00:00' }));
   lenient.mockRestore();
   expect(screen.queryByText(/Photo taken/)).toBeNull();
   const exif = { DateTimeOriginal: '2024:07:15 13:00:09', OffsetTimeOriginal: '+02:00' };
-  await add(asset('900x600', exif));
+  await add(await cameraFile('b.jpg', exif));
   await tap('Use this time');
   await saveAndNext();
   expect(entries()[0]?.observedAt).toBe('2024-07-15T12:00:00+01:00');

@@ -5,6 +5,8 @@ import { importPhoto, UnreadablePhotoError } from '../photoImport';
 
 jest.mock('expo-image-manipulator', () => require('../../../../test/imageManipulator'));
 
+const picked = (content: string) => ({ uri: pictureFile(content), name: 'a.jpg' });
+
 async function contents(id: string) {
   const uris = [await photoFiles.uri(id, 'full'), await photoFiles.uri(id, 'thumbnail')];
   return uris.map((uri) => uri && new File(uri).textSync());
@@ -21,23 +23,23 @@ it.each([
   ['900x600', '900x600', '320x213'],
   ['200x100', '200x100', '200x100'],
 ])('stores %s as %s and %s, beyond the reach of a cache purge', async (size, ...stored) => {
-  await importPhoto(size, pictureFile(size));
+  await importPhoto(size, picked(size));
   for (const file of new Directory(Paths.cache).list()) file.delete();
   expect(await contents(size)).toEqual(stored);
 });
 
 it('tells an unreadable picture from a full disk, and leaves no half of either', async () => {
-  await expect(importPhoto('a', pictureFile('a letter'))).rejects.toThrow(UnreadablePhotoError);
+  await expect(importPhoto('a', picked('a letter'))).rejects.toThrow(UnreadablePhotoError);
 
   const { adopt } = photoFiles;
   const full = new Error('No space left on device');
   jest.spyOn(photoFiles, 'adopt').mockImplementationOnce(adopt).mockRejectedValueOnce(full);
-  await expect(importPhoto('a', pictureFile('900x600'))).rejects.toBe(full);
+  await expect(importPhoto('a', picked('900x600'))).rejects.toBe(full);
   expect(await contents('a')).toEqual([undefined, undefined]);
 });
 
 it('writes a download over an older file, offers it for upload, and removes both sizes', async () => {
-  await importPhoto('b', pictureFile('900x600'));
+  await importPhoto('b', picked('900x600'));
   await photoFiles.write('b', 'full', Uint8Array.from(Buffer.from('downloaded')));
   expect(await contents('b')).toEqual(['downloaded', '320x213']);
   expect(await photoFiles.uploadPart('b')).toEqual({

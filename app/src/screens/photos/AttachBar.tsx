@@ -1,0 +1,75 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import Button from '../../components/controls/Button';
+import Notice from '../../components/status/Notice';
+import TaskProgress from '../../components/status/TaskProgress';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { t } from '../../i18n/t';
+import type { Review, ReviewRow } from '../../services/photos/review';
+import { confirm } from '../../store/dialogStore';
+import { confirmReview } from '../../store/photos/reviewFlow';
+import { useReview } from '../../store/photos/reviewStore';
+import { themedStyles } from '../../theme/themedStyles';
+import { space } from '../../theme/tokens';
+import { countIn } from './rowFilters';
+
+interface Props {
+  review: Review;
+  rows: readonly ReviewRow[];
+  onLog: (photos: readonly number[]) => void;
+}
+
+/** The review's one main action, and its progress. */
+export default function AttachBar({ review, rows, onLog }: Props) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const problem = useReview((state) => state.problem);
+  const [isDone, setDone] = useState(false);
+  const attaching = useBusyAction(async () => setDone(await confirmReview(rows)));
+  useEffect(() => {
+    if (isDone) navigation.goBack();
+  }, [isDone, navigation]);
+
+  const count = countIn(rows, ({ chosen }) => chosen.length);
+  const hasWork = count > 0 || review.newEntries.length > 0;
+  const isCorrected = hasWork && Object.keys(review.corrections).length > 0;
+  usePreventRemove(isCorrected && !isDone && !attaching.busy, ({ data }) => {
+    void confirm({
+      title: t('photos.leaveTitle'),
+      message: t('photos.leave'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      destructive: true,
+    }).then((isSure) => isSure && navigation.dispatch(data.action));
+  });
+
+  const unmatched = rows.find(({ entry }) => !entry);
+  function mainAction() {
+    if (hasWork)
+      return { icon: 'paperclip', label: t('photos.attach', { count }), ...attaching } as const;
+    if (!unmatched) return { label: t('common.close'), onPress: () => navigation.goBack() };
+    return {
+      icon: 'plus',
+      label: t('photos.logThem'),
+      onPress: () => onLog(unmatched.photos),
+    } as const;
+  }
+  return (
+    <View style={styles.bar}>
+      {problem && <Notice tone="error" message={problem} />}
+      <TaskProgress />
+      {!attaching.busy && <Button {...mainAction()} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
+}));

@@ -1,0 +1,15 @@
+import { expect, it } from 'vitest';
+import { matchingScore, SHOOTS } from './support/generatedShoot';
+
+// The matcher's constants were set on seeds below 100.
+const SEEDS = Array.from({ length: 25 }, (_, at) => 5000 + at);
+
+const { 'logged up to two minutes either side': hardest, ...usual } = SHOOTS;
+
+it.each(Object.entries(usual))('puts 19 photos in 20 on the right entry: %s', (_, habits) => {
+  expect(matchingScore(SEEDS, habits).right).toBeGreaterThanOrEqual(0.95);
+});
+
+it('still gets most right when entries are as far from their photos as from each other', () => {
+  expect(matchingScore(SEEDS, hardest).right).toBeGreaterThanOrEqual(0.75);
+});
