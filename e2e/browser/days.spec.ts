@@ -96,7 +96,7 @@ test('Totals opens from Profile, and a bar shows its entries in the Logbook', as
   await phone.tap('See totals');
   await expect(phone.button('2024, 2 entries, 2 new')).toBeVisible();
   await expectAccessible(phone.page, 'Totals');
-  await phone.tap('May, 1 entry, 1 new');
+  await phone.tap('May 2024, 1 entry, 1 new');
   await expectRegistrations(phone, ['N2SL']);
   await expect(phone.text('1 entry found')).toBeVisible();
 

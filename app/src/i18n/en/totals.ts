@@ -9,7 +9,7 @@ export const totals = {
   'totals.byNowIn': '{{count}} by this date in {{year}}',
   'totals.in': '{{count}} in {{year}}',
   'totals.byYear': 'Entries by year',
-  'totals.byMonth': 'Entries by month, {{year}}',
+  'totals.byMonth': 'Entries by month',
   'totals.top.aircraftTypeCode': 'Top types',
   'totals.top.airlineId': 'Top airlines',
   'totals.top.airportIcao': 'Top airports',

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import AppText from '../../components/basics/AppText';
 import IconButton from '../../components/controls/IconButton';
 import Touchable from '../../components/controls/Touchable';
@@ -8,6 +9,7 @@ import { shortPlaceOf } from '../../components/entries/entryLines';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n/t';
 import { isFiltered } from '../../services/logbook/entryFilter';
+import { useLogbook } from '../../store/logbookStore';
 import { useLogbookView } from '../../store/logbookViewStore';
 import { toggleSelected, useAreSelected } from '../../store/selectionStore';
 import { centered, row, space } from '../../theme/tokens';
@@ -28,14 +30,11 @@ function placesOf(entries: Day['entries']): string {
 }
 
 /** "Today · AMS · 43 logged · 17 new". It opens the day's menu or, while selecting, selects the day. */
-export default function DayHeading({ day, entries }: Day) {
+function DayHeading({ day, entries }: Day) {
   const name = formatDayHeading(day, dayjs(useToday()).valueOf());
   const isPartial = useLogbookView(({ filter }) => isFiltered(filter));
   const selected = useAreSelected(entries);
-  const [places, newCount] = useMemo(
-    () => [placesOf(entries), entries.filter(isNew).length] as const,
-    [entries],
-  );
+  const newCount = useLogbook(() => entries.filter(isNew).length);
   const counted = t(isPartial ? 'logbook.day.found' : 'logbook.day.logged', {
     count: entries.length,
   });
@@ -48,45 +47,43 @@ export default function DayHeading({ day, entries }: Day) {
   return (
     // A finger may land anywhere on the heading. A screen reader finds its words, and its control.
     <Touchable role="none" accessible={false} tabIndex={-1} onPress={act} style={styles.heading}>
-      {selected !== undefined && (
-        <Touchable
-          role="checkbox"
-          aria-checked={selected}
-          aria-label={t('logbook.day.select', { day: name })}
-          onPress={act}
-          style={styles.tick}
-        >
-          <SelectionTick selected={selected} />
-        </Touchable>
-      )}
-      <AppText role="heading" aria-level={2} variant="small" color="muted" style={styles.words}>
+      {/* In parts, so that a long heading breaks between them. */}
+      <View accessible role="heading" aria-level={2} style={styles.words}>
         <AppText variant="label" style={styles.name}>
           {name}
         </AppText>
-        {` · ${places} · ${counted}`}
-        {fresh && ' · '}
-        {fresh && (
-          <AppText variant="label" color="on:accent">
-            {fresh}
-          </AppText>
-        )}
-      </AppText>
-      {selected === undefined && (
+        {[placesOf(entries), counted].map((part, at) => (
+          <AppText key={at} variant="small" color="muted">{` · ${part}`}</AppText>
+        ))}
+        {fresh && <AppText variant="label" color="on:accent">{` · ${fresh}`}</AppText>}
+      </View>
+      {selected === undefined ? (
         <IconButton
           icon="ellipsis-h"
           color="muted"
           label={t('logbook.day.actions', { day: name })}
           onPress={act}
         />
+      ) : (
+        <Touchable
+          role="checkbox"
+          aria-checked={selected}
+          aria-label={t('logbook.day.select', { day: name })}
+          onPress={act}
+          style={centered}
+        >
+          <SelectionTick selected={selected} />
+        </Touchable>
       )}
     </Touchable>
   );
 }
 
+// Each change to the logbook makes every day's list anew.
+export default memo(DayHeading, (before, now) => shallow(before.entries, now.entries));
+
 const styles = StyleSheet.create({
   heading: { ...row, marginTop: space.xs },
-  // In line with the rows' ticks.
-  tick: { ...centered, marginLeft: -1, marginRight: -space.xs },
-  words: { flex: 1, padding: space.xs, paddingRight: 0 },
+  words: { ...row, flex: 1, flexWrap: 'wrap', paddingVertical: space.sm, paddingLeft: space.xs },
   name: { fontWeight: '700' },
 });

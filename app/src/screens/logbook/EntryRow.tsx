@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Touchable from '../../components/controls/Touchable';
 import BackupMark from '../../components/entries/BackupMark';
@@ -13,7 +12,7 @@ import { t } from '../../i18n/t';
 import { backupErrorOf, type LocalEntry } from '../../services/logbook/localEntry';
 import { toggleSelected, useAreSelected } from '../../store/selectionStore';
 import { themedStyles } from '../../theme/themedStyles';
-import { radius, row, space } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 import SelectionTick from './SelectionTick';
 
 interface Props {
@@ -49,20 +48,22 @@ function EntryRow({ entry, isFirst, isLast, onOpen }: Props) {
       aria-label={label.filter(Boolean).join(', ')}
       onPress={isSelecting ? toggle : () => onOpen(entry)}
       onLongPress={toggle}
-      style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+      style={[
+        styles.row,
+        isFirst && styles.first,
+        isLast && styles.last,
+        selected && styles.selected,
+      ]}
     >
-      {isSelecting && <SelectionTick selected={selected} />}
-      <View style={styles.content}>
-        <EntrySummary entry={entry}>
-          {isNew && <StatusTag small tone="accent" label={t('entry.new')} />}
-          <BackupMark quiet backup={backup} />
-        </EntrySummary>
-        {refusal ? (
-          <AppText variant="small" color="error">
-            {refusal}
-          </AppText>
-        ) : null}
-      </View>
+      <EntrySummary entry={entry} overCover={isSelecting && <SelectionTick selected={selected} />}>
+        {isNew && <StatusTag small tone="accent" label={t('entry.new')} />}
+        <BackupMark quiet backup={backup} />
+      </EntrySummary>
+      {refusal ? (
+        <AppText variant="small" color="error">
+          {refusal}
+        </AppText>
+      ) : null}
     </Touchable>
   );
 }
@@ -71,10 +72,9 @@ export default memo(EntryRow);
 
 const useStyles = themedStyles((palette) => ({
   row: {
-    ...row,
-    gap: 10,
+    gap: space.xs,
     paddingHorizontal: 10,
-    paddingVertical: space.sm,
+    paddingVertical: 7,
     backgroundColor: palette.surface,
     borderColor: palette.border,
     borderWidth: 1,
@@ -86,5 +86,5 @@ const useStyles = themedStyles((palette) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  content: { flex: 1, gap: space.xs },
+  selected: { backgroundColor: palette.tones.accent.tint },
 }));

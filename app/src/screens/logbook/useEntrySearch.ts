@@ -11,6 +11,9 @@ import {
 import { useLogbook } from '../../store/logbookStore';
 import { isNew } from './isNew';
 
+// The count waits for a pause in the typing.
+const COUNT_AFTER_MS = 200;
+
 /** The entries that match: the first rows at once, and all of them when `searching` is over. */
 export function useEntrySearch(filter: EntryFilter) {
   const entries = useLogbook((logbook) => logbook.entries);
@@ -30,7 +33,8 @@ export function useEntrySearch(filter: EntryFilter) {
       if (next.finished || addsRows) setContinued(next);
       else timer = setTimeout(() => lookFurther(next));
     }
-    let timer = setTimeout(() => lookFurther(search));
+    const hasFirstRows = search.found.length >= FIRST_WINDOW;
+    let timer = setTimeout(() => lookFurther(search), hasFirstRows ? COUNT_AFTER_MS : 0);
     return () => clearTimeout(timer);
   }, [search]);
 

@@ -20,9 +20,8 @@ export default function TotalsScreen() {
   const days = useMemo(() => countsByDay(entries), [entries]);
   const years = useMemo(() => yearBars(days), [days]);
   const [year, setYear] = useState<string>();
-  const latest = years[0]?.label;
 
-  if (!latest) {
+  if (entries.length === 0) {
     return (
       <Screen title={t('totals.title')}>
         <StateCard
@@ -33,7 +32,6 @@ export default function TotalsScreen() {
       </Screen>
     );
   }
-  const monthsYear = year ?? latest;
   return (
     <Screen title={t('totals.title')}>
       <ScrollView
@@ -53,10 +51,7 @@ export default function TotalsScreen() {
       </ScrollView>
       <YearAgainstLast days={days} year={year ?? today.slice(0, 4)} today={today} />
       {!year && <BarChart title={t('totals.byYear')} bars={years} />}
-      <BarChart
-        title={t('totals.byMonth', { year: monthsYear })}
-        bars={monthBars(days, monthsYear, today)}
-      />
+      <BarChart title={t('totals.byMonth')} bars={monthBars(days, year)} />
       {RANKED_FIELDS.map((field) => (
         <BarChart
           key={field}

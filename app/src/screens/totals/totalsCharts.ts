@@ -30,17 +30,19 @@ export const yearBars = (days: Days): Bar[] =>
     .reverse()
     .map(([year, counts]) => ({ label: year, ...counts, filter: daysOf(year) }));
 
-/** A year's months from January, less the empty ones that are yet to come. */
-export function monthBars(days: Days, year: string, today: string): Bar[] {
-  const months = countsByPeriod(days, (day) => day.slice(0, 7));
-  return Array.from({ length: 12 }, (_, at) => dayjs(`${year}-01-01`).month(at)).flatMap(
-    (start) => {
-      const month = start.format('YYYY-MM');
-      if (month > today && !months.has(month)) return [];
-      const filter = { from: `${month}-01`, to: `${month}-${start.daysInMonth()}` };
-      return { label: start.format('MMMM'), ...(months.get(month) ?? NONE), filter };
-    },
+/** Back from the last month with entries: the rest of the year or, with none, twelve months. */
+export function monthBars(days: Days, year = ''): Bar[] {
+  const months = countsByPeriod(days, (day) =>
+    day.startsWith(year) ? day.slice(0, 7) : undefined,
   );
+  const last = [...months.keys()].at(-1);
+  if (!last) return [];
+  return Array.from({ length: year ? Number(last.slice(5)) : 12 }, (_, back) => {
+    const start = dayjs(`${last}-01`).subtract(back, 'month');
+    const month = start.format('YYYY-MM');
+    const filter = { from: `${month}-01`, to: `${month}-${start.daysInMonth()}` };
+    return { label: start.format('MMM YYYY'), ...(months.get(month) ?? NONE), filter };
+  });
 }
 
 /** The most logged of a year, or with none of the whole logbook. */

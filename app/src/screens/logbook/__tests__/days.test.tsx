@@ -37,7 +37,9 @@ it('sums up a day, and keeps New right through back-dating, edits and deletes', 
   await show([again, first, record('PH-BCG', today), record('UNKNOWN', today)]);
   const change = (it: object) => act(() => changeEntries([{ id: first.id, ...it }]));
   const expectToday = (count: number) => {
-    expect(screen.getByText(`Today · AMS · 3 logged · ${count} new`)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: /^Today/ })).toHaveTextContent(
+      `Today · AMS · 3 logged · ${count} new`,
+    );
     expect(screen.queryAllByLabelText(/^G-EUOA, .*AMS.*, New,/)).toHaveLength(count - 1);
   };
 

@@ -23,13 +23,14 @@ it('counts entries and new aircraft for a free spotter, and a bar opens the Logb
   for (const name of [
     '2024, 3 entries, 1 new',
     '2023, 2 entries, 2 new',
+    'Dec 2023, 1 entry, 1 new',
     'Airbus A319, 3 entries',
     'British Airways, 4 entries',
     /^AMS · .*, 1 entry$/,
   ]) {
     expect(button(name)).toBeOnTheScreen();
   }
-  await press('February, 3 entries, 1 new');
+  await press('Feb 2024, 3 entries, 1 new');
   expect(currentRoute()?.name).toBe('Tabs');
   expect(useLogbookView.getState().filter).toEqual({
     query: '',
