@@ -1,4 +1,5 @@
 import MenuSheet from '../../components/overlays/MenuSheet';
+import { useAddPhotos } from '../../hooks/useAddPhotos';
 import { t } from '../../i18n/t';
 import { toggleSelected } from '../../store/selectionStore';
 import type { Day } from './dayRows';
@@ -6,6 +7,7 @@ import { closeSheet } from './OpenSheet';
 import { shareItems } from './share/shareItems';
 
 export default function DayMenu({ title, day, entries }: Day & { title: string }) {
+  const addPhotos = useAddPhotos();
   return (
     <MenuSheet
       visible
@@ -17,6 +19,7 @@ export default function DayMenu({ title, day, entries }: Day & { title: string }
           label: t('select.these', { count: entries.length }),
           onPress: () => toggleSelected(entries),
         },
+        { icon: 'images', label: t('photos.add'), onPress: () => addPhotos(day) },
         ...shareItems(entries),
       ]}
     />
