@@ -10,6 +10,13 @@ export function sourceTime(instant: number) {
   return { utc: `${digits(instant)}Z`, local: `${digits(instant + 7_200_000)}+02:00` };
 }
 
+interface Failure {
+  /** 0 cuts the connection with no answer. */
+  status: number;
+  type?: string;
+  body?: string;
+}
+
 interface Listing {
   side: 'departures' | 'arrivals';
   at: number;
@@ -41,10 +48,10 @@ export async function startFlightSource() {
     listings: [] as Listing[],
     calls: [] as { icao: string; at: number; headers: IncomingHttpHeaders }[],
     delayMs: 0,
-    failure: undefined as { status: number; type?: string; body?: string } | undefined,
+    failure: undefined as Failure | undefined,
   };
 
-  function answer(url: URL, headers: IncomingHttpHeaders): NonNullable<typeof state.failure> {
+  function answer(url: URL, headers: IncomingHttpHeaders): Failure {
     const json = (status: number, body: object) => ({ status, body: JSON.stringify(body) });
     const keys = ['x-api-key', 'x-rapidapi-key', 'x-api-market-key'].map((name) => headers[name]);
     const minutes = (name: string) => Number(url.searchParams.get(name));
@@ -67,7 +74,12 @@ export async function startFlightSource() {
     if (!icao) return void response.writeHead(404).end();
     state.calls.push({ icao, at: Date.now(), headers });
     const { status, type = 'application/json', body } = answer(url, headers);
-    setTimeout(() => response.writeHead(status, { 'content-type': type }).end(body), state.delayMs);
+    if (status === 0) return void response.destroy();
+    const redirect = status === 302 ? { location: path } : {};
+    setTimeout(
+      () => response.writeHead(status, { 'content-type': type, ...redirect }).end(body),
+      state.delayMs,
+    );
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 

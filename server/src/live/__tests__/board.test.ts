@@ -102,6 +102,9 @@ test.each([
   { status: 403, type: 'text/html', body: '<h1>Blocked</h1>' },
   { status: 200, type: 'text/html', body: '<h1>Maintenance</h1>' },
   { status: 503 },
+  { status: 500, body: '{"message":"Internal error"}' },
+  { status: 302 },
+  { status: 0 },
 ])('%j is “unavailable”, and is not asked again for a minute', async (failure) => {
   source.failure = failure;
   const unavailable = {

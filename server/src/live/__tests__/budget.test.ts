@@ -76,6 +76,14 @@ test('a fetch left by a copy that died is taken over', async () => {
   expect(source.calls).toHaveLength(2);
 });
 
+test.each([
+  ['direct', 'x-api-key'],
+  ['apimarket', 'x-api-market-key'],
+] as const)('the %s channel gets its key in %s', async (AERODATABOX_CHANNEL, header) => {
+  expect(await statusAt(await anotherCopy(ann, { AERODATABOX_CHANNEL }), 'EHAM')).toBe(200);
+  expect(source.calls[0]!.headers[header]).toBe(source.env.AERODATABOX_KEY);
+});
+
 test('RapidAPI gets its own headers, and one call a second', async () => {
   const changes = { AERODATABOX_CHANNEL: 'rapidapi', LIVE_CALLS_PER_SECOND: 1 } as const;
   const copy = await anotherCopy(ann, changes);
