@@ -1,5 +1,14 @@
 import { backUpServer, killSoon, restoreServer, sync } from './events';
-import { add, addWithPhotos, rewrite, viewPhotos, type Action } from './userActions';
+import {
+  add,
+  addWithPhotos,
+  flipDeleted,
+  rewrite,
+  savePhotos,
+  viewPhotos,
+  type Action,
+} from './userActions';
+import { clock } from './world';
 
 // Orders of events that chance alone would take thousands of seeds to find.
 
@@ -54,4 +63,24 @@ export const viewPhotosBehindPortal: Action = async (world, phone) => {
   phone.network.behindPortal = true;
   await viewPhotos(world, phone);
   phone.network.behindPortal = false;
+};
+
+/** Every phone changes one new entry once. An editor may have opened before the others' news came. */
+export const changeApart: Action = async (world, phone) => {
+  await addWithPhotos(world, phone, 3);
+  const id = [...world.model.keys()].at(-1) ?? '';
+  const phones = [phone, ...world.phones.filter((one) => one !== phone)];
+  const syncAll = async () => {
+    for (const one of phones) await one.getReady().then(() => sync(world, one));
+  };
+  await syncAll();
+  const opened = phones.map(({ open }) => open.logbook.get(id));
+  for (const [index, one] of phones.entries()) {
+    const change = world.random.pick([rewrite, savePhotos, savePhotos, flipDeleted]);
+    if (change !== flipDeleted && world.random.chance(0.3)) await syncAll();
+    await one.getReady();
+    clock.now += 1000;
+    const current = one.open.logbook.get(id);
+    if (current) await change(world, one, change === flipDeleted ? current : opened[index]);
+  }
 };

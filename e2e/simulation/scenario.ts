@@ -1,6 +1,7 @@
 import { checkConverged } from './checks';
 import { backUpServer, killSoon, restoreServer, switchAccount, sync, syncWhile } from './events';
 import {
+  changeApart,
   killThenRestore,
   restoreBetweenPhotos,
   restoreWhileLapsed,
@@ -38,6 +39,7 @@ const STEP_WEIGHTS: Record<string, [weight: number, action: Action]> = {
   switchAccount: [3, switchAccount],
   backUpServer: [2, backUpServer],
   restoreServer: [3, restoreServer],
+  changeApart: [5, changeApart],
   killThenRestore: [1.5, killThenRestore],
   restoreBetweenPhotos: [1, restoreBetweenPhotos],
   restoreWhileLapsed: [1, restoreWhileLapsed],

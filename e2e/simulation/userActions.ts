@@ -114,7 +114,11 @@ export const editTwice: Action = async (world, phone) => {
 };
 
 /** Adds a photo, removes one or picks another cover, in an editor that shows `opened`. */
-async function savePhotos(world: World, phone: SimulatedPhone, opened: LocalEntry | undefined) {
+export async function savePhotos(
+  world: World,
+  phone: SimulatedPhone,
+  opened: LocalEntry | undefined,
+) {
   if (!opened || opened.deletedAt) return;
   const { random } = world;
   const removed = random.chance(0.25) ? opened.photoIds.slice(0, 1) : [];
@@ -147,13 +151,19 @@ export const editAround =
     if (phone.isReady) await world.random.pick([rewrite, savePhotos])(world, phone, opened);
   };
 
-export const deleteOrRestore: Action = async (world, phone) => {
-  const entry = chooseEntry(world, phone);
+export async function flipDeleted(
+  world: World,
+  phone: SimulatedPhone,
+  entry: LocalEntry | undefined,
+) {
   if (!entry || entry.erased) return;
   if (await saved(phone.open.writer.setDeleted([entry.id], !entry.deletedAt))) {
     record(world, phone, entry.id, [entry], ['deleted']);
   }
-};
+}
+
+export const deleteOrRestore: Action = (world, phone) =>
+  flipDeleted(world, phone, chooseEntry(world, phone));
 
 export const deleteForGood: Action = async (world, phone) => {
   const [entry] = phone.open.logbook.filter(({ deletedAt, erased }) => deletedAt && !erased);
