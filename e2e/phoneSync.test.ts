@@ -1,45 +1,16 @@
 import { entryOf, fieldsOf } from '@spotting/core/entry/entry';
-import axios, { AxiosError } from 'axios';
 import { randomUUID } from 'node:crypto';
-import { expect, onTestFinished, test, vi } from 'vitest';
-import { openLogbook, type LogbookHost } from '../app/src/services/logbook/openLogbook';
+import { expect, test, vi } from 'vitest';
+import type { LogbookHost } from '../app/src/services/logbook/openLogbook';
 import { backoffMs } from '../app/src/services/sync/backoff';
 import { edited, sampleEntry, sampleJpeg } from '../server/test/sampleEntries';
 import { useTestServer } from '../server/test/useTestServer';
+import { answer, http, interceptedPhone, noSignal } from './support/interceptedPhone';
 import { MemoryStorage } from './support/memoryStorage';
-import { nodeHost } from './support/nodeHost';
 
 const server = await useTestServer();
-const http = axios.getAdapter('http');
 const jpeg = await sampleJpeg();
-
-const answer = (config: any, status: number, headers = {}) =>
-  Promise.reject(new AxiosError('', '', config, {}, { status, headers, data: '', config } as any));
-const noSignal = (config: any) => Promise.reject(new AxiosError('', 'ERR_NETWORK', config));
-
-/** `network.intercept` may answer a request in the server's place. */
-async function newPhone(account: { id: string; token: string }, more: Partial<LogbookHost> = {}) {
-  const network = { calls: [] as string[], intercept: (() => undefined) as (config: any) => any };
-  const adapter = (config: any) => {
-    network.calls.push(`${config.method} ${config.url}`);
-    return network.intercept(config) ?? http(config);
-  };
-  const connection = { baseUrl: server.url, adapter };
-  const host = nodeHost(server.url, account, { connection, ...more });
-  const launch = async () => {
-    const open = await openLogbook(host, account.id);
-    onTestFinished(open.close);
-    const add = async (fields = {}, photo?: Buffer) => {
-      const [id, photoIds] = [randomUUID(), photo ? [randomUUID()] : []];
-      if (photo) await host.photoFiles.write(photoIds[0], 'full', new Uint8Array(photo));
-      await open.writer.add([{ id, fields: sampleEntry(fields), photoIds }]);
-      return open.logbook.get(id)!;
-    };
-    const sync = () => open.engine!.syncNow().then(open.syncStatus);
-    return { ...open, add, sync, network, host };
-  };
-  return { ...(await launch()), relaunch: launch };
-}
+const newPhone = interceptedPhone.bind(null, server.url);
 
 test('of three queued entries the refused one shows why, and can be fixed and resent', async () => {
   const phone = await newPhone(await server.signUpPro());
@@ -72,7 +43,7 @@ test('a photo that got a 503 is sent after a restart, and is not backed up until
   const phone = await newPhone(account);
   const { photoIds } = await phone.add({}, jpeg);
   phone.network.intercept = (config) =>
-    config.url === '/photos' ? answer(config, 503) : undefined;
+    config.url.endsWith('/parts') ? answer(config, 503) : undefined;
   expect(await phone.sync()).toMatchObject({
     state: 'failed',
     waitingEntries: 0,
@@ -188,7 +159,7 @@ test('a link too weak for a large batch still carries the logbook in small ones'
     Array.from({ length: 400 }, () => ({ id: randomUUID(), fields: sampleEntry() })),
   );
   phone.network.intercept = (config) =>
-    config.data?.length > 40_000 ? noSignal(config) : undefined;
+    config.data?.byteLength > 3000 ? noSignal(config) : undefined;
   expect((await phone.sync()).state).toBe('offline');
   for (let round = 0; round < 12; round++) await phone.sync();
   expect(phone.syncStatus().state).toBe('backedUp');

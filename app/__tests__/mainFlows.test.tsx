@@ -38,9 +38,7 @@ beforeAll(async () => {
   // axios chooses its transport as it loads, so the app is loaded after this.
   Object.assign(globalThis, {
     XMLHttpRequest: require('react-native/Libraries/Network/XMLHttpRequest').default,
-    FormData: require('react-native/Libraries/Network/FormData').default,
   });
-  jest.requireActual('expo/src/winter/FormData').installFormDataPatch(FormData);
   encoder.encode = (width, height) =>
     sharp({ create: { width, height, channels: 3, background: 'steelblue' } })
       .jpeg()
@@ -58,7 +56,9 @@ async function until<Found>(check: () => Found | Promise<Found>): Promise<Found>
   const giveUpAt = jest.getRealSystemTime() + PATIENCE_MS;
   for (;;) {
     await act(async () => {
-      await reallyWait(10);
+      // The app's clock runs fast, and would take a slow reply for a dead link.
+      do await reallyWait(10);
+      while (radio.requestsInFlight > 0);
       await jest.advanceTimersByTimeAsync(200);
     });
     try {

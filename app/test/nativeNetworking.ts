@@ -1,41 +1,28 @@
-import { File } from 'expo-file-system';
 import { EventEmitter, once } from 'node:events';
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import { gunzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import convertRequestBody from 'react-native/Libraries/Network/convertRequestBody';
 
 // Stands in for RCTNetworking, the native half of React Native's XMLHttpRequest, over real HTTP.
-// Like the phones, it reads a form's files by their address, asks for gzip and sends bytes as base64.
+// Like the phones, it takes and gives bytes as base64, and does gzip itself, both ways.
 
-export const radio = { isOn: true };
+export const radio = { isOn: true, requestsInFlight: 0 };
 
-const BOUNDARY = 'fence';
 const events = new EventEmitter().setMaxListeners(0);
 let requests = 0;
 
-function multipart(parts: { headers: object; string?: string; uri?: string }[]): Buffer {
-  const pieces = parts.flatMap(({ headers, string, uri }) => [
-    `--${BOUNDARY}\r\n`,
-    ...Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`),
-    '\r\n',
-    string ?? new File(uri!).bytesSync(),
-    '\r\n',
-  ]);
-  return Buffer.concat([...pieces, `--${BOUNDARY}--\r\n`].map((piece: any) => Buffer.from(piece)));
-}
-
 async function exchange(method: string, url: string, given: Record<string, string>, data: unknown) {
   if (!radio.isOn) throw new Error('The Internet connection appears to be offline.');
-  const { string, formData } = convertRequestBody(data) ?? {};
+  const { string, base64 } = convertRequestBody(data) ?? {};
+  const content = base64 === undefined ? string : Buffer.from(base64, 'base64');
   const headers: Record<string, string> = { ...given, 'accept-encoding': 'gzip' };
-  // Android refuses both of these, where iOS would mend them.
-  if (string !== undefined && !headers['content-type']) throw new Error('No content type.');
-  if (formData && headers['content-type']) throw new Error('A form has its own content type.');
-  if (formData) headers['content-type'] = `multipart/form-data; boundary=${BOUNDARY}`;
+  // Android refuses this, where iOS would mend it.
+  if (content !== undefined && !headers['content-type']) throw new Error('No content type.');
+  const isToCompress = content !== undefined && headers['content-encoding'] === 'gzip';
 
   const sent = request(url, { method, headers, agent: false });
-  const [reply] = await once(sent.end(formData ? multipart(formData) : string), 'response');
+  const [reply] = await once(sent.end(isToCompress ? gzipSync(content) : content), 'response');
   const body = await buffer(reply);
   return { reply, body: reply.headers['content-encoding'] === 'gzip' ? gunzipSync(body) : body };
 }
@@ -53,13 +40,16 @@ export default {
     // Through a timer, so that a test with fake timers decides when the app hears of it.
     const tell = (name: string, ...rest: unknown[]) =>
       setTimeout(() => events.emit(name, [id, ...rest]));
-    exchange(method, url, headers, data).then(
-      ({ reply, body }) => {
-        tell('didReceiveNetworkResponse', reply.statusCode, reply.headers, url);
-        tell('didReceiveNetworkData', body.toString(responseType === 'text' ? 'utf8' : 'base64'));
-        tell('didCompleteNetworkResponse', null, false);
-      },
-      (error) => tell('didCompleteNetworkResponse', error.message, false),
-    );
+    radio.requestsInFlight++;
+    exchange(method, url, headers, data)
+      .finally(() => radio.requestsInFlight--)
+      .then(
+        ({ reply, body }) => {
+          tell('didReceiveNetworkResponse', reply.statusCode, reply.headers, url);
+          tell('didReceiveNetworkData', body.toString(responseType === 'text' ? 'utf8' : 'base64'));
+          tell('didCompleteNetworkResponse', null, false);
+        },
+        (error) => tell('didCompleteNetworkResponse', error.message, false),
+      );
   },
 };

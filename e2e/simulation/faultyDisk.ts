@@ -45,7 +45,7 @@ export class FaultyDisk {
       photoFiles: {
         ...photoFiles,
         has: guarded('read', photoFiles.has),
-        uploadPart: guarded('read', photoFiles.uploadPart),
+        readOriginal: guarded('read', photoFiles.readOriginal),
         write: guarded('write', photoFiles.write),
       },
     };

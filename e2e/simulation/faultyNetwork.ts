@@ -1,4 +1,6 @@
 import axios, { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import type { SeededRandom } from '../support/seededRandom';
 
 const http = axios.getAdapter('http');
@@ -7,12 +9,22 @@ const CANNED = {
   portal: { status: 200, data: '<html>Accept the terms to continue</html>', headers: {} },
   'portal-401': { status: 401, data: '<html>Sign in to the Wi-Fi</html>', headers: {} },
   'empty-json': { status: 200, data: '{}', headers: {} },
+  'proxy-413': { status: 413, data: '<html>Request Entity Too Large</html>', headers: {} },
   outage: { status: 503, data: '', headers: {} },
   throttled: { status: 429, data: '', headers: { 'retry-after': '90' } },
 };
-const FAULTS = ['lost-request', 'lost-reply', 'lost-reply', 'repeat', 'echo-later'].concat(
-  Object.keys(CANNED),
-);
+const FAULTS = [
+  'lost-request',
+  'lost-reply',
+  'lost-reply',
+  'repeat',
+  'echo-later',
+  'cut',
+  'cut',
+  ...Object.keys(CANNED),
+];
+
+const isPhotoPart = (config: InternalAxiosRequestConfig) => config.url?.endsWith('/parts');
 
 /** Between one phone and the real server. */
 export class FaultyNetwork {
@@ -38,9 +50,14 @@ export class FaultyNetwork {
       const fault = this.chooseFault(config);
       this.log(`  ${config.method} ${config.url?.slice(0, 7)} ${fault ?? ''}`);
       if (config.params?.limit) config.params.limit = this.random.pick([2, 5, 100, 100]);
+      // The photos here are tiny, so this is what makes their uploads take several parts.
+      if (isPhotoPart(config) && this.random.chance(0.5)) {
+        config.data = config.data.slice(0, 1 + this.random.below(config.data.byteLength));
+      }
 
       if (this.random.chance(0.5)) await this.interrupt();
-      if (fault === 'lost-request') throw lost();
+      if (fault === 'cut') await sendPartWay(config, this.random.next());
+      if (fault === 'lost-request' || fault === 'cut') throw lost();
       if (fault && fault in CANNED) return cannedReply(config, CANNED[fault]);
       if (fault === 'echo-later') this.echoes.push(config);
       if (fault === 'repeat') await Promise.allSettled([http(config)]);
@@ -61,7 +78,7 @@ export class FaultyNetwork {
 
   private chooseFault(config: InternalAxiosRequestConfig) {
     if (this.behindPortal) return 'portal';
-    if (this.photosDown && config.url === '/photos') return 'outage';
+    if (this.photosDown && isPhotoPart(config)) return 'outage';
     return this.random.chance(this.faultRate) ? this.random.pick(FAULTS) : undefined;
   }
 
@@ -70,6 +87,17 @@ export class FaultyNetwork {
     this.meanwhile = undefined;
     await action?.();
   }
+}
+
+/** Sends the headers and `share` of the body, and then drops the connection. */
+async function sendPartWay(config: InternalAxiosRequestConfig, share: number) {
+  if (!config.data) return;
+  const body = Buffer.from(config.data);
+  const headers = { ...config.headers.toJSON(true), 'content-length': body.length } as any;
+  const sent = request(axios.getUri(config), { method: config.method, headers, agent: false });
+  const ended = once(sent, 'close').catch(() => undefined);
+  sent.write(body.subarray(0, Math.floor(body.length * share)), () => sent.destroy());
+  await ended;
 }
 
 function cannedReply(config: InternalAxiosRequestConfig, canned: any) {

@@ -16,6 +16,7 @@ export function memoryPhotoFiles(files = new Map<string, Uint8Array>()): PhotoFi
       files.set(photoFileName(id, size), jpeg);
     },
     readOriginal: async (id) => files.get(photoFileName(id, 'full')) as Uint8Array<ArrayBuffer>,
+    // For the sync code of 0.1.0.
     async uploadPart(id) {
       const jpeg = files.get(photoFileName(id, 'full'));
       return jpeg && new Blob([jpeg], { type: 'image/jpeg' });

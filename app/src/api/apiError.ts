@@ -8,6 +8,8 @@ export type ApiFailure =
   | 'timedOut'
   /** A 5xx or a 429: worth trying again later. */
   | 'unavailable'
+  /** A 4xx that is not our server's: a proxy or a firewall on the way refused the request. */
+  | 'blocked'
   | 'unauthorized'
   | 'needsPro'
   /** Any other 4xx: the same request would be refused again. */
@@ -45,10 +47,13 @@ function retryAfterMs(header: unknown): number | undefined {
   return wait > 0 ? wait : undefined;
 }
 
+/** A reply that was cut short, a portal's redirect or sign-in, or a proxy tired of waiting. */
+const isLinkAtFault = (status: number) => status < 400 || [401, 407, 408].includes(status);
+
 function failureOf(status: number, code: string | undefined): ApiFailure {
   if (status >= 500 || status === 429) return 'unavailable';
-  // A 401 or 403 without our error body is a portal or a proxy, and must not end the session.
-  if (code === undefined) return 'unreachable';
+  // Without our error body it is from a portal or a proxy, and must not end the session.
+  if (code === undefined) return isLinkAtFault(status) ? 'unreachable' : 'blocked';
   if (status === 401) return 'unauthorized';
   return code === PRO_REQUIRED ? 'needsPro' : 'refused';
 }
@@ -56,7 +61,7 @@ function failureOf(status: number, code: string | undefined): ApiFailure {
 export function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) return new ApiError('unreachable', String(error));
   if (!error.response) {
-    const timedOut = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
+    const timedOut = ['ERR_CANCELED', 'ECONNABORTED', 'ETIMEDOUT'].includes(`${error.code}`);
     return new ApiError(timedOut ? 'timedOut' : 'unreachable', error.message);
   }
   const { status, headers, data } = error.response;

@@ -1,8 +1,9 @@
 import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 import type { ZodType } from 'zod';
 import { ApiError, toApiError } from './apiError';
+import { watchForSilence } from './silenceWatch';
 
-const DEFAULT_TIMEOUT_MS = 15_000;
+export const SILENCE_MS = 15_000;
 
 export interface ApiClientOptions {
   baseUrl: string;
@@ -14,15 +15,13 @@ export interface ApiClientOptions {
 }
 
 export interface ApiClient {
-  /** Sends a request and returns its reply, checked against `reply`. */
+  /** Sends a request and returns its reply, checked against `reply`. `timeout` is for silence. */
   call: <Reply>(reply: ZodType<Reply>, request: AxiosRequestConfig) => Promise<Reply>;
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
-  // No default Content-Type: with one, axios turns FormData into JSON.
   const http = axios.create({
     baseURL: options.baseUrl,
-    timeout: DEFAULT_TIMEOUT_MS,
     ...(options.adapter && { adapter: options.adapter }),
   });
 
@@ -30,11 +29,15 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     async call(reply, request) {
       const token = options.getToken();
       const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
-      const response = await http.request({ ...request, headers }).catch((cause: unknown) => {
-        const error = toApiError(cause);
-        if (token && error.failure === 'unauthorized') options.onUnauthorized(token, error);
-        throw error;
-      });
+      const silence = watchForSilence(request, request.timeout ?? SILENCE_MS);
+      const response = await http
+        .request({ ...request, ...silence.settings, headers })
+        .catch((cause: unknown) => {
+          const error = toApiError(cause);
+          if (token && error.failure === 'unauthorized') options.onUnauthorized(token, error);
+          throw error;
+        })
+        .finally(silence.end);
       const parsed = reply.safeParse(response.data);
       if (!parsed.success) throw new ApiError('unreachable', 'The reply was not from the server.');
       return parsed.data;

@@ -14,6 +14,8 @@ const LOOKS = {
   failed: { icon: 'exclamation-triangle', tone: 'error' },
   syncing: { icon: 'sync-alt', tone: 'info' },
   waiting: { icon: 'clock', tone: 'info' },
+  waitingForWifi: { icon: 'wifi', tone: 'info' },
+  photosMissing: { icon: 'image', tone: 'accent' },
   backedUp: { icon: 'check-circle', tone: 'success' },
   standIn: { icon: 'flask', tone: 'accent' },
 } as const satisfies Record<ShownSyncState, unknown>;

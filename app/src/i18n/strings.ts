@@ -11,6 +11,7 @@ import { logbook } from './en/logbook';
 import { paywall } from './en/paywall';
 import { map } from './en/map';
 import { photos } from './en/photos';
+import { photoSpace } from './en/photoSpace';
 import { pickers } from './en/pickers';
 import { profile } from './en/profile';
 import { review } from './en/review';
@@ -34,6 +35,7 @@ export const STRINGS = {
   ...paywall,
   ...map,
   ...photos,
+  ...photoSpace,
   ...pickers,
   ...profile,
   ...review,

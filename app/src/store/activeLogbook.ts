@@ -8,6 +8,7 @@ import { photoFiles } from '../services/photos/photoFiles';
 import { deviceStorage } from '../services/storage/deviceStorage';
 import { oneAtATime } from '../utils/oneAtATime';
 import { useLogbook } from './logbookStore';
+import { photosMustWait } from './networkStore';
 import { getIsPro, onTokenRefused, signOut, useSession } from './sessionStore';
 import { refreshSyncStatus } from './syncStore';
 import { runSyncTask, runSyncTasks } from './syncTasks';
@@ -25,10 +26,13 @@ const host: LogbookHost = {
     return user && token ? { userId: user.id, token, isPro: getIsPro() } : undefined;
   },
   onUnauthorized: onTokenRefused,
+  photosMustWait,
   onSyncActivity({ running, error }) {
     refreshSyncStatus();
     // The cached entitlement is out of date.
     if (!running && isApiFailure(error, 'needsPro')) void runSyncTask('session');
+    // The round may have brought entries whose photos are to be kept.
+    if (!running && !error) void runSyncTask('photos');
   },
 };
 

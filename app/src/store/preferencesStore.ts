@@ -8,6 +8,9 @@ const preferencesSchema = z.object({
   theme: z.enum(THEME_CHOICES).default('dark'),
   /** The first launch's Sign-in has been answered or skipped. */
   welcomed: z.boolean().default(false),
+  photosOnMobileData: z.boolean().default(false),
+  /** Downloads every photo at full size, and not only those that are opened. */
+  keepAllPhotos: z.boolean().default(false),
   /** A home airport that no account holds yet. `userId` is absent if it was chosen signed out. */
   unsentHome: z.object({ icao: z.string().nullable(), userId: z.string().optional() }).optional(),
 });

@@ -9,6 +9,7 @@ import { refreshFleets } from './fleetStore';
 import { sendHomeAirport } from './homeAirportStore';
 import { useLogbook } from './logbookStore';
 import { useNetwork } from './networkStore';
+import { keepAllPhotos } from './photoSpace';
 import { openBuiltInRegisters, refreshRegisters } from './registerStore';
 import { getIsPro, loadSession, renewSession, useSession } from './sessionStore';
 import { refreshSyncStatus, syncNow } from './syncStore';
@@ -23,6 +24,7 @@ const SYNC_TASKS: Required<SyncTasks> = {
   register: refreshRegisters,
   trackedFleets: syncTrackedFleets,
   badges: refreshBadges,
+  photos: keepAllPhotos,
 };
 
 const SYNC_TASKS_EVERY_MS = 5 * 60_000;
@@ -40,6 +42,10 @@ function watchSession(): void {
 
 let isOnlyWriter = false;
 let isWatching = false;
+let askForNetwork: (() => Promise<void>) | undefined;
+
+/** An app that was suspended may have missed a change of network. */
+export const checkNetwork = async () => askForNetwork?.();
 
 /** Call at launch, and again to retry when the logbook's phase is `failed`. Never rejects. */
 export async function startApp(): Promise<void> {
@@ -60,9 +66,10 @@ export async function startApp(): Promise<void> {
     setSyncTasks(SYNC_TASKS);
     watchSession();
     watchBadges();
-    watchSyncTriggers({
+    askForNetwork = watchSyncTriggers({
       onChanceToSync: () => void syncNow(),
-      onConnectivity: (online) => useNetwork.setState({ online }),
+      onLeaving: () => void useLogbook.getState().open?.engine?.syncNow(),
+      onConnectivity: useNetwork.setState,
     });
     setInterval(() => void runSyncTasks(), SYNC_TASKS_EVERY_MS);
   }

@@ -8,6 +8,7 @@ export const useSyncStatus = create<SyncStatus>(() => ({
   running: false,
   waitingEntries: 0,
   waitingPhotos: 0,
+  missingPhotos: 0,
   failedEntries: 0,
   conflicts: 0,
 }));
@@ -21,6 +22,8 @@ export function refreshSyncStatus(): void {
 export async function syncNow(): Promise<void> {
   await Promise.all([useLogbook.getState().open?.engine?.syncNow(), runSyncTasks()]);
 }
+
+export const uploadPhotosNow = async () => useLogbook.getState().open?.engine?.uploadPhotosNow();
 
 /** Queues what the server refused once more, and syncs. */
 export async function retrySync(): Promise<void> {

@@ -4,6 +4,7 @@ import { themedStyles, usePalette } from '../../theme/themedStyles';
 import { row, space } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Icon, { type IconName } from '../basics/Icon';
+import Toggle from '../controls/Toggle';
 import Touchable from '../controls/Touchable';
 
 interface Props {
@@ -14,11 +15,14 @@ interface Props {
   trailing?: ReactNode;
   destructive?: boolean;
   busy?: boolean;
+  /** Makes the row a switch. */
+  checked?: boolean;
   onPress?: () => void;
 }
 
 export default function SettingsRow(props: Props) {
-  const { icon, label, detail, trailing, destructive, busy, onPress } = props;
+  const { icon, label, detail, trailing, destructive, busy, checked, onPress } = props;
+  const isSwitch = checked !== undefined;
   const styles = useStyles();
   const palette = usePalette();
   const content = (
@@ -36,11 +40,19 @@ export default function SettingsRow(props: Props) {
       </View>
       {trailing}
       {busy && <ActivityIndicator aria-hidden color={palette.textMuted} />}
-      {onPress && !busy && <Icon name="chevron-right" size={12} />}
+      {isSwitch && <Toggle on={checked} />}
+      {onPress && !busy && !isSwitch && <Icon name="chevron-right" size={12} />}
     </>
   );
   return onPress ? (
-    <Touchable aria-busy={busy} disabled={busy} onPress={onPress} style={styles.row}>
+    <Touchable
+      role={isSwitch ? 'switch' : 'button'}
+      aria-checked={checked}
+      aria-busy={busy}
+      disabled={busy}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   ) : (

@@ -22,6 +22,7 @@ export const entry = {
   'entry.backup.backedUp': 'Backed up',
   'entry.backup.waiting': 'Waiting',
   'entry.backup.phoneOnly': 'Phone only',
+  'entry.backup.photoMissing': 'Photo missing',
   'entry.backup.failed': 'Backup failed',
 
   'detail.title': 'Entry',

@@ -2,14 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import Notice from '../../components/status/Notice';
 import { useEntryBackup } from '../../hooks/useEntryBackup';
 import { t } from '../../i18n/t';
-import { backupErrorOf, hasConflict, type LocalEntry } from '../../services/logbook/localEntry';
+import {
+  backupErrorOf,
+  hasConflict,
+  missingPhotoCountOf,
+  type LocalEntry,
+} from '../../services/logbook/localEntry';
 import { useEntryActions } from '../../hooks/useEntryActions';
 
 /** What is wrong with an entry, each with its remedy. */
 export default function EntryNotices({ entry }: { entry: LocalEntry }) {
   const navigation = useNavigation();
   const { restore, retryBackup } = useEntryActions();
-  const isRefused = useEntryBackup(entry) === 'failed';
+  const backup = useEntryBackup(entry);
   return (
     <>
       {entry.deletedAt && (
@@ -20,7 +25,14 @@ export default function EntryNotices({ entry }: { entry: LocalEntry }) {
           action={{ label: t('deleted.restore'), onPress: () => void restore(entry) }}
         />
       )}
-      {isRefused && (
+      {backup === 'photoMissing' && (
+        <Notice
+          tone="accent"
+          icon="image"
+          message={t('sync.photosMissing', { count: missingPhotoCountOf(entry) })}
+        />
+      )}
+      {backup === 'failed' && (
         <Notice
           tone="error"
           message={t('detail.refused', { reason: backupErrorOf(entry) ?? t('common.failed') })}

@@ -8,6 +8,7 @@ import AccountRows from './AccountRows';
 import IdentityCard from './IdentityCard';
 import LogbookCounts from './LogbookCounts';
 import PhoneSettings from './PhoneSettings';
+import PhotoSettings from './PhotoSettings';
 import PlanRow from './PlanRow';
 import { PROFILE_LINKS } from './profileLinks';
 import RestoreRow from './RestoreRow';
@@ -38,6 +39,7 @@ export default function ProfileScreen() {
           ))}
         </SettingsGroup>
       )}
+      <PhotoSettings />
       <PhoneSettings />
       <SettingsGroup>
         <SettingsRow

@@ -5,13 +5,14 @@ import type { ShownSyncState } from '../../hooks/useSyncSummary';
 import { t } from '../../i18n/t';
 import { askAboutGoneAccount } from '../../store/goneAccount';
 import { useSession } from '../../store/sessionStore';
-import { retrySync, syncNow } from '../../store/syncStore';
+import { retrySync, syncNow, uploadPhotosNow } from '../../store/syncStore';
 
 /** The one thing that moves the backup on from this state. */
 export default function SyncAction({ state }: { state: ShownSyncState }) {
   const navigation = useNavigation();
   const failed = state === 'failed';
   const sync = useBusyAction(failed ? retrySync : syncNow);
+  const upload = useBusyAction(uploadPhotosNow);
 
   const signIn = () => {
     // The entries of a gone account must find a new home before another account takes its place.
@@ -21,6 +22,9 @@ export default function SyncAction({ state }: { state: ShownSyncState }) {
 
   if (state === 'signedOut' || state === 'needsSignIn') {
     return <Button icon="sign-in-alt" label={t('common.signIn')} onPress={signIn} />;
+  }
+  if (state === 'waitingForWifi') {
+    return <Button icon="cloud-upload-alt" label={t('sync.uploadNow')} {...upload} />;
   }
   if (state === 'needsPro') {
     return (

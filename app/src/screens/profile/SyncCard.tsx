@@ -14,13 +14,16 @@ import TaskFailures from './TaskFailures';
 
 const CLOCK_TICK_MS = 30_000;
 
-function explain({ state, waitingEntries, waitingPhotos, failedEntries, reason }: SyncSummary) {
+function explain(summary: SyncSummary) {
+  const { state, waitingEntries, waitingPhotos, missingPhotos, failedEntries, reason } = summary;
   const things = state !== 'signedOut' && entriesAndPhotos(waitingEntries, waitingPhotos);
-  const hasAdvice = state !== 'failed' && state !== 'syncing' && state !== 'waiting';
+  const hasAdvice =
+    state !== 'failed' && state !== 'syncing' && state !== 'waiting' && state !== 'photosMissing';
   const sentences = [
     things && t('sync.waiting', { things }),
     failedEntries > 0 && t('sync.refused', { count: failedEntries }),
     hasAdvice ? t(`sync.advice.${state}`) : reason,
+    missingPhotos > 0 && t('sync.photosMissing', { count: missingPhotos }),
   ];
   return sentences.filter(Boolean).join(' ');
 }

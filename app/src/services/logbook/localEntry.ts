@@ -12,18 +12,24 @@ export interface LocalEntry extends Entry {
   /** While not synced: the server version that it was edited from. */
   baseUpdatedAt?: string;
   unsentPhotoIds?: string[];
+  /** Photos that the server lacks and this phone cannot send, as they are on another. */
+  missingPhotoIds?: string[];
   /** Why each of these photos could not be backed up, by id. */
   refusedPhotos?: Record<string, string>;
   /** Edits that lost a conflict, kept until the user chooses. */
   lostEdits?: Entry[];
 }
 
-export type BackupState = 'backedUp' | 'waiting' | 'failed';
+export type BackupState = 'backedUp' | 'waiting' | 'photoMissing' | 'failed';
+
+export const missingPhotoCountOf = (entry: LocalEntry): number =>
+  entry.deletedAt ? 0 : (entry.missingPhotoIds?.length ?? 0);
 
 /** An entry is backed up only when its photos are too. */
 export function backupStateOf(entry: LocalEntry): BackupState {
   if (entry.syncState === 'failed' || entry.refusedPhotos) return 'failed';
-  return entry.syncState === 'pending' || entry.unsentPhotoIds ? 'waiting' : 'backedUp';
+  if (entry.syncState === 'pending' || entry.unsentPhotoIds) return 'waiting';
+  return missingPhotoCountOf(entry) > 0 ? 'photoMissing' : 'backedUp';
 }
 
 export const backupErrorOf = (entry: LocalEntry): string | undefined =>

@@ -25,6 +25,8 @@ export interface LogbookHost extends Author {
   /** Whoever is signed in now, with a token that the server has not refused. */
   credentials: () => { userId: string; token: string; isPro: boolean } | undefined;
   onUnauthorized: ApiClientOptions['onUnauthorized'];
+  /** Whether the connection is one that the user keeps photos off. Left out, none is. */
+  photosMustWait?: () => boolean;
   onSyncActivity: (activity: SyncActivity) => void;
 }
 
@@ -72,6 +74,7 @@ export async function openLogbook(host: LogbookHost, userId?: string): Promise<O
         photoFiles,
         now,
         access,
+        photosMustWait: () => host.photosMustWait?.() ?? false,
         entriesApi: syncApi(client),
         photosApi: photosApi(client),
         onActivity: (latest) => host.onSyncActivity((activity = latest)),
@@ -86,7 +89,14 @@ export async function openLogbook(host: LogbookHost, userId?: string): Promise<O
     index: new LogbookIndex(logbook),
     writer: new EntryWriter(logbook, { now, newId: host.newId }),
     loadPhoto: createPhotoLoader(photoFiles, userId ? photosApi(client) : undefined),
-    syncStatus: () => syncStatusOf({ logbook, outbox, activity, access: engine && access() }),
+    syncStatus: () =>
+      syncStatusOf({
+        logbook,
+        outbox,
+        activity,
+        access: engine && access(),
+        photosWaitForWifi: engine?.photosWaitForWifi ?? false,
+      }),
     close() {
       engine?.stop();
       return logbook.close();

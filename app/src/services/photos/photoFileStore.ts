@@ -1,5 +1,4 @@
 import type { PhotoSize } from '@spotting/core/wire/photos';
-import type { UploadPart } from '../../api/photos';
 
 /** Photos kept for good, found by id. No path is stored, since iOS moves the app's folder. */
 export interface PhotoFileStore {
@@ -11,8 +10,6 @@ export interface PhotoFileStore {
   write(id: string, size: PhotoSize, jpeg: Uint8Array<ArrayBuffer>): Promise<void>;
   /** The full-size photo, or undefined when it is not on this phone. */
   readOriginal(id: string): Promise<Uint8Array<ArrayBuffer> | undefined>;
-  /** The full-size photo, ready to send, or undefined when it is not on this phone. */
-  uploadPart(id: string): Promise<UploadPart | undefined>;
   /** Removes both sizes, unless `sizes` names fewer. */
   remove(id: string, sizes?: readonly PhotoSize[]): Promise<void>;
   /** What every photo on this phone takes, whoever it belongs to. */

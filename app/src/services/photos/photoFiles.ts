@@ -34,11 +34,6 @@ export const photoFiles: PhotoFileStore = {
     return file.exists ? file.bytes() : undefined;
   },
 
-  async uploadPart(id) {
-    const file = fileOf(id, 'full');
-    return file.exists ? { uri: file.uri, name: file.name, type: 'image/jpeg' } : undefined;
-  },
-
   async remove(id, sizes = PHOTO_SIZES) {
     for (const size of sizes) {
       const file = fileOf(id, size);

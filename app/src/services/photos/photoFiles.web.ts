@@ -30,8 +30,6 @@ export const photoFiles: PhotoFileStore = {
     return blob && new Uint8Array(await blob.arrayBuffer());
   },
 
-  uploadPart: (id) => read(id, 'full'),
-
   async remove(id, sizes = PHOTO_SIZES) {
     for (const size of sizes) {
       const name = photoFileName(id, size);

@@ -45,20 +45,3 @@ export function afterPush(current: LocalEntry, sent: LocalEntry, result: PushRes
   }
   return absorb(current, result.entry ?? entryOf(sent), result.conflict);
 }
-
-export function withPhotosToSend(entry: LocalEntry, wanted: ReadonlySet<string>): LocalEntry {
-  if (!entry.photoIds.some((id) => wanted.has(id))) return entry;
-  const toSend = entry.photoIds.filter(
-    (id) => (wanted.has(id) || entry.unsentPhotoIds?.includes(id)) && !entry.refusedPhotos?.[id],
-  );
-  return { ...entry, unsentPhotoIds: unlessEmpty(toSend) };
-}
-
-export function afterPhotoUpload(entry: LocalEntry, photoId: string, refusal?: string): LocalEntry {
-  if (!entry.unsentPhotoIds?.includes(photoId)) return entry;
-  return {
-    ...entry,
-    unsentPhotoIds: unlessEmpty(entry.unsentPhotoIds.filter((id) => id !== photoId)),
-    ...(refusal && { refusedPhotos: { ...entry.refusedPhotos, [photoId]: refusal } }),
-  };
-}

@@ -1,20 +1,29 @@
 import type { PullReply } from '@spotting/core/wire/sync';
 import { afterPull } from './absorb';
-import { BatchSize } from './batchSize';
 import { acceptHistory } from './history';
 import { overlap } from './overlap';
+import { locatePhotos, withPhotoNews } from './photoNews';
+import { entryBatchSize } from './requestSize';
 import type { SyncContext } from './syncContext';
 
-const LARGEST_PAGE = 5000;
+/** An entry can be on several pages, and the last has the latest news of its photos. */
+function missingAfter(pages: PullReply[]): Set<string> {
+  const missing = new Set<string>();
+  for (const { entries, missingPhotoIds = [] } of pages) {
+    if (missing.size > 0) for (const id of entries.flatMap((it) => it.photoIds)) missing.delete(id);
+    for (const id of missingPhotoIds) missing.add(id);
+  }
+  return missing;
+}
 
 export class EntryPuller {
-  private readonly pageSize = new BatchSize(LARGEST_PAGE);
+  private readonly pageSize = entryBatchSize();
 
   constructor(private readonly context: SyncContext) {}
 
   /** Downloads everything written since the cursor. */
   async pull(): Promise<void> {
-    const { logbook, onProgress } = this.context;
+    const { logbook, onProgress, onHeadway } = this.context;
     const unstored: PullReply[] = [];
     let received = 0;
     let unstoredCount = 0;
@@ -22,6 +31,7 @@ export class EntryPuller {
       let page: PullReply | undefined = await this.fetch(logbook.position.cursor);
       while (page) {
         await acceptHistory(this.context, page);
+        if (page.entries.length > 0) onHeadway();
         unstored.push(page);
         received += page.entries.length;
         unstoredCount += page.entries.length;
@@ -43,18 +53,19 @@ export class EntryPuller {
 
   private fetch(since: string | undefined): Promise<PullReply> {
     const { entriesApi, logbook } = this.context;
-    const query = { since, mark: logbook.position.mark, limit: this.pageSize.current };
-    return this.pageSize.adaptTo(entriesApi.pull(query));
+    const { mark } = logbook.position;
+    return this.pageSize.fit(Infinity, (limit) => entriesApi.pull({ since, mark, limit }));
   }
 
   /** Entries first and the cursor last, so that a kill between them only repeats a download. */
   private async store(pages: PullReply[]): Promise<void> {
-    const { logbook } = this.context;
+    const { logbook, photoFiles } = this.context;
     const cursor = pages.at(-1)?.cursor;
     if (cursor === undefined || cursor === logbook.position.cursor) return;
+    const news = await locatePhotos(photoFiles, missingAfter(pages));
     await logbook.update(
       pages.flatMap((page) => page.entries),
-      afterPull,
+      (current, held) => withPhotoNews(afterPull(current, held), news),
     );
     await logbook.savePosition({ cursor });
   }

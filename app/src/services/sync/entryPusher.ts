@@ -1,16 +1,13 @@
 import { entryOf } from '@spotting/core/entry/entry';
-import {
-  MAX_ENTRIES_PER_CALL,
-  type PushedEntry,
-  type PushReply,
-  type PushResult,
-} from '@spotting/core/wire/sync';
+import type { PushedEntry, PushReply, PushResult } from '@spotting/core/wire/sync';
+import { newestFirst } from '../logbook/entryOrder';
 import type { LocalEntry } from '../logbook/localEntry';
 import { bucketOf } from '../logbook/storedFormat';
-import { afterPush, withPhotosToSend } from './absorb';
-import { BatchSize } from './batchSize';
+import { afterPush } from './absorb';
 import { acceptHistory } from './history';
 import { overlap } from './overlap';
+import { locatePhotos, withPhotoNews } from './photoNews';
+import { entryBatchSize } from './requestSize';
 import type { SyncContext } from './syncContext';
 
 interface Exchange {
@@ -30,13 +27,13 @@ function toPushed(entry: LocalEntry): PushedEntry {
 }
 
 export class EntryPusher {
-  private readonly batchSize = new BatchSize(MAX_ENTRIES_PER_CALL);
+  private readonly batchSize = entryBatchSize();
 
   constructor(private readonly context: SyncContext) {}
 
   /** Uploads what is pending now. Resolves to true when the server has nothing else to pull. */
   async push(): Promise<boolean> {
-    const { logbook, outbox, onProgress } = this.context;
+    const { logbook, outbox, onProgress, onHeadway } = this.context;
     // In bucket order, so that recording a batch rewrites only a few buckets.
     const queue = [...outbox.pending]
       .map((id) => ({ id, bucket: bucketOf(id) }))
@@ -56,23 +53,27 @@ export class EntryPusher {
       cursor = exchange.reply.cursor ?? cursor;
       mark = exchange.reply.mark;
       await acceptHistory(this.context, exchange.reply);
+      onHeadway();
       exchange = await overlap(sendNext(), this.record(exchange));
     }
     return caughtUp;
   }
 
-  private async send(queue: string[], since?: string, mark?: string): Promise<Exchange> {
+  private send(queue: string[], since?: string, mark?: string): Promise<Exchange> {
     const { logbook, entriesApi } = this.context;
-    const sent = queue.splice(0, this.batchSize.current).flatMap((id) => logbook.get(id) ?? []);
-    const request = entriesApi.push({ entries: sent.map(toPushed), since, mark });
-    return { sent, reply: await this.batchSize.adaptTo(request) };
+    return this.batchSize.fit(queue.length, async (size) => {
+      const sent = queue.slice(0, size).flatMap((id) => logbook.get(id) ?? []);
+      // One outing's entries are alike, so side by side they compress better, both ways.
+      sent.sort(newestFirst);
+      const reply = await entriesApi.push({ entries: sent.map(toPushed), since, mark });
+      queue.splice(0, size);
+      return { sent, reply };
+    });
   }
 
   private async record({ sent, reply }: Exchange): Promise<void> {
     const { logbook, photoFiles } = this.context;
-    const wanted = new Set<string>();
-    for (const id of reply.missingPhotoIds) if (await photoFiles.has(id, 'full')) wanted.add(id);
-
+    const news = await locatePhotos(photoFiles, reply.missingPhotoIds);
     const answers = sent.map((entry, index) => ({
       id: entry.id,
       entry,
@@ -81,7 +82,7 @@ export class EntryPusher {
     await logbook.update(
       answers,
       (current, { entry, result }) =>
-        current && withPhotosToSend(afterPush(current, entry, result), wanted),
+        current && withPhotoNews(afterPush(current, entry, result), news),
     );
     if (reply.cursor) await logbook.savePosition({ cursor: reply.cursor });
   }

@@ -1,4 +1,9 @@
-import { backupStateOf, hasConflict, type LocalEntry } from '../logbook/localEntry';
+import {
+  backupStateOf,
+  hasConflict,
+  missingPhotoCountOf,
+  type LocalEntry,
+} from '../logbook/localEntry';
 import type { Logbook } from '../logbook/logbook';
 
 function include(ids: Set<string>, id: string, included: unknown): void {
@@ -13,6 +18,7 @@ export class Outbox {
   readonly failed = new Set<string>();
   readonly conflicted = new Set<string>();
   unsentPhotoCount = 0;
+  missingPhotoCount = 0;
 
   constructor(logbook: Logbook) {
     logbook.forEach((entry) => {
@@ -23,16 +29,13 @@ export class Outbox {
     });
   }
 
-  /** So that one photo that keeps failing does not hold up the others. */
-  sendPhotosLast(entryId: string): void {
-    if (this.withUnsentPhotos.delete(entryId)) this.withUnsentPhotos.add(entryId);
-  }
-
   private follow(before: LocalEntry | undefined, after: LocalEntry): void {
     include(this.pending, after.id, after.syncState === 'pending');
     include(this.withUnsentPhotos, after.id, after.unsentPhotoIds);
     include(this.failed, after.id, backupStateOf(after) === 'failed');
     include(this.conflicted, after.id, hasConflict(after));
+    this.missingPhotoCount +=
+      missingPhotoCountOf(after) - (before ? missingPhotoCountOf(before) : 0);
     this.unsentPhotoCount +=
       (after.unsentPhotoIds?.length ?? 0) - (before?.unsentPhotoIds?.length ?? 0);
   }

@@ -19,4 +19,6 @@ export interface SyncContext {
   photoFiles: PhotoFileStore;
   now: () => number;
   onProgress: (progress: SyncProgress) => void;
+  /** Something got through, however the round ends. */
+  onHeadway: () => void;
 }

@@ -17,6 +17,8 @@ export type SyncState =
   | 'failed'
   | 'syncing'
   | 'waiting'
+  | 'waitingForWifi'
+  | 'photosMissing'
   | 'backedUp';
 
 export interface SyncStatus {
@@ -25,6 +27,8 @@ export interface SyncStatus {
   running: boolean;
   waitingEntries: number;
   waitingPhotos: number;
+  /** Photos that are neither in the backup nor on this phone. */
+  missingPhotos: number;
   failedEntries: number;
   /** Entries that hold an edit which lost a conflict. */
   conflicts: number;
@@ -41,9 +45,11 @@ interface Facts {
   /** Undefined for the signed-out logbook. */
   access: SyncAccess | undefined;
   activity: SyncActivity;
+  photosWaitForWifi: boolean;
 }
 
-function stateOf({ logbook, outbox, access, activity }: Facts, longJob: boolean): SyncState {
+function stateOf(facts: Facts, longJob: boolean): SyncState {
+  const { logbook, outbox, access, activity } = facts;
   const { error, running } = activity;
   const waiting = outbox.pending.size + outbox.unsentPhotoCount > 0;
   if (!access) return 'signedOut';
@@ -54,10 +60,11 @@ function stateOf({ logbook, outbox, access, activity }: Facts, longJob: boolean)
   if (error instanceof ApiError && error.isOffline) return 'offline';
   if (error || outbox.failed.size > 0) return 'failed';
   if (access === 'download' && logbook.size === 0) return 'needsPro';
+  if (waiting && outbox.pending.size === 0 && facts.photosWaitForWifi) return 'waitingForWifi';
   if (waiting || logbook.position.lastSyncedAt === undefined) {
     return running ? 'syncing' : 'waiting';
   }
-  return 'backedUp';
+  return outbox.missingPhotoCount > 0 ? 'photosMissing' : 'backedUp';
 }
 
 function reasonOf({ logbook, outbox, activity: { error } }: Facts): string | undefined {
@@ -77,6 +84,7 @@ export function syncStatusOf(facts: Facts): SyncStatus {
     running: activity.running,
     waitingEntries: outbox.pending.size,
     waitingPhotos: outbox.unsentPhotoCount,
+    missingPhotos: outbox.missingPhotoCount,
     failedEntries: outbox.failed.size,
     conflicts: outbox.conflicted.size,
     lastSyncedAt: logbook.position.lastSyncedAt,

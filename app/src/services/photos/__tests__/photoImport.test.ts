@@ -42,15 +42,11 @@ it('writes a download over an older file, offers it for upload, and removes both
   await importPhoto('b', picked('900x600'));
   await photoFiles.write('b', 'full', Uint8Array.from(Buffer.from('downloaded')));
   expect(await contents('b')).toEqual(['downloaded', '320x213']);
-  expect(await photoFiles.uploadPart('b')).toEqual({
-    uri: `${Paths.document.uri}photos/b.full.jpg`,
-    name: 'b.full.jpg',
-    type: 'image/jpeg',
-  });
+  expect(Buffer.from((await photoFiles.readOriginal('b'))!).toString()).toBe('downloaded');
 
   await photoFiles.remove('b');
   await photoFiles.remove('b');
   expect(await photoFiles.has('b', 'full')).toBe(false);
   expect(await photoFiles.has('b', 'thumbnail')).toBe(false);
-  expect(await photoFiles.uploadPart('b')).toBeUndefined();
+  expect(await photoFiles.readOriginal('b')).toBeUndefined();
 });

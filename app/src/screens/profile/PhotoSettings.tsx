@@ -1,0 +1,78 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import SettingsGroup from '../../components/layout/SettingsGroup';
+import SettingsRow from '../../components/layout/SettingsRow';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { t } from '../../i18n/t';
+import { reportFailure } from '../../services/diagnostics/reportFailure';
+import { confirm } from '../../store/dialogStore';
+import { freePhotoSpace, measurePhotoSpace, usePhotoSpace } from '../../store/photoSpace';
+import { changePreferences, usePreferences } from '../../store/preferencesStore';
+import { useIsPro, useSession } from '../../store/sessionStore';
+import { syncNow } from '../../store/syncStore';
+import { showError, showToast } from '../../store/toastStore';
+import { formatBytes } from '../../utils/formatNumber';
+
+function change(setting: Parameters<typeof changePreferences>[0]): void {
+  changePreferences(setting).catch(showError);
+  void syncNow();
+}
+
+async function freeUpSpace(): Promise<void> {
+  const question = { title: t('photoSpace.freeTitle'), message: t('photoSpace.freeMessage') };
+  if (!(await confirm({ ...question, confirmLabel: t('photoSpace.free') }))) return;
+  const { freed, kept } = await freePhotoSpace();
+  const news = [
+    freed > 0 ? t('photoSpace.freed', { count: freed }) : t('photoSpace.nothingFreed'),
+    kept > 0 && t('photoSpace.kept', { count: kept }),
+  ];
+  showToast({ message: news.filter(Boolean).join(' ') });
+}
+
+/** What photos take on this phone, and when they travel. Hidden where there can be none. */
+export default function PhotoSettings() {
+  const hasAccount = useSession(({ user }) => user !== undefined);
+  const isPro = useIsPro();
+  const { photosOnMobileData, keepAllPhotos } = usePreferences();
+  const { bytes, toDownload } = usePhotoSpace();
+  const freeing = useBusyAction(freeUpSpace);
+  const isFocused = useIsFocused();
+  const isDownloading = keepAllPhotos && toDownload > 0;
+
+  useEffect(() => {
+    if (!isFocused) return;
+    measurePhotoSpace().catch((error: unknown) => reportFailure('measuring photos', error));
+  }, [isFocused, isDownloading]);
+
+  if (!hasAccount || !(isPro || bytes)) return null;
+  return (
+    <SettingsGroup title={t('photoSpace.title')}>
+      <SettingsRow
+        icon="signal"
+        label={t('photoSpace.mobileData')}
+        detail={t(photosOnMobileData ? 'photoSpace.anyConnection' : 'photoSpace.wifiOnly')}
+        checked={photosOnMobileData}
+        onPress={() => change({ photosOnMobileData: !photosOnMobileData })}
+      />
+      <SettingsRow
+        icon="images"
+        label={t('photoSpace.keepAll')}
+        detail={
+          isDownloading
+            ? t('photoSpace.toDownload', { count: toDownload })
+            : t(keepAllPhotos ? 'photoSpace.keepingAll' : 'photoSpace.onDemand')
+        }
+        checked={keepAllPhotos}
+        onPress={() => change({ keepAllPhotos: !keepAllPhotos })}
+      />
+      <SettingsRow
+        icon="broom"
+        label={t('photoSpace.free')}
+        detail={
+          bytes === undefined ? undefined : t('photoSpace.used', { size: formatBytes(bytes) })
+        }
+        {...freeing}
+      />
+    </SettingsGroup>
+  );
+}
