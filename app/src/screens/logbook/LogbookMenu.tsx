@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import MenuSheet from '../../components/overlays/MenuSheet';
+import { useAddPhotos } from '../../hooks/useAddPhotos';
 import { t } from '../../i18n/t';
 import type { BatchRecord } from '../../services/batch/storedBatch';
 import { useLastBatch } from '../../store/batchStore';
 import { confirm } from '../../store/dialogStore';
 import { useLogbook } from '../../store/logbookStore';
+import { useLogbookView } from '../../store/logbookViewStore';
 import { toggleSelected } from '../../store/selectionStore';
 import { undoLastBatch } from '../../store/undoBatch';
 import { formatAgo } from '../../utils/formatDate';
@@ -24,6 +26,8 @@ async function undo({ label, startedAt }: BatchRecord): Promise<void> {
 export default function LogbookMenu() {
   const navigation = useNavigation();
   const hasEntries = useLogbook(({ entries }) => entries.length > 0);
+  const asPhotos = useLogbookView((view) => view.asPhotos);
+  const addPhotos = useAddPhotos();
   const batch = useLastBatch((last) => last.batch);
   return (
     <MenuSheet
@@ -31,10 +35,16 @@ export default function LogbookMenu() {
       title={t('tabs.Logbook')}
       onClose={closeSheet}
       items={[
+        { icon: 'camera', label: t('photos.logFrom'), onPress: () => addPhotos() },
         hasEntries && {
           icon: 'check-circle',
           label: t('select.start'),
           onPress: () => toggleSelected([]),
+        },
+        hasEntries && {
+          icon: asPhotos ? 'list' : 'th',
+          label: t(asPhotos ? 'logbook.asList' : 'logbook.asPhotos'),
+          onPress: () => useLogbookView.setState({ asPhotos: !asPhotos }),
         },
         {
           icon: 'chart-bar',

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
+import PhotoWall from '../../components/photos/PhotoWall';
 import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
 import { isFiltered } from '../../services/logbook/entryFilter';
@@ -31,7 +32,7 @@ const NO_MATCHES = (
 
 /** The entries that match the filter, their count, and what can be done with them. */
 export default function LogbookResults() {
-  const filter = useLogbookView((view) => view.filter);
+  const { filter, asPhotos } = useLogbookView();
   const isEmpty = useLogbook(({ entries }) => entries.length === 0);
   const isSelecting = useIsSelecting();
   const { found, searching } = useEntrySearch(filter);
@@ -52,11 +53,15 @@ export default function LogbookResults() {
           )}
         </View>
       )}
-      <EntryList
-        found={found}
-        filter={filter}
-        empty={isEmpty ? <EmptyLogbook /> : searching ? null : NO_MATCHES}
-      />
+      {asPhotos && !isSelecting && found.length > 0 ? (
+        <PhotoWall entries={found} />
+      ) : (
+        <EntryList
+          found={found}
+          filter={filter}
+          empty={isEmpty ? <EmptyLogbook /> : searching ? null : NO_MATCHES}
+        />
+      )}
       {isSelecting ? (
         <SelectionBar shown={searching ? [] : found} />
       ) : (

@@ -23,6 +23,7 @@ function FilterChips() {
   // Without the query, so that a keystroke draws no chip again.
   const filter = useLogbookView(useShallow((view) => ({ ...view.filter, query: '' })));
   const hasUnfinished = useLogbook(({ entries }) => entries.slice(0, LATEST).some(isToFinish));
+  const asPhotos = useLogbookView((view) => view.asPhotos);
   const { kind, airlineId } = filter;
   return (
     <ScrollView
@@ -31,6 +32,14 @@ function FilterChips() {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.chips}
     >
+      {asPhotos && (
+        <FilterChip
+          selected
+          icon="times"
+          label={t('logbook.wall')}
+          onPress={() => useLogbookView.setState({ asPhotos: false })}
+        />
+      )}
       {appliedFilters(filter).map(({ label, lifted }) => (
         <FilterChip
           key={Object.keys(lifted)[0]}
