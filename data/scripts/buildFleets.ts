@@ -7,10 +7,15 @@ import { aircraftUnderRule, downloadFaaRegister } from './fleets/faaRegister';
 import { readSeriesFolder } from './fleets/series';
 
 /** Raise it with every change to the series, or servers and phones keep the list they have. */
-const SERIES_COMPILED_AT = '2027-01-06T00:00:00.000Z';
+const SERIES_COMPILED_AT = '2027-01-06T12:00:00.000Z';
+/** Likewise for the FAA rules. It is added, in milliseconds, to the register's own date. */
+const FAA_RULES_REVISION = 1;
 
 const sources = new URL('../sources/fleets/', import.meta.url);
 const register = downloadFaaRegister();
+const faaListedAt = new Date(
+  Date.parse(register.meta.generatedAt) + FAA_RULES_REVISION,
+).toISOString();
 const records = Object.values(register.records);
 
 const fleets = readSeriesFolder(sources)
@@ -23,7 +28,7 @@ const fleets = readSeriesFolder(sources)
     return {
       airline: {
         ...airline,
-        fleetUpdatedAt: fromRegister ? register.meta.generatedAt : SERIES_COMPILED_AT,
+        fleetUpdatedAt: fromRegister ? faaListedAt : SERIES_COMPILED_AT,
         fleetSource: fromRegister ? 'faa-register' : 'model-compiled',
       },
       packed: packAircraft(

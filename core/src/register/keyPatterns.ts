@@ -1,5 +1,6 @@
-/** Letters and digits, with `?` for one that could not be read. */
-export const isTypedKey = (text: string): boolean => /^[A-Z0-9?]{1,10}$/.test(text);
+/** Letters and digits, with `?` for one that could not be read. At least one was read. */
+export const isTypedKey = (text: string): boolean =>
+  /^[A-Z0-9?]{1,10}$/.test(text) && /[^?]/.test(text);
 
 /** A country prefix ends at the hyphen, except in these three registers, which write none. */
 export const COUNTRY_PREFIX = '(?:[A-Z0-9]+-|N|JA|HL)';

@@ -90,15 +90,17 @@ export const FAA_RULES: Record<string, FaaRule> = {
       A21N: /^N[24]\d{3}J$/,
     },
   },
-  // Hawaiian Airlines is a brand of its own, and is left out.
+  // With Horizon Air. Hawaiian Airlines is a brand of its own, but its 787s now fly as Alaska.
   ASA: {
-    owner: /^ALASKA AIRLINES/,
+    owner: /^(ALASKA AIRLINES|HORIZON AIR IND|HAWAIIAN AIRLINES)/,
     types: {
       B737: /^N6\d\dAS$/,
       B738: /^N5\d\dAS$/,
       B739: /^N[24]\d\dA[KS]$/,
       B38M: /^N8\d\dAK$/,
       B39M: /^N[79]\d\dA[KL]$/,
+      B789: /^N78\dHA$/,
+      E75L: /^N6\d\dQX$/,
     },
   },
   // These three keep part of their fleets on the US register, always through a lessor.

@@ -107,7 +107,7 @@ export const fleetEditRoutes: Routes = (app, context) => {
 
   app.post(
     '/admin/aircraft/:key/remove',
-    { schema: { params: ofAircraft, body: anyForm } },
+    { schema: { params: ofAircraft, body: z.preprocess((form) => form ?? {}, anyForm) } },
     async ({ params: { key }, body: { back, seen } }, reply) =>
       goBack(reply, back, 'Removed', await removeAircraft(context, { key, seen })),
   );

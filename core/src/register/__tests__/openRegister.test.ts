@@ -63,7 +63,7 @@ describe('a register', () => {
     const spelling = fc.stringMatching(/^[AB]{1,2}-?[AB1]{2,4}$/);
     const property = fc.property(
       fc.uniqueArray(spelling),
-      fc.stringMatching(/^[AB1?]{1,5}$/),
+      fc.stringMatching(/^[AB1?]{0,2}[AB1][AB1?]{0,2}$/),
       (all, typed) => {
         const fits = (text: string) => new RegExp(`^${typed.replaceAll('?', '.')}`).test(text);
         const expected = all.filter(

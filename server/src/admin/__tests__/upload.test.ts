@@ -16,9 +16,9 @@ const listOf = async (id: string) =>
 describe('an upload', () => {
   it('is previewed, and then replaces the lists of the airlines that it names', async () => {
     await admin.upload(csv('VIR,G-VAAA,B789,active', 'VIR,G-VBBB,B789,active'));
-    const preview = await admin.preview(csv('VIR,G-VAAA,B789,stored', 'VIR,G-VCCC,A359,active'));
+    const preview = await admin.preview(csv('VIR,G-VAAA,B789,stored', 'VIR,G-VCCC,B78X,active'));
     expect(preview.text).toContain('VIR: 1 added, 1 changed, 1 removed');
-    expect(preview.text).toContain('G-VCCC, A359 (Airbus A350-900)');
+    expect(preview.text).toContain('G-VCCC, B78X (Boeing 787-10');
     expect(await listOf('VIR')).toEqual(['G-VAAA active', 'G-VBBB active']);
 
     const before = (await fleet('VIR')).airline.fleetUpdatedAt;
