@@ -1,6 +1,7 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { t } from '../../i18n/t';
+import { reportFailure } from '../../services/diagnostics/reportFailure';
 import CenteredPage from '../layout/CenteredPage';
 import ErrorState from '../status/ErrorState';
 
@@ -12,7 +13,8 @@ export default class CrashBoundary extends Component<{ children: ReactNode }> {
     return { crashed: true };
   }
 
-  override componentDidCatch() {
+  override componentDidCatch(error: unknown) {
+    reportFailure('draw the screen', error);
     hideSplash();
   }
 

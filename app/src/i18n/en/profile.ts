@@ -41,6 +41,13 @@ export const profile = {
 
   'about.title': 'About',
   'about.version': 'Version {{version}}',
+  'about.log': 'Problem log',
+  'about.log.empty': 'No crashes or failures have been recorded.',
+  'about.log.share': 'Share the problem log',
+  'about.log.holds': {
+    one: '1 problem is recorded, with nothing from your logbook or account.',
+    other: '{{count}} problems are recorded, with nothing from your logbook or account.',
+  },
   'about.data': 'Data credits',
   'about.credit': '{{source}}. {{licence}}.',
   'about.register': 'The aircraft register',

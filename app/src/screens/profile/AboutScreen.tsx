@@ -9,6 +9,7 @@ import SettingsRow from '../../components/layout/SettingsRow';
 import { t } from '../../i18n/t';
 import { showError } from '../../store/toastStore';
 import { space } from '../../theme/tokens';
+import FailureLogRow from './FailureLogRow';
 import RegisterCredit from './RegisterCredit';
 
 export default function AboutScreen() {
@@ -23,6 +24,9 @@ export default function AboutScreen() {
           </AppText>
         ) : null}
       </View>
+      <SettingsGroup>
+        <FailureLogRow />
+      </SettingsGroup>
       <SettingsGroup title={t('about.data')}>
         {credits.map(({ subject, source, licence, url }) => (
           <SettingsRow

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 const UNIFORM_TYPES = {
+  'text/plain': 'public.plain-text',
   'text/csv': 'public.comma-separated-values-text',
   'application/zip': 'public.zip-archive',
   'image/jpeg': 'public.jpeg',
