@@ -52,6 +52,7 @@ const ROUTES: RouteName[] = [
   'EditProfile',
   'About',
   'Import',
+  'PasteList',
   'Export',
   'PhotoReview',
 ];

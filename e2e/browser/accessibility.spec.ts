@@ -137,7 +137,7 @@ async function profileScreens(phone: Phone) {
   await phone.tap('Import a logbook');
   await check(phone, phone.button('Choose a file'));
   await chooseFile(phone, 'Reg,Airport,Date\nD-AIMC,FRA,14/05/2024\n,FRA,15/05/2024');
-  await check(phone, phone.text('Line 3'));
+  await check(phone, phone.text('Row 3'));
   await phone.tap('Import 1 entry');
   await check(phone, phone.button('Open the logbook'));
 }

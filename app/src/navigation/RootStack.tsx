@@ -18,6 +18,7 @@ import TotalsScreen from '../screens/totals/TotalsScreen';
 import PhotoReviewScreen from '../screens/photos/PhotoReviewScreen';
 import ExportScreen from '../screens/transfer/ExportScreen';
 import ImportScreen from '../screens/transfer/ImportScreen';
+import PasteListScreen from '../screens/transfer/PasteListScreen';
 import { inertWhenCovered } from './InertWhenCovered';
 import MainTabs from './MainTabs';
 import type { StackRoutes } from './routes';
@@ -46,6 +47,7 @@ export default function RootStack() {
       <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="PasteList" component={PasteListScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="PhotoReview" component={PhotoReviewScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

@@ -30,6 +30,7 @@ export type StackRoutes = {
   EditProfile: undefined;
   About: undefined;
   Import: undefined;
+  PasteList: undefined;
   Export: { entryIds: readonly string[] } | undefined;
   /** Opened through `useAddPhotos`, which fills it. */
   PhotoReview: { day?: string };

@@ -89,7 +89,7 @@ export const applyBatch = (words: BatchWords, writes: BatchWrites): Promise<bool
 /** The same for work that writes a little at a time, and reports its own progress. */
 export const runBatch = (
   words: BatchWords,
-  work: (write: (writes: BatchWrites) => Promise<void>, report: Report) => Promise<void>,
+  work: (write: Write, report: Report) => Promise<void>,
 ): Promise<boolean> => record(words, 'stopped', work);
 
 /** Writes the rest of a batch whose state is `resumable`. */

@@ -16,11 +16,13 @@ export function columnMatcher<Field extends string>(names: ColumnNames<Field>) {
     field,
     keys: names[field].map(headingKey),
   }));
+  const known = new Set(fields.flatMap(({ keys }) => keys));
   return (headings: string[]): Columns<Field> => {
     const columns: Columns<Field> = {};
     // "Date (local)" is a date, unless another heading says so more plainly.
     const unremarked = headings.map((text) => text.slice(0, 100).replace(REMARK_IN_BRACKETS, ''));
     for (const found of [headings.map(headingKey), unremarked.map(headingKey)]) {
+      if (!found.some((key) => known.has(key))) continue;
       for (const { field, keys } of fields) {
         if (columns[field] !== undefined) continue;
         const taken = Object.values(columns);

@@ -12,6 +12,8 @@ const BROKEN_QUOTE =
 export interface CsvRow {
   /** Where the row starts in the file, counting from 1 as a text editor does. */
   line: number;
+  /** Its number in a spreadsheet, where a cell with line breaks is still one row. */
+  row: number;
   /** As written: not trimmed. */
   cells: string[];
   /** Why the cells cannot be trusted, if they cannot. */
@@ -48,6 +50,7 @@ function countNewlines(text: string, newline: string, from: number, to: number):
 export function* csvBatches(text: string, { separator, newline }: CsvDialect): Generator<CsvBatch> {
   let position = 0;
   let line = 1;
+  let row = 1;
   let brokenQuotes = 0;
 
   while (position < text.length) {
@@ -66,7 +69,8 @@ export function* csvBatches(text: string, { separator, newline }: CsvDialect): G
         if (last?.endsWith('\r') && !endsInQuoted(window.slice(used, meta.cursor), last)) {
           cells[cells.length - 1] = last.slice(0, -1);
         }
-        if (hasContent(cells)) rows.push({ line, cells });
+        if (hasContent(cells)) rows.push({ line, row, cells });
+        row++;
         line += countNewlines(window, newline, used, meta.cursor);
         used = meta.cursor;
       },
@@ -85,7 +89,7 @@ export function* csvBatches(text: string, { separator, newline }: CsvDialect): G
       }
       const end = text.indexOf(newline, position);
       const cells = window.split(newline, 1).join('').trimEnd().split(separator);
-      rows.push({ line: line++, cells, problem: BROKEN_QUOTE });
+      rows.push({ line: line++, row: row++, cells, problem: BROKEN_QUOTE });
       position = end < 0 ? text.length : end + 1;
     }
     yield { rows, progress: position / text.length };

@@ -5,8 +5,10 @@ import { csvBatches, type CsvBatch, type CsvDialect, type CsvRow } from './csvRo
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const MAX_TITLE_ROWS = 30;
+const MAX_POSSIBLE_HEADERS = 100;
 const MAX_COLUMNS = 500;
-const HEAD_CHARACTERS = 32 * 1024;
+const HEAD_CHARACTERS = 16 * 1024;
+const SORTED_HEAD_CHARACTERS = 1024 * 1024;
 
 export interface CsvTable<Field extends string> {
   headings: string[];
@@ -14,13 +16,18 @@ export interface CsvTable<Field extends string> {
   /** The fields that the headings name. It may be empty: the caller knows what it needs. */
   columns: Columns<Field>;
   /** The rows under the header, without empty ones and repeats of the header. */
-  batches(): Generator<CsvBatch>;
+  batches(options?: { withRowsAbove: boolean }): Generator<CsvBatch>;
 }
 
-function firstRows(head: string, dialect: CsvDialect): CsvRow[] {
+/** The first rows and, since sorting a sheet moves its header down, later ones with no digit. */
+function possibleHeaders(text: string, dialect: CsvDialect): CsvRow[] {
   const rows: CsvRow[] = [];
-  for (const batch of csvBatches(head, dialect)) {
-    if (rows.push(...batch.rows.slice(0, MAX_TITLE_ROWS + 1)) > MAX_TITLE_ROWS) break;
+  for (const batch of csvBatches(text, dialect)) {
+    for (const row of batch.rows) {
+      const isWorthTrying =
+        rows.length <= MAX_TITLE_ROWS || (row.cells.length > 2 && !/\d/.test(row.cells.join()));
+      if (isWorthTrying && rows.length < MAX_POSSIBLE_HEADERS) rows.push(row);
+    }
   }
   return rows.filter((row) => !row.problem && row.cells.length <= MAX_COLUMNS);
 }
@@ -30,16 +37,21 @@ function findHeader<Field extends string>(text: string, names: ColumnNames<Field
   const head = text.slice(0, HEAD_CHARACTERS);
   const { linebreak } = Papa.parse(head, { preview: 1, delimiter: ',' }).meta;
   const match = columnMatcher(names);
-  let best;
-  for (const separator of SEPARATORS) {
-    const dialect: CsvDialect = { separator, newline: linebreak === '\r' ? '\r' : '\n' };
-    for (const row of firstRows(head, dialect)) {
+  let best:
+    { score: number; dialect: CsvDialect; row: CsvRow; columns: Columns<Field> } | undefined;
+  function search(part: string, dialect: CsvDialect): void {
+    for (const row of possibleHeaders(part, dialect)) {
       const columns = match(row.cells);
-      const named = Object.keys(columns).length;
       const filled = row.cells.filter((cell) => cell.trim() !== '').length;
-      const score = named * MAX_COLUMNS + filled;
+      const score = Object.keys(columns).length * MAX_COLUMNS + filled;
       if (!best || score > best.score) best = { score, dialect, row, columns };
     }
+  }
+  for (const separator of SEPARATORS.filter((one) => one === '\t' || head.includes(one))) {
+    search(head, { separator, newline: linebreak === '\r' ? '\r' : '\n' });
+  }
+  if (best && best.score < 2 * MAX_COLUMNS && best.row.cells.length > 2) {
+    search(text.slice(0, SORTED_HEAD_CHARACTERS), best.dialect);
   }
   return best;
 }
@@ -57,8 +69,8 @@ export function openCsv<Field extends string>(
   const headings = headerRow.cells.map((cell) => cell.trim());
   const tooWide = `The row has more cells than the header. Put quotes around any text that holds a "${dialect.separator}".`;
 
-  const isData = ({ line, cells }: CsvRow) =>
-    line > headerRow.line && !headings.every((heading, at) => (cells[at] ?? '').trim() === heading);
+  const isHeader = ({ cells }: CsvRow) =>
+    headings.every((heading, at) => (cells[at] ?? '').trim() === heading);
   const checkWidth = (row: CsvRow): CsvRow =>
     row.cells.length > headings.length && row.cells.slice(headings.length).join('').trim() !== ''
       ? { problem: tooWide, ...row }
@@ -68,7 +80,9 @@ export function openCsv<Field extends string>(
     headings,
     headerLine: headerRow.line,
     columns,
-    *batches() {
+    *batches(options) {
+      const firstLine = options?.withRowsAbove ? 1 : headerRow.line;
+      const isData = (row: CsvRow) => row.line >= firstLine && !isHeader(row);
       for (const { rows, progress } of csvBatches(text, dialect)) {
         yield { rows: rows.filter(isData).map(checkWidth), progress };
       }

@@ -9,6 +9,7 @@ export const MAX_CONSTRUCTION_NUMBER_LENGTH = 40;
 export const MAX_MARKINGS_LENGTH = 100;
 export const MAX_PLACE_NAME_LENGTH = 100;
 const MAX_HOURS_AHEAD = 48;
+const FIRST_YEAR = 1900;
 
 export const ENTRY_KINDS = ['spotted', 'flown'] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
@@ -70,16 +71,23 @@ export function futureDateProblem(observedAt: string, now: number): string | und
     : undefined;
 }
 
+// An import checks thousands of rows. Compiling waits for the first, to keep it out of start-up.
+let compiled: typeof entryFieldsSchema | undefined;
+
 /** The checked fields, or the first problem with each field that has one. */
 export function checkEntryFields(
   input: Partial<EntryFields>,
   now: number,
 ): { fields: EntryFields; problems?: undefined } | { fields?: undefined; problems: FieldProblems } {
-  const parsed = entryFieldsSchema.safeParse(input);
-  const tooFarAhead = futureDateProblem(input.observedAt ?? '', now);
-  if (parsed.success && !tooFarAhead) return { fields: parsed.data };
+  const parsed = (compiled ??= z.compile(entryFieldsSchema)).safeParse(input);
+  const { observedAt = '' } = input;
+  const dateProblem =
+    parseInt(observedAt, 10) < FIRST_YEAR
+      ? `The year is before ${FIRST_YEAR}. Check the date.`
+      : futureDateProblem(observedAt, now);
+  if (parsed.success && !dateProblem) return { fields: parsed.data };
 
-  const problems: FieldProblems = tooFarAhead ? { observedAt: tooFarAhead } : {};
+  const problems: FieldProblems = dateProblem ? { observedAt: dateProblem } : {};
   for (const issue of parsed.error?.issues ?? []) {
     problems[issue.path[0] as keyof EntryFields] ??= issue.message;
   }

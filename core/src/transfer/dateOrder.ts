@@ -1,6 +1,5 @@
-import type { CsvBatch } from '../csv/csvRows';
 import { DATE_ORDERS, type DateOrder, type DateReading } from './dateText';
-import type { RowTime } from './rowTime';
+import type { RowSource } from './source';
 
 /** A date from the file that could be read in more than one way, and what each way gives. */
 export interface DateExample {
@@ -9,16 +8,13 @@ export interface DateExample {
 }
 
 /** The one order that fits the file's dates, or undefined when the user has to say. */
-export function* decideDateOrder(
-  batches: Iterable<CsvBatch>,
-  timeOf: (cells: string[]) => RowTime,
-): Generator<number, DateOrder | undefined> {
+export function* decideDateOrder(source: RowSource): Generator<number, DateOrder | undefined> {
   let possible: readonly DateOrder[] = DATE_ORDERS;
   const seen = new Set<Exclude<DateReading, string>>();
-  for (const { rows } of batches) {
-    for (const { cells, problem } of rows) {
-      const { date } = timeOf(cells);
-      if (problem || typeof date !== 'object' || seen.has(date)) continue;
+  for (const { rows } of source()) {
+    for (const { words } of rows) {
+      const date = words?.[0]?.when.date;
+      if (typeof date !== 'object' || seen.has(date)) continue;
       seen.add(date);
       possible = possible.filter((order) => date[order]);
       if (possible.length <= 1) return possible[0];

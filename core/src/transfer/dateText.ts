@@ -27,7 +27,8 @@ const MONTH_NAMES = [
   /^(dec|dez|dic)/,
 ];
 const WEEKDAY_OR_ORDINAL =
-  /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(?:st|nd|rd|th)\b|\bof\b/g;
+  /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(?:st|nd|rd|th)\b|\b(?:of|de)\b/g;
+const DAY_RANGE = /^(\d\d?)(?:st|nd|rd|th)? ?(?:[-\u2013&/]|to) ?\d\d?(?:st|nd|rd|th)?(?= [a-z])/;
 
 function realDate(yearText = '', month: number, day: number, thisYear: number): string | undefined {
   if (yearText.length !== 2 && yearText.length !== 4) return undefined;
@@ -38,9 +39,11 @@ function realDate(yearText = '', month: number, day: number, thisYear: number): 
   return isReal && year >= FIRST_YEAR ? date.toISOString().slice(0, 10) : undefined;
 }
 
+const monthNamed = (name: string) => MONTH_NAMES.findIndex((pattern) => pattern.test(name)) + 1;
+
 function readNamedMonth(parts: string[], thisYear: number): string | undefined {
   const name = parts.find((part) => part >= 'a') ?? '';
-  const month = MONTH_NAMES.findIndex((pattern) => pattern.test(name)) + 1;
+  const month = monthNamed(name);
   const [first = '', second = ''] = parts.filter((part) => part !== name);
   return first.length === 4
     ? realDate(first, month, Number(second), thisYear)
@@ -70,4 +73,22 @@ export function readDate(text: string, thisYear: number): DateReading | undefine
     yearFirst: third.length === 2 && plain.includes('-') ? yearFirst : undefined,
   };
   return Object.values(reading).some(Boolean) ? reading : undefined;
+}
+
+/** The first day of a period such as 1998, Jul 2004, 2004-07 or 14-16 May 2024. */
+export function readPeriod(text: string, thisYear: number): string | undefined {
+  if (text.length > MAX_DATE_LENGTH) return undefined;
+  const plain = foldText(text);
+  const firstOfRange = readDate(plain.replace(DAY_RANGE, '$1'), thisYear);
+  if (typeof firstOfRange === 'string') return firstOfRange;
+
+  const numbers = plain.match(/\d+/g)?.filter((part) => Number(part) > 0) ?? [];
+  const named = plain
+    .match(/[a-z]+/g)
+    ?.map(monthNamed)
+    .find(Boolean);
+  // A spreadsheet shortens July 2004 to Jul-04.
+  const year = numbers.find((part) => part.length === 4) ?? /^[a-z]+-(\d\d)$/.exec(plain)?.[1];
+  const [month, ...more] = [...numbers.filter((part) => part !== year), ...(named ? [named] : [])];
+  return more.length === 0 ? realDate(year, Number(month ?? 1), 1, thisYear) : undefined;
 }

@@ -1,103 +1,96 @@
-import { openCsv, type CsvTable } from '../csv/csvTable';
 import { decideDateOrder, isAmbiguous, type DateExample } from './dateOrder';
 import type { DateOrder } from './dateText';
-import {
-  COLUMN_NAMES,
-  layoutOf,
-  type ColumnChoices,
-  type ColumnName,
-  type Layout,
-} from './logbookColumns';
-import { createRowReader, type ImportSources, type ReadRow } from './rowReader';
-import { createTimeReader } from './rowTime';
+import { openList } from './list/listSource';
+import { createRowReader, type ReadRow } from './row/rowReader';
+import type { ImportChoices, ImportSources, RowSource, SourceRow } from './source';
+import type { Layout } from './table/layout';
+import { openTable } from './table/tableSource';
 
 const ROWS_PER_STEP = 32;
 
-/** What the user has chosen in the preview. */
-export interface ImportChoices {
-  columns?: ColumnChoices;
-  dateOrder?: DateOrder;
-}
-
-export interface RowProblem {
-  line: number;
+export interface RowProblem extends Pick<SourceRow, 'line' | 'row' | 'cells'> {
   reason: string;
-  cells: string[];
+  /** As the row writes it. */
+  registration?: string;
 }
 
-/** What a file holds. Each of its rows is in `rows` or in `problems`. */
+/** What a file holds. Each of its rows is in `rows`, `problems` or `titles`. */
 export interface LogbookReading {
-  headings: string[];
-  columns: Layout['columns'];
-  /** Why no row was read: the file has no column for something that every entry needs. */
-  notALogbook?: string;
+  /** How a table's columns were used. A plain list has none. */
+  layout?: Layout;
   rows: ReadRow[];
   problems: RowProblem[];
+  /** Titles, and the dates and places that hold for the lines below them. */
+  titles: SourceRow[];
+  /** Whether any row leaves its date or place to the user, or was only taken for a flight. */
+  lacks: { date: boolean; place: boolean; kind: boolean };
   /** Present when the file has dates such as 01/02/2024. With no order, the user must choose. */
   dates?: { order: DateOrder | undefined; example: DateExample };
 }
 
-function missingColumns({ columns }: Layout): string | undefined {
-  const missing = (['registration', 'date'] as const).filter((need) => columns[need].length === 0);
-  if (missing.length === 0) return undefined;
-  return `This does not look like a logbook: it has no ${missing.join(' or ')} column. Give the columns headings such as Registration and Date, and save the file as "CSV UTF-8".`;
-}
-
 function* readRows(
-  table: CsvTable<ColumnName>,
-  layout: Layout,
-  sources: ImportSources,
+  source: RowSource,
+  readRow: ReturnType<typeof createRowReader>,
   stated?: { order: DateOrder | undefined },
-): Generator<number, Pick<LogbookReading, 'rows' | 'problems' | 'dates'>> {
-  const timeOf = createTimeReader(layout, sources.now);
-  const readRow = createRowReader(layout, sources);
-  const rows: ReadRow[] = [];
-  const problems: RowProblem[] = [];
+): Generator<number, LogbookReading> {
+  const lacks = { date: false, place: false, kind: false };
+  const reading: LogbookReading = { rows: [], problems: [], titles: [], lacks };
   let decided = stated;
   let example: DateExample | undefined;
   let ambiguous: DateExample | undefined;
   let count = 0;
 
-  for (const batch of table.batches()) {
-    for (const { line, cells, problem } of batch.rows) {
-      const when = timeOf(cells);
-      if (!problem && typeof when.date === 'object') {
-        decided ??= { order: yield* decideDateOrder(table.batches(), timeOf) };
-        // A file that has both 13/01 and 01/13 has decided nothing.
-        if (!stated && decided.order && !when.date[decided.order]) {
-          return yield* readRows(table, layout, sources, { order: undefined });
+  for (const batch of source()) {
+    for (const sourceRow of batch.rows) {
+      const { line, row, cells, problem, words: sightings } = sourceRow;
+      if (problem) reading.problems.push({ line, row, cells, reason: problem });
+      else if (!sightings) reading.titles.push(sourceRow);
+
+      for (const words of sightings ?? []) {
+        const { dateText, date } = words.when;
+        if (typeof date === 'object') {
+          decided ??= { order: yield* decideDateOrder(source) };
+          // A file that has both 13/01 and 01/13 has decided nothing.
+          if (!stated && decided.order && !date[decided.order]) {
+            return yield* readRows(source, readRow, { order: undefined });
+          }
+          if (!ambiguous) {
+            example = { text: dateText, readings: date };
+            if (isAmbiguous(date)) ambiguous = example;
+          }
         }
-        if (!ambiguous) {
-          example = { text: when.dateText, readings: when.date };
-          if (isAmbiguous(when.date)) ambiguous = example;
+        const isTakenForFlight = !words.kind && words.likelyKind === 'flown';
+        lacks.date ||= !dateText;
+        lacks.place ||= !words.airport && !(words.origin && (words.kind || isTakenForFlight));
+        lacks.kind ||= isTakenForFlight;
+        const reason = readRow(words, row, decided?.order, reading.rows);
+        if (reason) {
+          reading.problems.push({ line, row, cells, reason, registration: words.registration });
+          break;
         }
       }
-      const read = problem ?? readRow(cells, when, decided?.order);
-      if (typeof read === 'string') problems.push({ line, reason: read, cells });
-      else rows.push(read);
       if (++count % ROWS_PER_STEP === 0) yield batch.progress;
     }
     yield batch.progress;
   }
-  return { rows, problems, dates: example && { order: decided?.order, example } };
+  return { ...reading, dates: example && { order: decided?.order, example } };
 }
 
 /**
- * Reads a logbook in any of the known layouts. It yields its progress, from 0 to 1, every few
- * rows, so that a screen can stay responsive. Throws a `CsvError` for a file that is no table.
+ * Reads a logbook: a table in any of the known layouts, or a plain list. It yields its progress,
+ * from 0 to 1, every few rows, so that a screen can stay responsive. Throws a `CsvError` for a
+ * file that is empty or past a limit.
  */
 export function* readLogbook(
   text: string,
   sources: ImportSources,
   choices: ImportChoices = {},
 ): Generator<number, LogbookReading> {
-  const table = openCsv(text, COLUMN_NAMES);
-  const layout = layoutOf(table.headings, table.columns, choices.columns);
-  const shape = { headings: table.headings, columns: layout.columns };
-  const notALogbook = missingColumns(layout);
-  if (notALogbook) return { ...shape, notALogbook, rows: [], problems: [] };
+  const table = openTable(text, sources, choices);
+  const source = table?.source ?? openList(text, sources, choices);
   const stated = choices.dateOrder && { order: choices.dateOrder };
-  return { ...shape, ...(yield* readRows(table, layout, sources, stated)) };
+  const reading = yield* readRows(source, createRowReader(sources, choices), stated);
+  return { ...reading, layout: table?.layout };
 }
 
 /** Runs one of these stepwise jobs to its end. */

@@ -9,11 +9,13 @@ export interface ClockReading {
 
 const MAX_TEXT_LENGTH = 80;
 const CLOCK =
-  /^(\d{1,2})(?:[:.h]?(\d\d)(?:[:.](\d\d(?:\.\d+)?))?)?\s*(?:([ap])\.?m\.?)?\s*(?:l|lt|local|h|hrs|uhr|(z|(?:utc|gmt)?[+-]\d\d?(?::?\d\d)?|utc|gmt))?$/i;
+  /^(\d{1,2})(?:[:.h]?(\d\d)(?:[:.](\d\d(?:\.\d+)?))?)?\s*(?:([ap])\.?m\.?)?\s*\(?(?:l|lt|local|h|hrs|uhr|[a-z]{1,2}[sd]t|[cew]et|(z|(?:utc|gmt)?[+-]\d\d?(?::?\d\d)?|utc|gmt))?\)?$/i;
 const OFFSET = /^(?:z|utc|gmt)?(?:([+-])(0?\d|1\d|2[0-3])(?::?([0-5]\d))?)?$/i;
 const CLOCK_AFTER_DATE = /(?:T|\s)(\d{1,2}:\d\d.*)$/;
 // A spreadsheet's own numbers: days since 1899, and the time as a fraction of a day.
 const SERIAL = /^(\d{5})[.,](\d+)$/;
+// Seconds or milliseconds since 1970.
+const TIMESTAMP = /^(\d{10})(?:\d{3})?$/;
 const DAY_FRACTION = /^0[.,](\d|\d{3,})$/;
 
 const twoDigits = (value: number | string) => String(value).padStart(2, '0');
@@ -52,7 +54,10 @@ export function readClock(text: string): ClockReading | undefined {
 
 /** The date and the time in a cell that may hold both. With only one of them, the time is empty. */
 export function splitDateAndTime(text: string): { day: string; time: string } {
-  if (text.length <= 10 && text[5] !== '.') return { day: text, time: '' };
+  if (text.length <= 10 && text[5] !== '.' && !TIMESTAMP.test(text)) return { day: text, time: '' };
+  const seconds = TIMESTAMP.exec(text)?.[1];
+  if (seconds)
+    return splitDateAndTime(new Date(Number(seconds) * 1000).toISOString().replace('.000', ''));
   const serial = SERIAL.exec(text);
   if (serial) return { day: serial[1] ?? '', time: clockOfFraction(serial[2] ?? '') };
   const clock = text.length > MAX_TEXT_LENGTH ? null : CLOCK_AFTER_DATE.exec(text);

@@ -2,8 +2,8 @@ import { csvLines, unguardCell, writeCsv } from '../csv/writeCsv';
 import type { EntryFields, FieldName } from '../entry/fields';
 import type { Catalog } from '../reference/catalog';
 import { LATER_FIELDS } from '../sync/laterFields';
-import { COLUMN_NAMES, type ColumnName } from './logbookColumns';
 import type { LogbookReading } from './readLogbook';
+import { COLUMN_NAMES, type ColumnName } from './table/headings';
 
 const ROWS_PER_STEP = 128;
 const OBSERVED_AT = /^(.{10})T(\d\d:\d\d)(?::00)?(.*?)(?:Z|([+-]\d\d:\d\d))$/;
@@ -50,16 +50,22 @@ const fieldColumns = (later: boolean) =>
     .map(([, column]) => column);
 const EXPORTED = [...fieldColumns(false), ...CODE_COLUMNS, ...fieldColumns(true)];
 
-/** The logbook as CSV that `readLogbook` reads back exactly. It yields its progress, 0 to 1. */
-export function* writeLogbook(
-  entries: readonly EntryFields[],
+/**
+ * The logbook as CSV that `readLogbook` reads back exactly. It yields its progress, 0 to 1.
+ * `photosOf` adds a column that names each entry's files.
+ */
+export function* writeLogbook<Exported extends EntryFields>(
+  entries: readonly Exported[],
   catalog: Catalog,
+  photosOf?: (entry: Exported) => string[],
 ): Generator<number, string> {
-  const pieces = [writeCsv([EXPORTED.map(([name]) => COLUMN_NAMES[name][0] ?? name)])];
+  const columns: [ColumnName, (entry: Exported, catalog: Catalog) => string | undefined][] =
+    photosOf ? [...EXPORTED, ['photos', (entry) => photosOf(entry).join('|')]] : EXPORTED;
+  const pieces = [writeCsv([columns.map(([name]) => COLUMN_NAMES[name][0] ?? name)])];
   for (let done = 0; done < entries.length; done += ROWS_PER_STEP) {
     const rows = entries.slice(done, done + ROWS_PER_STEP);
     pieces.push(
-      csvLines(rows.map((entry) => EXPORTED.map(([, cell]) => cell(entry, catalog) ?? ''))),
+      csvLines(rows.map((entry) => columns.map(([, cell]) => cell(entry, catalog) ?? ''))),
     );
     yield done / entries.length;
   }
@@ -68,10 +74,10 @@ export function* writeLogbook(
 
 /** The rows that could not be used, under their own headings, to put right and import again. */
 export const writeProblemRows = ({
-  headings,
+  layout,
   problems,
-}: Pick<LogbookReading, 'headings' | 'problems'>): string =>
+}: Pick<LogbookReading, 'layout' | 'problems'>): string =>
   writeCsv([
-    ['Why it was not imported', ...headings],
+    ['Why it was not imported', ...(layout?.headings ?? ['Line'])],
     ...problems.map(({ reason, cells }) => [reason, ...cells.map(unguardCell)]),
   ]);

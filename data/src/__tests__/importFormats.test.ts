@@ -4,6 +4,10 @@ import { readText } from './support/readText';
 const lines = (...rows: string[]) => rows.join('\n');
 const reasons = ({ problems }: ReturnType<typeof readText>) =>
   problems.map(({ line, reason }) => `${line}: ${reason}`);
+const leftOut = ({ layout }: ReturnType<typeof readText>) =>
+  layout?.otherColumns.flatMap(({ column, use }) =>
+    use === 'notes' ? [] : layout.headings[column],
+  );
 
 const FR24_HEADER =
   'Date,"Flight number",From,To,"Dep time","Arr time",Duration,Airline,Aircraft,Registration,"Seat number","Seat type","Flight class","Flight reason",Note,Dep_id,Arr_id,Airline_id,Aircraft_id';
@@ -29,7 +33,7 @@ it('reads myFlightradar24', () => {
       destIcao: 'EGLL',
       flightNumber: 'LX318',
       observedAt: '2022-08-30T09:05:00+02:00',
-      notes: 'Alps, at last',
+      notes: 'Alps, at last\nArr time: 09:55:00\nDuration: 01:50:00\nSeat number: 3A',
     },
     {
       kind: 'flown',
@@ -40,10 +44,15 @@ it('reads myFlightradar24', () => {
       destIcao: 'EDWJ',
       observedAt: '2007-11-20T12:00:00+01:00',
       dateOnly: true,
-      notes: 'Type: Kit plane (QQ7)',
+      notes: 'Type: Kit plane (QQ7)\nDuration: 01:00:00',
     },
+    expect.objectContaining({ registrationRaw: 'UNKNOWN', originIcao: 'EGLL', destIcao: 'LSZH' }),
   ]);
-  expect(reasons(reading)).toEqual(['5: The row has no registration.']);
+  expect(reading.problems).toEqual([]);
+  expect(leftOut(reading)).toEqual([
+    ...['Seat type', 'Flight class', 'Flight reason'],
+    ...['Dep_id', 'Arr_id', 'Airline_id', 'Aircraft_id'],
+  ]);
 });
 
 it('reads myFlightradar24 saved again from a spreadsheet', () => {
@@ -58,7 +67,7 @@ it('reads myFlightradar24 saved again from a spreadsheet', () => {
     { airportIcao: 'KDEN', observedAt: '2025-08-30T12:00:00-06:00', dateOnly: true },
     { destIcao: 'KASE', observedAt: '2025-09-01T07:05:00-06:00' },
   ]);
-  expect(entries[0]).not.toHaveProperty('notes');
+  expect(entries[0]?.notes).toBe('Rating: 5');
 });
 
 it('reads OpenFlights', () => {
@@ -77,7 +86,7 @@ it('reads OpenFlights', () => {
       aircraftTypeCode: 'A319',
       destIcao: 'EDDF',
       dateOnly: true,
-      notes: 'Name: Vieira da Silva',
+      notes: 'Name: Vieira da Silva\nDistance: 1164\nDuration: 03:00',
     },
   ]);
 });
@@ -103,6 +112,7 @@ it('reads Flighty, and never its booking references', () => {
     { originIcao: 'LTFM' },
   ]);
   expect(JSON.stringify(reading.entries)).not.toContain('QX7ZK2');
+  expect(leftOut(reading)).toEqual(['PNR']);
   expect(reasons(reading)).toEqual(['5: The flight was cancelled, so it was not flown.']);
 });
 
@@ -129,7 +139,7 @@ it("reads a spotter's own spreadsheet, and accounts for every row", () => {
     { airlineId: 'BAW', aircraftTypeCode: 'A319', airportIcao: 'EGKK' },
   ]);
   expect(reading.entries[0]?.observedAt).toBe('2023-07-03T12:00:00+02:00');
-  expect(reading.rows.map((row) => row.filledFromFleet)).toEqual([false, false, true]);
+  expect(reading.rows.map((row) => row.isFilled)).toEqual([false, false, true]);
   expect(reasons(reading)).toEqual([
     expect.stringMatching(/^8: A registration has only/),
     expect.stringMatching(/^9: "31\/02\/2023" is not a real date/),
@@ -139,9 +149,51 @@ it("reads a spotter's own spreadsheet, and accounts for every row", () => {
   ]);
 });
 
-it('says when a file is not a logbook, and reads it once the user names the columns', () => {
+it('finds columns by what they hold under unknown headings, and lets the user name the rest', () => {
   const text = lines('Samolot,Dzień,Lotnisko', 'SP-LRA,2024-05-14,WAW');
-  expect(readText(text).notALogbook).toMatch(/no registration or date column/);
-  const { entries } = readText(text, { columns: { registration: 0, date: 1, airport: 2 } });
+  const guessed = readText(text);
+  expect(guessed.layout?.guessed).toEqual(['date', 'registration']);
+  expect(guessed.entries).toMatchObject([{ registrationRaw: 'SP-LRA', notes: 'Lotnisko: WAW' }]);
+  const { entries, layout } = readText(text, { columns: { registration: 0, date: 1, airport: 2 } });
   expect(entries).toMatchObject([{ registrationRaw: 'SP-LRA', airportIcao: 'EPWA' }]);
+  expect(layout).toMatchObject({ guessed: [], otherColumns: [] });
+});
+
+it('gives the chosen date and place only to rows that have none', () => {
+  const choices = { date: '2024-05-14', airportIcao: 'EHAM' };
+  const { entries } = readText('Reg,Date,Place\nPH-BXA,,\nPH-BXB,2023-01-13,RTM', choices);
+  expect(entries).toMatchObject([
+    { airportIcao: 'EHAM', observedAt: '2024-05-14T12:00:00+02:00', dateOnly: true },
+    { airportIcao: 'EHRD', observedAt: '2023-01-13T12:00:00+01:00' },
+  ]);
+});
+
+it('takes the date and place of a table that has neither from its title and section rows', () => {
+  const { entries, titles } = readText(
+    lines(
+      'Heathrow 14 May 2024',
+      '| Reg | Type |',
+      '|---|---|',
+      '| G-EUOA | A319 |',
+      '| 15 May 2024 | |',
+      '| G-XLEA | A388 |',
+    ),
+  );
+  expect(entries.map((entry) => `${entry.airportIcao} ${entry.observedAt.slice(0, 10)}`)).toEqual([
+    'EGLL 2024-05-14',
+    'EGLL 2024-05-15',
+  ]);
+  expect(titles.map(({ line }) => line)).toEqual([1, 3, 5]);
+});
+
+it('marks a row whose other columns do not all fit in the notes', () => {
+  const { rows } = readText(`Reg,Date,Notes,Camera\nG-EUOA,2024-05-14,${'x'.repeat(490)},Nikon Z8`);
+  expect(rows[0]?.guesses).toEqual([{ field: 'notes', text: 'ikon Z8' }]);
+});
+
+it('moves text that is too long for its field to the notes', () => {
+  const flight = 'Delivery flight via Reykjavik';
+  const { entries } = readText(`Reg,Date,Flight\nG-EUOA,2024-05-14,${flight}`);
+  expect(entries).toMatchObject([{ notes: `Flight: ${flight}` }]);
+  expect(entries[0]).not.toHaveProperty('flightNumber');
 });

@@ -2,14 +2,14 @@ import { allRows, openCsv } from '@spotting/core/csv/csvTable';
 import { decodeCsv } from '@spotting/core/csv/decodeCsv';
 import { writeCsv } from '@spotting/core/csv/writeCsv';
 import { checkEntryFields, ENTRY_FIELD_NAMES, ENTRY_KINDS } from '@spotting/core/entry/fields';
-import { findNewRows } from '@spotting/core/transfer/newRows';
-import { COLUMN_NAMES } from '@spotting/core/transfer/logbookColumns';
+import { matchRows } from '@spotting/core/transfer/matchRows';
+import { COLUMN_NAMES } from '@spotting/core/transfer/table/headings';
 import { runToEnd } from '@spotting/core/transfer/readLogbook';
 import { writeLogbook, writeProblemRows } from '@spotting/core/transfer/writeLogbook';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { catalog } from '../catalog';
-import { now, readText } from './support/readText';
+import { loggedFrom, now, readText } from './support/readText';
 
 const oneOf = fc.constantFrom;
 const text = (maxLength: number) =>
@@ -58,6 +58,10 @@ it('imports its own export field for field', () => {
       const reading = readText(exported(entries));
       expect(reading.problems).toEqual([]);
       expect(reading.entries).toEqual(entries);
+      expect(runToEnd(matchRows(reading.rows, loggedFrom(reading.rows)))).toMatchObject({
+        newRows: [],
+        differences: [],
+      });
     }),
     { seed: 11, numRuns: 400 },
   );
@@ -79,12 +83,10 @@ it('adds exactly the missing rows after any part of a file was imported, repeats
     fc.property(fc.array(fc.tuple(row, fc.boolean())), (marked) => {
       const body = marked.map(([cells]) => `2024-05-14,${cells}\n`).join('');
       const { rows } = readText(`Date,Reg,Airport,Notes\n${body}`);
-      const logged = rows
-        .filter((_, at) => marked[at]![1])
-        .map(({ fields, registrationKey }) => ({ ...fields, registrationKey }));
+      const logged = loggedFrom(rows.filter((_, at) => marked[at]![1]));
       const summary = (list: typeof rows) =>
         list.map((r) => r.registrationKey + r.fields.airportIcao + r.fields.notes).sort();
-      expect(summary(runToEnd(findNewRows(rows, logged)))).toEqual(
+      expect(summary(runToEnd(matchRows(rows, logged)).newRows)).toEqual(
         summary(rows.filter((_, at) => !marked[at]![1])),
       );
     }),
@@ -120,8 +122,9 @@ it('turns each row of any cells into a valid entry or a listed problem', () => {
       const headings = names.map((name) =>
         name === 'operatorName' && !asOwnExport ? 'Other' : COLUMN_NAMES[name][0]!,
       );
-      const { entries, problems } = readText(writeCsv([headings, ...rows]));
-      expect(entries.length + problems.length).toBe(rows.length);
+      const { entries, ...reading } = readText(writeCsv([headings, ...rows]));
+      const accounted = [reading.rows, reading.problems, reading.titles].flat();
+      expect(new Set(accounted.map(({ row }) => row)).size).toBe(rows.length);
       for (const fields of entries) expect(checkEntryFields(fields, now)).toEqual({ fields });
       entryCount += entries.length;
     }),
@@ -132,9 +135,9 @@ it('turns each row of any cells into a valid entry or a listed problem', () => {
 
 it('finds a row already there although its entry has since been edited', () => {
   const { rows } = readText('Reg,Date,Airport\nG-ABCD,2024-05-14,LHR');
-  const edited = { ...rows[0]!.fields, registrationKey: 'GABCD', notes: 'Added later' };
-  expect(runToEnd(findNewRows(rows, [edited]))).toEqual([]);
-  expect(runToEnd(findNewRows(rows, [{ ...edited, kind: 'flown' }]))).toEqual(rows);
+  const edited = loggedFrom(rows, { notes: 'Added later' });
+  expect(runToEnd(matchRows(rows, edited))).toMatchObject({ newRows: [], differences: [] });
+  expect(runToEnd(matchRows(rows, loggedFrom(rows, { kind: 'flown' }))).newRows).toEqual(rows);
 });
 
 it('saves the unusable rows as a file that imports once they are filled in', () => {

@@ -2,18 +2,33 @@ export const transfer = {
   'import.title': 'Import a logbook',
   'import.intro.title': 'Bring your logbook with you',
   'import.intro.message':
-    'Choose a CSV file from myFlightradar24, OpenFlights, Flighty, this app or your own spreadsheet. You see a preview before anything is added.',
+    'Choose a CSV file from myFlightradar24, OpenFlights, Flighty, this app or your own spreadsheet, or a list in plain text. You see a preview before anything is added.',
   'import.choose': 'Choose a file',
   'import.chooseAnother': 'Choose another file',
-  'import.task.reading': 'Reading the file…',
-  'import.task.importing': 'Adding the entries…',
-  'import.task.undoing': 'Removing the entries…',
+  'import.reading': 'Reading…',
+  'import.importing': 'Adding the entries…',
+  'import.attaching': 'Adding the photos…',
+  'import.batch': 'Import of {{file}}',
+
+  'paste.title': 'Paste a list',
+  'paste.name': 'Pasted list',
+  'paste.list': 'List of aircraft',
+  'paste.example': 'G-EUOA, G-XLEA\nG-EUPD/G/J\nOY-KBO   A319   SAS\nZK355/FA Typhoon',
+  'paste.hint': 'A line that is only a date or a place holds for the lines below it.',
+  'paste.clipboard': 'Paste',
+  'paste.nothing': 'There is no text to paste. Copy the list first, or paste it into the box.',
+  'paste.preview': 'Preview',
+  'paste.edit': 'Edit the list',
+  'paste.another': 'Paste another list',
 
   'import.count.new': 'New',
   'import.count.there': 'Already there',
   'import.count.unusable': 'Not usable',
   'import.add': { one: 'Import {{count}} entry', other: 'Import {{count}} entries' },
-  'import.nothingNew': 'There is nothing new to import from this file.',
+  'import.update': { one: 'Update {{count}} entry', other: 'Update {{count}} entries' },
+  'import.addAndUpdate': 'Import {{added}} and update {{updated}}',
+  'import.addPhotos': { one: 'Import {{count}} photo', other: 'Import {{count}} photos' },
+  'import.nothingNew': 'There is nothing new to import.',
   'import.stopped': {
     one: 'The import stopped after {{count}} entry. Import again to add the rest, with no duplicates.',
     other:
@@ -24,26 +39,81 @@ export const transfer = {
   'import.freeFull': 'A free logbook holds {{limit}} entries, and yours is full.',
   'import.backupUnread':
     'Your backup has not been read yet. Rows that are already in it would be added twice, so let it sync first.',
-  'import.fromFleets': {
-    one: '{{count}} entry takes a missing airline or type from today’s fleet lists. Aircraft change airlines, so check it if it is old.',
-    other:
-      '{{count}} entries take a missing airline or type from today’s fleet lists. Aircraft change airlines, so check the old ones.',
+  'import.photos': {
+    one: 'It comes with {{count}} photo.',
+    other: 'It comes with {{count}} photos.',
   },
-  'import.wordsKept': {
-    one: '{{count}} entry has a place, type or other detail that is unlisted or unclear. Your own words are kept in its notes.',
+  'import.filled': {
+    one: '{{count}} entry takes a missing airline or type from your logbook or today’s lists. Aircraft change hands, so check it if it is old.',
     other:
-      '{{count}} entries have a place, type or other detail that is unlisted or unclear. Your own words are kept in their notes.',
+      '{{count}} entries take a missing airline or type from your logbook or today’s lists. Aircraft change hands, so check the old ones.',
   },
+  'import.guessed': {
+    one: '{{count}} entry has something to check. Your own words are kept in it.',
+    other: '{{count}} entries have something to check. Your own words are kept in them.',
+  },
+  'import.leftOut': { one: 'Column left out: {{names}}.', other: 'Columns left out: {{names}}.' },
+  'import.titles': {
+    one: '{{rows}} is a title or a heading.',
+    other: '{{rows}} are titles or headings.',
+  },
+  'import.rows': { one: 'Row {{numbers}}', other: 'Rows {{numbers}}' },
+  'import.lines': { one: 'Line {{numbers}}', other: 'Lines {{numbers}}' },
+  'import.rows.more': '{{shown}} and {{count}} more',
+  'import.more': 'Show more ({{count}})',
+  'import.missing': 'Where it is not stated',
+  'import.chooseDate': 'Choose a date',
+
+  'import.aircraft': 'Aircraft',
+  'import.mark.new': 'New',
+  'import.mark.seen': 'Seen',
+  'import.mark.notKnown': 'Not known',
+  'import.mark.guess': 'Check',
+  'import.marked.new': '{{count}} new',
+  'import.marked.seen': '{{count}} seen',
+  'import.marked.notKnown': '{{count}} not known',
+
+  'import.guesses': 'To check',
+  'import.guess.takenFor': 'Taken for {{name}}',
+  'import.guess.corrected': 'Set to {{name}}',
+  'import.guess.airport': 'Not a known airport',
+  'import.guess.airline': 'Not a known airline, so kept as the operator',
+  'import.guess.type': 'Not one known type',
+  'import.guess.registration': 'Imported as registration unknown',
+  'import.guess.date': 'Not a whole date, so check the day',
+  'import.guess.time': 'Not a time',
+  'import.guess.kind': 'Neither spotted nor flown',
+  'import.guess.notes': 'Left out, as the notes have no room for it',
+
+  'import.differs': {
+    one: '{{count}} row differs from its entry',
+    other: '{{count}} rows differ from their entries',
+  },
+  'import.differs.change': '{{label}}: {{from}} → {{to}}',
+  'import.differs.empty': 'empty',
+  'import.differs.keep': 'Keep my entry as it is',
+  'import.differs.add': 'Add it as a new entry',
 
   'import.dates.ask': 'Which date is {{text}}?',
   'import.dates.askHint': 'The file does not say. Your answer applies to all of its dates.',
   'import.dates.read': '{{text}} is read as',
-  'import.sample': 'First new entries',
   'import.columns': 'Columns',
   'import.columns.none': 'Not in the file',
   'import.columns.unnamed': 'Column {{number}}',
   'import.columns.search': 'Search columns',
   'import.columns.pick': 'Column for: {{field}}',
+  'import.columns.noRegistration': 'No heading names the registration. Choose its column.',
+  'import.columns.noDate':
+    'No heading names the date. Choose its column, or one date for every row.',
+  'import.columns.guessed': {
+    one: 'The heading {{names}} is not a known one, so its column was chosen by what it holds. Check it.',
+    other:
+      'The headings {{names}} are not known ones, so their columns were chosen by what they hold. Check them.',
+  },
+  'import.otherColumns': 'Other columns',
+  'import.otherColumns.notes': 'Kept in the notes. Tap to leave it out',
+  'import.otherColumns.leftOut': 'Left out. Tap to keep it in the notes',
+  'import.otherColumns.never': 'Left out, as it could open a booking',
   'import.field.registration': 'Registration',
   'import.field.date': 'Date',
   'import.field.time': 'Time',
@@ -53,6 +123,7 @@ export const transfer = {
   'import.field.airport': 'Airport',
   'import.field.origin': 'From',
   'import.field.destination': 'To',
+  'import.field.route': 'Route',
   'import.field.flightNumber': 'Flight number',
   'import.field.notes': 'Notes',
   'import.field.constructionNumber': 'Construction number',
@@ -60,21 +131,18 @@ export const transfer = {
   'import.field.placeName': 'Place name',
 
   'import.problems': 'Rows that are not usable',
-  'import.problems.line': 'Line {{line}}',
-  'import.problems.more':
-    'And {{count}} more. The saved file lists them all, each with its reason.',
+  'import.problemLines': 'Lines that are not usable',
   'import.problems.save': 'Save these rows to fix',
 
   'import.done': { one: '{{count}} entry imported', other: '{{count}} entries imported' },
   'import.done.from': 'From {{file}}.',
-  'import.done.leftOut': 'From {{file}}. Another {{count}} did not fit in a free logbook.',
+  'import.done.updated': { one: '{{count}} entry updated', other: '{{count}} entries updated' },
+  'import.done.leftOut': 'Another {{count}} did not fit in a free logbook.',
   'import.done.open': 'Open the logbook',
   'import.undo': 'Undo the import',
   'import.undo.title': 'Undo the import?',
-  'import.undo.message': {
-    one: 'Its {{count}} entry moves to Recently deleted, with any changes made since.',
-    other: 'Its {{count}} entries move to Recently deleted, with any changes made since.',
-  },
+  'import.undo.message':
+    '{{label}}: its entries move to Recently deleted, and any that it updated go back to what they were.',
 
   'export.title': 'Export the logbook',
   'export.intro': { one: '{{count}} entry to export', other: '{{count}} entries to export' },

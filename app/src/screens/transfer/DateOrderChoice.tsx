@@ -6,7 +6,7 @@ import AppText from '../../components/basics/AppText';
 import Card from '../../components/layout/Card';
 import FilterChip from '../../components/controls/FilterChip';
 import { t } from '../../i18n/t';
-import { correctReading } from '../../store/importStore';
+import { correctReading } from '../../store/import/importStore';
 import { space } from '../../theme/tokens';
 import { formatDate } from '../../utils/formatDate';
 

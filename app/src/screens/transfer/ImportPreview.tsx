@@ -1,47 +1,60 @@
-import { useMemo } from 'react';
+import type { Layout } from '@spotting/core/transfer/table/layout';
 import Notice from '../../components/status/Notice';
+import TaskProgress from '../../components/status/TaskProgress';
 import { t } from '../../i18n/t';
-import type { Preview } from '../../store/importStore';
+import type { Preview } from '../../store/import/importStore';
+import AircraftRows from './AircraftRows';
 import ColumnList from './ColumnList';
 import DateOrderChoice from './DateOrderChoice';
+import DifferingRows from './DifferingRows';
+import GuessRows from './GuessRows';
 import ImportAction from './ImportAction';
+import MissingFacts from './MissingFacts';
 import ProblemRows from './ProblemRows';
 import RowCounts from './RowCounts';
-import SampleRows from './SampleRows';
-import TaskProgress from './TaskProgress';
+import { columnName } from './rowNames';
+
+/** Why the columns need a look before anything else, if they do. */
+function columnDoubt(layout: Layout, { reading, choices }: Preview): string | undefined {
+  const { columns, guessed } = layout;
+  if (columns.registration.length === 0 && reading.rows.length === 0)
+    return t('import.columns.noRegistration');
+  if (columns.date.length === 0 && reading.lacks.date && !choices.date)
+    return t('import.columns.noDate');
+  const names = guessed
+    .flatMap((field) => columns[field])
+    .map((column) => columnName(column, layout));
+  return names.length > 0
+    ? t('import.columns.guessed', { count: names.length, names: names.join(', ') })
+    : undefined;
+}
 
 export default function ImportPreview({ preview, isBusy }: { preview: Preview; isBusy: boolean }) {
-  const { reading, newRows } = preview;
-  const { dates, notALogbook } = reading;
-  const [fromFleets, wordsKept] = useMemo(
-    () => [
-      newRows.filter((row) => row.filledFromFleet).length,
-      newRows.filter((row) => row.wordsKept).length,
-    ],
-    [newRows],
-  );
+  const { reading, choices } = preview;
+  const { dates, layout } = reading;
+  const doubt = layout && columnDoubt(layout, preview);
+  const columns = layout && <ColumnList layout={layout} choices={choices} />;
+  // Until the order of day and month is settled, the counts would mean nothing.
+  const isSettled = !dates || dates.order !== undefined;
 
-  // Until these are settled, the counts would mean nothing.
-  if (notALogbook || (dates && !dates.order)) {
-    return (
-      <>
-        {notALogbook && <Notice tone="error" message={notALogbook} />}
-        {dates && <DateOrderChoice {...dates} />}
-        <TaskProgress />
-        <ColumnList preview={preview} />
-      </>
-    );
-  }
   return (
     <>
-      <RowCounts preview={preview} />
-      {fromFleets > 0 && <Notice message={t('import.fromFleets', { count: fromFleets })} />}
-      {wordsKept > 0 && <Notice message={t('import.wordsKept', { count: wordsKept })} />}
+      {doubt && <Notice tone="accent" message={doubt} />}
+      {doubt && columns}
+      {isSettled && <RowCounts preview={preview} />}
       {dates && <DateOrderChoice {...dates} />}
-      {isBusy ? <TaskProgress /> : <ImportAction preview={preview} />}
-      <SampleRows rows={newRows} />
-      <ProblemRows headings={reading.headings} problems={reading.problems} />
-      <ColumnList preview={preview} />
+      <MissingFacts preview={preview} />
+      <TaskProgress />
+      {isSettled && (
+        <>
+          {!isBusy && <ImportAction preview={preview} />}
+          <DifferingRows preview={preview} />
+          <GuessRows preview={preview} />
+          <ProblemRows file={reading} />
+          <AircraftRows preview={preview} />
+        </>
+      )}
+      {!doubt && columns}
     </>
   );
 }

@@ -1,43 +1,35 @@
-import { useEffect } from 'react';
+import { StackActions } from '@react-navigation/native';
 import Button from '../../components/controls/Button';
-import Notice from '../../components/status/Notice';
 import Screen from '../../components/layout/Screen';
 import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
-import { chooseFile, closePreview, useImport } from '../../store/importStore';
-import ImportPreview from './ImportPreview';
-import ImportResult from './ImportResult';
-import TaskProgress from './TaskProgress';
+import type { ScreenProps } from '../../navigation/routes';
+import { chooseFile } from '../../store/import/importStore';
+import ImportSteps from './ImportSteps';
+import UndoImport from './UndoImport';
 
 const CHOOSE = { icon: 'folder-open', onPress: () => void chooseFile() } as const;
 
-export default function ImportScreen() {
-  const preview = useImport((state) => state.preview);
-  const finished = useImport((state) => state.finished);
-  const error = useImport((state) => state.error);
-  const isBusy = useImport((state) => state.task !== undefined);
-  useEffect(() => closePreview, []);
-
+export default function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   return (
     <Screen title={t('import.title')}>
-      {error && <Notice tone="error" message={error} />}
-      {preview ? (
-        <ImportPreview preview={preview} isBusy={isBusy} />
-      ) : isBusy ? (
-        <TaskProgress />
-      ) : finished ? (
-        <ImportResult finished={finished} />
-      ) : (
+      <ImportSteps
+        again={<Button {...CHOOSE} variant="secondary" label={t('import.chooseAnother')} />}
+      >
         <StateCard
           icon="file-import"
           title={t('import.intro.title')}
           message={t('import.intro.message')}
           action={{ ...CHOOSE, label: t('import.choose') }}
         />
-      )}
-      {(preview ?? finished) && !isBusy && (
-        <Button {...CHOOSE} variant="secondary" label={t('import.chooseAnother')} />
-      )}
+        <Button
+          variant="secondary"
+          icon="paste"
+          label={t('paste.title')}
+          onPress={() => navigation.dispatch(StackActions.replace('PasteList'))}
+        />
+        <UndoImport />
+      </ImportSteps>
     </Screen>
   );
 }

@@ -1,42 +1,46 @@
 import type { LogbookReading } from '@spotting/core/transfer/readLogbook';
 import { writeProblemRows } from '@spotting/core/transfer/writeLogbook';
-import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
-import SettingsGroup from '../../components/layout/SettingsGroup';
 import SettingsRow from '../../components/layout/SettingsRow';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { t } from '../../i18n/t';
 import { shareCsv } from '../../services/transfer/csvFiles';
+import PagedGroup from './PagedGroup';
+import { dotted, excerpt, rowNames } from './rowNames';
 
-const SHOWN = 20;
+const FIRST = 20;
 
-export default function ProblemRows(file: Pick<LogbookReading, 'headings' | 'problems'>) {
+export default function ProblemRows({
+  file,
+}: {
+  file: Pick<LogbookReading, 'layout' | 'problems'>;
+}) {
   const saving = useBusyAction(async () => shareCsv('rows-to-fix.csv', writeProblemRows(file)));
-  const { problems } = file;
-  if (problems.length === 0) return null;
+  const { layout, problems } = file;
   return (
     <>
-      <SettingsGroup title={t('import.problems')}>
-        {problems.slice(0, SHOWN).map(({ line, reason }) => (
+      <PagedGroup
+        title={t(layout ? 'import.problems' : 'import.problemLines')}
+        items={problems}
+        first={FIRST}
+      >
+        {({ row, reason, registration, cells }) => (
           <SettingsRow
-            key={line}
+            key={row}
             icon="exclamation-circle"
-            label={t('import.problems.line', { line })}
+            label={dotted(rowNames([row], file), excerpt((layout ? registration : cells[0]) ?? ''))}
             detail={reason}
           />
-        ))}
-      </SettingsGroup>
-      {problems.length > SHOWN && (
-        <AppText variant="small" color="muted">
-          {t('import.problems.more', { count: problems.length - SHOWN })}
-        </AppText>
+        )}
+      </PagedGroup>
+      {layout && problems.length > 0 && (
+        <Button
+          variant="secondary"
+          icon="share-square"
+          label={t('import.problems.save')}
+          {...saving}
+        />
       )}
-      <Button
-        variant="secondary"
-        icon="share-square"
-        label={t('import.problems.save')}
-        {...saving}
-      />
     </>
   );
 }

@@ -2,11 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Card from '../../components/layout/Card';
 import { t } from '../../i18n/t';
-import type { Preview } from '../../store/importStore';
+import type { Preview } from '../../store/import/importStore';
 import { space } from '../../theme/tokens';
 import { formatCount } from '../../utils/formatNumber';
+import ReadingNotes from './ReadingNotes';
 
-export default function RowCounts({ preview: { file, reading, newRows } }: { preview: Preview }) {
+export default function RowCounts({ preview }: { preview: Preview }) {
+  const { file, reading } = preview;
+  const { newRows } = preview.match;
   const counts = [
     ['new', newRows.length, 'success'],
     ['there', reading.rows.length - newRows.length, 'text'],
@@ -29,6 +32,7 @@ export default function RowCounts({ preview: { file, reading, newRows } }: { pre
           </View>
         ))}
       </View>
+      <ReadingNotes preview={preview} />
     </Card>
   );
 }

@@ -6,6 +6,13 @@ import { readPickedFile } from './csvFiles';
 export interface CsvFile {
   name: string;
   text: string;
+  /** How many photos came with it. */
+  photoCount?: number;
+  /** Attaches them once the rows are in the logbook, and says what went wrong, if anything did. */
+  afterImport?: (
+    rows: { entryId: string; photoNames: string[] }[],
+    report: (share: number) => void,
+  ) => Promise<string | undefined>;
 }
 
 /** Undefined when the user cancels. Throws a `CsvError` for a file that is too big or not text. */

@@ -37,8 +37,8 @@ describe('a table as people save it', () => {
     const table = openCsv(lines.join(newline).replaceAll('~', separator), NAMES);
     expect(table.columns).toEqual({ reg: 0, date: 1, note: 2 });
     expect(allRows(table)).toEqual([
-      { line: 4, cells: ['A', '1', 'x, y; z'] },
-      { line: 6, cells: ['B', '2', 'ok'] },
+      { line: 4, row: 4, cells: ['A', '1', 'x, y; z'] },
+      { line: 6, row: 6, cells: ['B', '2', 'ok'] },
     ]);
   });
 

@@ -1,17 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { renderScreen } from '../../../../test/render';
 import { followSession } from '../../../store/activeLogbook';
-import { useImport } from '../../../store/importStore';
+import { useImport } from '../../../store/import/importStore';
 import { deleteEntries, useLogbook } from '../../../store/logbookStore';
 import ExportScreen from '../ExportScreen';
 import ImportScreen from '../ImportScreen';
+import PasteListScreen from '../PasteListScreen';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const ROWS = Array.from({ length: 12 }, (_, at) => `N${at + 1}AB,2024-05-14,Köln Bonn\n`).join('');
@@ -94,4 +97,26 @@ it('refuses a huge file without reading it, and does nothing on Cancel', async (
   await press('Choose a file');
   await act(async () => {});
   expect(screen.getByText('Bring your logbook with you')).toBeOnTheScreen();
+});
+
+it('takes a list from the clipboard, and keeps it until it is imported', async () => {
+  const { unmount } = renderScreen('PasteList', PasteListScreen);
+  jest.mocked(getStringAsync).mockRejectedValueOnce(new Error('Denied'));
+  await press('Paste');
+  await screen.findByText(/There is no text to paste/);
+  jest.mocked(getStringAsync).mockResolvedValueOnce('14 May 2024\nHeathrow\nG-EUPD/G');
+  await press('Paste');
+  await screen.findByDisplayValue(/G-EUPD/);
+  unmount();
+
+  renderScreen('PasteList', PasteListScreen);
+  await press('Preview');
+  await press('Import 2 entries');
+  await press('Paste another list');
+  expect(
+    entries()
+      .map((entry) => entry.registrationKey)
+      .sort(),
+  ).toEqual(['GEUPD', 'GEUPG']);
+  expect(screen.getByLabelText('List of aircraft')).toHaveDisplayValue('');
 });

@@ -1,0 +1,71 @@
+import type { EntryFields } from '@spotting/core/entry/fields';
+import { UNLISTED } from '@spotting/core/reference/records';
+import { markAircraft, type AircraftMark } from '@spotting/core/transfer/previewRows';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import SettingsRow from '../../components/layout/SettingsRow';
+import StatusTag from '../../components/status/StatusTag';
+import { t } from '../../i18n/t';
+import type { Preview } from '../../store/import/importStore';
+import { useLogbook } from '../../store/logbookStore';
+import { space } from '../../theme/tokens';
+import { formatObserved } from '../../utils/formatDate';
+import { aircraftTypeLabel, airportShortLabel, operatorLabel } from '../../utils/referenceNames';
+import PagedGroup from './PagedGroup';
+import { dotted } from './rowNames';
+
+const TONES = { new: 'success', seen: 'neutral', notKnown: 'accent' } as const;
+const MARKS = Object.keys(TONES) as AircraftMark[];
+// A list is a day or two, and is checked line by line. A table is years.
+const FIRST_OF_LIST = 60;
+const FIRST_OF_TABLE = 5;
+
+function placeOf({ airportIcao, originIcao, destIcao, placeName }: EntryFields): string {
+  if (airportIcao === UNLISTED && placeName) return placeName;
+  const stops = [originIcao ?? airportIcao, ...(destIcao ? [destIcao] : [])];
+  return stops.map(airportShortLabel).join(' → ');
+}
+
+/** The entries that would be added, each marked new, seen or not known. */
+export default function AircraftRows({ preview: { reading, match } }: { preview: Preview }) {
+  const index = useLogbook(({ open }) => open?.index);
+  const marks = useMemo(
+    () => markAircraft(match.newRows, (aircraft) => Boolean(index?.sightingsOf(aircraft).length)),
+    [match.newRows, index],
+  );
+  const counts = MARKS.map((mark) => {
+    const count = marks.filter((one) => one === mark).length;
+    return count > 0 && t(`import.marked.${mark}`, { count });
+  });
+
+  return (
+    <PagedGroup
+      title={dotted(t('import.aircraft'), ...counts)}
+      items={match.newRows}
+      first={reading.layout ? FIRST_OF_TABLE : FIRST_OF_LIST}
+    >
+      {({ fields, guesses }, at) => {
+        const mark = marks[at] ?? 'notKnown';
+        const type = fields.aircraftTypeCode;
+        return (
+          <SettingsRow
+            key={at}
+            icon={fields.kind === 'flown' ? 'plane' : 'binoculars'}
+            label={dotted(fields.registrationRaw, type !== UNLISTED && aircraftTypeLabel(type))}
+            detail={dotted(operatorLabel(fields), placeOf(fields), formatObserved(fields))}
+            trailing={
+              <View style={styles.tags}>
+                <StatusTag tone={TONES[mark]} label={t(`import.mark.${mark}`)} />
+                {guesses.length > 0 && (
+                  <StatusTag tone="accent" icon="question" label={t('import.mark.guess')} />
+                )}
+              </View>
+            }
+          />
+        );
+      }}
+    </PagedGroup>
+  );
+}
+
+const styles = StyleSheet.create({ tags: { alignItems: 'flex-end', gap: space.xs } });

@@ -1,0 +1,56 @@
+import { registrationKey } from '../../entry/registration';
+import { createAirlineResolver, meansNoAirline } from '../../reference/resolve/airlineResolver';
+import { createAirportResolver } from '../../reference/resolve/airportResolver';
+import { createTypeResolver } from '../../reference/resolve/typeResolver';
+import { memoize } from '../../text/memoize';
+import type { ImportSources } from '../source';
+
+const EXACT = { match: 'exact', limit: 1 } as const;
+const SHORT_CODE = /^\S{1,3}$/;
+
+/** With no heading over them, only the tables say whether words are a type, an airline or a place. */
+export function createListNames({ catalog, aircraft, sightings }: ImportSources) {
+  const airlineNamed = createAirlineResolver(catalog);
+  const typesNamed = memoize(createTypeResolver(catalog));
+  const isBigAirline = memoize(
+    (text) => catalog.searchAirlines(text, { ...EXACT, wellKnown: true }).length > 0,
+  );
+  const isExactType = memoize((text) => catalog.searchAircraftTypes(text, EXACT).length > 0);
+  const isMaker = memoize((text) =>
+    catalog
+      .searchAircraftTypes(text, { match: 'words', limit: 3 })
+      .some(({ manufacturer }) => manufacturer.toLowerCase() === text.toLowerCase()),
+  );
+  const isOperator = memoize((text) => {
+    const airline = airlineNamed(text);
+    const isNamed = airline
+      ? airline.code && !airline.isGuess
+      : catalog.searchNamedOperators(text, EXACT)[0];
+    return meansNoAirline(text) || (Boolean(isNamed) && !isMaker(text) && !isExactType(text));
+  });
+
+  return {
+    isExactType,
+    isType: (text: string) => /\w\w/.test(text) && typesNamed(text).codes.length > 0,
+    /** Among other words, as in "172 SP", two or three letters are only a big airline's code. */
+    isAirline: (text: string, standsAlone: boolean) =>
+      SHORT_CODE.test(text) && !(standsAlone && /^[A-Z]{3}$/.test(text))
+        ? (standsAlone ? /[a-z]/i : /^\d?[A-Z]+\d?$/).test(text) && isBigAirline(text)
+        : isOperator(text),
+    isFlightNumber(text: string, standsAlone: boolean) {
+      const airline = isExactType(text) ? undefined : catalog.airlineOfFlightNumber(text);
+      return airline !== undefined && (standsAlone || isBigAirline(airline.id));
+    },
+    airport: memoize(createAirportResolver(catalog)),
+    isBigAirport: memoize(
+      (text) =>
+        catalog.searchAirports(text, { match: 'words', wellKnown: true, limit: 1 }).length > 0,
+    ),
+    isKnownAircraft(registration: string) {
+      const key = registrationKey(registration);
+      return aircraft.find(key).length > 0 || Boolean(sightings?.(key)?.length);
+    },
+  };
+}
+
+export type ListNames = ReturnType<typeof createListNames>;

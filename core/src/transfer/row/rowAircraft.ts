@@ -1,0 +1,121 @@
+import { airlineCodeOfFlight } from '../../reference/flightNumber';
+import { UNLISTED } from '../../reference/records';
+import { meansNoAirline } from '../../reference/resolve/airlineResolver';
+import { codeOnDate, MOVED_AIRLINE_CODES } from '../../reference/resolve/movedCodes';
+import { nameAndCodes } from '../../reference/resolve/resolved';
+import { mayMean } from '../../reference/typeFamily';
+import { memoize } from '../../text/memoize';
+import type { ImportSources } from '../source';
+import { markGuess, type Draft } from './draft';
+import { knownAircraft, type KnownAircraft } from './knownAircraft';
+import type { Names } from './names';
+
+const BARE_FLIGHT_NUMBER = /^(\d{1,4})(?:\.0+)?$/;
+// B737 and A320 are designators of one variant each, and also what people call the whole family.
+const FAMILY_NAME = /^\D*\d{2,3}(?: \(\w+\))?$/;
+
+/** A function that sets a draft's operator, flight number and type. */
+export function createAircraftReader(sources: ImportSources, names: Names) {
+  const { catalog } = sources;
+  const isNamedOperator = memoize(
+    (text) => catalog.searchNamedOperators(text, { match: 'exact' }).length > 0,
+  );
+  const isFamilyName = memoize((text) => FAMILY_NAME.test(text));
+
+  /** Returns the IATA code that the airline was named by, if it was. */
+  function readOperator(draft: Draft): string | undefined {
+    const { words, fields, date } = draft;
+    const { airline: text, operatorName, isExact } = words;
+    if (operatorName) fields.operatorName = operatorName;
+    if (!text) return undefined;
+    const airline = names.airline(text, isExact);
+    const code = airline && codeOnDate(airline, date, MOVED_AIRLINE_CODES);
+    if (code) {
+      fields.airlineId = code;
+      if (airline.isGuess) markGuess(draft, 'Airline', { field: 'airline', text, code });
+      return airline.iata;
+    }
+    if (airline?.isGuess) {
+      if (airline.operatorName) fields.operatorName = airline.operatorName;
+      if (airline.operatorName !== text) draft.keptWords.push(`Airline: ${text}`);
+      draft.guesses.push({ field: 'airline', text });
+      return undefined;
+    }
+    const { name, codes } = nameAndCodes(text);
+    fields.operatorName = (codes.length > 1 && name) || text;
+    if (!meansNoAirline(text) && !isNamedOperator(text))
+      draft.guesses.push({ field: 'airline', text });
+    return undefined;
+  }
+
+  /** Of the ways in which a row names its type, the first that means one type for sure. */
+  function typeNamed({ words: { type, otherTypes, isExact } }: Draft) {
+    if (!type) return undefined;
+    let best = { text: type, named: names.type(type, isExact) };
+    for (const text of otherTypes ?? []) {
+      const { codes, isGuess } = best.named;
+      if (codes.length === 1 && !isGuess) break;
+      const named = names.type(text, isExact);
+      if (
+        codes.length === 0 ? named.codes.length > 0 : named.codes.length === 1 && !named.isGuess
+      ) {
+        best = { text, named };
+      }
+    }
+    return best;
+  }
+
+  /** Sets the type, and returns what else is known of that very aircraft. */
+  function readType(draft: Draft): KnownAircraft | undefined {
+    const { fields, words } = draft;
+    const { text = '', named } = typeNamed(draft) ?? {};
+    const sole = named?.codes.length === 1 ? named.codes[0] : undefined;
+    const isComplete = words.airline || words.operatorName;
+    const isFamily = isFamilyName(text);
+    const isSettled = sole && (words.isExact || (isComplete && !isFamily));
+    // A known aircraft of another type is another holder of the registration.
+    const same = isSettled
+      ? undefined
+      : knownAircraft(draft, sources).find(
+          ({ aircraftTypeCode: known }) =>
+            named?.codes.some((code) => (isFamily ? mayMean(code, known) : code === known)) ?? true,
+        );
+
+    const code = same?.aircraftTypeCode ?? sole;
+    fields.aircraftTypeCode = code ?? UNLISTED;
+    draft.isFilled = code !== sole;
+    if (named && (named.isGuess || !code)) markGuess(draft, 'Type', { field: 'type', text, code });
+    return same;
+  }
+
+  function readFlight({ words, fields, key, date }: Draft, iata: string | undefined): void {
+    const { flightNumber, isExact } = words;
+    if (!flightNumber) return;
+    fields.flightNumber = flightNumber;
+    if (isExact) return;
+    if (fields.airlineId) {
+      const digits = BARE_FLIGHT_NUMBER.exec(flightNumber)?.[1];
+      const prefix =
+        digits && (iata ?? catalog.airline(fields.airlineId)?.iata ?? fields.airlineId);
+      if (prefix) fields.flightNumber = prefix + digits;
+    } else if (!words.airline && !words.operatorName) {
+      const aircraft = { registrationKey: key, aircraftTypeCode: fields.aircraftTypeCode };
+      const named = airlineCodeOfFlight(catalog, flightNumber, aircraft);
+      const airline = named ? names.airline(named, false) : undefined;
+      const code = airline && codeOnDate(airline, date, MOVED_AIRLINE_CODES);
+      if (code) fields.airlineId = code;
+    }
+  }
+
+  return (draft: Draft): void => {
+    const { fields, words } = draft;
+    const iata = readOperator(draft);
+    const same = readType(draft);
+    readFlight(draft, iata);
+    if (!same || fields.airlineId || words.airline || words.operatorName) return;
+    if (same.airlineId) fields.airlineId = same.airlineId;
+    else if (same.operatorName) fields.operatorName = same.operatorName;
+    else return;
+    draft.isFilled = true;
+  };
+}
