@@ -38,6 +38,7 @@ const ROUTES: RouteName[] = [
   'SignIn',
   'EmailSignIn',
   'ChooseName',
+  'ConfirmEmail',
   'PasswordReset',
   'EntryEditor',
   'EntryDetail',

@@ -65,7 +65,11 @@ export class World {
   async signIn(phone: SimulatedPhone, userId: string) {
     const token = await this.tokenFor(userId);
     phone.session = { userId, token, isPro: !this.lapsed.has(userId) };
-    for (const entry of this.model.values()) if (entry.owner === phone.name) entry.owner = userId;
+    for (const entry of this.model.values()) {
+      // What was deleted signed out stays behind.
+      if (entry.owner === phone.name && !entry.latestSaves[0].version.deletedAt)
+        entry.owner = userId;
+    }
   }
 
   async apiOf(userId: string) {

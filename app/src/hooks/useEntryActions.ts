@@ -10,10 +10,10 @@ import {
   deleteEntries,
   eraseEntries,
   FreeLimitError,
+  getCountedEntries,
   getEntry,
   restoreEntry,
   resolveConflict,
-  useLogbook,
 } from '../store/logbookStore';
 import { getIsPro } from '../store/sessionStore';
 import { retrySync } from '../store/syncStore';
@@ -59,7 +59,7 @@ export function useEntryActions() {
   /** Asks first, and resolves to whether the entry was deleted. */
   async function remove(entry: Entry): Promise<boolean> {
     // After Pro has lapsed, deleting one entry may not make room to bring it back.
-    const hasRoom = roomForEntries(useLogbook.getState().entries.length - 1, getIsPro()) > 0;
+    const hasRoom = roomForEntries(getCountedEntries() - 1, getIsPro()) > 0;
     const hint = hasRoom ? 'detail.deleteHint' : 'detail.deleteHintOverLimit';
     const confirmed = await confirm({
       title: t('detail.deleteTitle', named(entry)),

@@ -1,3 +1,4 @@
+import { account } from './en/account';
 import { auth } from './en/auth';
 import { badges } from './en/badges';
 import { batch } from './en/batch';
@@ -22,6 +23,7 @@ import { transfer } from './en/transfer';
 
 /** One file per feature, each with its own key prefix and declared `as const`. */
 export const STRINGS = {
+  ...account,
   ...auth,
   ...badges,
   ...batch,

@@ -5,6 +5,9 @@ import LocationsScreen from '../screens/locations/LocationsScreen';
 import ConflictsScreen from '../screens/review/ConflictsScreen';
 import EntryDetailScreen from '../screens/entry/EntryDetailScreen';
 import RecentlyDeletedScreen from '../screens/review/RecentlyDeletedScreen';
+import LeftLogbooksScreen from '../screens/account/LeftLogbooksScreen';
+import ChangeEmailScreen from '../screens/auth/ChangeEmailScreen';
+import ConfirmEmailScreen from '../screens/auth/ConfirmEmailScreen';
 import ChooseNameScreen from '../screens/auth/ChooseNameScreen';
 import EmailSignInScreen from '../screens/auth/EmailSignInScreen';
 import PasswordResetScreen from '../screens/auth/PasswordResetScreen';
@@ -56,6 +59,9 @@ export default function RootStack() {
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="EmailSignIn" component={EmailSignInScreen} />
       <Stack.Screen name="ChooseName" component={ChooseNameScreen} />
+      <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+      <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+      <Stack.Screen name="LeftLogbooks" component={LeftLogbooksScreen} />
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
     </Stack.Navigator>
   );

@@ -15,7 +15,10 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SignIn: undefined;
   EmailSignIn: { newAccount: boolean };
-  ChooseName: Pick<SocialSignIn, 'method' | 'idToken'>;
+  ChooseName: SocialSignIn;
+  ConfirmEmail: undefined;
+  ChangeEmail: undefined;
+  LeftLogbooks: undefined;
   PasswordReset: { email?: string } | undefined;
   EntryEditor: { entryId?: string; prefill?: Partial<EntryFields> } | undefined;
   EntryDetail: { entryId: string };

@@ -1,12 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { isApiFailure } from '../api/apiError';
 import { connection } from '../api/connection';
-import { releaseDrafts } from '../services/editor/draftShelf';
+import { reportFailure } from '../services/diagnostics/reportFailure';
+import { DraftShelf, releaseDrafts } from '../services/editor/draftShelf';
+import { moveTracking } from '../services/fleets/storedTracking';
 import { openLogbook, type LogbookHost } from '../services/logbook/openLogbook';
 import { releaseLogbook } from '../services/logbook/releaseLogbook';
 import { photoFiles } from '../services/photos/photoFiles';
+import { countLeftByFreeAccount, forgetAccount } from '../services/session/leftLogbooks';
 import { deviceStorage } from '../services/storage/deviceStorage';
 import { oneAtATime } from '../utils/oneAtATime';
+import { adoptHomeAirport, releaseHomeAirport } from './homeAirportStore';
 import { useLogbook } from './logbookStore';
 import { photosMustWait } from './networkStore';
 import { getIsPro, onTokenRefused, signOut, useSession } from './sessionStore';
@@ -59,9 +63,27 @@ export function reportLoadFailure(error: unknown): void {
   useLogbook.setState({ phase: 'failed', error: message, entries: [] });
 }
 
+/** At once, or they would wait for whoever signs in next. Tracked fleets go with their sync task. */
+async function adoptBelongings(userId: string): Promise<void> {
+  await DraftShelf.open(userId);
+  await adoptHomeAirport();
+}
+
+/** Neither is a reason to keep the logbook shut. */
+async function prepareFor(userId: string | undefined): Promise<void> {
+  useLogbook.setState({ leftBehind: 0 });
+  try {
+    if (userId) await adoptBelongings(userId);
+    else useLogbook.setState({ leftBehind: await countLeftByFreeAccount() });
+  } catch (error) {
+    reportFailure('switch accounts', error);
+  }
+}
+
 async function openForSession(): Promise<void> {
   const open = await openLogbook(host, useSession.getState().user?.id).catch(reportLoadFailure);
   if (!open) return;
+  await prepareFor(open.userId);
   const publish = () => {
     useLogbook.setState({ phase: 'ready', error: undefined, open, entries: open.index.entries });
     refreshSyncStatus();
@@ -78,12 +100,28 @@ async function openForSession(): Promise<void> {
 /** Resolves once the logbook of whoever is signed in is open, or has failed to open. */
 export const followSession = (): Promise<void> => switchLogbook();
 
+interface Choice {
+  keepEntries: boolean;
+}
+
+/** What is kept goes to the signed-out logbook, and so on into an account that is signed in. */
+async function release(userId: string, choice: Choice): Promise<void> {
+  await releaseDrafts(photoFiles, userId, choice);
+  await releaseLogbook(host, userId, choice);
+  if (choice.keepEntries) await moveTracking(userId, undefined);
+  await forgetAccount(userId, choice);
+}
+
 /** For the status `accountGone`: signs out, keeping the entries as the signed-out logbook or not. */
-export function leaveGoneAccount(choice: { keepEntries: boolean }): Promise<void> {
+export function leaveGoneAccount(choice: Choice): Promise<void> {
   const userId = useSession.getState().user?.id;
   return switchLogbook(async () => {
-    if (userId) await releaseDrafts(photoFiles, userId, choice);
-    if (userId) await releaseLogbook(host, userId, choice);
+    if (userId) await release(userId, choice);
+    await releaseHomeAirport(choice.keepEntries);
     await signOut();
   });
 }
+
+/** Moves the logbook that another account left on this phone into the open one, or erases it. */
+export const releaseLeftLogbook = (userId: string, choice: Choice): Promise<void> =>
+  switchLogbook(() => release(userId, choice));

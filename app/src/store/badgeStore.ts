@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { badgesApi } from '../api/badges';
 import { BadgeCase, NO_BADGES, storedBadges, type Badges } from '../services/badges/badgeCase';
 import { RunningTotals } from '../services/badges/runningTotals';
+import { reportAs } from '../services/diagnostics/reportFailure';
 import type { EntryChange } from '../services/logbook/logbook';
 import type { OpenLogbook } from '../services/logbook/openLogbook';
 import { celebrateBadges } from './celebrateBadges';
@@ -43,7 +44,7 @@ function keepBadges(open: OpenLogbook, userId: string) {
     if (badgeCase.hasNews && entriesAreSent()) await badgeCase.sync(entriesAreSent);
   }
 
-  open.logbook.subscribe((changes) => void follow(changes).catch(console.warn));
+  open.logbook.subscribe((changes) => void follow(changes).catch(reportAs('award badges')));
 
   return async function catchUp(): Promise<void> {
     if (!isActive()) return badgeCase.load();
@@ -67,7 +68,7 @@ export function watchBadges(): void {
   });
   useSession.subscribe(({ user }, previous) => {
     if (previous.status === 'accountGone' && previous.user && previous.user.id !== user?.id) {
-      storedBadges(previous.user.id).erase().catch(console.warn);
+      storedBadges(previous.user.id).erase().catch(reportAs('erase badges'));
     }
   });
 }

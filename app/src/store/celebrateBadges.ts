@@ -1,6 +1,7 @@
 import type { BadgeDef } from '@spotting/core/wire/badges';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { t } from '../i18n/t';
+import { reportAs } from '../services/diagnostics/reportFailure';
 import { showToast, useToastStore } from './toastStore';
 
 /** Lets the save's own haptic and toast come first. */
@@ -12,7 +13,7 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 function announce(): void {
   const news = t('badges.won', { count: waiting.length, title: waiting[0]?.title ?? '' });
   waiting = [];
-  notificationAsync(NotificationFeedbackType.Success).catch(console.warn);
+  notificationAsync(NotificationFeedbackType.Success).catch(reportAs('vibrate'));
   // Joins the toast on show, so that its Undo is not taken away.
   const { toast } = useToastStore.getState();
   showToast(toast ? { ...toast, message: `${toast.message}\n${news}` } : { message: news });

@@ -1,13 +1,11 @@
-import { changePreferences, usePreferences } from './preferencesStore';
+import { changePreferences, loadPreferences, usePreferences } from './preferencesStore';
 import { changeProfile, useSession } from './sessionStore';
 import { runSyncTask } from './syncTasks';
 
 /** The choice made on this phone, if it counts for whoever is signed in. */
 function unsentChoice() {
   const { unsentHome } = usePreferences.getState();
-  const { user } = useSession.getState();
-  const isAdoptable = unsentHome?.userId === undefined && !user?.homeAirportIcao;
-  return isAdoptable || unsentHome?.userId === user?.id ? unsentHome : undefined;
+  return unsentHome?.userId === useSession.getState().user?.id ? unsentHome : undefined;
 }
 
 /** The home airport's ICAO code. It works signed out and offline. */
@@ -34,4 +32,20 @@ export async function sendHomeAirport(): Promise<void> {
 export async function setHomeAirport(icao: string | null): Promise<void> {
   await changePreferences({ unsentHome: { icao, userId: useSession.getState().user?.id } });
   void runSyncTask('homeAirport');
+}
+
+/** An account takes over the airport that was chosen signed out, unless it has its own. */
+export async function adoptHomeAirport(): Promise<void> {
+  await loadPreferences();
+  const { unsentHome } = usePreferences.getState();
+  const { user } = useSession.getState();
+  if (!user || !unsentHome || unsentHome.userId) return;
+  const adopted = user.homeAirportIcao ? undefined : { ...unsentHome, userId: user.id };
+  await changePreferences({ unsentHome: adopted });
+}
+
+/** The airport of an account that no longer exists goes the way of its entries. */
+export async function releaseHomeAirport(isKept: boolean): Promise<void> {
+  const icao = isKept ? getHomeAirport() : undefined;
+  if (icao || unsentChoice()) await changePreferences({ unsentHome: icao ? { icao } : undefined });
 }

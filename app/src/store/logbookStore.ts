@@ -17,9 +17,15 @@ interface LogbookState {
   open?: OpenLogbook;
   /** The entries that are not deleted, newest first. A new array after every change of any kind. */
   entries: readonly LocalEntry[];
+  /** Signed out only: a free account's entries on this phone, which share the free limit. */
+  leftBehind: number;
 }
 
-export const useLogbook = create<LogbookState>(() => ({ phase: 'loading', entries: [] }));
+export const useLogbook = create<LogbookState>(() => ({
+  phase: 'loading',
+  entries: [],
+  leftBehind: 0,
+}));
 
 type OnProgress = (share: number) => void;
 
@@ -51,8 +57,13 @@ export function getRecentlyDeleted(): LocalEntry[] {
 export const getConflicts = (): LocalEntry[] =>
   [...opened().outbox.conflicted].flatMap((id) => getEntry(id) ?? []);
 
-export const getRoomForEntries = (): number =>
-  roomForEntries(useLogbook.getState().entries.length, getIsPro());
+/** How many entries count toward the free limit. */
+export function getCountedEntries(): number {
+  const { entries, leftBehind } = useLogbook.getState();
+  return entries.length + leftBehind;
+}
+
+export const getRoomForEntries = (): number => roomForEntries(getCountedEntries(), getIsPro());
 
 function claimRoom(count: number): void {
   if (count > getRoomForEntries()) throw new FreeLimitError('The free logbook is full.');

@@ -1,17 +1,22 @@
-import type {
-  PasswordReset,
-  ProfileChange,
-  Session,
-  SignIn,
-  SignUp,
-  User,
+import {
+  mustConfirmEmail,
+  type PasswordReset,
+  type ProfileChange,
+  type Session,
+  type SignIn,
+  type SignUp,
+  type User,
 } from '@spotting/core/wire/accounts';
+import type { Entitlement } from '@spotting/core/wire/billing';
 import { ACCOUNT_UNKNOWN } from '@spotting/core/wire/errors';
 import { create } from 'zustand';
 import { accountsApi } from '../api/accounts';
 import type { ApiError } from '../api/apiError';
 import { createApiClient, type ApiClient } from '../api/client';
 import { connection } from '../api/connection';
+import { hasPro } from '../services/session/cachedPro';
+import { queueSessionEnd } from '../services/session/endingSessions';
+import { storedDeparture } from '../services/session/leftLogbooks';
 import { storedSession } from '../services/session/storedSession';
 import { oneAtATime } from '../utils/oneAtATime';
 
@@ -23,20 +28,24 @@ interface SessionState {
   status: 'signedOut' | 'signedIn' | 'expired' | 'accountGone';
   user?: User;
   token?: string;
+  /** The account was deleted from this phone, but its Sign in with Apple could not be revoked. */
+  appleGrantRemains?: boolean;
 }
 
-const SIGNED_OUT: SessionState = { status: 'signedOut', user: undefined, token: undefined };
+const SIGNED_OUT: SessionState = {
+  status: 'signedOut',
+  user: undefined,
+  token: undefined,
+  appleGrantRemains: undefined,
+};
 
 export const useSession = create<SessionState>(() => SIGNED_OUT);
 
-/** The cached entitlement holds offline until it runs out. */
-function hasPro({ user }: SessionState): boolean {
-  if (!user?.isPro) return false;
-  return user.proExpiresAt === null || Date.parse(user.proExpiresAt) > Date.now();
-}
+export const getIsPro = (): boolean => hasPro(useSession.getState().user, Date.now());
+export const useIsPro = (): boolean => useSession(getIsPro);
 
-export const useIsPro = (): boolean => useSession(hasPro);
-export const getIsPro = (): boolean => hasPro(useSession.getState());
+export const useMustConfirmEmail = (): boolean =>
+  useSession(({ status, user }) => status === 'signedIn' && !!user && mustConfirmEmail(user));
 
 export function onTokenRefused(token: string, error: ApiError): void {
   if (token !== useSession.getState().token) return;
@@ -69,10 +78,21 @@ async function keep(session: Session): Promise<void> {
   useSession.setState({ status: 'signedIn', ...session });
 }
 
-const begin = (session: Session) => inTurn(() => keep(session));
+async function noteDeparture(): Promise<void> {
+  const { status, user } = useSession.getState();
+  if (!user || status === 'accountGone') return;
+  await storedDeparture(user.id).write({ displayName: user.displayName, wasPro: getIsPro() });
+}
+
+const begin = (session: Session) =>
+  inTurn(async () => {
+    // Someone may sign in over a session that has expired.
+    await noteDeparture();
+    await keep(session);
+  });
 
 /** Applies a reply about `user`, unless someone else has signed in or they have left meanwhile. */
-const refresh = (user: User, renewal?: { token: string; userWhenAsked?: User }) =>
+export const refreshUser = (user: User, renewal?: { token: string; userWhenAsked?: User }) =>
   inTurn(async () => {
     const { user: current, token } = useSession.getState();
     if (!token || current?.id !== user.id) return;
@@ -93,34 +113,35 @@ export const resetPassword = async (details: PasswordReset) =>
   begin(await publicAccounts.resetPassword(details));
 
 export const changeProfile = async (change: ProfileChange) =>
-  refresh(await accounts.changeProfile(change));
+  refreshUser(await accounts.changeProfile(change));
 
 /** Gets a fresh token and the user's current details, Pro included. */
 export async function renewSession(): Promise<void> {
   const { status, user: userWhenAsked } = useSession.getState();
   if (status !== 'signedIn') return;
   const { user, token } = await accounts.renew();
-  await refresh(user, { token, userWhenAsked });
+  await refreshUser(user, { token, userWhenAsked });
 }
 
 /** Takes what the server answered about a purchase, so that Pro unlocks at once. */
 export async function setEntitlement(
   userId: string,
-  { isPro, expiresAt }: { isPro: boolean; expiresAt: string | null },
+  { isPro, expiresAt, subscription }: Entitlement,
 ): Promise<void> {
   const { user } = useSession.getState();
-  if (user?.id === userId) await refresh({ ...user, isPro, proExpiresAt: expiresAt });
+  if (user?.id === userId)
+    await refreshUser({ ...user, isPro, proExpiresAt: expiresAt, subscription });
 }
 
-/** The account's entries stay on this phone, and are there when it next signs in. */
+/**
+ * The account's entries stay on this phone, and are there when it next signs in. The server ends
+ * the session at the next `signOuts` task that reaches it.
+ */
 export const signOut = (): Promise<void> =>
   inTurn(async () => {
+    const { token } = useSession.getState();
+    if (token) await queueSessionEnd(token);
+    await noteDeparture();
     await storedSession.erase();
     useSession.setState(SIGNED_OUT);
   });
-
-/** Deletes it on the server. The status becomes `accountGone`; then call `leaveGoneAccount`. */
-export async function deleteAccount(): Promise<void> {
-  await accounts.deleteAccount();
-  useSession.setState({ status: 'accountGone', token: undefined });
-}

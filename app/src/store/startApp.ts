@@ -1,6 +1,7 @@
 import { checkServerAddress } from '../api/checkServerAddress';
 import { connection } from '../api/connection';
 import { becomeOnlyWriter } from '../services/logbook/writerLock';
+import { endQueuedSessions } from '../services/session/endingSessions';
 import { watchSyncTriggers } from '../services/sync/syncTriggers';
 import { followSession, reportLoadFailure } from './activeLogbook';
 import { refreshBadges, watchBadges } from './badgeStore';
@@ -18,6 +19,7 @@ import { syncTrackedFleets } from './trackedFleetStore';
 
 const SYNC_TASKS: Required<SyncTasks> = {
   session: renewSession,
+  signOuts: endQueuedSessions,
   purchases: deliverPurchases,
   homeAirport: sendHomeAirport,
   fleets: refreshFleets,

@@ -1,3 +1,4 @@
+import { EMAIL_UNCONFIRMED } from '@spotting/core/wire/accounts';
 import { create } from 'zustand';
 import { ApiError } from '../api/apiError';
 import { explainError } from '../api/explainError';
@@ -19,10 +20,13 @@ export function setSyncTasks(all: SyncTasks): void {
   tasks = all;
 }
 
-/** The backup's own status already tells of these. */
+/** Profile already tells of these. */
 const isShownElsewhere = (error: unknown) =>
   error instanceof ApiError &&
-  (error.isOffline || error.failure === 'unauthorized' || error.failure === 'needsPro');
+  (error.isOffline ||
+    error.failure === 'unauthorized' ||
+    error.failure === 'needsPro' ||
+    error.details.code === EMAIL_UNCONFIRMED);
 
 /** Never rejects: the outcome is in `useTaskFailures`. */
 export async function runSyncTask(name: SyncTaskName): Promise<void> {

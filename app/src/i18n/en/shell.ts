@@ -12,13 +12,4 @@ export const shell = {
   'shell.damagedClose': 'Continue',
   'shell.offline': 'You are offline. Logging still works.',
   'shell.online': 'Back online',
-  'shell.accountGone': 'This account no longer exists',
-  'shell.accountGoneDetail':
-    'This phone still holds {{entries}}. You can keep using the logbook without an account, and it moves into the next account that you sign in to.',
-  'shell.keepEntries': 'Keep on this phone',
-  'shell.erase': 'Erase from this phone',
-  'shell.eraseTitle': 'Erase {{entries}}?',
-  'shell.eraseDetail': 'There is no backup any more, so this cannot be undone.',
-  'shell.eraseEntries': 'Erase for good',
-  'shell.accountGoneEmpty': 'This account no longer exists, so you are signed out.',
 } as const;

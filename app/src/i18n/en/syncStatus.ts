@@ -1,5 +1,6 @@
 const tasks = {
   'sync.task.session': 'your account',
+  'sync.task.signOuts': 'your sign-out',
   'sync.task.purchases': 'your purchases',
   'sync.task.homeAirport': 'your home airport',
   'sync.task.fleets': 'the fleet lists',

@@ -3,13 +3,12 @@ import type { ZodType } from 'zod';
 import Button from '../../components/controls/Button';
 import DisplayNameField from '../../components/fields/DisplayNameField';
 import FormScreen from '../../components/layout/FormScreen';
-import Notice from '../../components/status/Notice';
 import SubmitButton from '../../components/controls/SubmitButton';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
-import { useLogbook } from '../../store/logbookStore';
 import { signIn, signUp, useSession } from '../../store/sessionStore';
+import AdoptionNotice from './AdoptionNotice';
 import EmailField from './EmailField';
 import PasswordField from './PasswordField';
 
@@ -30,7 +29,6 @@ const send = ({ displayName, ...credentials }: Details) =>
 export default function EmailSignInScreen({ navigation, route }: ScreenProps<'EmailSignIn'>) {
   const { newAccount } = route.params;
   const user = useSession((session) => session.user);
-  const entryCount = useLogbook((logbook) => logbook.entries.length);
   const schema: ZodType<Details> = newAccount ? signUpSchema : signInFields;
   const email = newAccount ? '' : (user?.email ?? '');
   const form = useForm({ email, password: '', displayName: '' }, schema, send);
@@ -43,7 +41,7 @@ export default function EmailSignInScreen({ navigation, route }: ScreenProps<'Em
 
   return (
     <FormScreen title={title} footer={<SubmitButton label={title} form={form} />}>
-      {!user && entryCount > 0 && <Notice message={t('auth.adopts', { count: entryCount })} />}
+      <AdoptionNotice />
       <EmailField autoFocus={!email} {...form.field('email')} />
       <PasswordField isNew={newAccount} {...form.field('password')} />
       {newAccount ? (

@@ -5,11 +5,12 @@ import Button from '../../components/controls/Button';
 import FormScreen from '../../components/layout/FormScreen';
 import Notice from '../../components/status/Notice';
 import SubmitButton from '../../components/controls/SubmitButton';
-import TextField from '../../components/fields/TextField';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
 import { requestResetCode, resetPassword } from '../../store/sessionStore';
+import AdoptionNotice from './AdoptionNotice';
+import CodeField from './CodeField';
 import EmailField from './EmailField';
 import PasswordField from './PasswordField';
 
@@ -48,15 +49,8 @@ function NewPasswordForm({ email, onStartAgain }: { email: string; onStartAgain:
       footer={<SubmitButton label={t('auth.reset.submit')} form={form} />}
     >
       <Notice icon="envelope" message={t('auth.reset.sent', { email })} />
-      <TextField
-        mono
-        autoFocus
-        label={t('auth.reset.code')}
-        hint={t('auth.reset.codeHint')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        {...form.field('code')}
-      />
+      <AdoptionNotice />
+      <CodeField {...form.field('code')} />
       <PasswordField isNew label={t('auth.newPassword')} {...form.field('password')} />
       <Button variant="plain" label={t('auth.reset.again')} onPress={onStartAgain} />
     </FormScreen>

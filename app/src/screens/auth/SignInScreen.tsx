@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Brand from '../../components/basics/Brand';
 import Button from '../../components/controls/Button';
+import LegalLinks from '../../components/controls/LegalLinks';
 import IconDisc from '../../components/basics/IconDisc';
 import Notice from '../../components/status/Notice';
 import Screen from '../../components/layout/Screen';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
+import { reportAs } from '../../services/diagnostics/reportFailure';
 import { changePreferences } from '../../store/preferencesStore';
 import { useSession } from '../../store/sessionStore';
 import { column, space } from '../../theme/tokens';
@@ -21,7 +23,8 @@ const HIGHLIGHTS = [
   { icon: 'cloud-upload-alt', words: 'auth.highlight.backup' },
 ] as const;
 
-const rememberWelcome = () => void changePreferences({ welcomed: true }).catch(console.warn);
+const rememberWelcome = () =>
+  void changePreferences({ welcomed: true }).catch(reportAs('store the preferences'));
 
 export default function SignInScreen(props: ScreenProps<'SignIn'>) {
   const { navigation } = props;
@@ -64,6 +67,7 @@ export default function SignInScreen(props: ScreenProps<'SignIn'>) {
             {t('auth.skipHint')}
           </AppText>
         )}
+        <LegalLinks />
       </View>
     </Screen>
   );

@@ -15,12 +15,13 @@ import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
 import {
   availableProviders,
-  requestIdToken,
+  requestSignIn,
   type Provider,
 } from '../../services/socialSignIn/providers';
 import { api, signIn } from '../../store/sessionStore';
 import { useScheme } from '../../theme/themedStyles';
 import { radius, size } from '../../theme/tokens';
+import AdoptionNotice from './AdoptionNotice';
 
 async function offeredProviders(): Promise<Provider[]> {
   const available = await availableProviders();
@@ -42,12 +43,12 @@ export default function SocialButtons() {
 
   const { mutate, isPending, variables, error } = useMutation({
     async mutationFn(method: Provider) {
-      const idToken = await requestIdToken(method);
-      if (!idToken) return;
-      await signIn({ method, idToken }).catch((failure: unknown) => {
+      const request = await requestSignIn(method);
+      if (!request) return;
+      await signIn(request).catch((failure: unknown) => {
         if (!(failure instanceof ApiError && failure.details.code === DISPLAY_NAME_NEEDED))
           throw failure;
-        navigation.navigate('ChooseName', { method, idToken });
+        navigation.navigate('ChooseName', request);
       });
     },
   });
@@ -57,6 +58,7 @@ export default function SocialButtons() {
 
   return (
     <>
+      {offered.length > 0 && <AdoptionNotice />}
       {error && <Notice tone="error" message={explainError(error)} />}
       {offered.includes('apple') && (
         <AppleAuthenticationButton

@@ -2,12 +2,13 @@ import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
-import { useSession } from '../../store/sessionStore';
+import { useMustConfirmEmail, useSession } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
 
 /** However the user signs in, this closes Sign-in and every screen that was opened from it. */
 export function useCloseWhenSignedIn({ navigation, route }: ScreenProps<'SignIn'>): void {
   const name = useSession(({ status, user }) => status === 'signedIn' && user?.displayName);
+  const mustConfirm = useMustConfirmEmail();
   useEffect(() => {
     if (!name) return;
     const { routes } = navigation.getState();
@@ -15,6 +16,7 @@ export function useCloseWhenSignedIn({ navigation, route }: ScreenProps<'SignIn'
     if (position < 0) return;
     Keyboard.dismiss();
     navigation.pop(routes.length - position);
+    if (mustConfirm) navigation.navigate('ConfirmEmail');
     showToast({ message: t('auth.signedIn', { name }) });
-  }, [name, navigation, route.key]);
+  }, [name, mustConfirm, navigation, route.key]);
 }

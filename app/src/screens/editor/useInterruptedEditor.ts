@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { reportAs } from '../../services/diagnostics/reportFailure';
 import { interruptedRequest } from '../../store/editor/openEditor';
 
 /** Android may end the app behind the photo picker. The user still comes back to their entry. */
@@ -8,7 +9,7 @@ export function useInterruptedEditor(): void {
   useEffect(() => {
     interruptedRequest().then(
       (request) => request && navigation.navigate('EntryEditor', request),
-      console.warn,
+      reportAs('reopen the editor'),
     );
   }, [navigation]);
 }

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { FREE_ENTRY_LIMIT } from '@spotting/core/entry/freeLimit';
 import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
-import { useLogbook } from '../../store/logbookStore';
+import { getRoomForEntries, useLogbook } from '../../store/logbookStore';
 import { useIsPro } from '../../store/sessionStore';
 import { listLayout } from '../../components/entries/listLayout';
 
 const WARN_WHEN_LEFT = 5;
 
-function explain(left: number): string {
-  if (left < 0) return t('profile.plan.over', { count: FREE_ENTRY_LIMIT - left });
+function explain(left: number, count: number): string {
+  if (count > FREE_ENTRY_LIMIT) return t('profile.plan.over', { count });
   return left > 0 ? t('logbook.freeLeft', { count: left }) : t('deleted.full');
 }
 
@@ -17,13 +17,14 @@ function explain(left: number): string {
 export default function FreeAllowance() {
   const navigation = useNavigation();
   const isPro = useIsPro();
-  const left = useLogbook(({ entries }) => (isPro ? Infinity : FREE_ENTRY_LIMIT - entries.length));
+  const left = useLogbook(() => (isPro ? Infinity : getRoomForEntries()));
+  const count = useLogbook(({ entries }) => (isPro ? 0 : entries.length));
   if (left > WARN_WHEN_LEFT) return null;
   return (
     <Notice
       tone="neutral"
       icon="crown"
-      message={explain(left)}
+      message={explain(left, count)}
       action={{ label: t('common.seePro'), onPress: () => navigation.navigate('Paywall') }}
       style={listLayout.notice}
     />

@@ -1,5 +1,6 @@
 import { explainError } from '../../api/explainError';
 import Button from '../../components/controls/Button';
+import LegalLinks from '../../components/controls/LegalLinks';
 import ErrorState from '../../components/status/ErrorState';
 import LoadingState from '../../components/status/LoadingState';
 import Notice from '../../components/status/Notice';
@@ -7,7 +8,6 @@ import { useRestorePurchases } from '../../hooks/useRestorePurchases';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { t } from '../../i18n/t';
 import { billingFor } from '../../store/billingStore';
-import LegalLinks from './LegalLinks';
 import PurchaseForm from './PurchaseForm';
 
 interface Props {

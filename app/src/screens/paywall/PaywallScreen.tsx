@@ -5,12 +5,13 @@ import Button from '../../components/controls/Button';
 import Card from '../../components/layout/Card';
 import Icon from '../../components/basics/Icon';
 import IconDisc from '../../components/basics/IconDisc';
+import ConfirmEmailNotice from '../../components/status/ConfirmEmailNotice';
 import Notice from '../../components/status/Notice';
 import Screen from '../../components/layout/Screen';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
-import { useLogbook } from '../../store/logbookStore';
-import { useIsPro, useSession } from '../../store/sessionStore';
+import { getRoomForEntries, useLogbook } from '../../store/logbookStore';
+import { useIsPro, useMustConfirmEmail, useSession } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
 import { row, space } from '../../theme/tokens';
 import { formatLocalDate } from '../../utils/formatDate';
@@ -27,8 +28,10 @@ const BENEFITS = [
 export default function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const user = useSession((session) => (session.status === 'signedIn' ? session.user : undefined));
   const isPro = useIsPro();
-  const isFull = useLogbook((logbook) => logbook.entries.length >= FREE_ENTRY_LIMIT) && !isPro;
-  const until = user?.proExpiresAt;
+  const mustConfirm = useMustConfirmEmail();
+  const isFull = useLogbook(() => getRoomForEntries() === 0);
+  const leftBehind = useLogbook((logbook) => logbook.leftBehind);
+  const until = !user?.subscription?.willRenew && user?.proExpiresAt;
 
   function closeUnlocked() {
     showToast({ message: t('paywall.unlocked') });
@@ -58,10 +61,15 @@ export default function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
             until ? t('paywall.activeUntil', { date: formatLocalDate(until) }) : t('paywall.active')
           }
         />
+      ) : mustConfirm ? (
+        <ConfirmEmailNotice />
       ) : user ? (
         <Checkout userId={user.id} onUnlocked={closeUnlocked} />
       ) : (
         <>
+          {leftBehind > 0 && (
+            <Notice tone="neutral" message={t('left.countsToLimit', { count: leftBehind })} />
+          )}
           <Notice message={t('paywall.needsAccount')} />
           <Button
             icon="sign-in-alt"

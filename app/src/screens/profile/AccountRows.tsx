@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import SettingsRow from '../../components/layout/SettingsRow';
-import { useBusyAction } from '../../hooks/useBusyAction';
+import { useLeftOwnerIds } from '../../hooks/useLeftOwnerIds';
 import { t } from '../../i18n/t';
 import { confirm } from '../../store/dialogStore';
-import { deleteAccount, getIsPro, signOut, useSession } from '../../store/sessionStore';
+import { signOut, useSession } from '../../store/sessionStore';
 import { useSyncStatus } from '../../store/syncStore';
 import { showError, showToast } from '../../store/toastStore';
+import DeleteAccountRow from './DeleteAccountRow';
 import { entriesAndPhotos } from './entriesAndPhotos';
 
 async function askToSignOut(): Promise<void> {
@@ -20,32 +22,42 @@ async function askToSignOut(): Promise<void> {
   showToast({ tone: 'neutral', message: t('profile.signedOut') });
 }
 
-/** Once the account is gone, `askAboutGoneAccount` offers to keep its entries. */
-async function askToDelete(): Promise<void> {
-  const warnings = [t('profile.delete.detail'), ...(getIsPro() ? [t('profile.delete.store')] : [])];
-  const agreed = await confirm({
-    title: t('profile.delete.title'),
-    message: warnings.join('\n\n'),
-    confirmLabel: t('profile.delete'),
-    destructive: true,
-  });
-  if (agreed) await deleteAccount();
+function EmailRow() {
+  const navigation = useNavigation();
+  const { email, unconfirmedEmail } = useSession(({ user }) => user) ?? {};
+  if (!email) return null;
+  return (
+    <SettingsRow
+      icon="envelope"
+      label={t('account.email')}
+      detail={unconfirmedEmail && t('account.email.pending', { email: unconfirmedEmail })}
+      onPress={() => navigation.navigate(unconfirmedEmail ? 'ConfirmEmail' : 'ChangeEmail')}
+    />
+  );
 }
 
 export default function AccountRows() {
+  const navigation = useNavigation();
   const status = useSession((session) => session.status);
-  const deleting = useBusyAction(askToDelete);
-  if (status === 'signedOut' || status === 'accountGone') return null;
+  const { data: leftOwners = [] } = useLeftOwnerIds();
   return (
     <>
-      <SettingsRow
-        icon="sign-out-alt"
-        label={t('profile.signOut')}
-        onPress={() => void askToSignOut().catch(showError)}
-      />
-      {status === 'signedIn' && (
-        <SettingsRow destructive icon="user-slash" label={t('profile.delete')} {...deleting} />
+      {leftOwners.length > 0 && (
+        <SettingsRow
+          icon="book"
+          label={t('left.title')}
+          onPress={() => navigation.navigate('LeftLogbooks')}
+        />
       )}
+      {status === 'signedIn' && <EmailRow />}
+      {(status === 'signedIn' || status === 'expired') && (
+        <SettingsRow
+          icon="sign-out-alt"
+          label={t('profile.signOut')}
+          onPress={() => void askToSignOut().catch(showError)}
+        />
+      )}
+      {status === 'signedIn' && <DeleteAccountRow />}
     </>
   );
 }

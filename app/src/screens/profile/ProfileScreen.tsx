@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/controls/Button';
+import LegalLinks from '../../components/controls/LegalLinks';
 import Screen from '../../components/layout/Screen';
 import SettingsGroup from '../../components/layout/SettingsGroup';
 import SettingsRow from '../../components/layout/SettingsRow';
+import ConfirmEmailNotice from '../../components/status/ConfirmEmailNotice';
 import { t } from '../../i18n/t';
 import AccountRows from './AccountRows';
 import IdentityCard from './IdentityCard';
 import LogbookCounts from './LogbookCounts';
+import ManageSubscriptionRow from './ManageSubscriptionRow';
 import PhoneSettings from './PhoneSettings';
 import PhotoSettings from './PhotoSettings';
 import PlanRow from './PlanRow';
@@ -27,9 +30,11 @@ export default function ProfileScreen() {
           onPress={() => navigation.navigate('Totals')}
         />
       </IdentityCard>
+      <ConfirmEmailNotice />
       <SyncCard />
       <SettingsGroup title={t('profile.subscription')}>
         <PlanRow />
+        <ManageSubscriptionRow />
         <RestoreRow />
       </SettingsGroup>
       {PROFILE_LINKS.length > 0 && (
@@ -49,6 +54,7 @@ export default function ProfileScreen() {
         />
         <AccountRows />
       </SettingsGroup>
+      <LegalLinks />
     </Screen>
   );
 }

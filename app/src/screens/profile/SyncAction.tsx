@@ -14,14 +14,14 @@ export default function SyncAction({ state }: { state: ShownSyncState }) {
   const sync = useBusyAction(failed ? retrySync : syncNow);
   const upload = useBusyAction(uploadPhotosNow);
 
-  const signIn = () => {
+  const signIn = async () => {
     // The entries of a gone account must find a new home before another account takes its place.
-    if (useSession.getState().status === 'accountGone') void askAboutGoneAccount();
-    else navigation.navigate('SignIn');
+    if (useSession.getState().status === 'accountGone') await askAboutGoneAccount();
+    if (useSession.getState().status !== 'accountGone') navigation.navigate('SignIn');
   };
 
   if (state === 'signedOut' || state === 'needsSignIn') {
-    return <Button icon="sign-in-alt" label={t('common.signIn')} onPress={signIn} />;
+    return <Button icon="sign-in-alt" label={t('common.signIn')} onPress={() => void signIn()} />;
   }
   if (state === 'waitingForWifi') {
     return <Button icon="cloud-upload-alt" label={t('sync.uploadNow')} {...upload} />;

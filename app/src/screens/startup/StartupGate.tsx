@@ -6,6 +6,7 @@ import ErrorState from '../../components/status/ErrorState';
 import LoadingState from '../../components/status/LoadingState';
 import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
+import { reportAs } from '../../services/diagnostics/reportFailure';
 import { useLogbook } from '../../store/logbookStore';
 import { loadPreferences } from '../../store/preferencesStore';
 import { startApp } from '../../store/startApp';
@@ -22,7 +23,7 @@ export default function StartupGate({ children }: { children: ReactNode }) {
   useEffect(() => {
     // The defaults will do if they cannot be read.
     void loadPreferences()
-      .catch(console.warn)
+      .catch(reportAs('read the preferences'))
       .then(() => setPreferencesRead(true));
   }, []);
 

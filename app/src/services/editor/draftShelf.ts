@@ -14,6 +14,21 @@ const storedDrafts = (userId: string | undefined) =>
 // One queue for every shelf, so that an editor that opens reads what the last one wrote.
 const inOrder = oneAtATime();
 
+export const readDrafts = (userId: string | undefined): Promise<Draft[]> =>
+  inOrder(async () => (await storedDrafts(userId).read()) ?? []);
+
+/** Adds one shelf's drafts to another's, and resolves to all that it then has. */
+async function moveDrafts(from: string | undefined, to: string | undefined): Promise<Draft[]> {
+  const own = (await storedDrafts(to).read()) ?? [];
+  const moved = from !== to && (await storedDrafts(from).read());
+  if (!moved) return own;
+
+  const drafts = [...moved.filter(({ id }) => !own.some((one) => one.id === id)), ...own];
+  await storedDrafts(to).write(drafts);
+  await storedDrafts(from).erase();
+  return drafts;
+}
+
 /** One account's unfinished entries, latest first. */
 export class DraftShelf {
   private waitingWrite?: Promise<void>;
@@ -25,16 +40,7 @@ export class DraftShelf {
 
   /** Drafts begun while signed out move to the account, as entries do. */
   static open(userId: string | undefined): Promise<DraftShelf> {
-    return inOrder(async () => {
-      const own = (await storedDrafts(userId).read()) ?? [];
-      const adopted = userId ? await storedDrafts(undefined).read() : undefined;
-      if (!adopted) return new DraftShelf(userId, own);
-
-      const drafts = [...adopted.filter(({ id }) => !own.some((one) => one.id === id)), ...own];
-      await storedDrafts(userId).write(drafts);
-      await storedDrafts(undefined).erase();
-      return new DraftShelf(userId, drafts);
-    });
+    return inOrder(async () => new DraftShelf(userId, await moveDrafts(undefined, userId)));
   }
 
   keep(draft: Draft): Promise<void> {
@@ -63,20 +69,19 @@ export class DraftShelf {
   }
 }
 
-/** Ends the shelf of an account that no longer exists. Its drafts go the way of its entries. */
+/** Ends the shelf of an account on this phone. Its drafts go the way of its entries. */
 export function releaseDrafts(
   photoFiles: PhotoFileStore,
   userId: string,
   { keepEntries }: { keepEntries: boolean },
 ) {
   return inOrder(async () => {
+    if (keepEntries) return void (await moveDrafts(userId, undefined));
     const drafts = (await storedDrafts(userId).read()) ?? [];
-    if (keepEntries) await storedDrafts(undefined).write(drafts);
-    else
-      await removePhotoFiles(
-        photoFiles,
-        drafts.flatMap(({ photoIds }) => photoIds),
-      );
+    await removePhotoFiles(
+      photoFiles,
+      drafts.flatMap(({ photoIds }) => photoIds),
+    );
     await storedDrafts(userId).erase();
   });
 }

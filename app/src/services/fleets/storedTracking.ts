@@ -8,14 +8,18 @@ const choicesSchema = z.array(trackingChoiceSchema);
 export const storedTracking = (userId: string | undefined) =>
   storedValue(`fleets/tracked/${userId ?? 'signed-out'}`, choicesSchema);
 
-/** An account takes over the stars that were set signed out, but never loses one to them. */
-export async function readTracking(userId: string | undefined): Promise<TrackingChoice[]> {
-  const own = (await storedTracking(userId).read()) ?? [];
-  const signedOut = userId && (await storedTracking(undefined).read());
-  if (!signedOut) return own;
+/** Gives one owner's stars to another, who never loses one to them. Resolves to all that `to` has. */
+export async function moveTracking(from: string | undefined, to: string | undefined) {
+  const own = (await storedTracking(to).read()) ?? [];
+  const moved = from !== to && (await storedTracking(from).read());
+  if (!moved) return own;
 
-  const adopted = latestChoices([...own, ...signedOut.filter(({ tracked }) => tracked)]);
-  await storedTracking(userId).write(adopted);
-  await storedTracking(undefined).erase();
-  return adopted;
+  const choices = latestChoices([...own, ...moved.filter(({ tracked }) => tracked)]);
+  await storedTracking(to).write(choices);
+  await storedTracking(from).erase();
+  return choices;
 }
+
+/** An account takes over the stars that were set signed out. */
+export const readTracking = (userId: string | undefined): Promise<TrackingChoice[]> =>
+  moveTracking(undefined, userId);

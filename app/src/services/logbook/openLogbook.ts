@@ -11,11 +11,11 @@ import type { KeyValueStore } from '../storage/keyValueStore';
 import { Outbox } from '../sync/outbox';
 import { SyncEngine, type SyncAccess, type SyncActivity } from '../sync/syncEngine';
 import { syncStatusOf, type SyncStatus } from '../sync/syncStatus';
+import { adoptEntries } from './adoptEntries';
 import { EntryWriter } from './entryWriter';
 import { expireDeleted } from './expireDeleted';
 import { Logbook, SIGNED_OUT_OWNER } from './logbook';
 import { LogbookIndex } from './logbookIndex';
-import { moveEntries } from './moveEntries';
 
 /** The phone, as a logbook sees it. */
 export interface LogbookHost extends Author {
@@ -47,7 +47,7 @@ export interface OpenLogbook {
 export async function openLogbook(host: LogbookHost, userId?: string): Promise<OpenLogbook> {
   const { storage, photoFiles, now } = host;
   const logbook = await Logbook.open(storage, userId ?? SIGNED_OUT_OWNER);
-  if (userId) await moveEntries(await Logbook.open(storage, SIGNED_OUT_OWNER), logbook);
+  if (userId) await adoptEntries(host, logbook);
   cleanUpPhotoFiles(logbook, photoFiles);
   expireDeleted(logbook, photoFiles, now() + (logbook.position.clockOffsetMs ?? 0)).catch(
     (error: unknown) => reportFailure('expiring deleted entries', error),

@@ -1,9 +1,9 @@
 import { removePhotoFiles } from '../photos/photoCleanup';
+import { copyEntries } from './copyEntries';
 import { Logbook, SIGNED_OUT_OWNER } from './logbook';
-import { moveEntries } from './moveEntries';
 import type { LogbookHost } from './openLogbook';
 
-/** Ends the logbook of an account that no longer exists. No logbook may be open meanwhile. */
+/** Ends an account's logbook on this phone, or makes it part of the signed-out one. Neither may be open. */
 export async function releaseLogbook(
   { storage, photoFiles }: Pick<LogbookHost, 'storage' | 'photoFiles'>,
   userId: string,
@@ -11,7 +11,7 @@ export async function releaseLogbook(
 ): Promise<void> {
   const logbook = await Logbook.open(storage, userId);
   if (keepEntries) {
-    await moveEntries(logbook, await Logbook.open(storage, SIGNED_OUT_OWNER));
+    await copyEntries(logbook.filter(), await Logbook.open(storage, SIGNED_OUT_OWNER));
   } else {
     await removePhotoFiles(
       photoFiles,

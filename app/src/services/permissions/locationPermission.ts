@@ -5,6 +5,7 @@ import {
   getLastKnownPositionAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { reportFailure } from '../diagnostics/reportFailure';
 
 const RECENT_MS = 10 * 60_000;
 
@@ -28,7 +29,7 @@ export async function findPhone({
     return { lat: coords.latitude, lon: coords.longitude };
   } catch (error) {
     // Location is switched off, or there is no fix.
-    console.warn(error);
+    reportFailure('find the position', error);
     return undefined;
   }
 }

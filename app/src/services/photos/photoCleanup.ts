@@ -1,3 +1,4 @@
+import { reportFailure } from '../diagnostics/reportFailure';
 import type { Logbook } from '../logbook/logbook';
 import type { PhotoFileStore } from './photoFileStore';
 
@@ -6,7 +7,7 @@ export async function removePhotoFiles(files: PhotoFileStore, ids: string[]): Pr
     for (const id of ids) await files.remove(id);
   } catch (error) {
     // A file left behind costs only space.
-    console.warn('Could not remove a photo file', error);
+    reportFailure('remove a photo file', error);
   }
 }
 

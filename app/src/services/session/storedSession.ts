@@ -1,10 +1,12 @@
 import { userSchema, type Session, type User } from '@spotting/core/wire/accounts';
 import { jwtDecode } from 'jwt-decode';
+import { reportFailure } from '../diagnostics/reportFailure';
 import { storedValue } from '../storage/storedValue';
-import { tokenVault } from './tokenVault';
+import { vaultItem } from './tokenVault';
 
 // The user is kept apart from the token, so that a lost token never hides their logbook.
 const storedUser = storedValue('session/user', userSchema);
+const tokenVault = vaultItem('session-token');
 
 async function readTokenOf(user: User): Promise<string | undefined> {
   try {
@@ -13,7 +15,7 @@ async function readTokenOf(user: User): Promise<string | undefined> {
     return sub === user.id && exp * 1000 > Date.now() ? token : undefined;
   } catch (error) {
     // Android cannot decrypt the secure store after a restore to another phone.
-    console.warn('Could not read the session token', error);
+    reportFailure('read the session token', error);
     return undefined;
   }
 }

@@ -1,10 +1,9 @@
 import { deviceStorage } from '../storage/deviceStorage';
-
-const KEY = 'session-token';
+import type * as OnPhones from './tokenVault';
 
 // A browser has no secure store.
-export const tokenVault = {
-  read: async (): Promise<string | undefined> => (await deviceStorage.getMany([KEY]))[0],
-  write: (token: string): Promise<void> => deviceStorage.set(KEY, token),
-  erase: (): Promise<void> => deviceStorage.removeMany([KEY]),
-};
+export const vaultItem: typeof OnPhones.vaultItem = (key) => ({
+  read: async () => (await deviceStorage.getMany([key]))[0],
+  write: (secret) => deviceStorage.set(key, secret),
+  erase: () => deviceStorage.removeMany([key]),
+});

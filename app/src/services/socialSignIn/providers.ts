@@ -1,8 +1,11 @@
 import type { SocialSignIn } from '@spotting/core/wire/accounts';
 import * as Apple from 'expo-apple-authentication';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Platform, TurboModuleRegistry } from 'react-native';
 
 export type Provider = SocialSignIn['method'];
+
+type Proof = Pick<SocialSignIn, 'nonceSecret' | 'authorizationCode'> & { idToken: string | null };
 
 const googleClients = () => ({
   webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
@@ -24,7 +27,7 @@ export async function availableProviders(): Promise<Provider[]> {
   );
 }
 
-async function askGoogle(): Promise<string | null | undefined> {
+async function askGoogle(): Promise<Proof | undefined> {
   // Loading the library throws where its native module is missing.
   const { GoogleSignin } =
     // eslint-disable-next-line @typescript-eslint/no-require-imports
@@ -34,13 +37,23 @@ async function askGoogle(): Promise<string | null | undefined> {
   // Otherwise Android picks the last account again, with its old token, and offers no choice.
   await GoogleSignin.signOut();
   const answer = await GoogleSignin.signIn();
-  return answer.type === 'cancelled' ? undefined : answer.data.idToken;
+  return answer.type === 'cancelled' ? undefined : { idToken: answer.data.idToken };
 }
 
-async function askApple(): Promise<string | null | undefined> {
+async function askApple(): Promise<Proof | undefined> {
+  const nonceSecret = randomUUID();
+  const nonce = await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonceSecret);
   try {
     // No scopes: the account needs neither a real name nor an address.
-    return (await Apple.signInAsync({ requestedScopes: [] })).identityToken;
+    const { identityToken, authorizationCode } = await Apple.signInAsync({
+      requestedScopes: [],
+      nonce,
+    });
+    return {
+      idToken: identityToken,
+      nonceSecret,
+      authorizationCode: authorizationCode ?? undefined,
+    };
   } catch (error) {
     if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return undefined;
     throw error;
@@ -48,8 +61,9 @@ async function askApple(): Promise<string | null | undefined> {
 }
 
 /** Shows the provider's own sign-in. Undefined if the user backed out. */
-export async function requestIdToken(provider: Provider): Promise<string | undefined> {
-  const idToken = await (provider === 'apple' ? askApple() : askGoogle());
-  if (idToken === null) throw new Error(`The ${provider} sign-in gave no ID token.`);
-  return idToken;
+export async function requestSignIn(method: Provider): Promise<SocialSignIn | undefined> {
+  const proof = await (method === 'apple' ? askApple() : askGoogle());
+  if (!proof) return undefined;
+  if (!proof.idToken) throw new Error(`The ${method} sign-in gave no ID token.`);
+  return { ...proof, method, idToken: proof.idToken };
 }

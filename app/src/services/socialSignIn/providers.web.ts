@@ -2,4 +2,4 @@ import type * as OnPhones from './providers';
 
 // Neither library runs in a browser, where e-mail is the only sign-in.
 export const availableProviders: typeof OnPhones.availableProviders = async () => [];
-export const requestIdToken: typeof OnPhones.requestIdToken = async () => undefined;
+export const requestSignIn: typeof OnPhones.requestSignIn = async () => undefined;

@@ -9,3 +9,5 @@ export const deviceStorage: KeyValueStore = {
   set: (key, value) => AsyncStorage.setItem(key, value),
   removeMany: (keys) => AsyncStorage.multiRemove(keys),
 };
+
+export const storedKeys = (): Promise<readonly string[]> => AsyncStorage.getAllKeys();

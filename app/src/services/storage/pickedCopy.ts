@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { reportFailure } from '../diagnostics/reportFailure';
 
 /** Pickers leave whole copies in the cache. Any other address is the user's own file, and stays. */
 export function discardPickedCopy(uri: string): void {
@@ -6,6 +7,6 @@ export function discardPickedCopy(uri: string): void {
   try {
     new File(uri).delete();
   } catch (error) {
-    console.warn('Could not remove a picked copy', error);
+    reportFailure('remove a picked copy', error);
   }
 }

@@ -1,10 +1,11 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
+import { createHash } from 'node:crypto';
 import { Platform, TurboModuleRegistry } from 'react-native';
 import { renderScreen } from '../../../../test/render';
 import { answers, FREE_USER } from '../../../../test/scriptedServer';
-import { requestIdToken } from '../../../services/socialSignIn/providers';
+import { requestSignIn } from '../../../services/socialSignIn/providers';
 import { useSession } from '../../../store/sessionStore';
 import ChooseNameScreen from '../ChooseNameScreen';
 import SocialButtons from '../SocialButtons';
@@ -24,6 +25,16 @@ jest.mock('expo-apple-authentication', () => ({
   isAvailableAsync: async () => true,
   signInAsync: jest.fn(),
 }));
+
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = require('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (name: string, text: string) =>
+      createHash(name).update(text).digest('hex'),
+  };
+});
 
 const findModule = TurboModuleRegistry.get;
 jest
@@ -69,6 +80,18 @@ it('offers Apple on iOS alone, and sends a new user on to choose a name', async 
   await waitFor(() => expect(currentRoute()).toMatchObject({ name: 'ChooseName', params }));
 });
 
+it("gives Apple a fresh nonce, and the server its secret and Apple's code", async () => {
+  const ask = (signInAsync as jest.Mock).mockResolvedValue({
+    identityToken: 'id',
+    authorizationCode: 'code',
+  });
+  const [first, second] = [await requestSignIn('apple'), await requestSignIn('apple')];
+  expect(second).toMatchObject({ method: 'apple', idToken: 'id', authorizationCode: 'code' });
+  expect(second!.nonceSecret).not.toBe(first!.nonceSecret);
+  const nonce = createHash('sha256').update(second!.nonceSecret!).digest('hex');
+  expect(ask).toHaveBeenLastCalledWith({ requestedScopes: [], nonce });
+});
+
 it('asks again for a name that is taken', async () => {
   renderScreen('ChooseName', ChooseNameScreen, { method: 'google', idToken: 'new' });
   const choose = (name: string) => {
@@ -84,7 +107,7 @@ it('asks again for a name that is taken', async () => {
 it('tells backing out from a failure', async () => {
   googleSignIn.mockResolvedValueOnce({ type: 'cancelled', data: null });
   (signInAsync as jest.Mock).mockRejectedValueOnce({ code: 'ERR_REQUEST_CANCELED' });
-  expect([await requestIdToken('google'), await requestIdToken('apple')]).toEqual([
+  expect([await requestSignIn('google'), await requestSignIn('apple')]).toEqual([
     undefined,
     undefined,
   ]);

@@ -125,6 +125,15 @@ it('finishes an old transaction before it buys', async () => {
   );
 });
 
+it('asks for the address to be confirmed before it sells', async () => {
+  const email = 'myrtle@example.com';
+  useSession.setState({ user: { ...FREE_USER, email, unconfirmedEmail: email } });
+  const { currentRoute } = open();
+  expect(screen.queryByRole('button', { name: 'Purchase' })).toBeNull();
+  await press('Confirm address');
+  expect(currentRoute()?.name).toBe('ConfirmEmail');
+});
+
 it('restores, or says why it cannot', async () => {
   open();
   await press('Restore purchases');

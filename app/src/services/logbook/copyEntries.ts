@@ -1,13 +1,12 @@
 import { entryOf, unlessEmpty } from '@spotting/core/entry/entry';
 import { mergeEntries } from '@spotting/core/sync/merge';
 import { lostEditsAmong } from '@spotting/core/sync/lostEdits';
-import { queued } from './localEntry';
+import { queued, type LocalEntry } from './localEntry';
 import type { Logbook } from './logbook';
 
-/** Copies first and erases after, so a move that is cut short loses nothing and can be rerun. */
-export async function moveEntries(from: Logbook, to: Logbook): Promise<void> {
-  if (from.size === 0) return;
-  await to.update(from.filter(), (current, moved) => {
+/** Queues the entries in another logbook, merged with any that it has already. */
+export async function copyEntries(entries: readonly LocalEntry[], to: Logbook): Promise<void> {
+  await to.update(entries, (current, moved) => {
     if (!current) return { ...queued(moved, moved), baseUpdatedAt: undefined };
     const versions = [entryOf(current), entryOf(moved)] as const;
     const merged = mergeEntries(...versions);
@@ -17,5 +16,4 @@ export async function moveEntries(from: Logbook, to: Logbook): Promise<void> {
       lostEdits: unlessEmpty(lostEditsAmong(lost, merged)),
     };
   });
-  await from.erase();
 }
