@@ -32,3 +32,10 @@ FROM (
 	ORDER BY "key", "created_at"
 ) AS "renamed"
 WHERE "users"."id" = "renamed"."id";
+--> statement-breakpoint
+-- UNKNOWN now stands for an aircraft that was not identified, and is no longer counted as one.
+WITH "uncounted" AS (
+	DELETE FROM "counted_aircraft" WHERE "registration_key" = 'UNKNOWN' RETURNING "user_id", "entries"
+)
+UPDATE "standings" SET "aircraft_count" = "aircraft_count" - 1
+WHERE "user_id" IN (SELECT "user_id" FROM "uncounted" WHERE "entries" > 0);

@@ -8,13 +8,19 @@ const SMALL_BYTES = MIB / 4;
 /** Of bodies that are arriving, waiting or being worked on. */
 const BYTES_IN_HAND = 64 * MIB;
 const BYTES_PER_HOLDER = BYTES_IN_HAND / 2;
-/** Parsing or decoding takes several times the size of the body. */
+/** Parsing or decoding takes ten times the size of the body, so the largest run alone. */
+const BYTES_AT_WORK = 16 * MIB;
 const JOBS_AT_ONCE = 2;
 
 interface BodyRules {
   maxBytes: number;
   /** Sees each chunk, and throws to refuse the body. */
   inspect?: (chunk: Buffer) => void;
+}
+
+interface Job {
+  bytes: number;
+  start: () => void;
 }
 
 /**
@@ -24,8 +30,8 @@ interface BodyRules {
 export class HeavyWork {
   private readonly heldBy = new Map<string, number>();
   private held = 0;
-  private running = 0;
-  private readonly waiting: (() => void)[] = [];
+  private readonly running = new Set<Job>();
+  private readonly waiting: Job[] = [];
   private readonly inTurn = turnsByKey();
 
   /** Reads a body into memory. A slow sender takes no turn, and room only for what has arrived. */
@@ -68,22 +74,35 @@ export class HeavyWork {
     const share = Math.min(bytes, BYTES_PER_HOLDER);
     this.hold(holder, share, bytes);
     try {
-      return await this.inTurn(holder, bytes > SMALL_BYTES ? () => this.inSlot(work) : work);
+      return await this.inTurn(holder, bytes > SMALL_BYTES ? () => this.inSlot(bytes, work) : work);
     } finally {
       this.count(holder, -share);
     }
   }
 
-  private async inSlot<Result>(work: () => Promise<Result>): Promise<Result> {
-    if (this.running < JOBS_AT_ONCE) this.running++;
-    else await new Promise<void>((start) => this.waiting.push(start));
+  private async inSlot<Result>(bytes: number, work: () => Promise<Result>): Promise<Result> {
+    const job: Job = { bytes, start: () => {} };
+    await new Promise<void>((start) => {
+      job.start = start;
+      this.waiting.push(job);
+      this.startWhatFits();
+    });
     try {
       return await work();
     } finally {
-      const next = this.waiting.shift();
-      if (next) next();
-      else this.running--;
+      this.running.delete(job);
+      this.startWhatFits();
     }
+  }
+
+  private startWhatFits() {
+    const [next] = this.waiting;
+    if (!next || this.running.size === JOBS_AT_ONCE) return;
+    const bytes = [...this.running].reduce((sum, job) => sum + job.bytes, next.bytes);
+    if (this.running.size > 0 && bytes > BYTES_AT_WORK) return;
+    this.running.add(next);
+    this.waiting.shift()?.start();
+    this.startWhatFits();
   }
 
   private hold(holder: string, bytes: number, bodySize: number) {
