@@ -13,7 +13,6 @@ export const live = {
   'live.none.arrival': 'No arrivals listed',
   'live.noneDetail': 'Nothing in the past 2 hours or the next 12. Try another airport.',
   'live.needed': 'Needed',
-  'live.onlyNeeded': 'Needed',
   'live.noneNeeded': 'Nothing here that you need',
   'live.noneNeededDetail':
     'Flights with no registration yet are left out. Turn off “Needed” to see them all.',

@@ -25,6 +25,9 @@ import TypeChips from './TypeChips';
 import TypeHeading from './TypeHeading';
 import { useSightings } from './useSightings';
 
+/** Two rows. Each is a dozen views, so the list's own margin would double the cost of opening. */
+const DRAWN_AHEAD = 120;
+
 const byName = (a: string, b: string) => (aircraftTypeLabel(a) < aircraftTypeLabel(b) ? -1 : 1);
 
 function NoAircraft() {
@@ -88,6 +91,7 @@ function FleetGrid({ fleet }: { fleet: PackedFleet }) {
     <>
       <FlashList
         data={rows}
+        drawDistance={DRAWN_AHEAD}
         renderItem={renderRow}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}

@@ -2,16 +2,14 @@ import { progressTotals, type CatchState, type Progress } from '@spotting/core/f
 import type { FleetAirline } from '@spotting/core/wire/fleets';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
-import Touchable from '../../components/controls/Touchable';
 import Card from '../../components/layout/Card';
-import StatusTag from '../../components/status/StatusTag';
 import { t } from '../../i18n/t';
-import { usePalette } from '../../theme/themedStyles';
-import { radius, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { formatDate } from '../../utils/formatDate';
 import { formatPercent } from '../../utils/formatNumber';
 import { CATCH_LOOKS } from './catchLooks';
 import FleetProgressBar from './FleetProgressBar';
+import LegendKey from './LegendKey';
 
 const STATES = Object.keys(CATCH_LOOKS) as CatchState[];
 
@@ -25,7 +23,6 @@ interface Props {
 
 /** The breakdown doubles as the grid's legend, and filters it. */
 export default function FleetSummary({ airline, progress, chosen, onChoose }: Props) {
-  const { fleet: looks } = usePalette();
   const totals = progressTotals(progress);
   return (
     <Card style={styles.card}>
@@ -35,27 +32,15 @@ export default function FleetSummary({ airline, progress, chosen, onChoose }: Pr
       </View>
       <FleetProgressBar name={airline.name} totals={totals} />
       <View style={styles.legend}>
-        {STATES.map((state) => {
-          const label = t('fleets.legend', {
-            state: t(`fleets.state.${state}`),
-            count: progress[state],
-          });
-          const isChosen = state === chosen;
-          return (
-            <Touchable
-              key={state}
-              role="checkbox"
-              aria-checked={isChosen}
-              aria-label={label}
-              onPress={() => onChoose(isChosen ? undefined : state)}
-              style={styles.key}
-            >
-              <View style={[styles.ring, isChosen && { borderColor: looks[state].ink }]}>
-                <StatusTag {...CATCH_LOOKS[state]} label={label} />
-              </View>
-            </Touchable>
-          );
-        })}
+        {STATES.map((state) => (
+          <LegendKey
+            key={state}
+            state={state}
+            count={progress[state]}
+            isChosen={state === chosen}
+            onPress={() => onChoose(state === chosen ? undefined : state)}
+          />
+        ))}
       </View>
       <AppText variant="meta" color="muted">
         {t(`fleets.source.${airline.fleetSource}`, { date: formatDate(airline.fleetUpdatedAt) })}
@@ -67,12 +52,5 @@ export default function FleetSummary({ airline, progress, chosen, onChoose }: Pr
 const styles = StyleSheet.create({
   card: { gap: space.md },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginHorizontal: -2,
-    marginVertical: -space.sm,
-  },
-  key: { flexGrow: 1, flexBasis: '50%', justifyContent: 'center' },
-  ring: { borderWidth: 2, borderColor: 'transparent', borderRadius: radius.tag + 2 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

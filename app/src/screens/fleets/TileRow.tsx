@@ -1,11 +1,11 @@
 import { catchState, type Sightings } from '@spotting/core/fleets/progress';
 import type { FleetAircraft } from '@spotting/core/wire/fleets';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Icon from '../../components/basics/Icon';
 import RegistrationText from '../../components/basics/RegistrationText';
 import Touchable from '../../components/controls/Touchable';
 import { t } from '../../i18n/t';
-import { usePalette } from '../../theme/themedStyles';
+import { themedStyles } from '../../theme/themedStyles';
 import { centered, radius, size, space, typography } from '../../theme/tokens';
 import { CATCH_LOOKS } from './catchLooks';
 
@@ -31,43 +31,52 @@ interface Props {
 }
 
 export default function TileRow({ aircraft, columns, sightings, onPress }: Props) {
-  const palette = usePalette();
-  const cell = { width: `${100 / columns}%` } as const;
+  const styles = useStyles();
+  const vacant = columns - aircraft.length;
   return (
     <View style={styles.row}>
       {aircraft.map((one, column) => {
         const state = catchState(sightings, one.registrationKey);
         const { icon, tone } = CATCH_LOOKS[state];
-        const { ink, tint } = palette.fleet[state];
-        const colors = { backgroundColor: tint, borderColor: state === 'unseen' ? tint : ink };
         return (
           // Keyed by place, so that the list can reuse a row's views as it scrolls.
-          <View key={column} style={cell}>
-            <Touchable
-              aria-label={t(`fleets.tile.${state}`, { registration: one.registrationDisplay })}
-              onPress={() => onPress(one)}
-              style={[styles.tile, colors]}
-            >
-              <RegistrationText variant="small" color={`on:${tone}`} numberOfLines={1}>
-                {one.registrationDisplay}
-              </RegistrationText>
-              <Icon name={icon} size={11} color={`on:${tone}`} />
-            </Touchable>
-          </View>
+          <Touchable
+            key={column}
+            aria-label={t(`fleets.tile.${state}`, { registration: one.registrationDisplay })}
+            onPress={() => onPress(one)}
+            style={styles[state]}
+          >
+            <RegistrationText variant="small" color={`on:${tone}`} numberOfLines={1}>
+              {one.registrationDisplay}
+            </RegistrationText>
+            <Icon name={icon} size={11} color={`on:${tone}`} />
+          </Touchable>
         );
       })}
+      {Array.from({ length: vacant }, (_, at) => (
+        <View key={`vacant ${at}`} style={styles.vacant} />
+      ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -GAP / 2 },
-  tile: {
+const useStyles = themedStyles(({ fleet }) => {
+  const cell = { flex: 1, borderWidth: 1, borderColor: 'transparent' };
+  const tile = (backgroundColor: string, borderColor: string) => ({
+    ...cell,
     ...centered,
     gap: 2,
-    margin: GAP / 2,
     paddingVertical: space.sm,
-    borderWidth: 1,
     borderRadius: radius.field,
-  },
+    backgroundColor,
+    borderColor,
+  });
+  return {
+    row: { flexDirection: 'row', gap: GAP, paddingVertical: GAP / 2 },
+    vacant: cell,
+    spotted: tile(fleet.spotted.tint, fleet.spotted.ink),
+    flown: tile(fleet.flown.tint, fleet.flown.ink),
+    both: tile(fleet.both.tint, fleet.both.ink),
+    unseen: tile(fleet.unseen.tint, fleet.unseen.tint),
+  };
 });

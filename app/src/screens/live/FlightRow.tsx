@@ -43,13 +43,15 @@ export default function FlightRow({ flight, isPast, isNeeded, onPress }: Props) 
       </View>
       <View style={styles.facts}>
         <View style={styles.codes}>
-          <AppText variant="strong" style={styles.number}>
-            {flightNumber}
-          </AppText>
-          {isNeeded && <StatusTag tone="accent" label={t('live.needed')} />}
+          <AppText variant="strong">{flightNumber}</AppText>
           {registration ? <RegistrationText variant="body">{registration}</RegistrationText> : null}
         </View>
-        {place ? <AppText variant="small">{place}</AppText> : null}
+        <View style={styles.line}>
+          <AppText variant="small" style={styles.place}>
+            {place}
+          </AppText>
+          {isNeeded && <StatusTag tone="accent" label={t('live.needed')} />}
+        </View>
         <AppText variant="small" color="muted">
           {[airline, type].filter(Boolean).join(' · ')}
         </AppText>
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
   time: { fontVariant: ['tabular-nums'] },
   when: { alignItems: 'center' },
   facts: { flex: 1 },
-  codes: { ...row, flexWrap: 'wrap', columnGap: space.sm },
-  number: { flexGrow: 1 },
+  codes: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  line: { ...row, gap: space.sm },
+  place: { flex: 1 },
 });

@@ -68,7 +68,7 @@ export default function LiveBoard({ userId }: { userId: string }) {
             />
           </View>
           <FilterChip
-            label={t('live.onlyNeeded')}
+            label={t('live.needed')}
             selected={onlyNeeded}
             onPress={() => setOnlyNeeded(!onlyNeeded)}
           />

@@ -14,8 +14,8 @@ const LABEL = { width: 1 / 8, height: 1 / 16 };
 const VIEW = { width: 0.42, height: 0.42 };
 /** Along an arc, as a share of the distance from the map's centre to its corner. */
 const STEP = 0.15;
-/** Under and over the home airport's label, in label heights. */
-const ROWS_BESIDE_HOME = [-1.1, 1.1, -2.2, 2.2];
+/** In label heights. Over the home airport's label they could be behind a pin. */
+const ROWS_UNDER_HOME = [1.1, 2.2, 3.3];
 
 export interface MapLabel extends Position {
   key: string;
@@ -77,8 +77,8 @@ export function mapLabels(
     if (home?.icao !== from.icao && home?.icao !== to.icao) continue;
     // The home airport's label covers the whole arc, so the count names the far end.
     const rowHeight = degreesHigh(LABEL.height, home, area);
-    const beside = ROWS_BESIDE_HOME.map((rows) => ({ ...home, lat: home.lat + rows * rowHeight }));
-    putCount(route, beside, namedCount(home.icao === from.icao ? to : from, count));
+    const under = ROWS_UNDER_HOME.map((rows) => ({ ...home, lat: home.lat - rows * rowHeight }));
+    putCount(route, under, namedCount(home.icao === from.icao ? to : from, count));
   }
   return labels;
 }

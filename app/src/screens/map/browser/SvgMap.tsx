@@ -1,6 +1,6 @@
 import type { Position } from '@spotting/core/map/sphere';
 import { memo, useEffect, useState, type CSSProperties } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Icon from '../../../components/basics/Icon';
 import StatusTag from '../../../components/status/StatusTag';
 import Touchable from '../../../components/controls/Touchable';
@@ -30,6 +30,7 @@ const SURFACE: CSSProperties = {
   touchAction: 'none',
   userSelect: 'none',
 };
+const LABEL: CSSProperties = { position: 'absolute', transform: 'translate(-50%, -50%)' };
 
 // Moving the map moves the tags, but does not change them.
 const Tag = memo(StatusTag);
@@ -73,9 +74,9 @@ export default function SvgMap({ size, ...props }: CanvasProps & { size: Size })
           </g>
         </svg>
         {onScreen(labels).map(({ place: { key, text, spoken }, at }) => (
-          <View key={key} role="img" aria-label={spoken} style={[styles.label, at]}>
+          <div key={key} role="img" aria-label={spoken} style={{ ...LABEL, ...at }}>
             <Tag tone="info" label={text} />
-          </View>
+          </div>
         ))}
         {onScreen(locations).map(({ place, at }) => (
           <Touchable
@@ -95,7 +96,6 @@ export default function SvgMap({ size, ...props }: CanvasProps & { size: Size })
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', transform: 'translate(-50%, -50%)' },
   // The pin's tip is on its place.
   pin: {
     position: 'absolute',
