@@ -12,7 +12,7 @@ const AIRLINE_SHARE = 0.2;
 /** A busy airport is worth a longer drive than a club's field. */
 function pullOf(position: number, { lines, prominentEnd }: PackedTable['index']): number {
   if (position < prominentEnd) return 8;
-  return position < lines.length * AIRLINE_SHARE ? 3 : 1;
+  return position < lines.length * AIRLINE_SHARE ? 3 : 0.3;
 }
 
 /**

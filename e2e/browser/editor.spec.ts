@@ -93,7 +93,7 @@ test('all that a quick entry needs fits above the keyboard of a small phone', as
   await expect(phone.button('Save and next')).toBeInViewport({ ratio: 1 });
 });
 
-test('a private Jodel at a farm strip is refused until complete, saved, and then known', async ({
+test('a private Jodel at a farm strip is refused without its place, saved, and then known', async ({
   phone,
   server,
 }) => {
@@ -106,7 +106,7 @@ test('a private Jodel at a farm strip is refused until complete, saved, and then
 
   await fillEntry(phone, { registration: 'G-AWFW', airport: 'my uncle’s farm' });
   await expect(phone.text(/^New$/)).toBeVisible();
-  await expect(phone.page.getByRole('alert')).toHaveText([/the aircraft type/]);
+  await expect(phone.page.getByRole('alert')).toHaveCount(0);
   await pick(phone, 'Type', 'jodel d117');
   await phone.tap('Save and next');
   await expect
@@ -116,7 +116,7 @@ test('a private Jodel at a farm strip is refused until complete, saved, and then
 
   await phone.page.keyboard.type('wfw');
   await phone.tap(/^G-AWFW D11, Jodel/);
-  await expect(phone.text('Seen once, today at Unlisted place')).toBeVisible();
+  await expect(phone.text('Seen once, today at my uncle’s farm')).toBeVisible();
   await expect(picker(phone, 'Type')).toContainText('Jodel');
   await picker(phone, 'Airline').click();
 });

@@ -99,6 +99,12 @@ test('an unreadable file and a seventh photo are explained, and the rest outlast
   await expect(phone.field('Registration')).toHaveValue('G-EUOA');
   await expect(phone.page.getByTestId('photo-thumbnail')).toHaveCount(6);
   await phone.tap('Start over');
+  await expect(phone.page.getByTestId('photo-thumbnail')).toHaveCount(0);
+  await phone.tap('Undo');
+  await expect(phone.page.getByTestId('photo-thumbnail').locator('img')).toHaveCount(6);
+  await phone.tap('Start over');
+  await phone.tap('Back');
+  await openEditor(phone);
   await expect.poll(async () => Object.keys(await storedFiles(phone))).toEqual([]);
 });
 

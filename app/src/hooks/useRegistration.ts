@@ -1,12 +1,22 @@
 import type { Entry } from '@spotting/core/entry/entry';
 import { findFleetAircraft, useFleetStore } from '../store/fleetStore';
+import { aircraftLookup, useRegisters } from '../store/registerStore';
 
 type Registered = Pick<Entry, 'registrationKey' | 'registrationRaw'>;
 
-/** The fleet list's spelling when it has the aircraft, or else what was typed, in capitals. */
-export const registrationOf = (entry: Registered): string =>
-  findFleetAircraft(entry.registrationKey)?.registrationDisplay ??
-  entry.registrationRaw.trim().toUpperCase();
+// A register is asked only about what may lack its hyphen, which spares a list of entries the work.
+const SPELT_OUT = /[-+]|^N\d|^\d+$/;
 
-export const useRegistration = (entry: Registered): string =>
-  useFleetStore(() => registrationOf(entry));
+/** The lists' spelling when they have the aircraft, or else what was typed, in capitals. */
+export function registrationOf({ registrationKey, registrationRaw }: Registered): string {
+  const typed = registrationRaw.trim().toUpperCase();
+  const listed =
+    findFleetAircraft(registrationKey) ??
+    (SPELT_OUT.test(typed) ? undefined : aircraftLookup.find(registrationKey)[0]);
+  return listed?.registrationDisplay ?? typed;
+}
+
+export function useRegistration(entry: Registered): string {
+  useRegisters(() => registrationOf(entry));
+  return useFleetStore(() => registrationOf(entry));
+}

@@ -14,6 +14,7 @@ import {
 } from '../services/register/keptRegister';
 import { loadBuiltInRegisters } from '../services/register/loadBuiltInRegisters';
 import { oneAtATime } from '../utils/oneAtATime';
+import { nameOtherTypesWith } from '../utils/referenceNames';
 import { currentFleetIndex } from './fleetStore';
 import { api } from './sessionStore';
 
@@ -39,6 +40,7 @@ export const aircraftLookup: AircraftLookup = {
   neighbours: (key, limit) => current().neighbours(key, limit),
   typeName: (code) => useRegisters.getState().loaded?.typeName(code),
 };
+nameOtherTypesWith(aircraftLookup.typeName);
 
 const show = (loadedInfo: RegisterInfo, packed: PackedRegister) =>
   useRegisters.setState({ loadedInfo, loaded: openRegister(packed, 'loaded') });

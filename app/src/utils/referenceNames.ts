@@ -13,9 +13,18 @@ export function operatorLabel({
   return airlineId ? (catalog.airline(airlineId)?.name ?? airlineId) : operatorName;
 }
 
+let otherTypeName: (code: string) => string | undefined = () => undefined;
+
+/** Lets a loaded register name the designators that the bundled table lacks. */
+export function nameOtherTypesWith(nameOf: typeof otherTypeName): void {
+  otherTypeName = nameOf;
+}
+
 /** "Airbus A319". */
-export const aircraftTypeLabel = (code: string): string =>
-  code === UNLISTED ? t('pickers.unlistedType') : (catalog.aircraftType(code)?.name ?? code);
+export function aircraftTypeLabel(code: string): string {
+  if (code === UNLISTED) return t('pickers.typeUnknown');
+  return catalog.aircraftType(code)?.name ?? otherTypeName(code) ?? code;
+}
 
 /** "LHR", or the ICAO code where there is no IATA one. */
 export const airportShortLabel = (icao: string): string =>

@@ -45,7 +45,7 @@ it('picks the best match on Enter, and nothing when there is none', () => {
 
   fireEvent.changeText(search, 'Fa');
   fireEvent(search, 'submitEditing');
-  expect(onPick.mock.calls).toEqual([['Fairford']]);
+  expect(onPick.mock.calls).toEqual([['Fairford', 'Fa']]);
   expect(screen.queryByText('Airfield')).toBeNull();
 });
 

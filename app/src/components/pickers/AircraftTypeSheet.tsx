@@ -1,5 +1,7 @@
+import { UNLISTED } from '@spotting/core/reference/records';
 import { t } from '../../i18n/t';
-import { aircraftTypeSearch } from '../../services/editor/pickerChoices';
+import { codeChoice } from '../../services/editor/choice';
+import { aircraftTypeSearch } from '../../services/editor/typeChoices';
 import ChoiceSheet, { type ChoiceSheetProps } from './ChoiceSheet';
 
 /** Picks a designator, listed or not. It is open while it is mounted. */
@@ -14,6 +16,7 @@ export default function AircraftTypeSheet({
       searchLabel={t('pickers.searchTypes')}
       selectedKey={value}
       searchWith={aircraftTypeSearch}
+      pinned={codeChoice(UNLISTED, t('pickers.unlistedType'), t('pickers.unlistedTypeHint'))}
     />
   );
 }

@@ -1,5 +1,10 @@
 import { t } from '../../i18n/t';
-import { operatorKey, operatorSearch, type Operator } from '../../services/editor/pickerChoices';
+import {
+  operatorChoice,
+  operatorKey,
+  operatorSearch,
+  type Operator,
+} from '../../services/editor/operatorChoices';
 import ChoiceSheet, { type ChoiceSheetProps } from './ChoiceSheet';
 
 /** Picks an airline, any other operator by name, or none. It is open while it is mounted. */
@@ -14,6 +19,7 @@ export default function AirlineSheet({
       searchLabel={t('pickers.searchAirlines')}
       selectedKey={value && operatorKey(value)}
       searchWith={operatorSearch}
+      pinned={operatorChoice({}, t('pickers.noAirline'), t('pickers.noAirlineHint'))}
     />
   );
 }

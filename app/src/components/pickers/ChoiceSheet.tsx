@@ -1,6 +1,6 @@
 import type { Entry } from '@spotting/core/entry/entry';
 import { useState } from 'react';
-import type { ChoiceSearch } from '../../services/editor/pickerChoices';
+import type { Choice, ChoiceSearch } from '../../services/editor/choice';
 import { useLogbook } from '../../store/logbookStore';
 import PickerSheet from './PickerSheet';
 
@@ -9,11 +9,15 @@ export interface ChoiceSheetProps<Value> {
   onClose: () => void;
 }
 
-interface Props<Value> extends ChoiceSheetProps<Value> {
+interface Props<Value> {
+  onPick: (value: Value, query: string) => void;
+  onClose: () => void;
   title: string;
   searchLabel: string;
   selectedKey?: string;
   searchWith: (entries: readonly Entry[]) => ChoiceSearch<Value>;
+  /** The way out for what the table lacks. */
+  pinned?: Choice<Value>;
 }
 
 /** An open picker over a reference table, with the logbook's recent choices first. */
@@ -25,7 +29,7 @@ export default function ChoiceSheet<Value>({ searchWith, onPick, ...sheet }: Pro
       visible
       search={search}
       describe={(choice) => choice}
-      onPick={(choice) => onPick(choice.value)}
+      onPick={(choice, query) => onPick(choice.value, query)}
     />
   );
 }

@@ -3,29 +3,21 @@ import { FlatList, View } from 'react-native';
 import { useFocusInModal } from '../../hooks/modalFocus';
 import { t } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
-import { row, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import AppText from '../basics/AppText';
-import Icon from '../basics/Icon';
-import RegistrationText from '../basics/RegistrationText';
 import SearchField from '../fields/SearchField';
 import Sheet, { type SheetProps } from '../overlays/Sheet';
-import Touchable from '../controls/Touchable';
-
-export interface PickerRow {
-  key: string;
-  title: string;
-  subtitle?: string;
-  /** A short code, shown at the right. */
-  code?: string;
-}
+import PickerRow, { type RowWords } from './PickerRow';
 
 interface Choices<Item> {
   searchLabel: string;
   /** Best first. The empty query gives what to offer before anything is typed. */
   search: (query: string) => readonly Item[];
-  describe: (item: Item) => PickerRow;
+  describe: (item: Item) => RowWords;
   selectedKey?: string;
-  onPick: (item: Item) => void;
+  /** Stays in view under the list, and is what the return key takes when nothing matches. */
+  pinned?: Item;
+  onPick: (item: Item, query: string) => void;
 }
 
 /** A searchable list in a sheet. It closes itself after a pick. */
@@ -36,9 +28,9 @@ export default function PickerSheet<Item>({
   onPick,
   ...choices
 }: SheetProps & Choices<Item>) {
-  const pick = (item: Item) => {
+  const pick = (item: Item, query: string) => {
     onClose();
-    onPick(item);
+    onPick(item, query);
   };
   return (
     <Sheet visible={visible} title={title} onClose={onClose} scroll={false}>
@@ -47,15 +39,15 @@ export default function PickerSheet<Item>({
   );
 }
 
-function SearchableList<Item>({ searchLabel, ...choices }: Choices<Item>) {
+function SearchableList<Item>({ searchLabel, pinned, ...choices }: Choices<Item>) {
   const styles = useStyles();
   const focusOnOpening = useFocusInModal();
   const [query, setQuery] = useState('');
   // The letter shows at once, and the rows follow in slices that the next letter can interrupt.
   const listedQuery = useDeferredValue(query);
   const pickFirst = () => {
-    const [first] = query.trim() ? choices.search(query) : [];
-    if (first !== undefined) choices.onPick(first);
+    const first = query.trim() ? (choices.search(query)[0] ?? pinned) : undefined;
+    if (first !== undefined) choices.onPick(first, query);
   };
   return (
     <>
@@ -69,23 +61,27 @@ function SearchableList<Item>({ searchLabel, ...choices }: Choices<Item>) {
         />
       </View>
       <Matches {...choices} query={listedQuery} />
+      {pinned !== undefined && (
+        <View style={styles.pinned}>
+          <PickerRow
+            row={choices.describe(pinned)}
+            selectedKey={choices.selectedKey}
+            onPress={() => choices.onPick(pinned, query)}
+          />
+        </View>
+      )}
     </>
   );
 }
 
-type MatchesProps<Item> = Omit<Choices<Item>, 'searchLabel'> & { query: string };
+type MatchesProps<Item> = Omit<Choices<Item>, 'searchLabel' | 'pinned'> & { query: string };
 
 function MatchList<Item>({ query, search, describe, selectedKey, onPick }: MatchesProps<Item>) {
   const styles = useStyles();
   const items = useMemo(() => search(query), [search, query]);
-  const renderItem = ({ item }: { item: Item }) => {
-    const { key, ...text } = describe(item);
-    return (
-      <Touchable onPress={() => onPick(item)} style={styles.row}>
-        <RowText {...text} selected={key === selectedKey} />
-      </Touchable>
-    );
-  };
+  const renderItem = ({ item }: { item: Item }) => (
+    <PickerRow row={describe(item)} selectedKey={selectedKey} onPress={() => onPick(item, query)} />
+  );
 
   return (
     <FlatList
@@ -109,43 +105,8 @@ function MatchList<Item>({ query, search, describe, selectedKey, onPick }: Match
 
 const Matches = memo(MatchList) as typeof MatchList;
 
-type RowTextProps = Omit<PickerRow, 'key'> & { selected: boolean };
-
-const RowText = memo(function RowText({ title, subtitle, code, selected }: RowTextProps) {
-  const styles = useStyles();
-  return (
-    <>
-      <View style={styles.names}>
-        <AppText variant="strong" color={selected ? 'accent' : 'text'}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="small" color="muted">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
-      {selected && <Icon name="check" size={14} color="accent" />}
-      {code ? (
-        <RegistrationText variant="small" color="muted">
-          {code}
-        </RegistrationText>
-      ) : null}
-    </>
-  );
-});
-
 const useStyles = themedStyles((palette) => ({
   search: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
-  row: {
-    ...row,
-    gap: space.md,
-    minHeight: 56,
-    marginHorizontal: space.gutter,
-    paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.border,
-  },
-  names: { flex: 1 },
+  pinned: { backgroundColor: palette.inset, borderTopWidth: 1, borderTopColor: palette.border },
   empty: { padding: space.lg },
 }));

@@ -13,6 +13,7 @@ export const pickers = {
   'pickers.searchTypes': 'Search by name or designator',
   'pickers.unlistedType': 'Unlisted type',
   'pickers.unlistedTypeHint': 'Not in the list, or not known',
+  'pickers.typeUnknown': 'Type unknown',
   'pickers.otherDesignator': 'Other designator',
   'pickers.useTyped': 'Use “{{text}}”',
 } as const;

@@ -1,14 +1,18 @@
 import { MAX_FLIGHT_NUMBER_LENGTH, MAX_NOTES_LENGTH } from '@spotting/core/entry/fields';
 import TextField from '../../components/fields/TextField';
+import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
+import { offeredAirline } from '../../services/editor/offers';
+import { operatorLabel } from '../../utils/referenceNames';
 import { useEditor, useEditorState } from './editorContext';
 
 const COUNT_DOWN_FROM = 100;
 
 export default function DetailFields() {
   const { drafts } = useEditor();
-  const { flightNumber, notes, flightProblem, notesProblem } = useEditorState(
-    ({ values, problems }) => ({
+  const { flightNumber, notes, flightProblem, notesProblem, airlineId } = useEditorState(
+    ({ draft, values, problems }) => ({
+      airlineId: offeredAirline(draft, values),
       flightNumber: values.flightNumber ?? '',
       notes: values.notes ?? '',
       flightProblem: problems.flightNumber,
@@ -29,6 +33,15 @@ export default function DetailFields() {
         autoCorrect={false}
         maxLength={MAX_FLIGHT_NUMBER_LENGTH}
       />
+      {airlineId && (
+        <Notice
+          message={t('editor.flightOf', { airline: operatorLabel({ airlineId }) ?? airlineId })}
+          action={{
+            label: t('editor.useAirline'),
+            onPress: () => drafts.choose({ airlineId, operatorName: '' }),
+          }}
+        />
+      )}
       <TextField
         multiline
         label={t('editor.notes')}

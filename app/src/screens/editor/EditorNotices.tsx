@@ -1,37 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { FREE_ENTRY_LIMIT, roomForEntries } from '@spotting/core/entry/freeLimit';
-import { registrationKey } from '@spotting/core/entry/registration';
 import { useEffect } from 'react';
 import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
-import { knownAircraft } from '../../services/editor/knownAircraft';
-import { aircraftSources } from '../../store/editor/aircraftSources';
+import { hasChanges } from '../../services/editor/draft';
+import { draftTime, heldSince } from '../../services/editor/draftTime';
 import { getRoomForEntries, useLogbook } from '../../store/logbookStore';
 import { useIsPro } from '../../store/sessionStore';
-import { formatDate } from '../../utils/formatDate';
-import { describeAircraft } from './describeAircraft';
+import { formatDate, formatObserved } from '../../utils/formatDate';
 import { useEditor, useEditorState } from './editorContext';
+import { useTickingNow } from './useTickingNow';
 
 export default function EditorNotices() {
   const session = useEditor();
-  const { restored, isEdit, carriedDate } = useEditorState(({ restored, draft }) => ({
+  const { restored, isEdit, canUndo } = useEditorState(({ restored, discarded, draft }) => ({
     restored,
     isEdit: draft.original !== undefined,
-    carriedDate: draft.chosen.when ? undefined : draft.carried.date,
+    // Undo would overwrite whatever has been typed since.
+    canUndo: discarded !== undefined && !hasChanges(draft),
   }));
   return (
     <>
-      {carriedDate && (
-        <Notice
-          tone="accent"
-          icon="calendar-alt"
-          message={t('editor.dated', { date: formatDate(carriedDate) })}
-          action={{
-            label: t('editor.useNow'),
-            onPress: () => session.drafts.choose({ when: 'now' }),
-          }}
-        />
-      )}
+      <NotNow />
       {!isEdit && <FreeLimit />}
       {restored && (
         <Notice
@@ -40,8 +30,33 @@ export default function EditorNotices() {
           action={{ label: t('editor.startOver'), onPress: () => void session.startOver() }}
         />
       )}
-      {isEdit && <CorrectedAircraft />}
+      {canUndo && (
+        <Notice
+          icon="eraser"
+          message={t('editor.startedOver')}
+          action={{ label: t('common.undo'), onPress: () => void session.drafts.bringBack() }}
+        />
+      )}
     </>
+  );
+}
+
+/** The date fields may be out of sight, so a date that the user did not just set is said here. */
+function NotNow() {
+  const { drafts } = useEditor();
+  const now = useTickingNow();
+  const dated = useEditorState(({ draft, values }) => {
+    if (heldSince(draft, now)) return formatObserved(draftTime(draft, values.airportIcao, now));
+    return !draft.chosen.when && draft.carried.date && formatDate(draft.carried.date);
+  });
+  if (!dated) return null;
+  return (
+    <Notice
+      tone="accent"
+      icon="calendar-alt"
+      message={t('editor.dated', { date: dated })}
+      action={{ label: t('editor.useNow'), onPress: () => drafts.setToNow() }}
+    />
   );
 }
 
@@ -61,31 +76,6 @@ function FreeLimit() {
       icon="crown"
       message={t('editor.full', { limit: FREE_ENTRY_LIMIT })}
       action={{ label: t('common.seePro'), onPress: () => navigation.navigate('Paywall') }}
-    />
-  );
-}
-
-/** A saved airline and type never change by themselves, so a corrected registration offers its own. */
-function CorrectedAircraft() {
-  const { drafts } = useEditor();
-  const { values, original } = useEditorState(({ values, draft }) => ({
-    values,
-    original: draft.original,
-  }));
-  const key = registrationKey(values.registrationRaw ?? '');
-  const known = key === original?.registrationKey ? undefined : knownAircraft(key, aircraftSources);
-  if (!known) return null;
-  const { registration, aircraftTypeCode, airlineId = '', operatorName = '' } = known;
-  if (aircraftTypeCode === values.aircraftTypeCode && airlineId === (values.airlineId ?? '')) {
-    return null;
-  }
-  return (
-    <Notice
-      message={t('editor.knownAs', { registration, details: describeAircraft(known) })}
-      action={{
-        label: t('editor.useKnown'),
-        onPress: () => drafts.choose({ aircraftTypeCode, airlineId, operatorName }),
-      }}
     />
   );
 }

@@ -1,41 +1,51 @@
+import { UNLISTED } from '@spotting/core/reference/records';
+import { catalog } from '@spotting/data/catalog';
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/basics/AppText';
 import AircraftTypeSheet from '../../components/pickers/AircraftTypeSheet';
 import AirlineSheet from '../../components/pickers/AirlineSheet';
 import AirportSheet from '../../components/pickers/AirportSheet';
-import AppText from '../../components/basics/AppText';
-import { useFieldStyles } from '../../components/fields/Field';
-import Icon from '../../components/basics/Icon';
-import Touchable from '../../components/controls/Touchable';
+import Notice from '../../components/status/Notice';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
-import { themedStyles } from '../../theme/themedStyles';
-import { row, space } from '../../theme/tokens';
-import { aircraftTypeLabel, airportLabel, operatorLabel } from '../../utils/referenceNames';
+import {
+  aircraftTypeLabel,
+  airportLabel,
+  airportShortLabel,
+  operatorLabel,
+} from '../../utils/referenceNames';
 import { useEditor, useEditorState } from './editorContext';
+import Tile, { type TileName } from './Tile';
 
-/** A word joiner keeps “787-8” on one line. */
-const UNBROKEN_HYPHEN = '-\u2060';
+const FITS_IN_TILE = 18;
 
-type Picker = 'airline' | 'type' | 'airport';
+/** "Dash 8-400", where "De Havilland Canada" would leave no room for it. */
+function modelOf(code: string): string {
+  const name = aircraftTypeLabel(code);
+  const maker = catalog.aircraftType(code)?.manufacturer ?? '';
+  const model = name.slice(maker.length).trim();
+  // A bare number says little without its maker.
+  return name.length > FITS_IN_TILE && /[a-z]/i.test(model) ? model : name;
+}
 
 /** Airline, type and airport side by side: what one tap will save. */
 export default function IdentityTiles({ onPicked }: { onPicked?: () => void }) {
-  const styles = useStyles();
   const { drafts } = useEditor();
-  const { typeProblem, airportProblem, type, airport, ...operator } = useEditorState(
-    ({ values, problems }) => ({
+  const { type, airport, placeName, lacksAirport, isDoubtful, ...operator } = useEditorState(
+    ({ values, problems, draft: { carried, chosen } }) => ({
       airlineId: values.airlineId,
       operatorName: values.operatorName,
       type: values.aircraftTypeCode,
       airport: values.airportIcao,
-      // The registration, once it is right, may well fill the type.
-      typeProblem: !problems.registrationRaw && problems.aircraftTypeCode !== undefined,
-      airportProblem: problems.airportIcao !== undefined,
+      placeName: values.airportIcao === UNLISTED ? values.placeName : undefined,
+      lacksAirport: problems.airportIcao !== undefined,
+      isDoubtful:
+        carried.isDoubtful && !chosen.airportIcao && values.airportIcao === carried.airportIcao,
     }),
   );
   const stacked = useIsTextLarge();
-  const [open, setOpen] = useState<Picker>();
+  const [open, setOpen] = useState<TileName>();
   const close = () => setOpen(undefined);
 
   const wasOpen = useRef(false);
@@ -44,32 +54,36 @@ export default function IdentityTiles({ onPicked }: { onPicked?: () => void }) {
     wasOpen.current = open !== undefined;
   }, [open, drafts, onPicked]);
 
-  const tile = (picker: Picker, value: string | undefined, invalid = false) => (
-    <Tile
-      label={t(`editor.${picker}`)}
-      value={value}
-      placeholder={t(picker === 'airline' ? 'editor.none' : 'editor.choose')}
-      invalid={invalid}
-      stacked={stacked}
-      onPress={() => setOpen(picker)}
-    />
-  );
-  const errors = [
-    typeProblem && t('editor.chooseType'),
-    airportProblem && t('editor.chooseAirport'),
-  ].filter(Boolean);
-
+  const tile = { stacked, onPress: setOpen };
   return (
     <View style={styles.section}>
-      <View style={[styles.tiles, !stacked && styles.sideBySide]}>
-        {tile('airline', operatorLabel(operator))}
-        {tile('type', type && aircraftTypeLabel(type), typeProblem)}
-        {tile('airport', airport && airportLabel(airport), airportProblem)}
+      <View style={[styles.section, !stacked && styles.sideBySide]}>
+        <Tile {...tile} name="airline" value={operatorLabel(operator)} />
+        <Tile
+          {...tile}
+          name="type"
+          value={type === UNLISTED ? t('editor.unknown') : type && aircraftTypeLabel(type)}
+          essence={type && type !== UNLISTED ? modelOf(type) : undefined}
+        />
+        <Tile
+          {...tile}
+          name="airport"
+          value={placeName || (airport && airportLabel(airport))}
+          invalid={lacksAirport}
+        />
       </View>
-      {errors.length > 0 && (
+      {lacksAirport && (
         <AppText role="alert" aria-live="polite" variant="small" color="error">
-          {errors.join('\n')}
+          {t('editor.chooseAirport')}
         </AppText>
+      )}
+      {isDoubtful && airport && (
+        <Notice
+          tone="accent"
+          icon="globe"
+          message={t('editor.awayFromHome', { place: airportShortLabel(airport) })}
+          action={{ label: t('editor.change'), onPress: () => setOpen('airport') }}
+        />
       )}
       {open === 'airline' && (
         <AirlineSheet
@@ -92,6 +106,7 @@ export default function IdentityTiles({ onPicked }: { onPicked?: () => void }) {
           allowUnlisted
           value={airport}
           onPick={(airportIcao) => drafts.choose({ airportIcao })}
+          onName={(name) => drafts.choose({ airportIcao: UNLISTED, placeName: name })}
           onClose={close}
         />
       )}
@@ -99,49 +114,4 @@ export default function IdentityTiles({ onPicked }: { onPicked?: () => void }) {
   );
 }
 
-interface TileProps {
-  label: string;
-  value?: string;
-  placeholder: string;
-  invalid: boolean;
-  stacked: boolean;
-  onPress: () => void;
-}
-
-function Tile({ label, value, placeholder, invalid, stacked, onPress }: TileProps) {
-  const styles = useStyles();
-  const look = useFieldStyles();
-  const shown = value || placeholder;
-  return (
-    <Touchable
-      aria-label={`${label}: ${shown}`}
-      onPress={onPress}
-      style={[look.box, styles.tile, !stacked && styles.third, invalid && look.invalid]}
-    >
-      <View style={styles.heading}>
-        <AppText variant="meta" color="muted">
-          {label}
-        </AppText>
-        <Icon name="chevron-down" size={10} />
-      </View>
-      <AppText variant="label" color={value ? 'text' : 'muted'} numberOfLines={2}>
-        {shown.replaceAll('-', UNBROKEN_HYPHEN)}
-      </AppText>
-    </Touchable>
-  );
-}
-
-const useStyles = themedStyles(() => ({
-  section: { gap: 6 },
-  tiles: { gap: 6 },
-  sideBySide: { flexDirection: 'row' },
-  tile: {
-    flexDirection: 'column',
-    alignItems: 'stretch',
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-  },
-  // Room for two lines, whatever is in them.
-  third: { flex: 1, minHeight: 62 },
-  heading: { ...row, justifyContent: 'space-between' },
-}));
+const styles = StyleSheet.create({ section: { gap: 6 }, sideBySide: { flexDirection: 'row' } });

@@ -1,6 +1,9 @@
 import AirportPicker from '../../components/pickers/AirportPicker';
 import SegmentedControl from '../../components/controls/SegmentedControl';
+import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
+import { offeredAirport } from '../../services/editor/offers';
+import { airportShortLabel } from '../../utils/referenceNames';
 import { useEditor, useEditorState } from './editorContext';
 
 const ROUTE_ENDS = [
@@ -38,6 +41,25 @@ export default function KindAndRoute() {
             onClear={() => drafts.choose({ [name]: '' })}
           />
         ))}
+      <MovedOrigin />
     </>
+  );
+}
+
+function MovedOrigin() {
+  const { drafts } = useEditor();
+  const { origin, airport } = useEditorState(({ draft, values }) => ({
+    origin: offeredAirport(draft, values),
+    airport: values.airportIcao,
+  }));
+  if (!origin || !airport) return null;
+  return (
+    <Notice
+      message={t('editor.stillAt', { place: airportShortLabel(airport) })}
+      action={{
+        label: t('editor.moveTo', { place: airportShortLabel(origin) }),
+        onPress: () => drafts.choose({ airportIcao: origin }),
+      }}
+    />
   );
 }

@@ -1,72 +1,108 @@
-import { useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { isServiceSerial } from '@spotting/core/entry/aircraft';
+import { isPartialKey, UNKNOWN } from '@spotting/core/entry/registration';
+import { memo, useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
-import Icon from '../../components/basics/Icon';
-import RegistrationText from '../../components/basics/RegistrationText';
 import Touchable from '../../components/controls/Touchable';
 import { t } from '../../i18n/t';
-import type { KnownAircraft } from '../../services/editor/knownAircraft';
-import { themedStyles } from '../../theme/themedStyles';
-import { radius, row, size, space } from '../../theme/tokens';
+import type { Choices } from '../../services/editor/draft';
+import { keyOf } from '../../services/editor/draftValues';
+import type { Guess } from '../../services/editor/guesses';
+import type { Identity, KnownAircraft } from '../../services/editor/knownAircraft';
+import { choosing } from '../../services/editor/offers';
+import { row, size, space } from '../../theme/tokens';
 import { describeAircraft } from './describeAircraft';
+import { useEditor, useEditorState } from './editorContext';
+import SuggestionChip from './SuggestionChip';
 
-interface Props {
-  suggestions: KnownAircraft[];
+interface Offered {
   typedKey: string;
+  suggestions: KnownAircraft[];
+  guesses: Guess[];
   problem?: string;
-  onPick: (registration: string) => void;
 }
 
 /** One row under the registration. It keeps its height, so that nothing moves under a thumb. */
-export default function Suggestions({ suggestions, typedKey, problem, onPick }: Props) {
-  const styles = useStyles();
-  const strip = useRef<ScrollView>(null);
-  useEffect(() => {
-    strip.current?.scrollTo({ x: 0, animated: false });
-  }, [typedKey]);
+export default function Suggestions() {
+  const offered = useEditorState(({ values, suggestions, guesses, problems }) => ({
+    typedKey: keyOf(values),
+    suggestions,
+    guesses,
+    problem: problems.registrationRaw,
+  }));
+  // The letter shows at once, and the chips follow unless another letter comes first.
+  return <Row offered={useDeferredValue(offered)} />;
+}
 
-  if (problem || suggestions.length === 0) {
-    return (
-      <View style={styles.note}>
-        <AppText
-          role={problem ? 'alert' : undefined}
-          variant="small"
-          color={problem ? 'error' : 'muted'}
-        >
-          {problem ?? t(typedKey ? 'editor.notListed' : 'editor.registrationHint')}
-        </AppText>
-      </View>
-    );
-  }
+const Row = memo(function Row({ offered }: { offered: Offered }) {
+  const { drafts } = useEditor();
+  const { typedKey, suggestions, guesses, problem } = offered;
+  if (!problem && suggestions.length + guesses.length > 0) return <Chips {...offered} />;
 
-  // Keyed by place, so that a keystroke changes the chips' text and does not build new ones.
-  const chip = (aircraft: KnownAircraft, place: number) => {
-    const { key, registration, aircraftTypeCode, airlineId, timesSeen } = aircraft;
-    const codes = [aircraftTypeCode, airlineId].filter(Boolean).join(' · ');
-    const isTyped = key === typedKey;
-    return (
-      <Touchable
-        key={place}
-        aria-label={t('editor.suggestion', {
-          registration,
-          codes,
-          details: describeAircraft(aircraft),
-        })}
-        onPress={() => onPick(registration)}
-        style={[styles.chip, isTyped && styles.typed]}
+  const hint = typedKey === UNKNOWN || isPartialKey(typedKey) ? 'finishLater' : 'notListed';
+  return (
+    <View style={styles.note}>
+      <AppText
+        role={problem ? 'alert' : undefined}
+        variant="small"
+        color={problem ? 'error' : 'muted'}
+        style={styles.words}
       >
-        <RegistrationText variant="strong" color={isTyped ? 'on:accent' : 'text'}>
-          {registration}
-        </RegistrationText>
-        <View style={styles.details}>
-          {timesSeen > 0 && <Icon name="eye" size={10} color={isTyped ? 'text' : 'success'} />}
-          <AppText variant="meta" color={isTyped ? 'text' : 'muted'}>
-            {codes}
+        {problem ?? t(typedKey ? `editor.${hint}` : 'editor.registrationHint')}
+      </AppText>
+      {!typedKey && (
+        <Touchable
+          onPress={() => drafts.choose({ registrationRaw: UNKNOWN })}
+          style={styles.unknown}
+        >
+          <AppText variant="label" color="accent">
+            {t('editor.registrationUnknown')}
           </AppText>
-        </View>
-      </Touchable>
-    );
-  };
+        </Touchable>
+      )}
+    </View>
+  );
+});
+
+function chipOf(identity: Identity, title: string, choices: Choices) {
+  const codes = [identity.aircraftTypeCode, identity.airlineId].filter(Boolean).join(' · ');
+  const label = t('editor.suggestion', { title, codes, details: describeAircraft(identity) });
+  return { title, codes, label, choices };
+}
+
+function chipsOf({ typedKey, suggestions, guesses }: Offered) {
+  const suggested = suggestions.map((one) => ({
+    ...chipOf(one, one.registration, { registrationRaw: one.registration }),
+    look: one.key === typedKey ? ('typed' as const) : ('suggested' as const),
+    isSeen: one.timesSeen > 0,
+  }));
+  const guessed = guesses.map(({ like, ...identity }) => {
+    const title = like ? t('editor.sameAs', { registration: like }) : t('editor.sameAsLast');
+    return { ...chipOf(identity, title, choosing(identity)), look: 'guess' as const };
+  });
+  // These two fit many aircraft, though they are typed in full.
+  const isWhole = isServiceSerial(typedKey) || isPartialKey(typedKey);
+  return isWhole ? [...guessed, ...suggested] : [...suggested, ...guessed];
+}
+
+function Chips(offered: Offered) {
+  const { drafts } = useEditor();
+  const strip = useRef<ScrollView>(null);
+  const isScrolled = useRef(false);
+  useEffect(() => {
+    // Scrolling makes a browser lay the page out, so it is not done for every letter.
+    if (isScrolled.current) strip.current?.scrollTo({ x: 0, animated: false });
+  }, [offered.typedKey]);
+
+  const chips = chipsOf(offered);
+  const shown = useRef(chips);
+  useEffect(() => {
+    shown.current = chips;
+  });
+  const pick = useCallback(
+    (place: number) => drafts.choose(shown.current[place]?.choices ?? {}),
+    [drafts],
+  );
   return (
     <ScrollView
       ref={strip}
@@ -75,27 +111,23 @@ export default function Suggestions({ suggestions, typedKey, problem, onPick }: 
       aria-label={t('editor.suggestions')}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
+      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.x > 0)}
+      scrollEventThrottle={100}
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
-      {suggestions.map(chip)}
+      {/* Keyed by place, so that a keystroke changes the chips' text and does not build new ones. */}
+      {chips.map(({ choices: _choices, ...chip }, place) => (
+        <SuggestionChip key={place} {...chip} place={place} onPick={pick} />
+      ))}
     </ScrollView>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  note: { minHeight: size.touch, justifyContent: 'center' },
+const styles = StyleSheet.create({
+  note: { ...row, gap: space.sm, minHeight: size.touch },
+  words: { flex: 1 },
+  unknown: { justifyContent: 'center', maxWidth: '55%' },
   strip: { flexGrow: 0, marginHorizontal: -space.gutter },
   chips: { gap: 6, paddingHorizontal: space.gutter },
-  chip: {
-    justifyContent: 'center',
-    paddingHorizontal: 10,
-    paddingVertical: 2,
-    borderRadius: radius.field,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.inset,
-  },
-  typed: { backgroundColor: palette.tones.accent.tint, borderColor: palette.tones.accent.tint },
-  details: { ...row, gap: space.xs },
-}));
+});

@@ -1,27 +1,18 @@
 import { catalog } from '@spotting/data/catalog';
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
+import Notice from '../../components/status/Notice';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
 import { whenOf, type When } from '../../services/editor/draft';
-import { clockAt, withDate } from '../../services/editor/draftTime';
+import { clockAt, heldSince, withDate } from '../../services/editor/draftTime';
+import { offeredDay } from '../../services/editor/offers';
 import { row, space } from '../../theme/tokens';
 import { airportShortLabel } from '../../utils/referenceNames';
 import ClockField from '../../components/fields/ClockField';
 import { useEditor, useEditorState } from './editorContext';
-
-const TICK_MS = 10_000;
-
-function useTickingNow(): number {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
-}
+import { useTickingNow } from './useTickingNow';
 
 function explain(when: When, airport = ''): string {
   const place = catalog.airport(airport) && airportShortLabel(airport);
@@ -32,14 +23,19 @@ function explain(when: When, airport = ''): string {
 
 export default function WhenFields() {
   const { drafts } = useEditor();
+  const now = useTickingNow();
   const when = useEditorState(({ draft }) => whenOf(draft));
-  const { airport, problem, canReset } = useEditorState(({ values, problems, draft }) => ({
-    airport: values.airportIcao,
-    problem: problems.observedAt,
-    // A date that was carried over has a notice of its own, with the same button.
-    canReset: !draft.original && Boolean(draft.chosen.when || !draft.carried.date),
-  }));
-  const clock = clockAt(useTickingNow(), airport);
+  const { airport, problem, canReset, held, yesterday } = useEditorState(
+    ({ values, problems, draft }) => ({
+      airport: values.airportIcao,
+      problem: problems.observedAt,
+      // A date that was carried over has a notice of its own, with the same button.
+      canReset: !draft.original && Boolean(draft.chosen.when || !draft.carried.date),
+      held: heldSince(draft, now),
+      yesterday: offeredDay(draft, values, now),
+    }),
+  );
+  const clock = clockAt(held ?? now, airport);
   const { date, time } = when === 'now' ? clock : when;
   const fieldStyle = useIsTextLarge() ? styles.wholeRow : styles.field;
   const set = (chosen: When) => drafts.choose({ when: chosen });
@@ -67,12 +63,22 @@ export default function WhenFields() {
       </View>
       <View style={styles.explanation}>
         <AppText variant="meta" color="muted" style={styles.text}>
-          {explain(when, airport)}
+          {explain(held ? clock : when, airport)}
         </AppText>
         {when !== 'now' && canReset && (
-          <Button variant="plain" label={t('editor.useNow')} onPress={() => set('now')} />
+          <Button variant="plain" label={t('editor.useNow')} onPress={() => drafts.setToNow()} />
         )}
       </View>
+      {yesterday && (
+        <Notice
+          icon="clock"
+          message={t('editor.stillToCome', { time: time ?? '' })}
+          action={{
+            label: t('editor.useYesterday'),
+            onPress: () => set({ date: yesterday, time }),
+          }}
+        />
+      )}
     </View>
   );
 }

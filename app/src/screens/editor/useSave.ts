@@ -1,31 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
+import { isUnidentified } from '@spotting/core/entry/aircraft';
 import { registrationKey } from '@spotting/core/entry/registration';
+import { UNLISTED } from '@spotting/core/reference/records';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { registrationOf } from '../../hooks/useRegistration';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
+import { reportAs } from '../../services/diagnostics/reportFailure';
 import type { EditorSession, Saved } from '../../store/editor/editorSession';
+import { useLogbook } from '../../store/logbookStore';
 import { dismissToast, showToast } from '../../store/toastStore';
 import { useEditor } from './editorContext';
 
 export type Save = (then: 'next' | 'close') => void;
 
-const buzz = (type: NotificationFeedbackType) => notificationAsync(type).catch(console.warn);
+const buzz = (type: NotificationFeedbackType) => notificationAsync(type).catch(reportAs('buzz'));
 
 function announce(session: EditorSession, saved: Saved): void {
   if (saved.draft.original) return showToast({ message: t('editor.changesSaved') });
-  const { registrationRaw } = saved.fields;
-  const registration = registrationOf({
-    registrationRaw,
-    registrationKey: registrationKey(registrationRaw),
-  });
+  const entry = { ...saved.fields, registrationKey: registrationKey(saved.fields.registrationRaw) };
+  const registration = isUnidentified(entry) ? t('editor.unidentified') : registrationOf(entry);
+  const news = [
+    t('editor.logged', { registration }),
+    useLogbook.getState().open?.index.sightingsOf(entry).length === 1 && t('editor.new'),
+    entry.aircraftTypeCode === UNLISTED && t('pickers.typeUnknown'),
+  ];
   const undo = () =>
     session.undo(saved).then(
       () => showToast({ message: t('editor.undone', { registration }), tone: 'neutral' }),
       () => showToast({ message: t('editor.undoFailed'), tone: 'error' }),
     );
   showToast({
-    message: t('editor.logged', { registration }),
+    message: news.filter(Boolean).join(' · '),
     action: { label: t('common.undo'), onPress: () => void undo() },
   });
 }
@@ -49,7 +55,8 @@ export function useSave({ onNext, onRefused }: Record<'onNext' | 'onRefused', ()
     void buzz(NotificationFeedbackType.Success);
     announce(session, outcome);
     if (then === 'close') return navigation.goBack();
-    navigation.setParams({ prefill: undefined });
+    // New params redraw the whole navigator.
+    if (outcome.draft.prefill) navigation.setParams({ prefill: undefined });
     onNext();
   }
   return (then) => void save(then);

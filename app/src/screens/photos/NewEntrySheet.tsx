@@ -11,6 +11,7 @@ import { themedStyles } from '../../theme/themedStyles';
 import { radius, space } from '../../theme/tokens';
 import { EditorContext } from '../editor/editorContext';
 import IdentityTiles from '../editor/IdentityTiles';
+import OtherVersions from '../editor/OtherVersions';
 import RegistrationField from '../editor/RegistrationField';
 import WhenFields from '../editor/WhenFields';
 import EnlargedPhoto from './EnlargedPhoto';
@@ -65,6 +66,7 @@ export default function NewEntrySheet({ review, photos, onNext, onClose }: Props
       <EditorContext value={session}>
         <RegistrationField ref={registration} onSubmit={add} />
         <IdentityTiles />
+        <OtherVersions />
         <WhenFields />
       </EditorContext>
       <View style={styles.buttons}>

@@ -1,11 +1,13 @@
 import { dayOf, type Entry } from '@spotting/core/entry/entry';
 import type { EntryFields } from '@spotting/core/entry/fields';
+import { offsetAtInstant } from '@spotting/core/time/zoneOffset';
 import type { Carried, Draft } from './draft';
-import { clockAt } from './draftTime';
+import { clockAt, zoneOf } from './draftTime';
 
 const HOUR = 3_600_000;
 /** Older than this, an entry is being copied from notes or photos, and is not a late one. */
 const CATCHING_UP_AFTER = 12 * HOUR;
+const LONGEST_TRIP = 14 * 24 * HOUR;
 
 /** Of the entries (newest first) dated today at their own place, the one that was logged last. */
 function lastOfToday(entries: readonly Entry[], now: number): Entry | undefined {
@@ -21,14 +23,31 @@ function lastOfToday(entries: readonly Entry[], now: number): Entry | undefined 
   return last;
 }
 
-/** What a new entry starts with when the editor opens. */
+/** The last place of the past two weeks that `isHere`. A flight leaves you where it landed. */
+function lastPlace(entries: readonly Entry[], now: number, isHere: (icao: string) => boolean) {
+  for (const { observedAt, kind, airportIcao, destIcao } of entries) {
+    if (now - Date.parse(observedAt) > LONGEST_TRIP) break;
+    const place = (kind === 'flown' && destIcao) || airportIcao;
+    if (zoneOf(place) && isHere(place)) return place;
+  }
+  return undefined;
+}
+
+/** What a new entry starts with. A phone that is not on home time is probably away from home. */
 export function carriedToday(
   entries: readonly Entry[],
-  homeAirportIcao: string | undefined,
+  home: string | undefined,
   now: number,
+  phoneZone?: string,
 ): Carried {
   const last = lastOfToday(entries, now);
-  return { kind: last?.kind ?? 'spotted', airportIcao: last?.airportIcao ?? homeAirportIcao };
+  if (last) return { kind: last.kind, airportIcao: last.airportIcao, placeName: last.placeName };
+
+  const phoneOffset = offsetAtInstant(now, phoneZone);
+  const isHere = (icao: string) => offsetAtInstant(now, zoneOf(icao)) === phoneOffset;
+  if (!home || isHere(home)) return { kind: 'spotted', airportIcao: home };
+  const away = lastPlace(entries, now, isHere);
+  return { kind: 'spotted', airportIcao: away ?? home, isDoubtful: away ? undefined : true };
 }
 
 /** What "Save and next" hands on. A past day stays, so that a day's notes are dated only once. */
@@ -38,6 +57,7 @@ export function carriedAfter(draft: Draft, saved: EntryFields, now: number): Car
   return {
     kind: saved.kind,
     airportIcao: saved.airportIcao,
+    placeName: saved.placeName,
     date: isUsersDate && isPast ? dayOf(saved) : undefined,
   };
 }

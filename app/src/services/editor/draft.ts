@@ -35,14 +35,24 @@ export const draftSchema = z.object({
   original: entrySchema.optional(),
   prefill: valuesSchema.extend({ observedAt: text, dateOnly: z.boolean().optional() }).optional(),
   /** Taken over from the entry before, or from the home airport. */
-  carried: valuesSchema.pick({ kind: true, airportIcao: true }).extend({ date: text }),
+  carried: valuesSchema.pick({ kind: true, airportIcao: true, placeName: true }).extend({
+    date: text,
+    /** The airport is home, although the phone's clock says that it is somewhere else. */
+    isDoubtful: z.boolean().optional(),
+  }),
   /** Only what the user has touched. Everything else is worked out, and so follows it. */
   chosen: choicesSchema,
+  /** When the user began to describe the aircraft, which is what "now" means for this draft. */
+  begunAt: z.number().optional(),
+  /** It was saved and taken back, so it keeps `begunAt` even if the registration is cleared. */
+  wasUndone: z.boolean().optional(),
   photoIds: z.array(z.string()),
   /** When each new photo was taken, by id: ISO 8601, with an offset if the camera gave one. */
   photoTimes: z.record(z.string(), z.string()),
   /** The system's photo picker is open, and Android may end the app meanwhile. */
   picking: z.boolean().optional(),
+  /** Put aside by "Start over". It keeps its photos for as long as that can be undone. */
+  discarded: z.boolean().optional(),
 });
 
 export type Draft = z.infer<typeof draftSchema>;
@@ -91,11 +101,20 @@ export function hasChanges(draft: Draft): boolean {
   );
 }
 
+/** Notes when an aircraft is first described, and forgets that when the form is emptied again. */
+export function stamped(draft: Draft, now: number): Draft {
+  const { registrationRaw, aircraftTypeCode, flightNumber, notes } = draft.chosen;
+  const isBegun = registrationRaw || aircraftTypeCode || flightNumber || notes || draft.photoIds[0];
+  const isDated = isBegun || draft.prefill || draft.wasUndone;
+  return { ...draft, begunAt: isDated ? (draft.begunAt ?? now) : undefined };
+}
+
 const prefillKey = (prefill: Draft['prefill']) =>
   JSON.stringify(draftSchema.shape.prefill.parse(prefill));
 
 /** A plain "+" resumes any new entry. A prefill resumes only its own, and leaves the others be. */
 export function answers(draft: Draft, { entryId, prefill }: EditorRequest): boolean {
+  if (draft.discarded) return false;
   if (entryId || draft.original) return draft.original?.id === entryId;
   return !prefill || prefillKey(prefill) === prefillKey(draft.prefill);
 }

@@ -8,10 +8,11 @@ import {
 import { catalog } from '@spotting/data/catalog';
 import { baseOf, openingWhen, sameWhen, whenOf, type Draft, type When } from './draft';
 
+const STILL_NOW_MS = 3 * 60_000;
 const HAS_OFFSET = /[+-]\d\d:\d\d$/;
 
 /** Undefined for an unlisted place, which goes by the phone's clock. */
-const zoneOf = (airportIcao = '') => catalog.airport(airportIcao)?.timeZone;
+export const zoneOf = (airportIcao = '') => catalog.airport(airportIcao)?.timeZone;
 
 /** What the clocks at an airport show at an instant. */
 export const clockAt = (instant: number, airportIcao?: string): Required<WallClock> =>
@@ -27,11 +28,19 @@ export function draftTime(
   if (observedAt && openedAt === airportIcao && sameWhen(when, openingWhen(draft))) {
     return { observedAt, dateOnly };
   }
-  if (when === 'now') return { observedAt: observedAtInstant(now, zoneOf(airportIcao)) };
+  if (when === 'now') {
+    return { observedAt: observedAtInstant(draft.begunAt ?? now, zoneOf(airportIcao)) };
+  }
   return {
     observedAt: toObservedAt(when, zoneOf(airportIcao)),
     dateOnly: when.time ? undefined : true,
   };
+}
+
+/** When a draft dated "now" was begun, once that is long enough ago to be worth saying. */
+export function heldSince(draft: Draft, now: number): number | undefined {
+  const { begunAt = now } = draft;
+  return whenOf(draft) === 'now' && now - begunAt >= STILL_NOW_MS ? begunAt : undefined;
 }
 
 /** Moving from "now" to another day leaves the time unknown, since the present one would be false. */

@@ -1,67 +1,116 @@
+import { aircraftKeyOf, isServiceSerial } from '@spotting/core/entry/aircraft';
 import type { Entry } from '@spotting/core/entry/entry';
 import type { EntryFields } from '@spotting/core/entry/fields';
 import { UNLISTED } from '@spotting/core/reference/records';
-import type { FleetAircraft } from '@spotting/core/wire/fleets';
+import type { AircraftLookup, ListedAircraft } from '@spotting/core/register/aircraftLookup';
 
-const SUGGESTION_LIMIT = 8;
-const SHORTEST_TAIL = 3;
+/** Aircraft change hands and registrations are reissued, so an entry this old yields to the lists. */
+const OWN_ENTRY_HOLDS_MS = 2 * 365.25 * 86_400_000;
 
 /** Where the editor learns about a registration. */
 export interface AircraftSources {
-  /** The user's entries of each aircraft, by registration key, newest first. */
+  /** The user's entries of each registration, by its key, newest first. */
   sightings: ReadonlyMap<string, readonly Entry[]>;
-  findListed: (key: string) => FleetAircraft | undefined;
-  suggestListed: (typedKey: string, limit: number) => FleetAircraft[];
+  lookup: Pick<AircraftLookup, 'find' | 'suggest' | 'neighbours'>;
 }
 
-export interface KnownAircraft extends Pick<
-  EntryFields,
-  'airlineId' | 'operatorName' | 'aircraftTypeCode'
-> {
+export type Identity = Pick<EntryFields, 'airlineId' | 'operatorName' | 'aircraftTypeCode'>;
+
+/** What one source says of a registration. */
+export interface KnownAircraft extends Identity, Pick<EntryFields, 'constructionNumber'> {
   key: string;
-  /** The fleet list's spelling, else the user's own. */
+  /** The lists' spelling, else the user's own. */
   registration: string;
   timesSeen: number;
+  /** When the user logged it so. What the lists say has none. */
+  loggedAt?: string;
+  source?: ListedAircraft['source'];
 }
 
-/** The user's last entry outranks the fleet list, which only fills what that entry left unknown. */
-export function knownAircraft(key: string, sources: AircraftSources): KnownAircraft | undefined {
-  const sightings = sources.sightings.get(key) ?? [];
-  const [last] = sightings;
-  const listed = sources.findListed(key);
-  const typed = last && (last.aircraftTypeCode !== UNLISTED || !listed) ? last : listed;
-  if (!typed) return undefined;
+/** The moments that count: now, and the day that the draft is about if that is another. */
+export interface Moment {
+  now: number;
+  date?: string;
+}
 
-  // With another type, the user saw another aircraft than the one in the list.
-  const listedAirline =
-    listed?.aircraftTypeCode === typed.aircraftTypeCode ? listed.airlineId : undefined;
+export const operatorOf = (one: Partial<Identity>): string =>
+  one.airlineId || one.operatorName || '';
+
+export const isSameIdentity = (a: Partial<Identity>, b: Partial<Identity>): boolean =>
+  a.aircraftTypeCode === b.aircraftTypeCode && operatorOf(a) === operatorOf(b);
+
+const gapBetween = (entry: Entry, instant: number) =>
+  Math.abs(Date.parse(entry.observedAt) - instant);
+
+/** Of each aircraft that has had the registration, the entry nearest to `instant`. */
+function nearestEntries(entries: readonly Entry[], instant: number): Entry[] {
+  const nearest = new Map<string | undefined, Entry>();
+  const isTyped = (entry: Entry) => entry.aircraftTypeCode !== UNLISTED;
+  for (const entry of entries.some(isTyped) ? entries.filter(isTyped) : entries) {
+    const key = aircraftKeyOf(entry);
+    const rival = nearest.get(key);
+    if (!rival || gapBetween(entry, instant) < gapBetween(rival, instant)) nearest.set(key, entry);
+  }
+  return [...nearest.values()];
+}
+
+/** The user's entry, with the gaps that a list can fill filled. "No airline" is no gap. */
+function completed(own: Entry, listed: ListedAircraft | undefined) {
+  const { airlineId, operatorName, aircraftTypeCode, constructionNumber } = own;
+  if (listed && aircraftTypeCode === UNLISTED) {
+    return operatorOf(own) ? { ...listed, airlineId, operatorName } : listed;
+  }
+  const twin = listed?.aircraftTypeCode === aircraftTypeCode ? listed : undefined;
   return {
-    key,
-    registration: listed?.registrationDisplay ?? last?.registrationRaw ?? key,
-    aircraftTypeCode: typed.aircraftTypeCode,
-    airlineId: last?.airlineId ?? (last?.operatorName ? undefined : listedAirline),
-    operatorName: last?.operatorName,
-    timesSeen: sightings.length,
+    airlineId,
+    operatorName,
+    aircraftTypeCode,
+    constructionNumber: constructionNumber || twin?.constructionNumber,
   };
 }
 
-/** An exact match, the user's own aircraft that start so, listed ones, then own ones that end so. */
-export function suggestAircraft(typedKey: string, sources: AircraftSources): KnownAircraft[] {
-  if (!typedKey) return [];
-  const starting: string[] = [];
-  const ending: string[] = [];
-  for (const key of sources.sightings.keys()) {
-    const at = key.indexOf(typedKey);
-    if (at === 0 && starting.push(key) >= SUGGESTION_LIMIT) break;
-    if (at > 0 && typedKey.length >= SHORTEST_TAIL && key.endsWith(typedKey)) ending.push(key);
+/** Each different thing that the logbook and the lists say of a registration, most trusted first. */
+export function versionsOf(
+  key: string,
+  sources: AircraftSources,
+  { now, date }: Moment = { now: Date.now() },
+): KnownAircraft[] {
+  const entries = sources.sightings.get(key) ?? [];
+  const listed = sources.lookup.find(key);
+  const registration = listed[0]?.registrationDisplay ?? entries[0]?.registrationRaw ?? key;
+  const about = { key, registration, timesSeen: entries.length };
+  if (entries.length === 0) return listed.map((one) => ({ ...one, ...about }));
+
+  const instant = Date.parse(date ?? '') || now;
+  const holding: KnownAircraft[] = [];
+  const outdated: KnownAircraft[] = [];
+  for (const entry of nearestEntries(entries, instant)) {
+    const isRecent =
+      Math.min(gapBetween(entry, now), gapBetween(entry, instant)) < OWN_ENTRY_HOLDS_MS;
+    const own = { ...completed(entry, listed[0]), ...about, loggedAt: entry.observedAt };
+    (isRecent ? holding : outdated).push(own);
   }
-  const listed = sources
-    .suggestListed(typedKey, SUGGESTION_LIMIT)
-    .map(({ registrationKey }) => registrationKey);
-  // Half the places are left for aircraft not seen yet.
-  const first = starting.slice(0, SUGGESTION_LIMIT / 2);
-  return [...new Set([typedKey, ...first, ...listed, ...starting, ...ending])]
-    .slice(0, SUGGESTION_LIMIT + 1)
-    .flatMap((key) => knownAircraft(key, sources) ?? [])
-    .slice(0, SUGGESTION_LIMIT);
+  // A register that names no operator does not contradict an entry that does.
+  const addsNothing = (one: ListedAircraft) =>
+    !operatorOf(one) &&
+    [...holding, ...outdated].some((own) => own.aircraftTypeCode === one.aircraftTypeCode);
+  const others = listed.filter((one) => !addsNothing(one)).map((one) => ({ ...one, ...about }));
+  return [...holding, ...others, ...outdated].filter(
+    (one, at, all) => all.findIndex((other) => isSameIdentity(one, other)) === at,
+  );
 }
+
+/** The version to fill a form with. A serial is no fact until it is clear whose it is. */
+export function factAmong(
+  versions: KnownAircraft[],
+  chosen: Partial<Identity> = {},
+): KnownAircraft | undefined {
+  const [best] = versions;
+  if (!best || !isServiceSerial(best.key)) return best;
+  const operator = operatorOf(chosen) || operatorOf(best);
+  const fitting = versions.filter((one) => [operator, ''].includes(operatorOf(one)));
+  return operatorOf(chosen) || fitting.length === versions.length ? fitting[0] : undefined;
+}
+
+export const knownAircraft = (key: string, sources: AircraftSources): KnownAircraft | undefined =>
+  factAmong(versionsOf(key, sources));

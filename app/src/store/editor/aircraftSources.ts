@@ -1,12 +1,11 @@
 import type { AircraftSources } from '../../services/editor/knownAircraft';
-import { findFleetAircraft, suggestFleetAircraft } from '../fleetStore';
 import { getSightings } from '../logbookStore';
+import { aircraftLookup } from '../registerStore';
 
-/** The open logbook and this phone's fleet lists, as they are at each call. */
+/** The open logbook and this phone's fleet lists and registers, as they are at each call. */
 export const aircraftSources: AircraftSources = {
   get sightings() {
     return getSightings();
   },
-  findListed: findFleetAircraft,
-  suggestListed: suggestFleetAircraft,
+  lookup: aircraftLookup,
 };

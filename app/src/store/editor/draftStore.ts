@@ -1,12 +1,13 @@
 import type { EntryFields, FieldProblems } from '@spotting/core/entry/fields';
+import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 import { checkDraft } from '../../services/editor/checkDraft';
-import { hasChanges, type Choices, type Draft } from '../../services/editor/draft';
+import { hasChanges, stamped, type Choices, type Draft } from '../../services/editor/draft';
 import type { DraftShelf } from '../../services/editor/draftShelf';
-import { draftValues, type DraftValues } from '../../services/editor/draftValues';
+import { readDraft, type DraftReading } from '../../services/editor/readDraft';
 import { removePhotoFiles } from '../../services/photos/photoCleanup';
 import { photoFiles } from '../../services/photos/photoFiles';
-import { getEntry } from '../logbookStore';
+import { getEntry, useLogbook } from '../logbookStore';
 import { aircraftSources } from './aircraftSources';
 
 /** Why some photos were not added. The numbers count files, and the list names them. */
@@ -19,13 +20,14 @@ export interface PhotoTrouble {
   unstored?: number;
 }
 
-export interface EditorState {
+export interface EditorState extends DraftReading {
   draft: Draft;
-  values: DraftValues;
   /** What the last try at saving found, less what has been put right since. */
   problems: FieldProblems;
   /** The draft is from an earlier visit. */
   restored?: boolean;
+  /** What "Start over" put aside, and its id on the shelf. */
+  discarded?: { draft: Draft; shelfId: string };
   storageTrouble?: 'draft' | 'save';
   saving?: boolean;
   photosInProgress: number;
@@ -35,9 +37,12 @@ export interface EditorState {
 export const awaitsPhotos = ({ draft, photosInProgress }: EditorState): boolean =>
   draft.picking === true || photosInProgress > 0;
 
+const read = (draft: Draft, before?: DraftReading) =>
+  readDraft(draft, aircraftSources, useLogbook.getState().entries, before);
+
 const stateOf = (draft: Draft): EditorState => ({
   draft,
-  values: draftValues(draft, aircraftSources),
+  ...read(draft),
   problems: {},
   photosInProgress: 0,
 });
@@ -70,14 +75,23 @@ export class DraftStore {
     void this.change({ chosen: { ...this.draft.chosen, ...choices } });
   }
 
+  setToNow(): void {
+    void this.change({ chosen: { ...this.draft.chosen, when: 'now' }, begunAt: undefined });
+  }
+
+  /** For when the lists have changed under the form. */
+  lookUpAgain(): void {
+    this.state.setState(read(this.draft));
+  }
+
   /** Shows the change at once, and resolves when it is on the shelf. */
   async change(change: Partial<Draft>): Promise<void> {
     if (this.closed) return;
-    const draft = { ...this.draft, ...change };
-    this.state.setState(({ problems }) => ({
+    const draft = stamped({ ...this.draft, ...change }, Date.now());
+    this.state.setState((before) => ({
       draft,
-      values: draftValues(draft, aircraftSources),
-      problems: stillWrong(problems, draft),
+      ...read(draft, before),
+      problems: stillWrong(before.problems, draft),
     }));
     await this.shelve(
       hasChanges(draft) || draft.picking ? this.shelf.keep(draft) : this.shelf.drop(draft.id),
@@ -93,20 +107,39 @@ export class DraftStore {
     await this.removeUnsavedFiles(draft, draft.photoIds);
   }
 
+  /** Moves on to `next`. The draft on show keeps its photos, on the shelf, for `bringBack`. */
+  async putAside(next: Draft): Promise<void> {
+    const discarded = { draft: this.draft, shelfId: randomUUID() };
+    this.state.setState({ ...stateOf(next), discarded }, true);
+    const kept = this.shelf.keep({ ...discarded.draft, id: discarded.shelfId, discarded: true });
+    await this.shelve(Promise.all([kept, this.shelf.drop(discarded.draft.id)]));
+  }
+
+  async bringBack(): Promise<void> {
+    const { discarded } = this.state.getState();
+    if (!discarded) return;
+    this.state.setState({ ...stateOf(discarded.draft), restored: true }, true);
+    const kept = this.shelf.keep(discarded.draft);
+    await this.shelve(Promise.all([kept, this.shelf.drop(discarded.shelfId)]));
+  }
+
   close(): void {
     this.closed = true;
   }
 
   /** The logbook looks after the files of photos that an entry has, or had. */
   removeUnsavedFiles({ id, original }: Draft, photoIds: string[]): Promise<void> {
-    const saved = [...(original?.photoIds ?? []), ...(getEntry(id)?.photoIds ?? [])];
+    const saved = [
+      ...(original?.photoIds ?? []),
+      ...(getEntry(original?.id ?? id)?.photoIds ?? []),
+    ];
     return removePhotoFiles(
       photoFiles,
       photoIds.filter((photoId) => !saved.includes(photoId)),
     );
   }
 
-  private async shelve(write: Promise<void>): Promise<void> {
+  private async shelve(write: Promise<unknown>): Promise<void> {
     const failed = await write.then(
       () => false,
       () => true,

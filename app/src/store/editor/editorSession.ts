@@ -3,6 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { carriedAfter } from '../../services/editor/carryOver';
 import { checkDraft } from '../../services/editor/checkDraft';
 import { startDraft, type Draft } from '../../services/editor/draft';
+import { keyOf } from '../../services/editor/draftValues';
+import { operatorOf } from '../../services/editor/knownAircraft';
+import { soleCompletion } from '../../services/editor/suggestions';
 import { addEntries, deleteEntries, editEntry, FreeLimitError } from '../logbookStore';
 import { aircraftSources } from './aircraftSources';
 import { DraftPhotos } from './draftPhotos';
@@ -48,22 +51,32 @@ export class EditorSession {
     }
   }
 
+  /** The return key takes the only suggestion, unless the user has said what the aircraft is. */
+  completeRegistration(): void {
+    const { values, draft } = this.drafts.state.getState();
+    if (draft.original || draft.chosen.aircraftTypeCode || operatorOf(draft.chosen)) return;
+    const registrationRaw = soleCompletion(keyOf(values), aircraftSources);
+    if (registrationRaw) this.drafts.choose({ registrationRaw });
+  }
+
   /** Deletes a new entry again. An empty form takes it back, so that a slip is quickly put right. */
   async undo({ draft }: Saved): Promise<void> {
     await deleteEntries([draft.id]);
     // The deleted entry keeps its id and its photos, and can still be restored.
     if (this.drafts.closed || this.drafts.hasChanges) return;
     this.lastSavedAt = -Infinity;
-    const { prefill, carried, chosen } = draft;
+    const { prefill, carried, chosen, begunAt } = draft;
     await Promise.all([
-      this.drafts.change({ prefill, carried, chosen }),
+      this.drafts.change({ prefill, carried, chosen, begunAt, wasUndone: true }),
       this.photos.copy(draft.photoIds),
     ]);
   }
 
   startOver(): Promise<void> {
     const { untouched } = this;
-    return this.drafts.finish(untouched.original ? untouched : { ...untouched, id: randomUUID() });
+    return this.drafts.putAside(
+      untouched.original ? untouched : { ...untouched, id: randomUUID() },
+    );
   }
 
   private async store(then: 'next' | 'close'): Promise<SaveOutcome> {
@@ -89,6 +102,6 @@ export class EditorSession {
     void this.drafts.finish(
       then === 'next' ? startDraft({ id: randomUUID(), carried }) : undefined,
     );
-    return { status: 'saved', draft, fields };
+    return { status: 'saved', draft: { ...draft, begunAt: draft.begunAt ?? now }, fields };
   }
 }

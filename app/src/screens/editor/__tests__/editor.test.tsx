@@ -73,7 +73,7 @@ it('opens on the registration in capitals, and saves from the keyboard with a ha
   await type('Registration', 'EUOA');
   await tap('G-EUOA A319 · BAW, British Airways Airbus A319');
   await act(async () => fireEvent(field, 'submitEditing'));
-  expect(await screen.findByText('G-EUOA logged')).toBeOnTheScreen();
+  expect(await screen.findByText('G-EUOA logged · New')).toBeOnTheScreen();
   expect(entries()).toMatchObject([{ airlineId: 'BAW', airportIcao: 'EGLL' }]);
   expect(jest.mocked(notificationAsync).mock.calls).toEqual([['success']]);
 });

@@ -192,6 +192,19 @@ it("removes the files of a discarded draft, and never a saved entry's", async ()
   expect(await photoFiles.has(entries()[0]!.photoIds[0]!, 'full')).toBe(true);
 });
 
+it('keeps the photos through "Start over" and its Undo, and frees them once that is past', async () => {
+  await add(asset());
+  await relaunch();
+  await tap('Start over');
+  await tap('Undo');
+  await relaunch();
+  expect([button('Photo 1, the cover'), fileCount()]).toEqual([expect.anything(), 2]);
+
+  await tap('Start over');
+  await relaunch();
+  expect([fileCount(), typed('Registration')]).toEqual([0, '']);
+});
+
 it('stores nothing that arrives after the draft was discarded', async () => {
   const answer = await addSlowly();
   await tap('Back');

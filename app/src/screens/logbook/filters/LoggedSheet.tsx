@@ -1,7 +1,8 @@
 import type { LogbookTally } from '@spotting/core/tally/logbookTally';
 import type { RankedField } from '@spotting/core/tally/totals';
 import { useCallback } from 'react';
-import PickerSheet, { type PickerRow } from '../../../components/pickers/PickerSheet';
+import type { RowWords } from '../../../components/pickers/PickerRow';
+import PickerSheet from '../../../components/pickers/PickerSheet';
 import { useTally } from '../../../hooks/useTally';
 import { t } from '../../../i18n/t';
 import { wordsOfCode } from '../../../services/logbook/searchLine';
@@ -26,7 +27,7 @@ export default function LoggedSheet({ field, onClose }: Props) {
   const chosen = useLogbookView(({ filter }) => filter[field]);
   const rows = useTally(
     useCallback(
-      (tally: LogbookTally): PickerRow[] =>
+      (tally: LogbookTally): RowWords[] =>
         [...tally[TALLIES[field]]]
           .sort(([, a], [, b]) => b - a)
           .map(([code, count]) => ({
@@ -39,7 +40,7 @@ export default function LoggedSheet({ field, onClose }: Props) {
     ),
   );
 
-  function search(query: string): PickerRow[] {
+  function search(query: string): RowWords[] {
     if (!query.trim()) return [{ key: ALL, title: t(`logbook.filter.${field}.all`) }, ...rows];
     const matches = wordsTest(query);
     return rows.filter(({ key }) => matches(wordsOfCode[field](key)));

@@ -40,8 +40,7 @@ describe('airline and type', () => {
   it('follow the registration, and are never guessed for an unknown one', () => {
     expect(identity(euoa)).toEqual(['BAW', 'A319']);
     expect(identity({ registrationRaw: 'D-AIMA' })).toEqual(['DLH', 'A388']);
-    const { problems } = checkDraft(draft({ registrationRaw: 'G-EUOAX' }), sources(), NOW);
-    expect(Object.keys(problems!)).toEqual(['aircraftTypeCode']);
+    expect(identity({ registrationRaw: 'G-EUOB' })).toEqual([undefined, 'ZZZZ']);
   });
 
   it('stay as the user chose them, "no airline" included', () => {
@@ -68,7 +67,7 @@ describe('airline and type', () => {
     const prefill = { ...euoa, airlineId: 'KLM', aircraftTypeCode: 'B738' };
     expect(identity({}, { prefill })).toEqual(['KLM', 'B738']);
     expect(identity({ registrationRaw: 'D-AIMA' }, { prefill })).toEqual(['DLH', 'A388']);
-    expect(saved({ registrationRaw: 'N1XY' }, { prefill })).toBeUndefined();
+    expect(identity({ registrationRaw: 'N1XY' }, { prefill })).toEqual([undefined, 'ZZZZ']);
     expect(identity({}, { prefill: euoa })).toEqual(['BAW', 'A319']);
   });
 
@@ -118,7 +117,7 @@ describe('the time', () => {
     expect(streaksOf(days, '2024-03-10').current).toBe(2);
   });
 
-  it.each(['', '2024-02-30', '2024-09-14'])('refuses the date "%s"', (date) => {
+  it.each(['', '2024-02-30', '2024-09-14', '0202-09-08'])('refuses the date "%s"', (date) => {
     const { problems } = checkDraft(draft({ ...euoa, when: { date } }), sources(), NOW);
     expect(Object.keys(problems!)).toEqual(['observedAt']);
   });
