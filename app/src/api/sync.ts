@@ -7,31 +7,37 @@ import {
 import { SILENCE_MS, type ApiClient } from './client';
 import { gzipBody } from './gzipBody';
 
-/** Less than this fits one packet as it is. */
-const COMPRESS_FROM_LENGTH = 1000;
+/** Less than this is a few packets as it is. */
+const COMPRESS_FROM_LENGTH = 4000;
 /** A large batch is also silent while it waits in the system's buffers, and on the server. */
 const SILENCE_PER_ENTRY_MS = 2;
 
 export const syncApi = ({ call }: ApiClient) => ({
-  async push(request: PushRequest) {
-    const count = request.entries.length;
-    const json = JSON.stringify(request);
-    const isLarge = json.length >= COMPRESS_FROM_LENGTH;
-    return call(
-      pushReplySchema.refine((reply) => reply.results.length === count),
-      {
+  /**
+   * Packs a push, and returns the way to send it, once. So a batch can be packed while the one
+   * before it, whose reply gives the position, is still on its way.
+   */
+  packPush(entries: PushRequest['entries']) {
+    const start = `{"entries":${JSON.stringify(entries)},`;
+    const compress = start.length >= COMPRESS_FROM_LENGTH ? gzipBody(start) : undefined;
+    const replySchema = pushReplySchema.refine(({ results }) => results.length === entries.length);
+
+    return async (position: Pick<PushRequest, 'since' | 'mark'>, onLeaving?: () => void) => {
+      const end = JSON.stringify({ ...position, omitIds: true }).slice(1);
+      return call(replySchema, {
         method: 'POST',
         url: '/sync',
         headers: {
           'Content-Type': 'application/json',
-          ...(isLarge && { 'Content-Encoding': 'gzip' }),
+          ...(compress && { 'Content-Encoding': 'gzip' }),
         },
-        data: isLarge ? await gzipBody(json) : json,
+        data: compress ? await compress(end) : start + end,
         // Otherwise axios parses the text, to see whether it is JSON.
         transformRequest: [],
-        timeout: SILENCE_MS + count * SILENCE_PER_ENTRY_MS,
-      },
-    );
+        timeout: SILENCE_MS + entries.length * SILENCE_PER_ENTRY_MS,
+        onUploadProgress: onLeaving,
+      });
+    };
   },
   pull: (params: PullQuery) => call(pullEnvelopeSchema, { url: '/sync', params }),
 });

@@ -18,6 +18,7 @@ export const pushRequestSchema = z.object({
   // Checked one by one, so that a bad entry is refused alone.
   entries: z.array(z.unknown()).max(MAX_ENTRIES_PER_CALL),
   ...positionFields,
+  omitIds: z.boolean().nullish().describe('Results have null ids, and are matched by their order.'),
 });
 
 export const pullQuerySchema = z.object({

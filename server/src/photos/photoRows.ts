@@ -45,12 +45,14 @@ export async function followEntries(
     const notYet = and(among(userId, released), isNull(photos.releasedAt));
     await tx.update(photos).set({ releasedAt: now }).where(notYet);
   }
-  if (named.length === 0) return [];
-
-  const erased = versions.flatMap((entry) => (entry.erased ? entry.photoIds : []));
+  const erased = versions.flatMap((entry) =>
+    entry.erased ? entry.photoIds.concat(entry.removedPhotoIds ?? []) : [],
+  );
   if (erased.length > 0) {
     await tx.update(photos).set({ releasedAt: LONG_AGO }).where(among(userId, erased));
   }
+  if (named.length === 0) return [];
+
   const restored = and(among(userId, inUse), isNotNull(photos.releasedAt));
   await tx.update(photos).set({ releasedAt: null }).where(restored);
   return missingAmong(tx, userId, named);

@@ -50,6 +50,8 @@ export async function pushEntries(
       head = await advanceHead(tx, userId, head.seq + changed.size);
     }
     const current = ids.flatMap((id) => changed.get(id) ?? held.get(id) ?? []);
+    // Ids do not compress, and would be nearly all of the reply.
+    if (request.omitIds) for (const result of results) result.id = null;
     return {
       results,
       mark: markOf(head),

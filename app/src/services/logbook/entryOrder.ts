@@ -1,8 +1,17 @@
 import type { LocalEntry } from './localEntry';
 import type { EntryChange } from './logbook';
 
-// Finding one entry's place costs about as much as walking past this many.
-const SEARCH_COST = 100;
+// Searching for one entry's place costs about as much as noting those of this many.
+const SEARCH_COST = 25;
+
+/** Handed on from list to list while nothing moves, as all through a first backup. */
+const placesIn = new WeakMap<readonly LocalEntry[], Map<string, number>>();
+
+function placesById(ordered: readonly LocalEntry[]) {
+  const places = new Map<string, number>();
+  ordered.forEach((entry, place) => places.set(entry.id, place));
+  return places;
+}
 
 /** Newest first, by the wall clock at the place, so that each day's entries stay together. */
 export function newestFirst(a: LocalEntry, b: LocalEntry): number {
@@ -50,12 +59,12 @@ function merge(ordered: readonly LocalEntry[], leaving: Set<LocalEntry>, arrivin
 
 /** A new list with `changes` applied. Only entries that arrive or move are sorted. */
 export function reorder(ordered: readonly LocalEntry[], changes: EntryChange[]): LocalEntry[] {
-  const inPlace = new Map<LocalEntry, LocalEntry>();
+  const inPlace: LocalEntry[] = [];
   const leaving = new Set<LocalEntry>();
   const arriving: LocalEntry[] = [];
   netChanges(changes).forEach((before, after) => {
     if (before && !after.deletedAt && newestFirst(before, after) === 0) {
-      inPlace.set(before, after);
+      inPlace.push(after);
       return;
     }
     if (before) leaving.add(before);
@@ -63,8 +72,9 @@ export function reorder(ordered: readonly LocalEntry[], changes: EntryChange[]):
   });
 
   const result = merge(ordered, leaving, arriving);
-  if (inPlace.size * SEARCH_COST > result.length)
-    return result.map((entry) => inPlace.get(entry) ?? entry);
-  for (const entry of inPlace.values()) result[placeOf(entry, result, 0)] = entry;
+  let places = leaving.size + arriving.length === 0 ? placesIn.get(ordered) : undefined;
+  if (!places && inPlace.length * SEARCH_COST > result.length) places = placesById(result);
+  if (places) placesIn.set(result, places);
+  for (const entry of inPlace) result[places?.get(entry.id) ?? placeOf(entry, result, 0)] = entry;
   return result;
 }
