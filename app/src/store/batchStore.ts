@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { t } from '../i18n/t';
 import { joinSteps, remainderOf, stepsOf, type BatchWrites } from '../services/batch/batchSteps';
 import { StoredBatch, type BatchRecord } from '../services/batch/storedBatch';
-import { reportFailure } from '../services/diagnostics/reportFailure';
+import { reportAs } from '../services/diagnostics/reportFailure';
 import { SIGNED_OUT_OWNER } from '../services/logbook/logbook';
 import { deviceStorage } from '../services/storage/deviceStorage';
 import { oneAtATime } from '../utils/oneAtATime';
@@ -124,7 +124,7 @@ async function loadLastBatch(): Promise<void> {
 
 function followLogbook(): void {
   useLastBatch.setState({ batch: undefined });
-  inTurn(loadLastBatch).catch((error: unknown) => reportFailure('read the last batch', error));
+  inTurn(loadLastBatch).catch(reportAs('read the last batch'));
 }
 
 useLogbook.subscribe(({ open }, before) => open !== before.open && followLogbook());

@@ -1,7 +1,17 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { RefreshControl } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { listLayout } from '../../components/entries/listLayout';
 import type { EntryFilter } from '../../services/logbook/entryFilter';
 import { FIRST_WINDOW } from '../../services/logbook/entrySearch';
@@ -9,7 +19,7 @@ import type { LocalEntry } from '../../services/logbook/localEntry';
 import { syncNow } from '../../store/syncStore';
 import { usePalette } from '../../theme/themedStyles';
 import DayHeading from './DayHeading';
-import { withDayHeadings, type DayRow } from './dayRows';
+import { wholeDaysOf, withDayHeadings, type DayRow } from './dayRows';
 import EntryRow from './EntryRow';
 import LogbookNotices from './LogbookNotices';
 
@@ -27,16 +37,41 @@ const NO_ANCHORING = { disabled: true };
 
 /** The list is handed more of `found` as it nears its end, so it never holds the whole logbook. */
 export default function EntryList({ found, filter, empty }: Props) {
-  const navigation = useNavigation();
-  const palette = usePalette();
-  const [grown, setGrown] = useState({ filter, limit: FIRST_WINDOW });
-  const limit = grown.filter === filter ? grown.limit : FIRST_WINDOW;
-  const rows = useMemo(() => withDayHeadings(found, limit), [found, limit]);
+  const [limit, setLimit] = useState(FIRST_WINDOW);
+  const showMore = useCallback(() => setLimit((shown) => shown * 2), []);
+  // Many a keystroke, and the end of every count, leaves these as they were.
+  const days = useShallow((all: Props['found']) => wholeDaysOf(all, limit))(found);
+  const rows = useMemo(() => withDayHeadings(days, limit), [days, limit]);
 
   const list = useRef<FlashListRef<DayRow>>(null);
   useScrollToTop(list);
+  const [shownFilter, setShownFilter] = useState(filter);
+  if (filter !== shownFilter) {
+    setShownFilter(filter);
+    setLimit(FIRST_WINDOW);
+  }
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
+  const onEndReached = found.length >= limit ? showMore : undefined;
+  return (
+    <Rows
+      list={list}
+      rows={rows}
+      empty={rows.length > 0 ? null : empty}
+      onEndReached={onEndReached}
+    />
+  );
+}
+
+interface RowsProps extends Pick<Props, 'empty'> {
+  list: Ref<FlashListRef<DayRow>>;
+  rows: DayRow[];
+  onEndReached: (() => void) | undefined;
+}
+
+const Rows = memo(function Rows({ list, rows, empty, onEndReached }: RowsProps) {
+  const navigation = useNavigation();
+  const palette = usePalette();
   const [refreshing, setRefreshing] = useState(false);
   const refresh = () => {
     setRefreshing(true);
@@ -61,7 +96,7 @@ export default function EntryList({ found, filter, empty }: Props) {
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      onEndReached={() => found.length >= limit && setGrown({ filter, limit: limit * 2 })}
+      onEndReached={onEndReached}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
@@ -80,4 +115,4 @@ export default function EntryList({ found, filter, empty }: Props) {
       }
     />
   );
-}
+});

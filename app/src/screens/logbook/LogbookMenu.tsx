@@ -35,6 +35,7 @@ export default function LogbookMenu() {
       title={t('tabs.Logbook')}
       onClose={closeSheet}
       items={[
+        { icon: 'paste', label: t('paste.title'), onPress: () => navigation.navigate('PasteList') },
         { icon: 'camera', label: t('photos.logFrom'), onPress: () => addPhotos() },
         hasEntries && {
           icon: 'check-circle',

@@ -1,10 +1,11 @@
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
 import PhotoWall from '../../components/photos/PhotoWall';
 import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
-import { isFiltered } from '../../services/logbook/entryFilter';
+import { isFiltered, type EntryFilter } from '../../services/logbook/entryFilter';
 import { useLogbook } from '../../store/logbookStore';
 import {
   NO_FILTER,
@@ -32,7 +33,12 @@ const NO_MATCHES = (
 
 /** The entries that match the filter, their count, and what can be done with them. */
 export default function LogbookResults() {
-  const { filter, asPhotos } = useLogbookView();
+  // A letter shows at once, and the rows follow in work that the next letter can interrupt.
+  return <Results filter={useDeferredValue(useLogbookView((view) => view.filter))} />;
+}
+
+const Results = memo(function Results({ filter }: { filter: EntryFilter }) {
+  const asPhotos = useLogbookView((view) => view.asPhotos);
   const isEmpty = useLogbook(({ entries }) => entries.length === 0);
   const isSelecting = useIsSelecting();
   const { found, searching } = useEntrySearch(filter);
@@ -70,7 +76,7 @@ export default function LogbookResults() {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   count: { ...row, minHeight: size.touch, paddingLeft: 20, paddingRight: space.md },

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useToday } from '../../hooks/useToday';
-import { testsOf, type EntryFilter } from '../../services/logbook/entryFilter';
+import type { EntryFilter } from '../../services/logbook/entryFilter';
 import {
   continueSearch,
   FIRST_WINDOW,
@@ -19,9 +19,8 @@ export function useEntrySearch(filter: EntryFilter) {
   const entries = useLogbook((logbook) => logbook.entries);
   useEffect(() => prepareSearch(entries), [entries]);
   const today = useToday();
-  const tests = useMemo(() => testsOf(filter, { today, isNew }), [filter, today]);
 
-  const started = useMemo(() => startSearch({ entries, tests }), [entries, tests]);
+  const started = useMemo(() => startSearch({ entries, filter, today, isNew }), [entries, filter, today]);
   const [continued, setContinued] = useState(started);
   const search = continued.request === started.request ? continued : started;
   useEffect(() => {
@@ -42,6 +41,6 @@ export function useEntrySearch(filter: EntryFilter) {
   const [lastFinished, setLastFinished] = useState(search);
   if (search.finished && lastFinished !== search) setLastFinished(search);
   const { found, finished } =
-    !search.finished && lastFinished.request.tests === tests ? lastFinished : search;
+    !search.finished && lastFinished.request.filter === filter ? lastFinished : search;
   return { found, searching: !finished };
 }

@@ -1,6 +1,7 @@
 import { isToFinish } from '@spotting/core/entry/aircraft';
 import { dayOf } from '@spotting/core/entry/entry';
 import type { EntryKind } from '@spotting/core/entry/fields';
+import { splitDates } from '@spotting/core/time/dateQuery';
 import { backupStateOf, type LocalEntry } from './localEntry';
 import { queryTest } from './searchQuery';
 
@@ -30,6 +31,18 @@ export interface FilterContext {
 
 export const isFiltered = ({ query, ...rest }: EntryFilter): boolean =>
   query.trim() !== '' || Object.values(rest).some(Boolean);
+
+/** Whether `next` can match nothing that `last` does not: it only has more letters. */
+export function narrows(next: EntryFilter, last: EntryFilter, today: string): boolean {
+  const names = Object.keys({ ...last, ...next }) as (keyof EntryFilter)[];
+  return (
+    next.query.length > last.query.length &&
+    next.query.startsWith(last.query) &&
+    names.every((name) => name === 'query' || next[name] === last[name]) &&
+    // "202" does not find all that "2024" does.
+    [next, last].every(({ query }) => splitDates(query, today).dates.length === 0)
+  );
+}
 
 /** The tests that an entry must all pass, the cheapest first. */
 export function testsOf(filter: EntryFilter, { today, isNew }: FilterContext): EntryTest[] {

@@ -1,4 +1,4 @@
-import type { EntryTest } from './entryFilter';
+import { narrows, testsOf, type EntryFilter, type EntryTest, type FilterContext } from './entryFilter';
 import type { LocalEntry } from './localEntry';
 import { hasSearchLine, searchLineOf } from './searchLine';
 
@@ -10,42 +10,55 @@ const SLICE_MS = 8;
 const ENTRIES_PER_CLOCK_READ = 32;
 const PREPARING = { afterMs: 1000, entriesAtOnce: 500, pauseMs: 16, atMost: 50_000 };
 
-export interface SearchRequest {
-  entries: readonly LocalEntry[];
-  tests: readonly EntryTest[];
+type Entries = readonly LocalEntry[];
+
+export interface SearchRequest extends FilterContext {
+  entries: Entries;
+  filter: EntryFilter;
 }
 
 export interface Search {
   request: SearchRequest;
-  found: readonly LocalEntry[];
-  /** How many entries have been looked at. */
+  tests: readonly EntryTest[];
+  /** The entries to look at, and how many of them have been. */
+  candidates: Entries;
   position: number;
+  found: Entries;
   finished: boolean;
 }
 
+// The next letter need look only at what the last one found.
+const lastFinished = new WeakMap<Entries, Search>();
+
 /** Looks further for one slice of time, or until it has found `enough` in all. */
-export function continueSearch({ request, ...soFar }: Search, enough = Infinity): Search {
-  const { entries, tests } = request;
+export function continueSearch(soFar: Search, enough = Infinity): Search {
+  const { candidates, tests } = soFar;
   const deadline = performance.now() + SLICE_MS;
   const found = soFar.found.slice();
   let { position } = soFar;
 
-  while (position < entries.length && found.length < enough) {
-    const entry = entries[position++] as LocalEntry;
+  while (position < candidates.length && found.length < enough) {
+    const entry = candidates[position++] as LocalEntry;
     let passed = 0;
     while (tests[passed]?.(entry)) passed++;
     if (passed === tests.length) found.push(entry);
     if (position % ENTRIES_PER_CLOCK_READ === 0 && performance.now() > deadline) break;
   }
-  return { request, found, position, finished: position === entries.length };
+  const search = { ...soFar, found, position, finished: position === candidates.length };
+  if (search.finished) lastFinished.set(search.request.entries, search);
+  return search;
 }
 
 /** Finds only the first rows, so that a keystroke never waits for the count. */
 export function startSearch(request: SearchRequest): Search {
-  const { entries, tests } = request;
+  const { entries, filter, today } = request;
+  const tests = testsOf(filter, request);
+  const last = lastFinished.get(entries);
+  const candidates = last && narrows(filter, last.request.filter, today) ? last.found : entries;
+  const search = { request, tests, candidates, position: 0, found: [], finished: false };
   return tests.length === 0
-    ? { request, found: entries, position: entries.length, finished: true }
-    : continueSearch({ request, found: [], position: 0, finished: false }, FIRST_WINDOW);
+    ? { ...search, found: entries, finished: true }
+    : continueSearch(search, FIRST_WINDOW);
 }
 
 /** Builds the search text in the background, ahead of the first search. Returns how to stop. */

@@ -1,6 +1,6 @@
 import type { EntryFields } from '@spotting/core/entry/fields';
 import { createEntry } from '@spotting/core/sync/edit';
-import { testsOf, type EntryFilter } from '../entryFilter';
+import type { EntryFilter } from '../entryFilter';
 import { continueSearch, FIRST_WINDOW, startSearch } from '../entrySearch';
 import type { LocalEntry } from '../localEntry';
 
@@ -37,7 +37,7 @@ const LOGBOOK = [
 
 const CONTEXT = { today: '2025-03-01', isNew: ({ id }: LocalEntry) => id === 'JA873A' };
 const start = (entries: LocalEntry[], filter: EntryFilter) =>
-  startSearch({ entries, tests: testsOf(filter, CONTEXT) });
+  startSearch({ entries, filter, ...CONTEXT });
 
 function find(filter: EntryFilter, entries = LOGBOOK): string[] {
   let search = start(entries, filter);
@@ -137,6 +137,16 @@ describe('dates', () => {
       '': ['1999', '31 feb', '2024-13-01', 'today 2024'],
     }).flatMap(([days, queries]) => queries.map((query) => [query, days])),
   )('"%s" finds %s', (query, days) => expect(find({ query }, entries).join(' ')).toBe(days));
+
+  it.each(['14 may 2024', '2024-05-14', 'ba 2019', 'mayday', 'g-abcd ams today'])(
+    'typing "%s" finds at each letter what a fresh search does',
+    (text) => {
+      for (let length = 1; length <= text.length; length++) {
+        const filter = { query: text.slice(0, length) };
+        expect(find(filter, entries)).toEqual(find(filter, [...entries]));
+      }
+    },
+  );
 });
 
 it('gives the first rows before it counts the rest', () => {
