@@ -8,7 +8,7 @@ import { airportShortLabel } from '../utils/referenceNames';
 import { runInSlices } from '../utils/runInSlices';
 import { applyBatch } from './batchStore';
 import { choose, confirm } from './dialogStore';
-import { useLogbook } from './logbookStore';
+import { getCountedEntries } from './logbookStore';
 import { getSelected, stopSelecting } from './selectionStore';
 import { getIsPro } from './sessionStore';
 import { runTask } from './taskStore';
@@ -68,7 +68,7 @@ export async function moveSelected(airportIcao: string): Promise<void> {
 export async function deleteSelected(): Promise<void> {
   const change = getSelected().map(({ id }) => ({ id, deleted: true as const }));
   const count = change.length;
-  const canRestore = getIsPro() || useLogbook.getState().entries.length <= FREE_ENTRY_LIMIT;
+  const canRestore = getIsPro() || getCountedEntries() <= FREE_ENTRY_LIMIT;
   const isConfirmed = await confirm({
     title: t('bulk.delete.title', { count }),
     message: t(canRestore ? 'bulk.delete.hint' : 'bulk.delete.hintOverLimit', {

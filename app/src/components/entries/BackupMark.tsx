@@ -8,6 +8,7 @@ import Icon from '../basics/Icon';
 const LOOKS = {
   backedUp: { icon: 'check', iconColor: 'success', color: 'muted' },
   waiting: { icon: 'cloud-upload-alt', iconColor: 'accent', color: 'accent' },
+  waitingForWifi: { icon: 'wifi', iconColor: 'accent', color: 'accent' },
   phoneOnly: { icon: 'mobile-alt', iconColor: 'muted', color: 'muted' },
   photoMissing: { icon: 'image', iconColor: 'accent', color: 'accent' },
   failed: { icon: 'exclamation-triangle', iconColor: 'error', color: 'error' },

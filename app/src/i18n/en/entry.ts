@@ -21,6 +21,7 @@ export const entry = {
   'entry.timeUnknown': '{{date}}, time unknown',
   'entry.backup.backedUp': 'Backed up',
   'entry.backup.waiting': 'Waiting',
+  'entry.backup.waitingForWifi': 'Waiting for Wi-Fi',
   'entry.backup.phoneOnly': 'Phone only',
   'entry.backup.photoMissing': 'Photo missing',
   'entry.backup.failed': 'Backup failed',

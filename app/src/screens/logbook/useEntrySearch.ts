@@ -20,7 +20,10 @@ export function useEntrySearch(filter: EntryFilter) {
   useEffect(() => prepareSearch(entries), [entries]);
   const today = useToday();
 
-  const started = useMemo(() => startSearch({ entries, filter, today, isNew }), [entries, filter, today]);
+  const started = useMemo(
+    () => startSearch({ entries, filter, today, isNew }),
+    [entries, filter, today],
+  );
   const [continued, setContinued] = useState(started);
   const search = continued.request === started.request ? continued : started;
   useEffect(() => {

@@ -1,4 +1,10 @@
-import { narrows, testsOf, type EntryFilter, type EntryTest, type FilterContext } from './entryFilter';
+import {
+  narrows,
+  testsOf,
+  type EntryFilter,
+  type EntryTest,
+  type FilterContext,
+} from './entryFilter';
 import type { LocalEntry } from './localEntry';
 import { hasSearchLine, searchLineOf } from './searchLine';
 

@@ -71,6 +71,9 @@ it('calls an entry backed up only when it and its photos are', async () => {
     expect(button(name)).toBeOnTheScreen();
   }
 
+  act(() => useSyncStatus.setState({ state: 'waitingForWifi' }));
+  expect(button(/^N3,.*Waiting for Wi-Fi$/)).toBeOnTheScreen();
+
   act(() => useSession.setState(({ user }) => ({ user: { ...user!, isPro: false } })));
   expect(button(/^N1,.*Backed up$/)).toBeOnTheScreen();
   expect(button(/^N2,.*Phone only$/)).toBeOnTheScreen();
