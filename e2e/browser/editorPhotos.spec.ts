@@ -89,7 +89,9 @@ test('an unreadable file and a seventh photo are explained, and the rest outlast
     'empty.jpg': Buffer.alloc(0),
     'a.jpg': photo,
   });
-  await expect(phone.page.getByRole('alert')).toContainText('2 files could not be read');
+  await expect(phone.page.getByRole('alert')).toContainText(
+    /2 files could not be read.*letter.jpg, empty.jpg/,
+  );
   await addPhotos(phone, Object.fromEntries([...'bcdefg'].map((name) => [`${name}.jpg`, photo])));
   await expect(phone.page.getByRole('alert')).toContainText('the last one was left out');
   await expect(phone.page.getByRole('alert')).toBeInViewport({ ratio: 1 });

@@ -3,11 +3,12 @@ import { CsvError, HOW_TO_SAVE } from './csvError';
 const MEGABYTE = 1024 * 1024;
 export const MAX_CSV_BYTES = 50 * MEGABYTE;
 
-// The first bytes of a zip (.xlsx, .ods, .numbers) and of an old .xls file.
-const WORKBOOK_SIGNATURES = [
-  [0x50, 0x4b, 0x03, 0x04],
-  [0xd0, 0xcf, 0x11, 0xe0],
-];
+const startsWith = (signature: number[]) => (bytes: Uint8Array) =>
+  signature.every((byte, at) => bytes[at] === byte);
+
+/** True of .xlsx, .ods and .numbers files too. */
+export const isZip = startsWith([0x50, 0x4b, 0x03, 0x04]);
+const isOldWorkbook = startsWith([0xd0, 0xcf, 0x11, 0xe0]);
 
 /** Call this with a file's size before reading it. */
 export function checkCsvSize(byteCount: number, maxBytes = MAX_CSV_BYTES): void {
@@ -18,7 +19,7 @@ export function checkCsvSize(byteCount: number, maxBytes = MAX_CSV_BYTES): void 
 /** The text of a UTF-8 file. Anything else is refused, since a guess would garble names. */
 export function decodeCsv(bytes: Uint8Array, maxBytes = MAX_CSV_BYTES): string {
   checkCsvSize(bytes.length, maxBytes);
-  if (WORKBOOK_SIGNATURES.some((signature) => signature.every((byte, at) => bytes[at] === byte))) {
+  if (isZip(bytes) || isOldWorkbook(bytes)) {
     throw new CsvError(`This is an Excel workbook or a zip file, not a CSV file. ${HOW_TO_SAVE}`);
   }
   const notUtf8 = new CsvError(`This file is not UTF-8 text. ${HOW_TO_SAVE}`);

@@ -13,10 +13,8 @@ export interface Archive {
   photo(name: string): ZippedFile | undefined;
 }
 
-/** Undefined for a file that is no ZIP, or holds no CSV file, as a workbook does not. */
+/** Undefined for a ZIP file with no CSV file in it, such as a workbook. */
 export async function readArchive(source: ByteSource): Promise<Archive | undefined> {
-  const [p, k, version] = await source.read(0, 3);
-  if (p !== 0x50 || k !== 0x4b || version !== 3) return undefined;
   // macOS adds a hidden twin of each file.
   const files = (await readZip(source)).filter(({ name }) => !baseName(name).startsWith('.'));
   const tables = files.filter(({ name }) => /\.csv$/i.test(name));

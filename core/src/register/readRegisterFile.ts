@@ -1,4 +1,5 @@
 import { CsvError } from '../csv/csvError';
+import { isZip } from '../csv/decodeCsv';
 import { MAX_CONSTRUCTION_NUMBER_LENGTH } from '../entry/fields';
 import { registrationProblem } from '../entry/registration';
 import type { Catalog } from '../reference/catalog';
@@ -8,7 +9,7 @@ import { listedSpelling } from './listedSpelling';
 import type { PackedRegister } from './packedRegister';
 import { createRegisterPacker, type RegisterRow } from './registerPacker';
 import { openRegisterTable, type RegisterCells } from './registerTable';
-import { checkRegisterSize, isZip, unzipRegister } from './unzipRegister';
+import { checkRegisterSize, unzipRegister } from './unzipRegister';
 
 export const MAX_REGISTER_AIRCRAFT = 1_000_000;
 const MAX_PROBLEMS_LISTED = 20;

@@ -7,9 +7,6 @@ const TABLE_FILE = /^(?!__MACOSX\/)(?!.*(licen[cs]e|readme)).*\.(txt|csv|tsv)$/i
 
 const damaged = () => new CsvError('The zip file is cut short or damaged. Download it again.');
 
-export const isZip = (bytes: Uint8Array): boolean =>
-  bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 3;
-
 /** Call this with a file's size before reading it. */
 export function checkRegisterSize(byteCount: number): void {
   if (byteCount <= MAX_REGISTER_BYTES) return;

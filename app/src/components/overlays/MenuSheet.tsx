@@ -1,11 +1,8 @@
-import { Platform } from 'react-native';
 import type { IconName } from '../basics/Icon';
 import SettingsGroup from '../layout/SettingsGroup';
 import SettingsRow from '../layout/SettingsRow';
+import { afterClosing } from './afterClosing';
 import Sheet, { type SheetProps } from './Sheet';
-
-// iOS presents no picker or share sheet while a modal is still being dismissed.
-const IOS_DISMISSAL_MS = 100;
 
 export interface MenuItem {
   icon: IconName;
@@ -24,8 +21,7 @@ interface Props extends SheetProps {
 export default function MenuSheet({ items, ...sheet }: Props) {
   function run({ onPress }: MenuItem) {
     sheet.onClose();
-    if (Platform.OS === 'ios') setTimeout(onPress, IOS_DISMISSAL_MS);
-    else onPress();
+    afterClosing(onPress);
   }
   return (
     <Sheet {...sheet}>

@@ -49,8 +49,8 @@ export const photos = {
   'photos.getsNone': 'No photos',
   'photos.showAll': 'Show all {{count}}',
   'photos.full': {
-    one: 'An entry holds {{limit}} photos, so 1 is left out. Tap it to swap.',
-    other: 'An entry holds {{limit}} photos, so {{count}} are left out. Tap one to swap.',
+    one: 'Only {{limit}} fit, so 1 is left out. Tap it to swap.',
+    other: 'Only {{limit}} fit, so {{count}} are left out. Tap one to swap.',
   },
   'photos.noEntry': 'No entry',
   'photos.notLogged': '{{name}} has no entry',
@@ -70,7 +70,7 @@ export const photos = {
   'photos.swapFor': 'In place of {{name}}',
   'photos.moveTo': 'Move to',
   'photos.moveToEntry': 'Move to {{registration}}, {{details}}',
-  'photos.anotherEntry': 'Another entry',
+  'photos.anotherEntry': 'All entries',
   'photos.leaveTitle': 'Leave without attaching?',
   'photos.leave': 'Your corrections and new entries would be lost.',
 
@@ -89,8 +89,7 @@ export const photos = {
   'photos.clockUnsure': 'That is a guess, so check the photos.',
   'photos.changeClock': 'Change',
   'photos.clockTitle': 'The camera’s clock',
-  'photos.clockQuestion':
-    'The camera dated {{name}} {{time}}. When was it really taken, in local time?',
+  'photos.clockQuestion': 'By the camera, {{name}} was taken on {{time}}. What was the local time?',
   'photos.hourEarlier': '1 h earlier',
   'photos.hourLater': '1 h later',
   'photos.noShift': 'As dated',
@@ -130,6 +129,7 @@ export const photos = {
     one: '1 photo was brought back.',
     other: '{{count}} photos were brought back.',
   },
+  'photos.importStopped': 'Not all photos were reached. Import again to add the rest.',
   'photos.notInArchive': 'Not in the ZIP file: {{names}}.',
   'photos.restoredHidden': 'Photos are kept, and show with Pro.',
 } as const;

@@ -2,12 +2,11 @@ export const transfer = {
   'import.title': 'Import a logbook',
   'import.intro.title': 'Bring your logbook with you',
   'import.intro.message':
-    'Choose a CSV file from myFlightradar24, OpenFlights, Flighty, this app or your own spreadsheet, or a list in plain text. You see a preview before anything is added.',
+    'Choose a CSV file from myFlightradar24, OpenFlights, Flighty, this app or your own spreadsheet, a list in plain text, or an export with photos. You see a preview before anything is added.',
   'import.choose': 'Choose a file',
   'import.chooseAnother': 'Choose another file',
   'import.reading': 'Reading…',
   'import.importing': 'Adding the entries…',
-  'import.attaching': 'Adding the photos…',
   'import.batch': 'Import of {{file}}',
 
   'paste.title': 'Paste a list',
@@ -147,7 +146,7 @@ export const transfer = {
   'export.title': 'Export the logbook',
   'export.intro': { one: '{{count}} entry to export', other: '{{count}} entries to export' },
   'export.message':
-    'You get one CSV file that opens in any spreadsheet and can be imported again. It has everything but the photos.',
+    'The CSV file opens in any spreadsheet and can be imported again. It has everything but the photos.',
   'export.backupUnread': 'Your backup has not been read yet, so the file would lack what is in it.',
   'export.action': 'Export as CSV',
   'export.empty': 'Nothing to export yet',

@@ -136,7 +136,7 @@ function Photos({ onGrown }: Props) {
 
 const useStyles = themedStyles((palette) => ({
   section: { gap: space.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   coverMark: {
     position: 'absolute',
     top: space.xs,

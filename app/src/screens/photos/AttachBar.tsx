@@ -27,9 +27,6 @@ export default function AttachBar({ review, rows, onLog }: Props) {
   const problem = useReview((state) => state.problem);
   const [isDone, setDone] = useState(false);
   const attaching = useBusyAction(async () => setDone(await confirmReview(rows)));
-  useEffect(() => {
-    if (isDone) navigation.goBack();
-  }, [isDone, navigation]);
 
   const count = countIn(rows, ({ chosen }) => chosen.length);
   const hasWork = count > 0 || review.newEntries.length > 0;
@@ -43,6 +40,10 @@ export default function AttachBar({ review, rows, onLog }: Props) {
       destructive: true,
     }).then((isSure) => isSure && navigation.dispatch(data.action));
   });
+  // After the guard, so that it has been lifted by now.
+  useEffect(() => {
+    if (isDone) navigation.goBack();
+  }, [isDone, navigation]);
 
   const unmatched = rows.find(({ entry }) => !entry);
   function mainAction() {

@@ -1,5 +1,4 @@
 import { MAX_PHOTOS_PER_ENTRY, type Entry } from '@spotting/core/entry/entry';
-import { registrationKey } from '@spotting/core/entry/registration';
 import { secondsOnClock } from '@spotting/core/photos/shots';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +8,8 @@ import Button from '../../components/controls/Button';
 import FilterChip from '../../components/controls/FilterChip';
 import { joinParts } from '../../components/entries/entryLines';
 import Card from '../../components/layout/Card';
+import { afterClosing } from '../../components/overlays/afterClosing';
 import Sheet from '../../components/overlays/Sheet';
-import PickerSheet from '../../components/pickers/PickerSheet';
 import { t } from '../../i18n/t';
 import { timeOfPhoto, type Review, type ReviewRow } from '../../services/photos/review';
 import { leaveOut, movePhotos } from '../../store/photos/reviewStore';
@@ -45,7 +44,7 @@ function othersByTime(rows: readonly ReviewRow[], own: ReviewRow, time?: string)
 export default function PhotoSheet({ review, rows, row, index, onLog, onClose }: Props) {
   const { entry, chosen } = row;
   const [takesBurst, setTakesBurst] = useState(!entry);
-  const [isSearching, setSearching] = useState(false);
+  const [showsAll, setShowsAll] = useState(false);
   const photo = review.photos[index];
   if (!photo) return null;
 
@@ -60,26 +59,6 @@ export default function PhotoSheet({ review, rows, row, index, onLog, onClose }:
     onClose();
     action();
   };
-
-  if (isSearching) {
-    return (
-      <PickerSheet
-        visible
-        title={t('photos.moveTo')}
-        searchLabel={t('editor.registration')}
-        search={(typed) =>
-          targets.filter((one) => one.registrationKey.includes(registrationKey(typed)))
-        }
-        describe={(one) => ({
-          key: one.id,
-          title: one.registrationRaw,
-          subtitle: timeAndAircraft(one),
-        })}
-        onPick={({ id }) => movePhotos(photos, id)}
-        onClose={onClose}
-      />
-    );
-  }
 
   const swapTile = (other: number) => {
     const rival = review.photos[other];
@@ -140,7 +119,7 @@ export default function PhotoSheet({ review, rows, row, index, onLog, onClose }:
           variant="secondary"
           icon="plus"
           label={t('photos.newEntry')}
-          onPress={closeAnd(() => onLog(photos))}
+          onPress={closeAnd(() => afterClosing(() => onLog(photos)))}
           style={styles.fill}
         />
       </View>
@@ -151,7 +130,7 @@ export default function PhotoSheet({ review, rows, row, index, onLog, onClose }:
         </>
       )}
       {targets.length > 0 && <SectionLabel>{t('photos.moveTo')}</SectionLabel>}
-      {targets.slice(0, NEAREST).map((target) => (
+      {targets.slice(0, showsAll ? undefined : NEAREST).map((target) => (
         <Card
           key={target.id}
           aria-label={t('photos.moveToEntry', {
@@ -164,12 +143,12 @@ export default function PhotoSheet({ review, rows, row, index, onLog, onClose }:
           <RowHeading entry={target} />
         </Card>
       ))}
-      {targets.length > NEAREST && (
+      {!showsAll && targets.length > NEAREST && (
         <Button
           variant="plain"
-          icon="search"
+          icon="chevron-down"
           label={t('photos.anotherEntry')}
-          onPress={() => setSearching(true)}
+          onPress={() => setShowsAll(true)}
         />
       )}
     </Sheet>

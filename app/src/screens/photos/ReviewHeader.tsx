@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import FilterChip from '../../components/controls/FilterChip';
-import { joinParts } from '../../components/entries/entryLines';
 import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
 import type { Review, ReviewRow } from '../../services/photos/review';
@@ -26,19 +25,22 @@ export default function ReviewHeader({ review, rows, heldCount, filter, onFilter
   const unreadable = describeUnreadable(skipped);
   const [day, ...otherDays] = new Set(days);
   const matched = countIn(rows, ({ chosen }) => chosen.length);
-  const summary = joinParts(
-    day && otherDays.length === 0 && formatDayHeading(day),
-    t('photos.matched', { matched, count: photos.length }),
-  );
   const chips = (Object.keys(ROW_FILTERS) as RowFilter[])
     .map((name) => ({ name, count: countIn(rows, ROW_FILTERS[name]) }))
     .filter(({ count }) => count > 0);
 
   return (
     <View style={styles.header}>
-      <AppText variant="strong" aria-live="polite">
-        {summary}
-      </AppText>
+      <View>
+        <AppText variant="title" aria-live="polite">
+          {t('photos.matched', { matched, count: photos.length })}
+        </AppText>
+        {day && otherDays.length === 0 && (
+          <AppText variant="small" color="muted">
+            {formatDayHeading(day)}
+          </AppText>
+        )}
+      </View>
       {unreadable && <Notice tone="error" message={unreadable} />}
       {overLimit > 0 && (
         <Notice tone="accent" message={t('photos.overLimit', { limit, count: overLimit })} />

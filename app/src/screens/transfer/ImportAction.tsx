@@ -19,7 +19,7 @@ export default function ImportAction({ preview }: { preview: Preview }) {
   const count = preview.match.newRows.length;
   const added = Math.min(count, room);
   const updated = preview.match.differences.length;
-  const { photoCount = 0 } = preview.file;
+  const photoCount = preview.file.archive?.photoCount ?? 0;
 
   const limit = FREE_ENTRY_LIMIT;
   return (

@@ -13,7 +13,7 @@ export default function ReadingNotes({ preview: { file, reading, match } }: { pr
   );
   const titleRows = titles.map(({ row }) => row);
   const notes = [
-    file.photoCount && t('import.photos', { count: file.photoCount }),
+    file.archive?.photoCount && t('import.photos', { count: file.archive.photoCount }),
     filled && t('import.filled', { count: filled }),
     guessed && t('import.guessed', { count: guessed }),
     leftOut?.length && t('import.leftOut', { count: leftOut.length, names: leftOut.join(', ') }),

@@ -1,18 +1,30 @@
-import { checkCsvSize, decodeCsv } from '@spotting/core/csv/decodeCsv';
+import { checkCsvSize, decodeCsv, isZip } from '@spotting/core/csv/decodeCsv';
+import type { Archive } from '@spotting/core/photos/readArchive';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
-import { readPickedFile } from './csvFiles';
+import { loadPhotoTools } from '../photos/loadPhotoTools';
+import { bytesOf } from '../storage/fileBytes';
+import { discardPickedCopy } from '../storage/pickedCopy';
+import type { PickedFile } from '../storage/pickedFile';
+
+const WORKBOOK = /\.(xlsx|ods|numbers)$/i;
 
 export interface CsvFile {
   name: string;
   text: string;
-  /** How many photos came with it. */
-  photoCount?: number;
-  /** Attaches them once the rows are in the logbook, and says what went wrong, if anything did. */
-  afterImport?: (
-    rows: { entryId: string; photoNames: string[] }[],
-    report: (share: number) => void,
-  ) => Promise<string | undefined>;
+  /** The ZIP file that it came in. Its photos are read from the picked file, until `discard`. */
+  archive?: Archive & { discard(): void };
+}
+
+async function readCsvFile(picked: PickedFile): Promise<CsvFile> {
+  const source = bytesOf(picked);
+  // A workbook is a ZIP file too, and the CSV reader has advice for it.
+  const mayBeArchive = !WORKBOOK.test(picked.name) && isZip(await source.read(0, 4));
+  const archive = mayBeArchive ? await (await loadPhotoTools()).readArchive(source) : undefined;
+  checkCsvSize((archive?.table ?? source).size);
+  const text = decodeCsv(await (archive?.table.read() ?? source.read(0, source.size)));
+  const discard = () => discardPickedCopy(picked.uri);
+  return { name: picked.name, text, archive: archive && { ...archive, discard } };
 }
 
 /** Undefined when the user cancels. Throws a `CsvError` for a file that is too big or not text. */
@@ -25,5 +37,10 @@ export async function pickCsvFile(): Promise<CsvFile | undefined> {
   });
   const [picked] = assets ?? [];
   if (!picked) return undefined;
-  return { name: picked.name, text: decodeCsv(await readPickedFile(picked, checkCsvSize)) };
+  let file: CsvFile | undefined;
+  try {
+    return (file = await readCsvFile(picked));
+  } finally {
+    if (!file?.archive) discardPickedCopy(picked.uri);
+  }
 }

@@ -34,6 +34,8 @@ export interface FinishedImport extends Pick<LogbookReading, 'layout' | 'problem
   updated: number;
   /** New rows that the free plan had no room for. */
   leftOut: number;
+  /** Photos that were brought back from a ZIP file. */
+  photoCount?: number;
 }
 
 interface ImportState {

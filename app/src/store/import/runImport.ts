@@ -5,10 +5,11 @@ import { t } from '../../i18n/t';
 import { runInSlices } from '../../utils/runInSlices';
 import { runBatch, useLastBatch } from '../batchStore';
 import { getEntry, getRoomForEntries } from '../logbookStore';
-import { runTask } from '../taskStore';
+import { restorePhotos, type RestoredPhotos } from '../photos/importArchive';
 import { explainImportError, matchWithLogbook, useImport, type Preview } from './importStore';
 
 const ROWS_PER_STEP = 256;
+const ROWS_SHARE_WITH_PHOTOS = 0.05;
 
 const batchLabel = (file: string) => t('import.batch', { file });
 
@@ -26,20 +27,11 @@ function* withIds(rows: ReadRow[], ids: Map<ReadRow, string>): Generator<number,
   return entries;
 }
 
-function attachPhotos({ file }: Preview, ids: Map<ReadRow, string>) {
-  const { afterImport } = file;
-  if (!afterImport) return undefined;
-  const rows = [...ids].flatMap(([{ photoNames }, entryId]) =>
-    photoNames ? { entryId, photoNames } : [],
-  );
-  const task = { name: 'importPhotos', label: t('import.attaching') };
-  return runTask(task, (report) => afterImport(rows, report)).catch(explainImportError);
-}
-
-/** Adds the new rows under one Undo and, if asked, updates the entries whose rows differ. */
+/** Adds the new rows and any photos under one Undo and, if asked, updates the entries whose rows differ. */
 export async function runImport(preview: Preview, { update = false } = {}): Promise<void> {
   const { file, reading } = preview;
   let plan = { add: [] as NewEntry[], updated: 0, leftOut: 0, ids: new Map<ReadRow, string>() };
+  let photos: RestoredPhotos | undefined;
   useImport.setState({ error: undefined });
 
   const words = { label: batchLabel(file.name), progress: t('import.importing') };
@@ -51,21 +43,36 @@ export async function runImport(preview: Preview, { update = false } = {}): Prom
       ? differences.map(({ entryId, changes }) => ({ id: entryId, fields: changes }))
       : [];
     plan = { add, updated: change.length, leftOut: newRows.length - add.length, ids };
-    await write({ add, change }, report);
+    const rowsShare = file.archive ? ROWS_SHARE_WITH_PHOTOS : 1;
+    await write({ add, change }, (share) => report(share * rowsShare));
+    if (!file.archive) return;
+    const rows = [...ids].map(([{ photoNames }, entryId]) => ({ entryId, photoNames }));
+    const onPhotos = (share: number) => report(rowsShare + share * (1 - rowsShare));
+    photos = await restorePhotos(file.archive, rows, onPhotos, write);
   }).catch(explainImportError);
 
   const count = plan.add.filter(({ id }) => getEntry(id)).length;
   const added = preview.stored + count;
   if (outcome === true) {
-    const error = await attachPhotos(preview, plan.ids);
+    file.archive?.discard();
     const { updated, leftOut } = plan;
     const { layout, problems } = reading;
-    const finished = { fileName: file.name, added, updated, leftOut, layout, problems };
-    useImport.setState({ finished, error, preview: undefined });
+    const finished = {
+      fileName: file.name,
+      added,
+      updated,
+      leftOut,
+      layout,
+      problems,
+      photoCount: photos?.count,
+    };
+    useImport.setState({ finished, error: photos?.problem, preview: undefined });
   } else {
     useImport.setState({
       preview: { ...preview, match: await matchWithLogbook(preview), stored: added },
-      error: `${t('import.stopped', { count })} ${outcome || ''}`.trim(),
+      error: [t('import.stopped', { count }), file.archive && t('photos.importStopped'), outcome]
+        .filter(Boolean)
+        .join(' '),
     });
   }
 }

@@ -113,7 +113,7 @@ async function attachRows(rows: readonly ReviewRow[]): Promise<boolean> {
   const problem = isDone
     ? describeUnreadable(unreadable)
     : `${t('photos.stopped', { count: left.length, names: listNames(left) })} ${cause}`.trim();
-  if (!problem || !useReview.getState().review) {
+  if (!problem || useReview.getState().review?.photos !== review.photos) {
     showUndoToast([attached, problem].filter(Boolean).join(' '));
     return true;
   }
