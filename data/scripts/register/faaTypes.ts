@@ -13,7 +13,7 @@ export interface FaaRecord {
   operator?: string;
 }
 
-const RULE = /^(\w+)=(.+?)(?:<(\d{4}))?(@turbine)?$/;
+const RULE = /^(\w+)=(.+?)(?:<(\d{4}))?(?:>(\d{4}))?(@turbine)?$/;
 
 /** Kinds of aircraft that share one designator, by the register's category. */
 const CATEGORIES: Record<string, string> = {
@@ -25,9 +25,15 @@ const CATEGORIES: Record<string, string> = {
 };
 
 function readRule(text: string) {
-  const [, code, model, before, turbine] = RULE.exec(text) ?? [];
+  const [, code, model, before, after, turbine] = RULE.exec(text) ?? [];
   if (!code) throw new Error(`"${text}" is not a rule.`);
-  return { code, model: new RegExp(`^(?:${model})`), before: Number(before), turbine };
+  return {
+    code,
+    model: new RegExp(`^(?:${model})`),
+    before: Number(before),
+    after: Number(after),
+    turbine,
+  };
 }
 
 const sections = readFileSync(
@@ -48,7 +54,7 @@ const rulesOf = memoize((make) =>
 
 /** The designator of an aircraft on the FAA register, where the rules name its model. */
 export function faaTypeOf(record: FaaRecord): string | undefined {
-  const { make, model, aircraftType = '', engineType, yearManufactured = Infinity } = record;
+  const { make, model, aircraftType = '', engineType, yearManufactured = NaN } = record;
   if (CATEGORIES[aircraftType]) return CATEGORIES[aircraftType];
   if (aircraftType === 'glider' && engineType === 'none') return 'GLID';
   const plainModel = model.replace(/[^A-Z0-9]/g, '');
@@ -56,6 +62,7 @@ export function faaTypeOf(record: FaaRecord): string | undefined {
     (rule) =>
       rule.model.test(plainModel) &&
       (!rule.before || yearManufactured < rule.before) &&
+      (!rule.after || yearManufactured > rule.after) &&
       (!rule.turbine || engineType.startsWith('turbo')),
   )?.code;
 }

@@ -46,6 +46,10 @@ export const STYLE = html`<style>
     display: inline-block;
     padding-block: 0.625rem;
   }
+  th,
+  td button {
+    overflow-wrap: normal;
+  }
   td form {
     margin-block: 0.25rem;
   }

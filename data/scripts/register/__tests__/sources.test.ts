@@ -16,6 +16,8 @@ describe("the FAA's models", () => {
     ['TEXTRON AVIATION INC', '525B', {}, 'C25B'],
     ['CESSNA', '550', { yearManufactured: 1985 }, 'C550'],
     ['CESSNA', '550', { yearManufactured: 2001 }, 'C55B'],
+    ['CESSNA', '550', {}, 'C550'],
+    ['BELL', 'TH-13T', {}, 'B47G'],
     ['BOEING', '737-8', {}, 'B38M'],
     ['BOEING', '737-8H4', {}, 'B738'],
     ['BOEING', '777-FS2', {}, 'B77L'],
