@@ -27,11 +27,6 @@ export function findFleetAircraft(registrationKey: string): FleetAircraft | unde
   return currentFleetIndex().find(registrationKey);
 }
 
-/** Prefix matches first, then matches without the country prefix, as in "EUOA". */
-export function suggestFleetAircraft(typedKey: string, limit: number): FleetAircraft[] {
-  return currentFleetIndex().suggest(typedKey, limit);
-}
-
 function showLists(fleets: readonly PackedFleet[]): boolean {
   const shown = useFleetStore.getState().fleets;
   const changed = fleets.some((fleet, at) => fleet !== shown[at]);
