@@ -55,7 +55,7 @@ test('buying needs an account and a connection, and a failure changes nothing', 
   const user = await server.signUp();
   await phone.skipSignIn();
   await phone.openTab('Profile');
-  await phone.tap(/^Free/);
+  await phone.tap(/^Free plan/);
   await phone.tap('Sign in to get Pro');
   await phone.signIn(user);
   await expect(phone.button('Purchase')).toBeVisible();
@@ -72,5 +72,5 @@ test('buying needs an account and a connection, and a failure changes nothing', 
   await user.post('/billing/entitlement', { store: 'local', productId: 'pro_yearly' });
   await phone.tap('Restore purchases');
   await phone.dismissToast('Pro is restored');
-  await expect(phone.button(/^Free/)).toBeHidden();
+  await expect(phone.button(/^Free plan/)).toBeHidden();
 });

@@ -22,6 +22,9 @@ export const purchaseProofSchema = z.discriminatedUnion('store', [
   z.object({ store: storeSchema, proof: z.string().max(20_000) }),
 ]);
 
+/** 409: the purchase was made for another account. */
+export const PURCHASE_TAKEN = 'purchase_taken';
+
 export const entitlementSchema = z.object({
   isPro: z.boolean(),
   /** Null for someone who has never had Pro. */

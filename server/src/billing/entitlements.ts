@@ -1,4 +1,4 @@
-import type { Entitlement as EntitlementReply } from '@spotting/core/wire/billing';
+import { PURCHASE_TAKEN, type Entitlement as EntitlementReply } from '@spotting/core/wire/billing';
 import { and, desc, eq, inArray, max, min, sql, type SQL } from 'drizzle-orm';
 import { isUnconfirmed, users, type Account } from '../accounts/tables';
 import type { Database } from '../db/database';
@@ -22,7 +22,7 @@ export const describeEntitlement = (account: Account, now: Date): EntitlementRep
 export const purchaseTaken = () =>
   new HttpError(
     409,
-    'purchase_taken',
+    PURCHASE_TAKEN,
     'This purchase belongs to another account. Sign in to that one.',
   );
 

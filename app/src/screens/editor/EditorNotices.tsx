@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FREE_ENTRY_LIMIT, roomForEntries } from '@spotting/core/entry/freeLimit';
+import { FREE_ENTRY_LIMIT } from '@spotting/core/entry/freeLimit';
 import { useEffect } from 'react';
 import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
@@ -63,7 +63,7 @@ function NotNow() {
 function FreeLimit() {
   const navigation = useNavigation();
   const isPro = useIsPro();
-  const isFull = useLogbook(({ entries }) => roomForEntries(entries.length, isPro) === 0);
+  const isFull = useLogbook(() => !isPro && getRoomForEntries() === 0);
   // Only on opening: the entry that fills the logbook is not followed by a sales pitch.
   useEffect(() => {
     if (navigation.isFocused() && getRoomForEntries() === 0) navigation.navigate('Paywall');

@@ -19,12 +19,14 @@ export default function FreeAllowance() {
   const isPro = useIsPro();
   const left = useLogbook(() => (isPro ? Infinity : getRoomForEntries()));
   const count = useLogbook(({ entries }) => (isPro ? 0 : entries.length));
+  const leftBehind = useLogbook((logbook) => logbook.leftBehind);
   if (left > WARN_WHEN_LEFT) return null;
+  const shared = leftBehind > 0 ? `\n${t('left.countsToLimit', { count: leftBehind })}` : '';
   return (
     <Notice
       tone="neutral"
       icon="crown"
-      message={explain(left, count)}
+      message={explain(left, count) + shared}
       action={{ label: t('common.seePro'), onPress: () => navigation.navigate('Paywall') }}
       style={listLayout.notice}
     />

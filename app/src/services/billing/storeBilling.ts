@@ -2,6 +2,7 @@ import {
   givesPro,
   PLAY_PRODUCT_ID,
   PRODUCT_IDS,
+  PURCHASE_TAKEN,
   type Entitlement,
   type ProductId,
 } from '@spotting/core/wire/billing';
@@ -23,7 +24,7 @@ const PLANS: Record<
 };
 
 const isTaken = (error: unknown) =>
-  error instanceof ApiError && error.details.code === 'purchase_taken';
+  error instanceof ApiError && error.details.code === PURCHASE_TAKEN;
 
 /** App Store or Google Play purchases, which the server checks with the store. */
 export function storeBilling(native: NativeStore, api: BillingApi, accountId: string): Billing {

@@ -9,6 +9,7 @@ import { liveApi } from '../../live';
 import { locationsApi } from '../../locations';
 import { leaderboardApi } from '../../leaderboard';
 import { photosApi } from '../../photos';
+import { registerApi } from '../../register';
 import { fetchServerConfig } from '../../serverConfig';
 import { syncApi } from '../../sync';
 import { cannedReplies, STAND_IN_TOKEN } from '../cannedReplies';
@@ -52,6 +53,10 @@ it("has a reply for each of the app's calls, and the schemas accept every one", 
     liveApi(client).flights('EGLL', liveWindowAt(Date.now())),
     locationsApi(client).list({ airportIcao: 'EGLL' }),
     locationsApi(client).add({ id: ID, airportIcao: 'EGLL', name: 'Mound', lat: 51, lon: 0 }),
+    locationsApi(client).change({ id: ID, airportIcao: 'EGLL', name: 'Bank', lat: 51, lon: 0 }),
+    locationsApi(client).remove(ID),
+    locationsApi(client).report(ID),
+    registerApi(client).offered(),
     locationsApi(client).rate(ID, { stars: 4 }),
     badgesApi(client).read(),
     badgesApi(client).backUp([]),
