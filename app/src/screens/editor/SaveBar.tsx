@@ -10,7 +10,7 @@ import type { Save } from './useSave';
 export default function SaveBar({ isEdit, onSave }: { isEdit: boolean; onSave: Save }) {
   const trouble = useEditorState((state) => state.storageTrouble);
   // A plain save is too quick for a spinner.
-  const busy = useEditorState((state) => state.saving && awaitsPhotos(state));
+  const busy = useEditorState((state) => state.saving === true && awaitsPhotos(state));
   return (
     <>
       {trouble && (

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useShownLogbook } from '../../hooks/useShownLogbook';
 import { useToday } from '../../hooks/useToday';
 import type { EntryFilter } from '../../services/logbook/entryFilter';
 import {
@@ -8,7 +9,6 @@ import {
   startSearch,
   type Search,
 } from '../../services/logbook/entrySearch';
-import { useLogbook } from '../../store/logbookStore';
 import { isNew } from './isNew';
 
 // The count waits for a pause in the typing.
@@ -16,7 +16,7 @@ const COUNT_AFTER_MS = 200;
 
 /** The entries that match: the first rows at once, and all of them when `searching` is over. */
 export function useEntrySearch(filter: EntryFilter) {
-  const entries = useLogbook((logbook) => logbook.entries);
+  const { entries } = useShownLogbook();
   useEffect(() => prepareSearch(entries), [entries]);
   const today = useToday();
 
