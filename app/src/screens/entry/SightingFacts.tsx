@@ -8,10 +8,14 @@ import { useEntryBackup } from '../../hooks/useEntryBackup';
 import type { LocalEntry } from '../../services/logbook/localEntry';
 import { row, space } from '../../theme/tokens';
 
-// The rest are in the heading and the tag.
-const { kind, registrationRaw, airlineId, operatorName, aircraftTypeCode, observedAt, ...REST } =
-  FACTS;
-const LISTED = [observedAt, ...Object.values(REST)];
+const { observedAt, ...OTHERS } = FACTS;
+const SHOWN_ABOVE = ['kind', 'registrationRaw', 'airlineId', 'operatorName', 'aircraftTypeCode'];
+const LISTED = [
+  observedAt,
+  ...Object.entries(OTHERS).flatMap(([name, describe]) =>
+    SHOWN_ABOVE.includes(name) ? [] : describe,
+  ),
+];
 
 /** What was noted on this occasion. */
 export default function SightingFacts({ entry }: { entry: LocalEntry }) {

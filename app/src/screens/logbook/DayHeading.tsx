@@ -21,6 +21,7 @@ import { openSheet } from './OpenSheet';
 import SelectionTick from './SelectionTick';
 
 const PLACES_NAMED = 2;
+const MUTED = { variant: 'small', color: 'muted' } as const;
 
 /** "AMS", "AMS, LHR" or "AMS, LHR +2", in the order visited. */
 function placesOf(entries: Day['entries']): string {
@@ -52,10 +53,13 @@ function DayHeading({ day, entries }: Day) {
         <AppText variant="label" style={styles.name}>
           {name}
         </AppText>
-        {[placesOf(entries), counted].map((part, at) => (
-          <AppText key={at} variant="small" color="muted">{` · ${part}`}</AppText>
-        ))}
-        {fresh && <AppText variant="label" color="on:accent">{` · ${fresh}`}</AppText>}
+        <AppText {...MUTED}>{` · ${placesOf(entries)} · `}</AppText>
+        <AppText {...MUTED}>{fresh ? `${counted} · ` : counted}</AppText>
+        {fresh && (
+          <AppText variant="label" color="on:accent">
+            {fresh}
+          </AppText>
+        )}
       </View>
       {selected === undefined ? (
         <IconButton

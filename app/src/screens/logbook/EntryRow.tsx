@@ -86,5 +86,5 @@ const useStyles = themedStyles((palette) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  selected: { backgroundColor: palette.tones.accent.tint },
+  selected: { backgroundColor: palette.tones.info.tint },
 }));

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import * as clipboard from 'expo-clipboard';
 import { Share } from 'react-native';
@@ -26,7 +27,7 @@ async function choose(name: string | RegExp) {
 
 async function selectAllAndChange(what: string) {
   fireEvent(screen.getAllByTestId('entry-row')[0]!, 'longPress');
-  if (screen.queryByLabelText('Select all')) await press('Select all');
+  await press('Select all');
   await press('Change');
   await choose(what);
 }
@@ -121,6 +122,33 @@ it('changes nothing when one entry cannot take the change, and keeps the selecti
   await press('Close');
   expect(listed()).toEqual(entries);
   expect(screen.getByText('2 selected')).toBeOnTheScreen();
+});
+
+it('stops a change at Cancel, says so, and finishes it on request', async () => {
+  await show(records(300));
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const store = setItem.getMockImplementation()!;
+  let release = () => {};
+  const slowDisk = new Promise<void>((resolve) => (release = resolve));
+  setItem.mockImplementation(async (key, value) => {
+    if (key.includes('/entries/')) await slowDisk;
+    return store(key, value);
+  });
+  const flown = () => listed().filter(({ kind }) => kind === 'flown').length;
+
+  await selectAllAndChange('Spotted or flown');
+  await choose('Flown');
+  await screen.findByRole('progressbar', { name: 'Changing…' });
+  await press('Cancel');
+  release();
+  await screen.findByText('Change of kind in 300 entries stopped part-way');
+  setItem.mockImplementation(store);
+  expect(flown()).toBeLessThan(300);
+
+  await press('Review');
+  await press('Finish it');
+  await waitFor(() => expect(flown()).toBe(300));
+  expect(screen.queryByText(/stopped part-way/)).toBeNull();
 });
 
 it('lets go of a selected entry that a sync deletes', async () => {
