@@ -132,3 +132,27 @@ test('a name on the leaderboard can be reported, which hides it', async ({ phone
   await phone.answer('Report and hide');
   await expect(phone.page.getByRole('group', { name: 'Hidden name, 50 aircraft' })).toBeVisible();
 });
+
+test('an open Paywall and an open location follow the connection', async ({ phone, server }) => {
+  await addLocation(await server.signUpPro(), 'Cargo apron', 'SBGR', -23.43, -46.47);
+  const user = await server.signUp();
+  await openMapAt(phone, user, 'SBGR');
+  const unreachable = phone.text('The server cannot be reached');
+  async function failOfflineThenRecover(attempt: () => Promise<void>) {
+    await phone.setOffline(true);
+    await attempt();
+    await expect(unreachable.first()).toBeVisible();
+    await phone.setOffline(false);
+    await expect(unreachable).toHaveCount(0);
+  }
+
+  await failOfflineThenRecover(() => phone.tap('See Pro plans'));
+  await expect(phone.button('Purchase')).toBeVisible();
+  await failOfflineThenRecover(() => phone.tap('Purchase'));
+
+  await phone.tap('Back');
+  await phone.tap('Spotting locations');
+  await phone.tap(/^Cargo apron/);
+  await phone.page.getByRole('radio', { name: '3 stars' }).click();
+  await failOfflineThenRecover(() => phone.answer('Save rating'));
+});

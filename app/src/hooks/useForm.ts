@@ -3,6 +3,7 @@ import type { TextInput } from 'react-native';
 import type { ZodType } from 'zod';
 import { ApiError } from '../api/apiError';
 import { explainError } from '../api/explainError';
+import { useOnReconnect } from './useOnReconnect';
 
 /**
  * A small form of text fields that is sent to the server. `schema` is the server's own, and a
@@ -22,6 +23,7 @@ export function useForm<Name extends string, Checked>(
   const [busy, setBusy] = useState(false);
   const inputs = useRef(new Map<Name, TextInput | null>());
   const sending = useRef(false);
+  useOnReconnect(() => setErrors((current) => ({ ...current, form: undefined })));
 
   function report(problems: { field: unknown; message: string }[]) {
     const found: Errors = {};

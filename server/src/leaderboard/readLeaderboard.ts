@@ -41,7 +41,7 @@ async function read({ db, now }: Context, userId: string, tab: LeaderboardTab): 
         select user_id as "userId", ${FIGURES},
           (select display_name from users where id = user_id) as "displayName"
         from standings
-        where aircraft_count > 0 or badge_count > 0
+        where aircraft_count > 0 or best_streak > 0 or badge_count > 0
         order by ${ranked} desc, user_id
         limit ${LEADERBOARD_LENGTH}
       ) as top) as top,

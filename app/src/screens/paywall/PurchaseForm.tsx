@@ -6,6 +6,7 @@ import { explainError } from '../../api/explainError';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
 import Notice from '../../components/status/Notice';
+import { useOnReconnect } from '../../hooks/useOnReconnect';
 import { t } from '../../i18n/t';
 import type { Billing, Product } from '../../services/billing/billing';
 import { buyPro } from '../../store/billingStore';
@@ -21,10 +22,11 @@ interface Props {
 
 export default function PurchaseForm({ userId, billing, products, onUnlocked }: Props) {
   const [chosen, setChosen] = useState(products[0]?.id);
-  const { mutate, isPending, error, data } = useMutation({
+  const { mutate, isPending, error, data, reset } = useMutation({
     mutationFn: (id: ProductId) => buyPro(userId, billing, id),
     onSuccess: ({ status }) => status === 'purchased' && onUnlocked(),
   });
+  useOnReconnect(() => error && reset());
 
   return (
     <>

@@ -72,6 +72,12 @@ it('shows current display names and nothing else of an account', async () => {
   expect(body.me).toMatchObject({ rank: 2, userId: reader.id, aircraftCount: 0 });
 });
 
+it('counts an aircraft that was not identified as a day and an airline only', async () => {
+  const ann = await spotter('Ann', [sampleEntry({ registrationRaw: 'UNKNOWN' })]);
+  const { rows } = (await ann.get('/leaderboard?tab=streak')).body;
+  expect(rows).toMatchObject([{ aircraftCount: 0, airlineCount: 1, bestStreak: 1 }]);
+});
+
 it('takes off a spotter who has deleted their last entry', async () => {
   const entry = sampleEntry({ observedAt: daysAgo(0) });
   const ann = await spotter('Ann', [entry]);

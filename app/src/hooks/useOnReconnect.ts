@@ -1,0 +1,11 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useNetwork } from '../store/networkStore';
+
+/** For taking down an error that blamed the connection, once that is back. */
+export function useOnReconnect(action: () => void): void {
+  const onReconnect = useEffectEvent(action);
+  useEffect(
+    () => useNetwork.subscribe((now, before) => now.online && !before.online && onReconnect()),
+    [],
+  );
+}
