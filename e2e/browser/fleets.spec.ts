@@ -85,6 +85,7 @@ test('acceptance check 10: tracked fleets survive a reinstall', async ({ newPhon
   await expect.poll(() => trackedOnServer(user)).toEqual(['QFA']);
   await old.page.reload();
   await old.openTab('Fleets');
+  await expect(old.button(/^Stop tracking/)).toHaveCount(1);
   await expect(old.button(/^Stop tracking/)).toHaveAccessibleName('Stop tracking Qantas');
 });
 

@@ -30,22 +30,19 @@ export default function Ranking({ tab }: { tab: LeaderboardTab }) {
           action={{ label: t('common.retry'), onPress: retry }}
         />
       )}
-      {rows.length === 0 ? (
+      <SectionLabel>{t('leaderboard.yourRank')}</SectionLabel>
+      <RankRow standing={me} tab={tab} isMine />
+      <SectionLabel>{t('leaderboard.top')}</SectionLabel>
+      {rows.length === 0 && (
         <StateCard
           icon="trophy"
           title={t('leaderboard.empty')}
           message={t('leaderboard.emptyDetail')}
         />
-      ) : (
-        <>
-          <SectionLabel>{t('leaderboard.yourRank')}</SectionLabel>
-          <RankRow standing={me} tab={tab} isMine />
-          <SectionLabel>{t('leaderboard.top')}</SectionLabel>
-          {rows.map((row) => (
-            <RankRow key={row.userId} standing={row} tab={tab} isMine={row.userId === me.userId} />
-          ))}
-        </>
       )}
+      {rows.map((row) => (
+        <RankRow key={row.userId} standing={row} tab={tab} isMine={row.userId === me.userId} />
+      ))}
     </>
   );
 }
