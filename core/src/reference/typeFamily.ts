@@ -16,6 +16,8 @@ const FAMILIES: Record<string, RegExp | undefined> = {
   P28A: /^P28[B-U]$/,
 };
 
+export const namesFamily = (code: string): boolean => code in FAMILIES;
+
 /** Whether someone who wrote the type `named` may have meant `listed`, as `A320` may an A320neo. */
 export const mayMean = (named: string, listed: string): boolean =>
   named === listed || (FAMILIES[named]?.test(listed) ?? false);

@@ -1,3 +1,4 @@
+import type { EntryKind } from '../entry/fields';
 import { decideDateOrder, isAmbiguous, type DateExample } from './dateOrder';
 import type { DateOrder } from './dateText';
 import { openList } from './list/listSource';
@@ -22,8 +23,10 @@ export interface LogbookReading {
   problems: RowProblem[];
   /** Titles, and the dates and places that hold for the lines below them. */
   titles: SourceRow[];
-  /** Whether any row leaves its date or place to the user, or was only taken for a flight. */
-  lacks: { date: boolean; place: boolean; kind: boolean };
+  /** Whether any row leaves its date or place to the user. */
+  lacks: { date: boolean; place: boolean };
+  /** What rows with only a route were taken for, if there are any. */
+  likelyKind?: EntryKind;
   /** Present when the file has dates such as 01/02/2024. With no order, the user must choose. */
   dates?: { order: DateOrder | undefined; example: DateExample };
 }
@@ -33,7 +36,7 @@ function* readRows(
   readRow: ReturnType<typeof createRowReader>,
   stated?: { order: DateOrder | undefined },
 ): Generator<number, LogbookReading> {
-  const lacks = { date: false, place: false, kind: false };
+  const lacks = { date: false, place: false };
   const reading: LogbookReading = { rows: [], problems: [], titles: [], lacks };
   let decided = stated;
   let example: DateExample | undefined;
@@ -59,10 +62,9 @@ function* readRows(
             if (isAmbiguous(date)) ambiguous = example;
           }
         }
-        const isTakenForFlight = !words.kind && words.likelyKind === 'flown';
         lacks.date ||= !dateText;
-        lacks.place ||= !words.airport && !(words.origin && (words.kind || isTakenForFlight));
-        lacks.kind ||= isTakenForFlight;
+        lacks.place ||= !words.airport && !(words.origin && (words.kind || words.likelyKind === 'flown'));
+        reading.likelyKind ??= words.likelyKind;
         const reason = readRow(words, row, decided?.order, reading.rows);
         if (reason) {
           reading.problems.push({ line, row, cells, reason, registration: words.registration });

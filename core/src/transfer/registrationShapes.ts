@@ -19,9 +19,10 @@ const UNHYPHENATED =
 const UNMISTAKABLE_SERIAL = '\\d\\d\\+\\d\\d|[A-Z]{2}\\+\\d{3}|\\d\\d-\\d{4,5}|MM\\d{4,5}';
 
 const SURE = new RegExp(`^(?:${LETTERED}|${NUMBERED}|${UNHYPHENATED}|${UNMISTAKABLE_SERIAL})$`);
+const MILITARY = new RegExp(`^(?:${UNMISTAKABLE_SERIAL})$`, 'i');
 const WITHOUT_HYPHEN = new RegExp(`^(?:${LETTERED.replace(/-(?=\[)/g, '')})$`);
 const SERIAL =
-  /^(?:[A-Z]{1,2}\d{3,5}[A-Z]?|\d{3,6}|[A-Z\d]{1,4}[-.+][A-Z]{0,2}\d{1,5}[A-Z]?|[A-Z]{1,2}\.\d{1,2}[A-Z]?-\d{1,3}|N\d\d?)$/;
+  /^(?:[A-Z]{1,2}\d{3,5}[A-Z]?|\d{3,6}|(?:[A-Z\d]{1,4}[-+]|[A-Z]{1,2}\.)[A-Z]{0,2}\d{1,5}[A-Z]?|[A-Z]{1,2}\.\d{1,2}[A-Z]?-\d{1,3}|N\d\d?)$/;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 
 /**
@@ -37,24 +38,27 @@ export function registrationShape(word: string): 'sure' | 'maybe' | undefined {
 export const holdsRegistration = (text: string): boolean =>
   text.split(/[\s,;/()]+/).some((word) => registrationShape(word) === 'sure');
 
+/** Where a text has letters and where digits. */
+export const outlineOf = (text: string): string => text.replace(/[a-z]/gi, 'A').replace(/\d/g, '0');
+
+export function isSerial(registration: string): boolean {
+  return registrationShape(registration) === 'sure'
+    ? MILITARY.test(registration)
+    : /\d/.test(registration);
+}
+
 /** `G-EUPD/G/J` as three registrations, and `ZK355/FA` as one with its code. */
 export function expandRun(word: string): { registrations: string[]; code?: string } {
   const [first = '', ...parts] = word.split('/').filter(Boolean);
   const registrations = [first];
   const codes: string[] = [];
-  const outline = (text: string) => text.replace(/[a-z]/gi, 'A').replace(/\d/g, '0');
-  // A serial's code is often a number too, so it takes two of them to make a run.
-  const isCivil =
-    registrationShape(first) === 'sure' && !/^\d|^MM/i.test(first.replace(/^\d[A-Z]?-/i, ''));
   for (const part of parts) {
     const last = registrations.at(-1) ?? first;
-    const endsAlike = part.length < last.length && outline(last).endsWith(outline(part));
-    if (endsAlike && (isCivil || !/\d$/.test(last) || parts.length > 1) && codes.length === 0) {
+    const endsAlike = part.length < last.length && outlineOf(last).endsWith(outlineOf(part));
+    // A serial's code is often a number too, so it takes two of them to make a run.
+    if (endsAlike && codes.length === 0 && (parts.length > 1 || !isSerial(first))) {
       registrations.push(last.slice(0, -part.length) + part);
-    } else if (
-      registrationShape(part) === 'sure' ||
-      (outline(part) === outline(first) && !isCivil)
-    ) {
+    } else if (registrationShape(part) === 'sure' || outlineOf(part) === outlineOf(first)) {
       registrations.push(part);
     } else codes.push(part);
   }

@@ -28,7 +28,7 @@ export interface ImportChoices {
   /** For a column that is no field, whether it goes to the notes. */
   kept?: Record<number, boolean>;
   dateOrder?: DateOrder;
-  /** For rows that have none: YYYY-MM-DD, an ICAO code, and a kind. */
+  /** For rows that have none: YYYY-MM-DD, an ICAO code, and the kind of a bare route. */
   date?: string;
   airportIcao?: string;
   kind?: EntryKind;
@@ -49,8 +49,8 @@ export interface RowWords extends Partial<Record<WordName, string>> {
   otherTypes?: string[];
   /** Whatever else it says, for the notes. */
   remarks: string[];
-  /** The kind of a row that does not state one. */
-  likelyKind: EntryKind;
+  /** For a row that has a route, but no place and no kind: whose route it more likely is. */
+  likelyKind?: EntryKind;
   /** This app wrote it, so its codes and text are taken exactly as they are. */
   isExact: boolean;
 }

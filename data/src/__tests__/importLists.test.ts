@@ -34,6 +34,11 @@ it.each([
   ['MH434 Spitfire', 'MH434'],
   ['J-015 F-16AM', 'J-015'],
   ['G-EUOA 1513', 'G-EUOA'],
+  ['G-AIDN (MT818)', 'G-AIDN'],
+  ['HB-JCA  BCS3  LX ZRH', 'HB-JCA'],
+  ['205 Rafale', '205'],
+  ['FA-123 F-16AM', 'FA-123'],
+  ['G-EUOA, G-EUOB, ZK999 Typhoon, G-EUX?', 'G-EUOA G-EUOB ZK999 UNKNOWN'],
 ])('finds the registrations in %s', (line, expected) => {
   const { entries, problems } = read(line);
   expect([entries.map((entry) => entry.registrationRaw).join(' '), problems]).toEqual([
@@ -61,6 +66,8 @@ it.each([
   ['G-QQQA (A319), G-QQQB (A388)', 'G-QQQA | A319', 'G-QQQB | A388'],
   ['A319 G-QQQA, A388 G-QQQB', 'G-QQQA | A319', 'G-QQQB | A388'],
   ['G-XLEA A388 BA JFK', 'G-XLEA | A388 | BAW | JFK'],
+  ['A7-BEA B77W QR3', 'A7-BEA | B77W | QTR | QR3'],
+  ['ZJ999/DZ Typhoon IX(B) Sqn', 'ZJ999 | EUFI | DZ, IXB Sqn'],
   ['G-XLEA', 'G-XLEA | A388 | BAW'],
   ['unknown A320 easyJet', 'UNKNOWN | A320 | EZY'],
 ])('reads %s', (line, ...expected) => expect(read(line).entries.map(summary)).toEqual(expected));
@@ -75,6 +82,10 @@ it.each([
   'Lovely weather all day, 20 degrees.',
   'A320 easyJet',
   'EK29',
+  'A320-214 easyJet',
+  'Total: 156',
+  '10.30 arrived',
+  'Boeing',
   'DELTA',
   'Arrivals',
 ])('lists %j, and imports nothing from it', (line) => {

@@ -7,21 +7,21 @@ import DayAndPlace from './DayAndPlace';
 
 /** Asks for what some of the rows do not say: their date, their place, or whether they were flown. */
 export default function MissingFacts({ preview: { reading, choices } }: { preview: Preview }) {
-  const { lacks } = reading;
-  if (!lacks.date && !lacks.place && !lacks.kind) return null;
+  const { lacks, likelyKind } = reading;
+  if (!lacks.date && !lacks.place && !likelyKind) return null;
   return (
     <>
       <SectionLabel>{t('import.missing')}</SectionLabel>
       <DayAndPlace
-        asks={lacks}
+        asks={{ ...lacks, place: lacks.place || choices.kind === 'spotted' }}
         value={choices}
         onChange={(change) => void correctReading(change)}
       />
-      {lacks.kind && (
+      {likelyKind && (
         <SegmentedControl
           label={t('import.field.kind')}
           options={ENTRY_KINDS.map((value) => ({ value, label: t(`entry.kind.${value}`) }))}
-          value={choices.kind ?? 'flown'}
+          value={choices.kind ?? likelyKind}
           onChange={(kind) => void correctReading({ kind })}
         />
       )}

@@ -1,4 +1,4 @@
-import { expandRun } from '../registrationShapes';
+import { expandRun, isSerial } from '../registrationShapes';
 import { readDetails, type Details, type Phrase } from './details';
 import { splitLine, type Mention } from './lineParts';
 import type { ListNames } from './listNames';
@@ -18,7 +18,7 @@ const CLOCK_IN_FRONT = /^([01]\d|2[0-3])([0-5]\d)(?=\s+\S)/;
 /** The phrases that belong to each registration. */
 function phrasesOf(mentions: Mention[], [before = [], ...after]: Phrase[][]): Phrase[][] {
   const comeFirst =
-    before.length > 0 && after.every((phrases, at) => phrases.length > 0 === at < after.length - 1);
+    before.length > 0 && after.every((phrases, at) => (at === after.length - 1 ? phrases.length === 0 : phrases.length > 0));
   if (comeFirst) return [before, ...after.slice(0, -1)];
   const own = [...after];
   // "ZK355 ZK356 Typhoon" is two Typhoons.
@@ -77,11 +77,12 @@ export function readAircraftLine(
     // A slash may stand before the type too: G-EUPD/A319.
     const isType = code !== undefined && /[A-Z]\d/.test(code) && names.isExactType(code);
     const own = isType ? [{ text: code, isApart: true, touches: false }] : [];
-    const details = readDetails([...own, ...(phrases[at] ?? [])], names);
+    const [first = ''] = registrations;
+    const details = readDetails([...own, ...(phrases[at] ?? [])], names, isSerial(first));
     if (isProse(details, between[0] ?? [])) return 'prose';
     const { found } = details;
-    const remarks = placeRest(details, names.isKnownAircraft(registrations[0] ?? ''), isPlace);
-    const markings = [!isType && code, found.markings, quoted?.[1]].filter(Boolean).join(', ');
+    const remarks = placeRest(details, names.isKnownAircraft(first), isPlace);
+    const markings = [!isType && code, found.markings, found.unit, quoted?.[1]].filter(Boolean).join(', ');
     for (const registration of registrations) {
       sightings.push({ found: { ...found, registration, markings }, remarks });
     }

@@ -13,7 +13,7 @@ export interface Phrase {
 }
 
 export interface Details {
-  found: Partial<Record<WordName | 'time', string>>;
+  found: Partial<Record<WordName | 'time' | 'unit', string>>;
   /** What is left once all that the tables know has been taken out. */
   rest: Phrase[];
 }
@@ -29,6 +29,7 @@ const MARKS: [keyof Details['found'] | undefined, RegExp][] = [
   ],
   ['constructionNumber', /(?:^| )(?:c\/n|cn|msn)[ :.]+(\S+)/i],
   ['markings', /(?:^| )coded? (\S+)/i],
+  ['unit', /(?:^| )(\w+ ?(?:Sqn|Sqdn|Squadron)|\d+(?:st|nd|rd|th)? ?(?:FS|FW|ARW|AMW|AW|BW))(?= |$)/],
   ['kind', /(?:^| )(flown)(?= |$)/i],
   // Whether an aircraft is new is for the logbook to say.
   [undefined, /(?:^| )(NEW!*|\*+|\u{1f195})(?= |$)|^(new!*)$/u],
@@ -36,7 +37,7 @@ const MARKS: [keyof Details['found'] | undefined, RegExp][] = [
 const ROUTE = /(?:^| )(?:route )?([A-Z]{3,4} ?(?:->|[-\u2013>\u2192]) ?[A-Z]{3,4})(?= |$)/;
 
 /** Sorts the words around a registration into type, airline, flight number and so on. */
-export function readDetails(phrases: Phrase[], names: ListNames): Details {
+export function readDetails(phrases: Phrase[], names: ListNames, isMilitary: boolean): Details {
   const { found, rest }: Details = { found: {}, rest: [] };
 
   function withoutMarks(written: string): string {
@@ -90,8 +91,12 @@ export function readDetails(phrases: Phrase[], names: ListNames): Details {
 
   const isFlight = (text: string, standsAlone: boolean) =>
     /^[A-Z\d]{2,3}\d{1,4}[A-Z]{0,2}$|^[A-Z\d]{2} \d{2,4}$/.test(text) &&
-    (standsAlone || /\d\d|\d[A-Z]/.test(text.slice(2))) &&
+    // The mark of a Tornado GR4 looks like one.
+    (!isMilitary || /\d\d/.test(text)) &&
     names.isFlightNumber(text, standsAlone);
+
+  const isAirline = (text: string, standsAlone: boolean) =>
+    (!isMilitary || text.length > 2) && names.isAirline(text, standsAlone);
 
   for (const phrase of phrases) {
     const text = withoutMarks(phrase.text);
@@ -103,7 +108,7 @@ export function readDetails(phrases: Phrase[], names: ListNames): Details {
       : words.length > MAX_WORDS || isSentence(text)
         ? [words]
         : take(words, 'flightNumber', words.length === 2 ? 2 : 1, isFlight)
-            .flatMap((part) => take(part, 'airline', MAX_AIRLINE_WORDS, names.isAirline))
+            .flatMap((part) => take(part, 'airline', MAX_AIRLINE_WORDS, isAirline))
             .map(takeType);
     for (const part of left) if (part.length > 0) rest.push({ ...phrase, text: part.join(' ') });
   }

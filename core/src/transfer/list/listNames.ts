@@ -2,6 +2,7 @@ import { registrationKey } from '../../entry/registration';
 import { createAirlineResolver, meansNoAirline } from '../../reference/resolve/airlineResolver';
 import { createAirportResolver } from '../../reference/resolve/airportResolver';
 import { createTypeResolver } from '../../reference/resolve/typeResolver';
+import { foldText } from '../../text/foldText';
 import { memoize } from '../../text/memoize';
 import type { ImportSources } from '../source';
 
@@ -16,11 +17,9 @@ export function createListNames({ catalog, aircraft, sightings }: ImportSources)
     (text) => catalog.searchAirlines(text, { ...EXACT, wellKnown: true }).length > 0,
   );
   const isExactType = memoize((text) => catalog.searchAircraftTypes(text, EXACT).length > 0);
-  const isMaker = memoize((text) =>
-    catalog
-      .searchAircraftTypes(text, { match: 'words', limit: 3 })
-      .some(({ manufacturer }) => manufacturer.toLowerCase() === text.toLowerCase()),
-  );
+  let makers: Set<string> | undefined;
+  const isMaker = (text: string) =>
+    (makers ??= new Set(catalog.allAircraftTypes().map((type) => foldText(type.manufacturer)))).has(foldText(text));
   const isOperator = memoize((text) => {
     const airline = airlineNamed(text);
     const isNamed = airline
@@ -31,7 +30,10 @@ export function createListNames({ catalog, aircraft, sightings }: ImportSources)
 
   return {
     isExactType,
-    isType: (text: string) => /\w\w/.test(text) && typesNamed(text).codes.length > 0,
+    isMaker,
+    isType: (text: string) =>
+      /[a-z].|.[a-z]|\d{3}/i.test(text) && typesNamed(text).codes.length > 0,
+    isSureType: (text: string) => typesNamed(text).codes.length === 1 && !typesNamed(text).isGuess,
     /** Among other words, as in "172 SP", two or three letters are only a big airline's code. */
     isAirline: (text: string, standsAlone: boolean) =>
       SHORT_CODE.test(text) && !(standsAlone && /^[A-Z]{3}$/.test(text))

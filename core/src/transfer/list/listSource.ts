@@ -57,7 +57,7 @@ export function openList(text: string, sources: ImportSources, choices: ImportCh
     function wordsOf({ found, remarks }: Sighting, on: Heading, isExact = false): RowWords {
       const { time, ...said } = found;
       const where = said.airport ? {} : place;
-      return { ...said, ...where, when: whenOf(on, time), remarks, likelyKind: 'spotted', isExact };
+      return { ...said, ...where, when: whenOf(on, time), remarks, isExact };
     }
 
     /** A name that no table knows may be a place, a title or a signature. */

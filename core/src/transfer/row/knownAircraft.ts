@@ -9,29 +9,28 @@ const OWN_ENTRY_HOLDS_MS = 2 * 365 * 86_400_000;
 
 export type KnownAircraft = Pick<EntryFields, 'aircraftTypeCode' | 'airlineId' | 'operatorName'>;
 
-/**
- * What is known of a row's registration, best first: the user's own entries from within two years
- * of it, the lists and registers, and then the user's other entries.
- */
-export function knownAircraft(
-  { key, date, fields }: Draft,
-  { aircraft, sightings }: ImportSources,
-): KnownAircraft[] {
-  if (key === UNKNOWN) return [];
-  const distance = ({ observedAt }: EntryFields) =>
-    Math.abs(Date.parse(observedAt) - Date.parse(date));
-  const own = (sightings?.(key) ?? [])
+/** The user's entries from within two years of the day, then the listed aircraft, then the other entries. */
+function byNearness(entries: readonly EntryFields[], listed: KnownAircraft[], date: string) {
+  const distance = ({ observedAt }: EntryFields) => Math.abs(Date.parse(observedAt) - Date.parse(date));
+  const own = entries
     .filter(({ aircraftTypeCode }) => aircraftTypeCode !== UNLISTED)
     .sort((a, b) => distance(a) - distance(b));
   const near = own.filter((entry) => distance(entry) < OWN_ENTRY_HOLDS_MS);
-  const listed = aircraft.find(key);
-  const known = [...near, ...(listed.length === 1 ? listed : []), ...own.slice(near.length)];
-  if (!isServiceSerial(key)) return known;
+  return [...near, ...listed, ...own.slice(near.length)];
+}
+
+/** What the user's logbook, the lists and the registers say of a row's registration, best first. */
+export function knownAircraft(
+  { key, date, fields: { airlineId, operatorName } }: Draft,
+  { aircraft, sightings }: Pick<ImportSources, 'aircraft' | 'sightings'>,
+): KnownAircraft[] {
+  if (key === UNKNOWN) return [];
+  const found = aircraft.find(key);
+  const listed = found.length === 1 ? found : [];
+  const own = sightings?.(key);
+  const known = own ? byNearness(own, listed, date) : listed;
   // Many air forces have a 205, so its number alone does not say which aircraft it is.
-  const { airlineId, operatorName } = fields;
-  return airlineId || operatorName
-    ? known.filter((one) =>
-        airlineId ? one.airlineId === airlineId : one.operatorName === operatorName,
-      )
+  return (airlineId || operatorName) && isServiceSerial(key)
+    ? known.filter((one) => (airlineId ? one.airlineId === airlineId : one.operatorName === operatorName))
     : known;
 }

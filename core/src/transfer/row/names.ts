@@ -19,7 +19,7 @@ const CODES = {
   type: entryFieldsSchema.shape.aircraftTypeCode,
 };
 
-/** Of the small airfields that share a name, the likely one is in a country that the file has named. */
+/** Of the airfields that share a name, the likely one is in a country named before. */
 function createPlaceResolver(catalog: Catalog, given = UNLISTED) {
   const resolve = createAirportResolver(catalog);
   const countries = new Set([catalog.airport(given)?.country]);
@@ -28,11 +28,11 @@ function createPlaceResolver(catalog: Catalog, given = UNLISTED) {
     if (!place) return undefined;
     const { country } = catalog.airport(place.code) ?? {};
     if (!place.isGuess) countries.add(country);
-    const search = (wellKnown: boolean) =>
-      catalog.searchAirports(text, { match: 'words', wellKnown });
-    if (countries.has(country) || search(true).some(({ icao }) => icao === place.code))
-      return place;
-    const near = search(false).find((airport) => countries.has(airport.country));
+    // A big city is meant wherever the rest of the file is.
+    if (countries.has(country) || place.iata) return place;
+    const near = catalog
+      .searchAirports(text, { match: 'words' })
+      .find((airport) => countries.has(airport.country));
     return near ? { code: near.icao, isGuess: true } : place;
   };
 }

@@ -16,6 +16,8 @@ const MAX_WORDS_IN_REGISTRATION = 3;
 const PLAIN = /^(?:[A-Z\d]{1,2}-[A-Z\d]+|[A-Z]{0,2}\d[A-Z\d]*)$/;
 // A serial that a spreadsheet has shown as a decimal number.
 const DECIMAL_ZEROS = /^(\d{3,})\.0+$/;
+// Spotters bracket a registration that was not worn, and quote one that was false.
+const NOT_WORN = /^[(["']([^\s()]+)[)\]"']$/;
 const PARTLY_READ = /[?*_]|\.\.|\u2026|^(?:not?|un)[ -]|^n\/[a-z]$|^x+(?:-x+)?$|[A-Z]-[A-Z]*x{2,}$/;
 const BETWEEN_SEVERAL = /\s*(?:[,;&\n]|\s\/\s|\s\+\s|\band\b)\s*|\s+/;
 const ONLY_WORDS = /^[a-z\s.']+$/i;
@@ -39,7 +41,7 @@ function splitName(text: string): [registration: string, name?: string] {
 /** Reads what is written under a Registration heading. */
 export function readRegistrationCell(cell: string): RegistrationCell {
   if (PLAIN.test(cell)) return { registrations: [cell] };
-  const text = cell.replace(DECIMAL_ZEROS, '$1');
+  const text = cell.replace(DECIMAL_ZEROS, '$1').replace(NOT_WORN, '$1');
   const runs = text.split(BETWEEN_SEVERAL).filter(Boolean).map(expandRun);
   const registrations = runs.flatMap((run) => run.registrations);
   const isWhole = (one: string) =>

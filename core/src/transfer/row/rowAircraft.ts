@@ -3,7 +3,7 @@ import { UNLISTED } from '../../reference/records';
 import { meansNoAirline } from '../../reference/resolve/airlineResolver';
 import { codeOnDate, MOVED_AIRLINE_CODES } from '../../reference/resolve/movedCodes';
 import { nameAndCodes } from '../../reference/resolve/resolved';
-import { mayMean } from '../../reference/typeFamily';
+import { mayMean, namesFamily } from '../../reference/typeFamily';
 import { memoize } from '../../text/memoize';
 import type { ImportSources } from '../source';
 import { markGuess, type Draft } from './draft';
@@ -16,7 +16,8 @@ const FAMILY_NAME = /^\D*\d{2,3}(?: \(\w+\))?$/;
 
 /** A function that sets a draft's operator, flight number and type. */
 export function createAircraftReader(sources: ImportSources, names: Names) {
-  const { catalog } = sources;
+  const { catalog, aircraft, sightings } = sources;
+  const known = { sightings, aircraft: { find: memoize(aircraft.find) } };
   const isNamedOperator = memoize(
     (text) => catalog.searchNamedOperators(text, { match: 'exact' }).length > 0,
   );
@@ -71,20 +72,22 @@ export function createAircraftReader(sources: ImportSources, names: Names) {
     const { text = '', named } = typeNamed(draft) ?? {};
     const sole = named?.codes.length === 1 ? named.codes[0] : undefined;
     const isComplete = words.airline || words.operatorName;
-    const isFamily = isFamilyName(text);
-    const isSettled = sole && (words.isExact || (isComplete && !isFamily));
+    const isFamily = sole !== undefined && namesFamily(sole) && isFamilyName(text);
+    const isSettled = sole && (words.isExact || (isComplete && !isFamily && !named?.isGuess));
     // A known aircraft of another type is another holder of the registration.
     const same = isSettled
       ? undefined
-      : knownAircraft(draft, sources).find(
-          ({ aircraftTypeCode: known }) =>
-            named?.codes.some((code) => (isFamily ? mayMean(code, known) : code === known)) ?? true,
+      : knownAircraft(draft, known).find(
+          ({ aircraftTypeCode }) =>
+            named?.codes.some((code) => (isFamily ? mayMean(code, aircraftTypeCode) : code === aircraftTypeCode)) ?? true,
         );
 
     const code = same?.aircraftTypeCode ?? sole;
     fields.aircraftTypeCode = code ?? UNLISTED;
     draft.isFilled = code !== sole;
-    if (named && (named.isGuess || !code)) markGuess(draft, 'Type', { field: 'type', text, code });
+    // A guess that the aircraft's own record bears out needs no check.
+    if (named?.isGuess && same) draft.keptWords.push(`Type: ${text}`);
+    else if (named && (named.isGuess || !code)) markGuess(draft, 'Type', { field: 'type', text, code });
     return same;
   }
 
@@ -99,8 +102,8 @@ export function createAircraftReader(sources: ImportSources, names: Names) {
         digits && (iata ?? catalog.airline(fields.airlineId)?.iata ?? fields.airlineId);
       if (prefix) fields.flightNumber = prefix + digits;
     } else if (!words.airline && !words.operatorName) {
-      const aircraft = { registrationKey: key, aircraftTypeCode: fields.aircraftTypeCode };
-      const named = airlineCodeOfFlight(catalog, flightNumber, aircraft);
+      const flown = { registrationKey: key, aircraftTypeCode: fields.aircraftTypeCode };
+      const named = airlineCodeOfFlight(catalog, flightNumber, flown);
       const airline = named ? names.airline(named, false) : undefined;
       const code = airline && codeOnDate(airline, date, MOVED_AIRLINE_CODES);
       if (code) fields.airlineId = code;

@@ -67,7 +67,7 @@ export function createRowReader(sources: ImportSources, choices: ImportChoices) 
     const kind = kindText ? kindNamed(kindText) : undefined;
     const registrationRaw = cell.registrations[at] ?? UNKNOWN;
     const fields: Draft['fields'] = {
-      kind: kind ?? choices.kind ?? words.likelyKind,
+      kind: kind ?? (words.likelyKind ? (choices.kind ?? words.likelyKind) : 'spotted'),
       registrationRaw,
     };
     const key = registrationKey(registrationRaw);

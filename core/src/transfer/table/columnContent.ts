@@ -72,10 +72,11 @@ export function settleColumns(headings: string[], named: Columns<ColumnName>, sa
     search('date', isDate, OTHER_DATE);
   }
   if (found.registration === undefined) search('registration', isRegistration, OTHER_REGISTRATION);
-  // "Status" says more than whether a flight was cancelled, and "Year" alone is a year of building.
+  // Outside a flight diary, what was cancelled is the registration.
   if (/status/i.test(headings[found.cancelled ?? -1] ?? '') && found.destination === undefined) {
     move('cancelled');
   }
+  // A year with no month is the year of building.
   if (!hasDateParts || mostly(found.date, isDate)) {
     move('year');
     move('month');

@@ -1,4 +1,6 @@
 import { headingKey, type Columns } from '../../csv/columns';
+import type { EntryKind } from '../../entry/fields';
+import { firstFilled } from '../cellText';
 import type { TimeHabits } from '../row/rowTime';
 import type { ImportChoices } from '../source';
 import { contentTest, settleColumns } from './columnContent';
@@ -45,14 +47,23 @@ export interface Layout extends TimeHabits {
   maker?: number;
   /** The day, month and year each have a column. */
   hasDateParts: boolean;
-  /** Its headings speak of spotting, so a route in it is the aircraft's and not the user's. */
-  isOfSightings: boolean;
+  /** A flight diary's routes are the user's own, and a spotter's sheet notes the aircraft's. */
+  routeKind: EntryKind;
 }
 
 const BOOKING = /pnr|booking|confirmation|locator|ticket(?:n|$)|passport|frequentflyer/;
 const BOOKKEEPING = /(?:^|[ _])o?id$|^(?:#|no\.?|nr\.?|index|why it was not imported)$/i;
 // Flight diaries write these as one letter or digit, which would mean nothing in a note.
 const CODED = /^(?:seattype|(?:flight)?(?:class|reason))$/;
+
+const OF_SIGHTINGS = /^(?!.*flown).*(?:seen|spott|sighting)|squawk|altitude|hex|icao24|^modes/;
+
+function routeKindOf(headings: string[], columns: Layout['columns'], sample: string[][]): EntryKind {
+  if (headings.some((heading) => OF_SIGHTINGS.test(headingKey(heading)))) return 'spotted';
+  const ends = [...columns.destination, ...columns.route];
+  const routes = sample.filter((cells) => firstFilled(cells, ends)).length;
+  return columns.airport.length > 0 || routes * 2 >= sample.length ? 'flown' : 'spotted';
+}
 
 export function layoutOf(
   headings: string[],
@@ -91,6 +102,8 @@ export function layoutOf(
   }
 
   const used = new Set(Object.values(columns).flat());
+  // A status says more than whether the flight was cancelled.
+  for (const column of columns.cancelled) if (/status/i.test(headings[column] ?? '')) used.delete(column);
   const dateHeading = headings[columns.date[0] ?? -1] ?? '';
   const timeHeading = headings[columns.time[0] ?? -1] ?? dateHeading;
   return {
@@ -100,7 +113,7 @@ export function layoutOf(
     guessed: guessed.filter((field) => choices[field] === undefined),
     maker: choices.type === undefined ? found.maker : undefined,
     hasDateParts: columns.date.length > 1,
-    isOfSightings: /seen|spott|sighting/i.test(dateHeading + timeHeading),
+    routeKind: routeKindOf(headings, columns, sample),
     isOwnExport,
     midnightIsUnknown: headingKey(timeHeading) === 'deptime',
     timesAreUtc: /utc|gmt|zulu|[ (_]z\)?$/i.test(timeHeading),

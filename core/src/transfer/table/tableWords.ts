@@ -54,8 +54,7 @@ export function createWordsReader(layout: Layout, now: number) {
   const kept = layout.otherColumns
     .filter(({ use }) => use === 'notes')
     .map(({ column }) => ({ column, label: headings[column] ? `${headings[column]}: ` : '' }));
-  const isDiary =
-    columns.airport.length === 0 && columns.origin.length * columns.destination.length > 0;
+  const isDiary = columns.airport.length === 0 && layout.routeKind === 'flown';
 
   function readRoute(words: RowWords, route: string): void {
     const stops = stopsOf(route);
@@ -77,7 +76,7 @@ export function createWordsReader(layout: Layout, now: number) {
 
   return (cells: string[]): RowWords => {
     const when = timeOf(dateIn(cells, columns.date), firstFilled(cells, columns.time));
-    const words: RowWords = { when, remarks: [], likelyKind: 'spotted', isExact };
+    const words: RowWords = { when, remarks: [], isExact };
     // Indexes, since an iterator for every row is slow with no JIT.
     for (let at = 0; at < present.length; at++) {
       const { name, from, read } = present[at] as (typeof present)[number];
@@ -91,9 +90,8 @@ export function createWordsReader(layout: Layout, now: number) {
     const route = columns.route.length > 0 && firstFilled(cells, columns.route);
     if (route) readRoute(words, route);
     if (!isExact && columns.type.length > 1) readOtherTypes(words, cells);
-    // A flight diary has no place column, where a spotter's sheet may note the aircraft's route.
-    const isFlight = isDiary || (!words.airport && words.origin && words.destination);
-    if (isFlight && !layout.isOfSightings) words.likelyKind = 'flown';
+    const isBareRoute = isDiary || (!words.airport && words.origin && words.destination);
+    if (isBareRoute && !words.kind) words.likelyKind = layout.routeKind;
     return words;
   };
 }
