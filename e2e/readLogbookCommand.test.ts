@@ -26,6 +26,25 @@ it('prints whole entries, and each unusable row with its line', () => {
   expect(problems).toEqual([{ line: 3, reason: 'The row has no registration.' }]);
 });
 
+it('reads a plain list with a date, an airport and a register', () => {
+  const register = join(folder, 'register.csv');
+  writeFileSync(register, 'Registration,Type\nG-QQQA,C152\n');
+  const flags = `--date 2024-05-14 --airport AMS --register "${register}"`;
+  const { entries, problems } = readLogbook('G-QQQA/B\nWhat a day!', flags);
+  expect(entries).toMatchObject([
+    { aircraftTypeCode: 'C152', airportIcao: 'EHAM', observedAt: '2024-05-14T12:00:00+02:00' },
+    { registrationKey: 'GQQQB', aircraftTypeCode: 'ZZZZ' },
+  ]);
+  expect(problems).toMatchObject([{ line: 2 }]);
+});
+
+it('refuses a date that is not real', () => {
+  expect(readLogbook('G-EUOA', '--date 2024-02-31')).toMatchObject({
+    status: 1,
+    problems: [{ reason: expect.stringMatching(/not a real date/) }],
+  });
+});
+
 it('fails, still in JSON, for a file that it cannot read', () => {
   expect(readLogbook('PK\x03\x04')).toMatchObject({
     status: 1,

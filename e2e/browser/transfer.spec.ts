@@ -118,7 +118,7 @@ test('unclear files get a question, and unreadable ones a reason', async ({ phon
 
   await chooseFile(phone, 'Reg,Dzień,Lotnisko\nSP-LRA,01/02/2024,York\nSP-LRB,01/02/2024,York');
   await expect(phone.text('The heading Dzień is not a known one')).toBeVisible();
-  await phone.tap(/^Airport/);
+  await phone.tap(/^Airport Not in the file/);
   await phone.answer('Lotnisko');
   await expect(phone.text('Which date is 01/02/2024?')).toBeVisible();
   await phone.page.getByRole('checkbox', { name: '2 Jan 2024' }).click();

@@ -64,12 +64,16 @@ export function openRegister(packed: PackedRegister, source: AircraftSource): Re
 
   /** The aircraft of a block whose tails start with `typed`. */
   function inBlock(block: number, typed: string, limit = Infinity): ListedAircraft[] {
-    const [first = '?', second = '?'] = typed;
+    const first = typed[0] ?? '?';
+    const second = typed[1] ?? '?';
     const line = tails[block] ?? '';
-    if (!line.includes(typed.replaceAll('?', ''))) return [];
+    const known = typed.replaceAll('?', '');
+    const start = line.indexOf(known);
+    if (start < 0) return [];
+    const end = Math.min(line.lastIndexOf(known) + 1, line.length);
     const found: ListedAircraft[] = [];
     let cells: string[] | undefined;
-    for (let at = 0; at < line.length && found.length < limit; at += TAIL_LENGTH) {
+    for (let at = start - (start % TAIL_LENGTH); at < end && found.length < limit; at += TAIL_LENGTH) {
       if (first !== '?' && line[at] !== first) continue;
       if (second !== '?' && line[at + 1] !== second) continue;
       cells ??= details[block]?.split(';');

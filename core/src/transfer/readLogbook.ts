@@ -41,15 +41,16 @@ function* readRows(
   let decided = stated;
   let example: DateExample | undefined;
   let ambiguous: DateExample | undefined;
-  let count = 0;
 
   for (const batch of source()) {
-    for (const sourceRow of batch.rows) {
+    // Indexes, since an iterator for every row is slow with no JIT.
+    for (let at = 0; at < batch.rows.length; at++) {
+      const sourceRow = batch.rows[at] as SourceRow;
       const { line, row, cells, problem, words: sightings } = sourceRow;
       if (problem) reading.problems.push({ line, row, cells, reason: problem });
       else if (!sightings) reading.titles.push(sourceRow);
 
-      for (const words of sightings ?? []) {
+      for (let nth = 0, words; (words = sightings?.[nth]); nth++) {
         const { dateText, date } = words.when;
         if (typeof date === 'object') {
           decided ??= { order: yield* decideDateOrder(source) };
@@ -71,7 +72,7 @@ function* readRows(
           break;
         }
       }
-      if (++count % ROWS_PER_STEP === 0) yield batch.progress;
+      if (at % ROWS_PER_STEP === 0) yield batch.progress;
     }
     yield batch.progress;
   }

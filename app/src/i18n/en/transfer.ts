@@ -60,7 +60,7 @@ export const transfer = {
   'import.lines': { one: 'Line {{numbers}}', other: 'Lines {{numbers}}' },
   'import.rows.more': '{{shown}} and {{count}} more',
   'import.more': 'Show more ({{count}})',
-  'import.missing': 'Where it is not stated',
+  'import.missing': 'For rows that do not say',
   'import.chooseDate': 'Choose a date',
 
   'import.aircraft': 'Aircraft',
@@ -101,7 +101,7 @@ export const transfer = {
   'import.columns.unnamed': 'Column {{number}}',
   'import.columns.search': 'Search columns',
   'import.columns.pick': 'Column for: {{field}}',
-  'import.columns.noRegistration': 'No heading names the registration. Choose its column.',
+  'import.columns.noRegistration': 'No heading names the registration. Choose its column, or every aircraft is imported as unknown.',
   'import.columns.noDate':
     'No heading names the date. Choose its column, or one date for every row.',
   'import.columns.guessed': {
@@ -134,7 +134,7 @@ export const transfer = {
   'import.problems.save': 'Save these rows to fix',
 
   'import.done': { one: '{{count}} entry imported', other: '{{count}} entries imported' },
-  'import.done.from': 'From {{file}}.',
+  'import.done.from': 'From “{{file}}”.',
   'import.done.updated': { one: '{{count}} entry updated', other: '{{count}} entries updated' },
   'import.done.leftOut': 'Another {{count}} did not fit in a free logbook.',
   'import.done.open': 'Open the logbook',

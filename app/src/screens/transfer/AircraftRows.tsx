@@ -52,7 +52,7 @@ export default function AircraftRows({ preview: { reading, match } }: { preview:
             key={at}
             icon={fields.kind === 'flown' ? 'plane' : 'binoculars'}
             label={dotted(fields.registrationRaw, type !== UNLISTED && aircraftTypeLabel(type))}
-            detail={dotted(operatorLabel(fields), placeOf(fields), formatObserved(fields))}
+            detail={[operatorLabel(fields), dotted(placeOf(fields), formatObserved(fields))].filter(Boolean).join('\n')}
             trailing={
               <View style={styles.tags}>
                 <StatusTag tone={TONES[mark]} label={t(`import.mark.${mark}`)} />

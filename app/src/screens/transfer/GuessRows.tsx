@@ -10,7 +10,7 @@ import { t } from '../../i18n/t';
 import { correctName, type Preview } from '../../store/import/importStore';
 import { aircraftTypeLabel, airportLabel, operatorLabel } from '../../utils/referenceNames';
 import PagedGroup from './PagedGroup';
-import { dotted, excerpt, rowNames } from './rowNames';
+import { excerpt, rowNames } from './rowNames';
 
 const FIRST = 8;
 const LABELS = {
@@ -67,7 +67,7 @@ export default function GuessRows({ preview }: { preview: Preview }) {
               key={field + text}
               icon={correction ? 'check' : 'question-circle'}
               label={excerpt(text)}
-              detail={dotted(meaning, rowNames(guess.rows, reading))}
+              detail={`${meaning}\n${rowNames(guess.rows, reading)}`}
               onPress={isName(guess) ? () => setPicking(guess) : undefined}
             />
           );

@@ -17,7 +17,7 @@ import { columnName } from './rowNames';
 /** Why the columns need a look before anything else, if they do. */
 function columnDoubt(layout: Layout, { reading, choices }: Preview): string | undefined {
   const { columns, guessed } = layout;
-  if (columns.registration.length === 0 && reading.rows.length === 0)
+  if (columns.registration.length === 0 && choices.columns?.registration !== null)
     return t('import.columns.noRegistration');
   if (columns.date.length === 0 && reading.lacks.date && !choices.date)
     return t('import.columns.noDate');

@@ -31,15 +31,15 @@ export function createAirportResolver(catalog: Catalog) {
     // York is not New York, though Frankfurt is Frankfurt am Main.
     const isInOtherCity = (airport: Airport) => cityOf(airport).endsWith(` ${wanted}`);
 
-    // An island or a former name. A code in lower case is left to the caller.
-    const [known, rival] = catalog
-      .searchAirports(text, { match: 'exact' })
-      .filter(({ icao, iata }) => ![icao, iata].includes(text.toUpperCase()));
-    if (known) return { code: known.icao, isGuess: rival !== undefined };
-
     const famous = catalog
       .searchAirports(text, { match: 'words', wellKnown: true })
       .filter((airport) => !isInOtherCity(airport));
+    // An island or a former name. A code in lower case is left to the caller.
+    // The search goes through every airport, so a big one that has this very name saves it.
+    const [known, rival] = (famous.some(isNamed) ? [] : catalog.searchAirports(text, { match: 'exact' }))
+      .filter(({ icao, iata }) => ![icao, iata].includes(text.toUpperCase()));
+    if (known) return { code: known.icao, isGuess: rival !== undefined };
+
     if (famous[0]) {
       const airport = famous.find(isNamed) ?? famous[0];
       // A city's name has moved to its new airport along with the code.

@@ -3,9 +3,10 @@ import { UNLISTED } from '../../reference/records';
 import { meansNoAirline } from '../../reference/resolve/airlineResolver';
 import { codeOnDate, MOVED_AIRLINE_CODES } from '../../reference/resolve/movedCodes';
 import { nameAndCodes } from '../../reference/resolve/resolved';
+import type { TypeCandidates } from '../../reference/resolve/typeResolver';
 import { mayMean, namesFamily } from '../../reference/typeFamily';
 import { memoize } from '../../text/memoize';
-import type { ImportSources } from '../source';
+import type { ImportSources, RowWords } from '../source';
 import { markGuess, type Draft } from './draft';
 import { knownAircraft, type KnownAircraft } from './knownAircraft';
 import type { Names } from './names';
@@ -49,27 +50,20 @@ export function createAircraftReader(sources: ImportSources, names: Names) {
     return undefined;
   }
 
-  /** Of the ways in which a row names its type, the first that means one type for sure. */
-  function typeNamed({ words: { type, otherTypes, isExact } }: Draft) {
-    if (!type) return undefined;
-    let best = { text: type, named: names.type(type, isExact) };
-    for (const text of otherTypes ?? []) {
-      const { codes, isGuess } = best.named;
-      if (codes.length === 1 && !isGuess) break;
-      const named = names.type(text, isExact);
-      if (
-        codes.length === 0 ? named.codes.length > 0 : named.codes.length === 1 && !named.isGuess
-      ) {
-        best = { text, named };
-      }
-    }
-    return best;
+  /** Of the ways in which a row names its type, the first that is sure, or else known at all. */
+  function bestTypeText({ type = '', otherTypes = [] }: RowWords): string {
+    const texts = [type, ...otherTypes].filter(Boolean);
+    const first = (test: (named: TypeCandidates) => boolean) => texts.find((text) => test(names.type(text, false)));
+    return (
+      first(({ codes, isGuess }) => codes.length === 1 && !isGuess) ?? first(({ codes }) => codes.length > 0) ?? type
+    );
   }
 
   /** Sets the type, and returns what else is known of that very aircraft. */
   function readType(draft: Draft): KnownAircraft | undefined {
     const { fields, words } = draft;
-    const { text = '', named } = typeNamed(draft) ?? {};
+    const text = words.otherTypes ? bestTypeText(words) : (words.type ?? '');
+    const named = text ? names.type(text, words.isExact) : undefined;
     const sole = named?.codes.length === 1 ? named.codes[0] : undefined;
     const isComplete = words.airline || words.operatorName;
     const isFamily = sole !== undefined && namesFamily(sole) && isFamilyName(text);

@@ -6,6 +6,10 @@ const GARBLED = /\ufffd|[ÂÃ][\u0080-\u00bf]|â€/;
 const GARBLED_PROBLEM =
   'The row has garbled letters, from once being opened in the wrong encoding. Retype them.';
 
+// With no JIT, a search for one letter is far quicker than the pattern.
+const isGarbled = (text: string) =>
+  (text.includes('Ã') || text.includes('Â') || text.includes('â') || text.includes('\ufffd')) && GARBLED.test(text);
+
 /** Text that is too long for its own field goes to the notes under this label. */
 const SPARE_FIELDS: [FieldName, string][] = [
   ['operatorName', 'Airline'],
@@ -32,7 +36,7 @@ export function finishDraft(draft: Draft, now: number): string | undefined {
   const { fields, words, keptWords } = draft;
   writeNotes(draft);
   const { notes = '', operatorName = '' } = fields;
-  if (!words.isExact && GARBLED.test(notes + operatorName)) return GARBLED_PROBLEM;
+  if (!words.isExact && (isGarbled(notes) || isGarbled(operatorName))) return GARBLED_PROBLEM;
   const { problems } = checkEntryFields(fields, now);
   if (!problems) return undefined;
 

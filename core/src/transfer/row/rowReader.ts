@@ -8,11 +8,12 @@ import type { DateOrder } from '../dateText';
 import type { ImportChoices, ImportSources, RowWords, SourceRow } from '../source';
 import { markGuess, type Draft, type Guess } from './draft';
 import { createNames } from './names';
+import { createObservedAt } from './observedAt';
 import { isTotal, readRegistrationCell, type RegistrationCell } from './registrationCell';
 import { createAircraftReader } from './rowAircraft';
 import { finishDraft } from './rowNotes';
 import { readPlaces } from './rowPlaces';
-import { dateProblem, observedAtOf } from './rowTime';
+import { dateProblem } from './rowTime';
 
 export interface ReadRow extends Pick<SourceRow, 'row'> {
   fields: EntryFields;
@@ -60,6 +61,7 @@ export function createRowReader(sources: ImportSources, choices: ImportChoices) 
   const { catalog, now } = sources;
   const names = createNames(catalog, choices);
   const readAircraft = createAircraftReader(sources, names);
+  const observedAtOf = createObservedAt();
   const kindNamed = memoize(readKind);
 
   function draftOf(words: RowWords, date: string, cell: RegistrationCell, at: number): Draft {
@@ -88,7 +90,7 @@ export function createRowReader(sources: ImportSources, choices: ImportChoices) 
     if (cell.name) draft.keptWords.push(`Name: ${cell.name}`);
 
     const zone = catalog.airport(fields.airportIcao ?? UNLISTED)?.timeZone;
-    fields.observedAt = observedAtOf(date, when.clock, words.utcOffset, zone, words.isExact);
+    fields.observedAt = observedAtOf(date, words, zone);
     if (!when.clock) fields.dateOnly = true;
     return draft;
   }

@@ -1,8 +1,7 @@
 import { memoize } from '../../text/memoize';
-import { toObservedAt, wallClockAt } from '../../time/observedAt';
 import { quoted } from '../cellText';
 import { readDate, readPeriod, type DateOrder, type DateReading } from '../dateText';
-import { readClock, readOffset, splitDateAndTime, type ClockReading } from '../timeText';
+import { readClock, splitDateAndTime, type ClockReading } from '../timeText';
 
 /** When a row happened, before it is known where, and in which order the file writes dates. */
 export interface RowTime {
@@ -59,25 +58,4 @@ export function dateProblem({ dateText, date }: RowTime, order: DateOrder | unde
   return order
     ? `${quoted(dateText)} is not a real date in the day and month order of this file.`
     : `The file does not settle whether ${quoted(dateText)} has the day or the month first. Choose the order, or write dates like 2024-05-14.`;
-}
-
-/** The entry's `observedAt`: local to the place, unless our own export says exactly what it was. */
-export function observedAtOf(
-  date: string,
-  clock: ClockReading | undefined,
-  offsetCell: string | undefined,
-  timeZone: string | undefined,
-  isExact: boolean,
-): string {
-  const offset = (offsetCell && readOffset(offsetCell)) || clock?.offset;
-  let local = { date, time: clock?.time };
-  if (offset && (clock || isExact)) {
-    const stated = `${date}T${clock?.time ?? '12:00'}${clock?.seconds || ':00'}${offset}`;
-    if (isExact || !timeZone) return stated;
-    local = wallClockAt(Date.parse(stated), timeZone);
-  }
-  const observedAt = toObservedAt(local, timeZone);
-  return clock?.seconds
-    ? observedAt.slice(0, 16) + clock.seconds + observedAt.slice(19)
-    : observedAt;
 }
