@@ -73,7 +73,11 @@ export function openRegister(packed: PackedRegister, source: AircraftSource): Re
     const end = Math.min(line.lastIndexOf(known) + 1, line.length);
     const found: ListedAircraft[] = [];
     let cells: string[] | undefined;
-    for (let at = start - (start % TAIL_LENGTH); at < end && found.length < limit; at += TAIL_LENGTH) {
+    for (
+      let at = start - (start % TAIL_LENGTH);
+      at < end && found.length < limit;
+      at += TAIL_LENGTH
+    ) {
       if (first !== '?' && line[at] !== first) continue;
       if (second !== '?' && line[at + 1] !== second) continue;
       cells ??= details[block]?.split(';');

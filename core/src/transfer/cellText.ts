@@ -1,9 +1,9 @@
 import { unguardCell } from '../csv/writeCsv';
 
 const NOTHING =
-  /^(?:[-\u2010-\u2015/?.:\s()]*|n\/?a|#(?:n\/a|[a-z/0]+[!?])|none|null|nan|unk|unknown|not known|tb[acd]|\\n)$/i;
+  /^(?:[-\u2010-\u2015/?.:`\s()]*|n\/?a|#(?:n\/a|[a-z/0]+[!?])|none|null|nan|unk|unknown|not known|tb[acd]|\\n)$/i;
 // Most cells can be told from these by their first character alone, which is much quicker.
-const ODD_START = new Set([..."-\u2010\u2011\u2012\u2013\u2014\u2015/?.()#nNuUtT\\'="]);
+const ODD_START = new Set([..."-\u2010\u2011\u2012\u2013\u2014\u2015/?.:`()#nNuUtT\\'="]);
 // How some programs keep a leading zero from a spreadsheet.
 const TEXT_FORMULA = /^="([^"]*)"$/;
 

@@ -64,7 +64,8 @@ function* readRows(
           }
         }
         lacks.date ||= !dateText;
-        lacks.place ||= !words.airport && !(words.origin && (words.kind || words.likelyKind === 'flown'));
+        lacks.place ||=
+          !words.airport && !(words.origin && (words.kind || words.likelyKind === 'flown'));
         reading.likelyKind ??= words.likelyKind;
         const reason = readRow(words, row, decided?.order, reading.rows);
         if (reason) {

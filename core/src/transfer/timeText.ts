@@ -54,7 +54,8 @@ export function readClock(text: string): ClockReading | undefined {
 
 /** The date and the time in a cell that may hold both. With only one of them, the time is empty. */
 export function splitDateAndTime(text: string): { day: string; time: string } {
-  if (text.length <= 10 && text[5] !== '.' && !(Number(text) >= 1e9)) return { day: text, time: '' };
+  if (text.length <= 10 && text[5] !== '.' && !(Number(text) >= 1e9))
+    return { day: text, time: '' };
   const seconds = TIMESTAMP.exec(text)?.[1];
   if (seconds)
     return splitDateAndTime(new Date(Number(seconds) * 1000).toISOString().replace('.000', ''));

@@ -121,7 +121,9 @@ it('takes a row with no place and no route for a sighting', () => {
 it("takes the routes in a receiver's log for the aircraft's, unless the user says otherwise", () => {
   const text = 'Reg,Altitude,Origin,Destination\nG-EUOA,900,AMS,LHR';
   expect(read(text).entries).toMatchObject([{ kind: 'spotted', airportIcao: 'EGLL' }]);
-  expect(readText(text, { ...ON_THE_DAY, kind: 'flown' }).entries).toMatchObject([{ originIcao: 'EHAM' }]);
+  expect(readText(text, { ...ON_THE_DAY, kind: 'flown' }).entries).toMatchObject([
+    { originIcao: 'EHAM' },
+  ]);
 });
 
 it('makes no aircraft of words, and an entry of each registration in a cell', () => {

@@ -68,7 +68,12 @@ it.each([
 it('follows a change of the clocks within a day of rows', () => {
   const times = ['00:10', '00:20', '00:30', '09:00'].map((time) => `G-ABCD,2024-03-31,${time},LHR`);
   const { entries } = readText(['Reg,Date,Time,Airport', ...times].join('\n'));
-  expect(entries.map((entry) => entry.observedAt.slice(-6))).toEqual(['+00:00', '+00:00', '+00:00', '+01:00']);
+  expect(entries.map((entry) => entry.observedAt.slice(-6))).toEqual([
+    '+00:00',
+    '+00:00',
+    '+00:00',
+    '+01:00',
+  ]);
 });
 
 it('keeps a time that it cannot read in the notes', () => {

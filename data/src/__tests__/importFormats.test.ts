@@ -195,5 +195,5 @@ it('moves text that is too long for its field to the notes', () => {
   const flight = 'Delivery flight via Reykjavik';
   const { entries } = readText(`Reg,Date,Flight\nG-EUOA,2024-05-14,${flight}`);
   expect(entries).toMatchObject([{ notes: `Flight: ${flight}` }]);
-  expect(entries[0]).not.toHaveProperty('flightNumber');
+  expect(entries[0]?.flightNumber).toBeUndefined();
 });

@@ -36,6 +36,8 @@ it.each([
   ['G-EUOA 1513', 'G-EUOA'],
   ['G-AIDN (MT818)', 'G-AIDN'],
   ['HB-JCA  BCS3  LX ZRH', 'HB-JCA'],
+  ['Also seen: G-EUOA, G-EUOB', 'G-EUOA G-EUOB'],
+  ['🇬🇧 [G-EUOA](https://example.com/1)', 'G-EUOA'],
   ['205 Rafale', '205'],
   ['FA-123 F-16AM', 'FA-123'],
   ['G-EUOA, G-EUOB, ZK999 Typhoon, G-EUX?', 'G-EUOA G-EUOB ZK999 UNKNOWN'],

@@ -101,7 +101,8 @@ export const transfer = {
   'import.columns.unnamed': 'Column {{number}}',
   'import.columns.search': 'Search columns',
   'import.columns.pick': 'Column for: {{field}}',
-  'import.columns.noRegistration': 'No heading names the registration. Choose its column, or every aircraft is imported as unknown.',
+  'import.columns.noRegistration':
+    'No heading names the registration. Choose its column, or every aircraft is imported as unknown.',
   'import.columns.noDate':
     'No heading names the date. Choose its column, or one date for every row.',
   'import.columns.guessed': {

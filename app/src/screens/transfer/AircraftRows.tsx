@@ -52,7 +52,9 @@ export default function AircraftRows({ preview: { reading, match } }: { preview:
             key={at}
             icon={fields.kind === 'flown' ? 'plane' : 'binoculars'}
             label={dotted(fields.registrationRaw, type !== UNLISTED && aircraftTypeLabel(type))}
-            detail={[operatorLabel(fields), dotted(placeOf(fields), formatObserved(fields))].filter(Boolean).join('\n')}
+            detail={[operatorLabel(fields), dotted(placeOf(fields), formatObserved(fields))]
+              .filter(Boolean)
+              .join('\n')}
             trailing={
               <View style={styles.tags}>
                 <StatusTag tone={TONES[mark]} label={t(`import.mark.${mark}`)} />

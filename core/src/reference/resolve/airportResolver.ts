@@ -36,8 +36,9 @@ export function createAirportResolver(catalog: Catalog) {
       .filter((airport) => !isInOtherCity(airport));
     // An island or a former name. A code in lower case is left to the caller.
     // The search goes through every airport, so a big one that has this very name saves it.
-    const [known, rival] = (famous.some(isNamed) ? [] : catalog.searchAirports(text, { match: 'exact' }))
-      .filter(({ icao, iata }) => ![icao, iata].includes(text.toUpperCase()));
+    const [known, rival] = (
+      famous.some(isNamed) ? [] : catalog.searchAirports(text, { match: 'exact' })
+    ).filter(({ icao, iata }) => ![icao, iata].includes(text.toUpperCase()));
     if (known) return { code: known.icao, isGuess: rival !== undefined };
 
     if (famous[0]) {

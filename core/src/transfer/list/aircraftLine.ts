@@ -13,12 +13,16 @@ export interface Sighting {
 const QUOTED = /(?:^|\s)["\u201c]([^"\u201c\u201d]+)["\u201d]/;
 const OPERATOR_WORD =
   /\b(?:air\w*|\w+air|aviation|aero\w*|jets?|force|navy|army|police|cargo|ltd|inc|llc|gmbh|club|flight|wings)\b/i;
+const MAX_LABEL_WORDS = 4;
 const CLOCK_IN_FRONT = /^([01]\d|2[0-3])([0-5]\d)(?=\s+\S)/;
 
 /** The phrases that belong to each registration. */
 function phrasesOf(mentions: Mention[], [before = [], ...after]: Phrase[][]): Phrase[][] {
   const comeFirst =
-    before.length > 0 && after.every((phrases, at) => (at === after.length - 1 ? phrases.length === 0 : phrases.length > 0));
+    before.length > 0 &&
+    after.every((phrases, at) =>
+      at === after.length - 1 ? phrases.length === 0 : phrases.length > 0,
+    );
   if (comeFirst) return [before, ...after.slice(0, -1)];
   const own = [...after];
   // "ZK355 ZK356 Typhoon" is two Typhoons.
@@ -32,6 +36,8 @@ function isProse({ found, rest }: Details, before: Phrase[]): boolean {
   return rest.some(({ text, isApart, touches }) => {
     const leads = before.some((phrase) => phrase.text.includes(text));
     if (castsDoubt(text)) return true;
+    // Such as "Also seen:".
+    if (leads && isApart && text.split(' ').length <= MAX_LABEL_WORDS) return false;
     if (isSentence(text)) return touches || leads || !(isApart || isExplained);
     if (leads && touches) return !isExplained || /^[a-z]/.test(text);
     return !isApart && !isExplained && !isName(text) && text.includes(' ');
@@ -82,7 +88,9 @@ export function readAircraftLine(
     if (isProse(details, between[0] ?? [])) return 'prose';
     const { found } = details;
     const remarks = placeRest(details, names.isKnownAircraft(first), isPlace);
-    const markings = [!isType && code, found.markings, found.unit, quoted?.[1]].filter(Boolean).join(', ');
+    const markings = [!isType && code, found.markings, found.unit, quoted?.[1]]
+      .filter(Boolean)
+      .join(', ');
     for (const registration of registrations) {
       sightings.push({ found: { ...found, registration, markings }, remarks });
     }

@@ -29,7 +29,10 @@ const MARKS: [keyof Details['found'] | undefined, RegExp][] = [
   ],
   ['constructionNumber', /(?:^| )(?:c\/n|cn|msn)[ :.]+(\S+)/i],
   ['markings', /(?:^| )coded? (\S+)/i],
-  ['unit', /(?:^| )(\w+ ?(?:Sqn|Sqdn|Squadron)|\d+(?:st|nd|rd|th)? ?(?:FS|FW|ARW|AMW|AW|BW))(?= |$)/],
+  [
+    'unit',
+    /(?:^| )(\w+ ?(?:Sqn|Sqdn|Squadron)|\d+(?:st|nd|rd|th)? ?(?:FS|FW|ARW|AMW|AW|BW))(?= |$)/,
+  ],
   ['kind', /(?:^| )(flown)(?= |$)/i],
   // Whether an aircraft is new is for the logbook to say.
   [undefined, /(?:^| )(NEW!*|\*+|\u{1f195})(?= |$)|^(new!*)$/u],

@@ -23,7 +23,8 @@ export function findRegistrations(words: Word[], names: ListNames): Set<Word> {
   const isKnown = (word: Word) => names.isKnownAircraft(firstOf(word));
   const isFlight = (word: Word, standsAlone = false) =>
     !word.text.includes('-') && names.isFlightNumber(word.text, standsAlone) && !isKnown(word);
-  const namesType = (but: Word) => words.some((word) => word !== but && names.isExactType(word.text));
+  const namesType = (but: Word) =>
+    words.some((word) => word !== but && names.isExactType(word.text));
 
   function shapeOf(word: Word, at: number) {
     if (FORMER.test(words[at - 1]?.text ?? '')) return undefined;
@@ -34,9 +35,13 @@ export function findRegistrations(words: Word[], names: ListNames): Set<Word> {
     if (shape === 'sure') return names.isExactType(text) ? undefined : shape;
     if (!shape) return undefined;
     // 205 is a serial in "205 Rafale", and otherwise a Bell.
-    if (/\d/.test(text)) return !names.isSureType(text) || (at === 0 && isNumber(word) && namesType(word)) ? shape : undefined;
+    if (/\d/.test(text))
+      return !names.isSureType(text) || (at === 0 && isNumber(word) && namesType(word))
+        ? shape
+        : undefined;
     // DELTA and Miami have the shape of D-ELTA and M-IAMI.
-    const isName = names.isAirline(text, false) || names.isBigAirport(text) || names.isExactType(text);
+    const isName =
+      names.isAirline(text, false) || names.isBigAirport(text) || names.isExactType(text);
     return !isName && (text === text.toUpperCase() || isKnown(word)) ? shape : undefined;
   }
 
@@ -55,16 +60,27 @@ export function findRegistrations(words: Word[], names: ListNames): Set<Word> {
   }
   if (sure.length > 0) {
     const isNextItem = (word: Word) =>
-      word.gap === 'comma' && !isNumber(word) && (isKnown(word) || (sure.length > 1 && !isFlight(word)));
+      word.gap === 'comma' &&
+      !isNumber(word) &&
+      (isKnown(word) || (sure.length > 1 && !isFlight(word)));
     return new Set([...sure, ...possible.filter(isNextItem)]);
   }
 
   // A serial starts its column, unless a type comes before it, and its like may follow.
-  const serials = possible.filter((word) => !isNumber(word) || /^\d{5,}$/.test(word.text) || namesType(word));
+  const serials = possible.filter(
+    (word) => !isNumber(word) || /^\d{5,}$/.test(word.text) || namesType(word),
+  );
   const first =
-    serials.find((word) => word === words[0] && (!isFlight(word) || BRITISH_SERIAL.test(word.text))) ??
-    serials.find((word) => !isFlight(word) && (word.gap !== 'space' || /^[A-Z]{2}/.test(word.text)));
+    serials.find(
+      (word) => word === words[0] && (!isFlight(word) || BRITISH_SERIAL.test(word.text)),
+    ) ??
+    serials.find(
+      (word) => !isFlight(word) && (word.gap !== 'space' || /^[A-Z]{2}/.test(word.text)),
+    );
   const isAlike = (word: Word) =>
-    first && !isNumber(word) && !isFlight(word) && outlineOf(firstOf(word)) === outlineOf(firstOf(first));
+    first &&
+    !isNumber(word) &&
+    !isFlight(word) &&
+    outlineOf(firstOf(word)) === outlineOf(firstOf(first));
   return new Set(serials.filter((word) => word === first || isAlike(word)));
 }

@@ -60,7 +60,10 @@ export const createHeadingReader =
       .trim();
     if (!/[^\W\d]/.test(place) || SECTION.test(place)) return day.date ? day : undefined;
     if (isSentence(place.replace(/^The /, ''))) return undefined;
-    if (!names.isBigAirport(place) && (names.isAirline(place, false) || names.isExactType(place) || names.isMaker(place))) {
+    if (
+      !names.isBigAirport(place) &&
+      (names.isAirline(place, false) || names.isExactType(place) || names.isMaker(place))
+    ) {
       return day.date ? day : undefined;
     }
     const isKnownPlace = place.split(' ').length <= 8 && names.airport(place) !== undefined;

@@ -19,7 +19,9 @@ export function createListNames({ catalog, aircraft, sightings }: ImportSources)
   const isExactType = memoize((text) => catalog.searchAircraftTypes(text, EXACT).length > 0);
   let makers: Set<string> | undefined;
   const isMaker = (text: string) =>
-    (makers ??= new Set(catalog.allAircraftTypes().map((type) => foldText(type.manufacturer)))).has(foldText(text));
+    (makers ??= new Set(catalog.allAircraftTypes().map((type) => foldText(type.manufacturer)))).has(
+      foldText(text),
+    );
   const isOperator = memoize((text) => {
     const airline = airlineNamed(text);
     const isNamed = airline

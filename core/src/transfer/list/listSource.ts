@@ -13,8 +13,9 @@ const MAX_LINE_LENGTH = 10_000;
 const LINES_PER_BATCH = 16;
 const MARKUP =
   /\[\/?(?:b|i|u|code|pre|quote|size|color|font|list|\*)(?:=[^\]]*)?\]|<\/?[a-z]+ ?\/?>|\*\*|`|[\u200b-\u200f\ufeff]/gi;
+const LINK = /!?\[([^[\]]*)\]\([^()]*\)/g;
 const BULLET =
-  /^(?:[\s#>*\u2022\u00b7\u25cf\u25e6\u2708\ufe0f\u2713\u2705]|[-\u2013\u2014+]\s|\[[ x]\])+/;
+  /^(?:[\s#>*\u00b7\u2022\u25a0-\u27bf\u{1f000}-\u{1faff}]|\ufe0f|[-\u2013\u2014+]\s|\[[ x]\])+/u;
 const NUMBERING = /^\s*\d{1,4}[.)]\s+(?=\S)/;
 
 const PROSE = 'This reads as a sentence, which may name aircraft that were not seen.';
@@ -33,6 +34,7 @@ export function openList(text: string, sources: ImportSources, choices: ImportCh
   const plain = (at: number) =>
     (lines[at] ?? '')
       .slice(0, MAX_LINE_LENGTH)
+      .replace(LINK, '$1')
       .replace(MARKUP, '')
       .replace(/[^\S\t]/g, ' ')
       .replace(BULLET, '')

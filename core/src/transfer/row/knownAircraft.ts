@@ -11,7 +11,8 @@ export type KnownAircraft = Pick<EntryFields, 'aircraftTypeCode' | 'airlineId' |
 
 /** The user's entries from within two years of the day, then the listed aircraft, then the other entries. */
 function byNearness(entries: readonly EntryFields[], listed: KnownAircraft[], date: string) {
-  const distance = ({ observedAt }: EntryFields) => Math.abs(Date.parse(observedAt) - Date.parse(date));
+  const distance = ({ observedAt }: EntryFields) =>
+    Math.abs(Date.parse(observedAt) - Date.parse(date));
   const own = entries
     .filter(({ aircraftTypeCode }) => aircraftTypeCode !== UNLISTED)
     .sort((a, b) => distance(a) - distance(b));
@@ -31,6 +32,8 @@ export function knownAircraft(
   const known = own ? byNearness(own, listed, date) : listed;
   // Many air forces have a 205, so its number alone does not say which aircraft it is.
   return (airlineId || operatorName) && isServiceSerial(key)
-    ? known.filter((one) => (airlineId ? one.airlineId === airlineId : one.operatorName === operatorName))
+    ? known.filter((one) =>
+        airlineId ? one.airlineId === airlineId : one.operatorName === operatorName,
+      )
     : known;
 }

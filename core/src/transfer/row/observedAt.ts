@@ -10,7 +10,9 @@ function createLocalClock() {
     if (date !== day.date || timeZone !== day.timeZone) {
       day = { date, timeZone };
     } else if (day.offset === undefined) {
-      const [first, last] = ['00:00', '23:59'].map((end) => utcOffsetOf(toObservedAt({ date, time: end }, timeZone)));
+      const [first, last] = ['00:00', '23:59'].map((end) =>
+        utcOffsetOf(toObservedAt({ date, time: end }, timeZone)),
+      );
       day.offset = first === last ? first : '';
     }
     return day.offset ? `${date}T${time}:00${day.offset}` : toObservedAt(local, timeZone);
@@ -20,7 +22,11 @@ function createLocalClock() {
 /** A function that gives a row's `observedAt`: local to the place, unless our own export states it. */
 export function createObservedAt() {
   const localClock = createLocalClock();
-  return (date: string, { when: { clock }, utcOffset, isExact }: RowWords, timeZone: string | undefined): string => {
+  return (
+    date: string,
+    { when: { clock }, utcOffset, isExact }: RowWords,
+    timeZone: string | undefined,
+  ): string => {
     const offset = (utcOffset && readOffset(utcOffset)) || clock?.offset;
     let local = { date, time: clock?.time };
     if (offset && (clock || isExact)) {

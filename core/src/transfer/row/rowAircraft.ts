@@ -53,9 +53,12 @@ export function createAircraftReader(sources: ImportSources, names: Names) {
   /** Of the ways in which a row names its type, the first that is sure, or else known at all. */
   function bestTypeText({ type = '', otherTypes = [] }: RowWords): string {
     const texts = [type, ...otherTypes].filter(Boolean);
-    const first = (test: (named: TypeCandidates) => boolean) => texts.find((text) => test(names.type(text, false)));
+    const first = (test: (named: TypeCandidates) => boolean) =>
+      texts.find((text) => test(names.type(text, false)));
     return (
-      first(({ codes, isGuess }) => codes.length === 1 && !isGuess) ?? first(({ codes }) => codes.length > 0) ?? type
+      first(({ codes, isGuess }) => codes.length === 1 && !isGuess) ??
+      first(({ codes }) => codes.length > 0) ??
+      type
     );
   }
 
@@ -73,7 +76,9 @@ export function createAircraftReader(sources: ImportSources, names: Names) {
       ? undefined
       : knownAircraft(draft, known).find(
           ({ aircraftTypeCode }) =>
-            named?.codes.some((code) => (isFamily ? mayMean(code, aircraftTypeCode) : code === aircraftTypeCode)) ?? true,
+            named?.codes.some((code) =>
+              isFamily ? mayMean(code, aircraftTypeCode) : code === aircraftTypeCode,
+            ) ?? true,
         );
 
     const code = same?.aircraftTypeCode ?? sole;
@@ -81,7 +86,8 @@ export function createAircraftReader(sources: ImportSources, names: Names) {
     draft.isFilled = code !== sole;
     // A guess that the aircraft's own record bears out needs no check.
     if (named?.isGuess && same) draft.keptWords.push(`Type: ${text}`);
-    else if (named && (named.isGuess || !code)) markGuess(draft, 'Type', { field: 'type', text, code });
+    else if (named && (named.isGuess || !code))
+      markGuess(draft, 'Type', { field: 'type', text, code });
     return same;
   }
 

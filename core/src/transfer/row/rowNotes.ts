@@ -1,4 +1,4 @@
-import { checkEntryFields, MAX_NOTES_LENGTH, type FieldName } from '../../entry/fields';
+import { checkEntryFields, MAX_NOTES_LENGTH } from '../../entry/fields';
 import type { Draft } from './draft';
 
 // Text that was once read in the wrong encoding, and then saved: "KÃ¶ln".
@@ -8,16 +8,17 @@ const GARBLED_PROBLEM =
 
 // With no JIT, a search for one letter is far quicker than the pattern.
 const isGarbled = (text: string) =>
-  (text.includes('Ã') || text.includes('Â') || text.includes('â') || text.includes('\ufffd')) && GARBLED.test(text);
+  (text.includes('Ã') || text.includes('Â') || text.includes('â') || text.includes('\ufffd')) &&
+  GARBLED.test(text);
 
 /** Text that is too long for its own field goes to the notes under this label. */
-const SPARE_FIELDS: [FieldName, string][] = [
+const SPARE_FIELDS = [
   ['operatorName', 'Airline'],
   ['flightNumber', 'Flight'],
   ['constructionNumber', 'C/N'],
   ['markings', 'Markings'],
   ['placeName', 'Place'],
-];
+] as const;
 
 function writeNotes({ words, fields, keptWords, guesses }: Draft): void {
   let notes = words.notes ?? '';
@@ -45,7 +46,7 @@ export function finishDraft(draft: Draft, now: number): string | undefined {
   for (const [name, label] of tooLong) {
     const line = `${label}: ${fields[name]}`;
     if (!keptWords.includes(line)) keptWords.push(line);
-    delete fields[name];
+    fields[name] = undefined;
   }
   draft.guesses = draft.guesses.filter(({ field }) => field !== 'notes');
   return finishDraft(draft, now);

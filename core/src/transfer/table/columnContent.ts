@@ -40,7 +40,7 @@ export function settleColumns(headings: string[], named: Columns<ColumnName>, sa
     (Object.keys(found) as ColumnName[]).find((name) => found[name] === column);
   const move = (from: ColumnName, to?: ColumnName) => {
     if (to) found[to] ??= found[from];
-    delete found[from];
+    found[from] = undefined;
   };
   function search(field: 'date' | 'registration', test: (text: string) => boolean, not: RegExp) {
     const column = headings.findIndex(
@@ -48,7 +48,7 @@ export function settleColumns(headings: string[], named: Columns<ColumnName>, sa
     );
     if (column < 0) return;
     const name = nameOf(column);
-    if (name) delete found[name];
+    if (name) move(name);
     else guessed.push(field);
     found[field] = column;
   }

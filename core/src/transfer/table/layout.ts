@@ -58,7 +58,11 @@ const CODED = /^(?:seattype|(?:flight)?(?:class|reason))$/;
 
 const OF_SIGHTINGS = /^(?!.*flown).*(?:seen|spott|sighting)|squawk|altitude|hex|icao24|^modes/;
 
-function routeKindOf(headings: string[], columns: Layout['columns'], sample: string[][]): EntryKind {
+function routeKindOf(
+  headings: string[],
+  columns: Layout['columns'],
+  sample: string[][],
+): EntryKind {
   if (headings.some((heading) => OF_SIGHTINGS.test(headingKey(heading)))) return 'spotted';
   const ends = [...columns.destination, ...columns.route];
   const routes = sample.filter((cells) => firstFilled(cells, ends)).length;
@@ -103,7 +107,8 @@ export function layoutOf(
 
   const used = new Set(Object.values(columns).flat());
   // A status says more than whether the flight was cancelled.
-  for (const column of columns.cancelled) if (/status/i.test(headings[column] ?? '')) used.delete(column);
+  for (const column of columns.cancelled)
+    if (/status/i.test(headings[column] ?? '')) used.delete(column);
   const dateHeading = headings[columns.date[0] ?? -1] ?? '';
   const timeHeading = headings[columns.time[0] ?? -1] ?? dateHeading;
   return {
