@@ -18,9 +18,9 @@ export interface RowDifference {
 const OPERATOR: FieldName[] = ['airlineId', 'operatorName'];
 const FILLED: FieldName[] = ['aircraftTypeCode', ...OPERATOR];
 
-/** Whether the file itself gives the field. Only our own export means an empty cell as empty. */
-function isStated({ fields, isExact, isFilled }: ReadRow, name: FieldName): boolean {
-  if (isExact) return true;
+/** Whether the file itself gives the field. */
+function isStated({ fields, emptied, isFilled }: ReadRow, name: FieldName): boolean {
+  if (emptied?.includes(name)) return true;
   if (name === 'registrationRaw' || (isFilled && FILLED.includes(name))) return false;
   if (OPERATOR.includes(name)) return OPERATOR.some((either) => fields[either]);
   return fields[name] !== undefined && fields[name] !== UNLISTED;

@@ -2,6 +2,7 @@ import { matchRows } from '@spotting/core/transfer/matchRows';
 import { groupGuesses, markAircraft } from '@spotting/core/transfer/previewRows';
 import { runToEnd } from '@spotting/core/transfer/readLogbook';
 import { writeLogbook } from '@spotting/core/transfer/writeLogbook';
+import { writeSharedList } from '@spotting/core/transfer/writeSharedList';
 import { describe, expect, it } from 'vitest';
 import { catalog } from '../catalog';
 import { loggedFrom, readText } from './support/readText';
@@ -217,6 +218,17 @@ describe('importing again', () => {
     const { rows } = read('Reg,From,To', ',LHR,AMS');
     const edit = { registrationRaw: 'G-EUOA', registrationKey: 'GEUOA' };
     expect(match(rows, loggedFrom(rows, edit))).toMatchObject({ newRows: [], differences: [] });
+  });
+
+  it('never offers to empty what a shared list or an older export has no column for', () => {
+    const { rows, entries } = read('Reg,Notes,Code', 'G-EUOA,Wet,FA');
+    const older = runToEnd(writeLogbook(entries, catalog)).replace('Markings', 'Id');
+    for (const text of [older, writeSharedList(entries, catalog, () => true)]) {
+      expect(match(readText(text).rows, loggedFrom(rows))).toMatchObject({
+        newRows: [],
+        differences: [],
+      });
+    }
   });
 
   it('says that an exported row differs, and what an update would change', () => {

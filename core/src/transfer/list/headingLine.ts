@@ -10,6 +10,7 @@ export interface Heading {
   isKnownPlace?: boolean;
 }
 
+const MAX_HEADING_LENGTH = 200;
 const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t(?:ember)?)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 const DAY = '[0-3]?\\d(?:st|nd|rd|th)?';
@@ -33,6 +34,8 @@ const SECTION =
   /^(?:arriv\w+|depart\w+|landings?|hangars?|terminals?|t\d|aprons?|ramps?|stands?|gates?|runways?|rwy|cargo|freight\w*|military|civil|biz\w*|business|airliners?|helicopters?|gliders?|static|flying|display|visitors?|residents?|based|stored|parked|preserved|highlights?|others?|overfl\w+|total|new|notes?|reg\w*|serials?|aircraft|types?|north|south|east|west|cheers|regards|hi|hello)(?:\s|$)/i;
 const LOOSE_ENDS = /^[\s,:;.|=_\u00b7\u2013\u2014-]+|[\s,:;.|=_\u00b7\u2013\u2014-]+$|\(\s*\)/g;
 
+export const isYear = (line: string): boolean => /^(?:19|20)\d\d:?$/.test(line);
+
 /** The date in a line, and the rest of the line. */
 export function takeDate(line: string): Pick<Heading, 'date' | 'lacksYear'> & { rest: string } {
   const foreign = IN_ANY_LANGUAGE.exec(line);
@@ -51,7 +54,8 @@ export function takeDate(line: string): Pick<Heading, 'date' | 'lacksYear'> & { 
 export const createHeadingReader =
   (names: ListNames) =>
   (line: string): Heading | undefined => {
-    if (new RegExp(`^${YEAR}:?$`).test(line)) return { date: line.slice(0, 4) };
+    if (line.length > MAX_HEADING_LENGTH) return undefined;
+    if (isYear(line)) return { date: line.slice(0, 4) };
     const { rest, ...day } = takeDate(line);
     const place = rest
       .replace(TITLE_WORDS, ' ')

@@ -4,7 +4,7 @@ import { readDate } from '../dateText';
 import { createTimeReader } from '../row/rowTime';
 import type { ImportChoices, ImportSources, RowSource, RowWords, SourceRow } from '../source';
 import { readAircraftLine, type Sighting } from './aircraftLine';
-import { createHeadingReader, takeDate, type Heading } from './headingLine';
+import { createHeadingReader, isYear, takeDate, type Heading } from './headingLine';
 import { createListNames } from './listNames';
 import { readSharedHeading, readSharedLine } from './sharedLine';
 
@@ -95,8 +95,7 @@ export function openList(text: string, sources: ImportSources, choices: ImportCh
 
       const { rest, ...own } = takeDate(line);
       const mayNamePlace = Boolean(own.date) || !(place.airport ?? choices.airportIcao);
-      const isYear = /^(?:19|20)\d\d:?$/.test(line);
-      const sightings = isYear
+      const sightings = isYear(line)
         ? []
         : readAircraftLine(rest.replace(NUMBERING, ''), names, mayNamePlace);
       if (sightings === 'prose') return { problem: PROSE };

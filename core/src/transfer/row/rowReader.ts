@@ -1,11 +1,11 @@
 import { headingKey } from '../../csv/columns';
-import type { EntryFields, EntryKind } from '../../entry/fields';
+import type { EntryFields, EntryKind, FieldName } from '../../entry/fields';
 import { registrationKey, UNKNOWN } from '../../entry/registration';
 import { UNLISTED } from '../../reference/records';
 import { memoize } from '../../text/memoize';
 import { quoted } from '../cellText';
 import type { DateOrder } from '../dateText';
-import type { ImportChoices, ImportSources, RowWords, SourceRow } from '../source';
+import type { ImportChoices, ImportSources, RowWords, SourceRow, WordName } from '../source';
 import { markGuess, type Draft, type Guess } from './draft';
 import { createNames } from './names';
 import { createObservedAt } from './observedAt';
@@ -21,8 +21,8 @@ export interface ReadRow extends Pick<SourceRow, 'row'> {
   guesses: Guess[];
   /** Its airline or type was missing, and comes from a list, a register or the user's logbook. */
   isFilled: boolean;
-  /** This app wrote it, so what it leaves empty is empty. */
-  isExact: boolean;
+  /** The fields whose cells are empty in our own export, where that means that they have no value. */
+  emptied?: FieldName[];
   /** The files that our export with photos names for it. */
   photoNames?: string[];
 }
@@ -36,6 +36,25 @@ export function readKind(text: string): EntryKind | undefined {
   const word = headingKey(text);
   return FLOWN.test(word) ? 'flown' : SPOTTED.test(word) ? 'spotted' : undefined;
 }
+
+const OPTIONAL_WORDS: [WordName, FieldName][] = [
+  ['airline', 'airlineId'],
+  ['origin', 'originIcao'],
+  ['destination', 'destIcao'],
+  ...(
+    [
+      'operatorName',
+      'flightNumber',
+      'notes',
+      'constructionNumber',
+      'markings',
+      'placeName',
+    ] as const
+  ).map((name): [WordName, FieldName] => [name, name]),
+];
+
+const emptiedIn = (words: RowWords) =>
+  OPTIONAL_WORDS.filter(([word]) => words[word] === '').map(([, field]) => field);
 
 const saysWhatItWas = (words: RowWords) =>
   words.type || words.airline || words.flightNumber || (words.origin && words.destination);
@@ -99,7 +118,7 @@ export function createRowReader(sources: ImportSources, choices: ImportChoices) 
   return (words: RowWords, row: number, order: DateOrder | undefined, rows: ReadRow[]) => {
     const cell = aircraftIn(words);
     if (typeof cell === 'string') return cell;
-    const { when, isExact } = words;
+    const { when } = words;
     const stated = typeof when.date === 'object' ? order && when.date[order] : when.date;
     const date = when.dateText ? stated : choices.date;
     if (!date) return dateProblem(when, order);
@@ -110,8 +129,9 @@ export function createRowReader(sources: ImportSources, choices: ImportChoices) 
       if (problem) return problem;
       const { key, guesses, isFilled } = draft;
       const fields = draft.fields as EntryFields;
+      const emptied = words.isExact ? emptiedIn(words) : undefined;
       const photoNames = words.photos ? words.photos.split('|') : undefined;
-      rows.push({ row, fields, registrationKey: key, guesses, isFilled, isExact, photoNames });
+      rows.push({ row, fields, registrationKey: key, guesses, isFilled, emptied, photoNames });
     }
     return undefined;
   };

@@ -13,10 +13,12 @@ const FLAGS = ['kind', 'utcOffset', 'cancelled'] as const;
 const BETWEEN_STOPS =
   /\s*(?:[-\u2013\u2014]?>|[\u2192\u2708\u2794\u27a1]\ufe0f?)\s*|\s+(?:[-\u2013\u2014]|to)\s+/i;
 const CODES_ONLY = /^[A-Z]{3,4}(?:\s*[-\u2013\u2014/ ]\s*[A-Z]{3,4})+$/i;
+const MAX_ROUTE_LENGTH = 400;
 const NO_DURATION = /^0?0:00(?::00)?$/;
 
 /** The places of `LHR-JFK`, `LHR > SIN > SYD` or `Paris to Rome`. */
 export function stopsOf(route: string): string[] {
+  if (route.length > MAX_ROUTE_LENGTH) return [route];
   const stops = route.split(BETWEEN_STOPS);
   if (stops.length > 1) return stops;
   return CODES_ONLY.test(route) ? route.split(/[^a-z]+/i) : route.split(/[-\u2013]/);
