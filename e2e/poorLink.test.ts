@@ -65,6 +65,20 @@ test('an entry does not wait for a photo that hangs, or for its Retry-After', as
   expect(phone.syncStatus().waitingPhotos).toBe(1);
 });
 
+test("a photo added during another's Retry-After waits it out quietly", async () => {
+  const phone = await newPhone(await server.signUpPro());
+  const first = await phone.add({}, small);
+  phone.network.intercept = (config) =>
+    isPart(config) ? answer(config, 503, { 'retry-after': '3600' }) : undefined;
+  await phone.sync();
+  await phone.writer.edit(first, first, []);
+  await phone.sync();
+  phone.network.calls.length = 0;
+  await phone.add({}, small);
+  expect(await phone.sync()).toMatchObject({ waitingEntries: 0, waitingPhotos: 1 });
+  expect(phone.network.calls).toEqual(['post /sync']);
+});
+
 test.each([
   ['a server error', (config: any) => answer(config, 500)],
   ['a dropped connection', noSignal],

@@ -11,13 +11,12 @@ import { changePreferences, usePreferences } from './preferencesStore';
 import { apiFor } from './sessionStore';
 
 interface PhotoSpace {
-  /** Undefined until first measured. */
-  bytes?: number;
+  bytes: number;
   /** While all photos are to be kept: how many may still have to be downloaded. */
   toDownload: number;
 }
 
-export const usePhotoSpace = create<PhotoSpace>(() => ({ toDownload: 0 }));
+export const usePhotoSpace = create<PhotoSpace>(() => ({ bytes: 0, toDownload: 0 }));
 
 export const measurePhotoSpace = async () =>
   usePhotoSpace.setState({ bytes: await photoFiles.bytesUsed() });

@@ -44,7 +44,7 @@ export default function PhotoSettings() {
     measurePhotoSpace().catch((error: unknown) => reportFailure('measuring photos', error));
   }, [isFocused, isDownloading]);
 
-  if (!hasAccount || !(isPro || bytes)) return null;
+  if (!hasAccount || (!isPro && bytes === 0)) return null;
   return (
     <SettingsGroup title={t('photoSpace.title')}>
       <SettingsRow
@@ -65,14 +65,14 @@ export default function PhotoSettings() {
         checked={keepAllPhotos}
         onPress={() => change({ keepAllPhotos: !keepAllPhotos })}
       />
-      <SettingsRow
-        icon="broom"
-        label={t('photoSpace.free')}
-        detail={
-          bytes === undefined ? undefined : t('photoSpace.used', { size: formatBytes(bytes) })
-        }
-        {...freeing}
-      />
+      {bytes > 0 && (
+        <SettingsRow
+          icon="broom"
+          label={t('photoSpace.free')}
+          detail={t('photoSpace.used', { size: formatBytes(bytes) })}
+          {...freeing}
+        />
+      )}
     </SettingsGroup>
   );
 }

@@ -1,5 +1,4 @@
-import { ApiError } from '../../api/apiError';
-import { backoffMs } from './backoff';
+import { backoffMs, longestWaitMs } from './backoff';
 import { PhotoTurn } from './photoTurn';
 import { Setback } from './setback';
 import type { SyncContext, SyncProgress } from './syncContext';
@@ -7,9 +6,6 @@ import { SyncRound } from './syncRound';
 
 const AFTER_SAVE_MS = 500;
 const POLL_MS = 30_000;
-/** The longest waits while there is something to send. Trying a dead link costs nobody much. */
-const LONGEST_OFFLINE_WAIT_MS = 3000;
-const LONGEST_SENDING_WAIT_MS = 15_000;
 
 /** What the account may do at this moment. */
 export type SyncAccess = 'none' | 'download' | 'full';
@@ -118,7 +114,8 @@ export class SyncEngine {
     if (await this.attempt(this.entries, this.round.exchangeEntries(mayUpload))) {
       if (!this.hasPhotosToSend) this.photos.error = undefined;
       else if (!this.hasEntriesToSend && !this.photos.quietMs) await this.givePhotosATurn();
-      this.wantedAgain ||= this.hasEntriesToSend || (this.hasPhotosToSend && !this.photos.error);
+      const mayPhotosGoOn = this.hasPhotosToSend && !this.photos.error && !this.photos.quietMs;
+      this.wantedAgain ||= this.hasEntriesToSend || mayPhotosGoOn;
     }
     this.failures = this.entries.error || this.photos.error ? this.failures + 1 : 0;
     this.report();
@@ -142,10 +139,7 @@ export class SyncEngine {
   private waitMs(): number {
     const { error } = this.activity;
     if (!error) return POLL_MS;
-    if (!this.hasEntriesToSend && !this.hasPhotosToSend)
-      return backoffMs(this.failures, Math.random());
-    const isOffline = error instanceof ApiError && error.isOffline;
-    const longest = isOffline ? LONGEST_OFFLINE_WAIT_MS : LONGEST_SENDING_WAIT_MS;
+    const longest = longestWaitMs(error, this.hasEntriesToSend || this.hasPhotosToSend);
     return backoffMs(this.failures, Math.random(), longest);
   }
 

@@ -69,7 +69,7 @@ it("gives a token that names its user, and refuses a real account's", async () =
   const { token, user } = await accountsApi(clientOf(standInAdapter('on'))).renew();
   expect(jwtDecode(token).sub).toBe(user.id);
   const real = syncApi(clientOf(standInAdapter('on'), 'a real token'));
-  await expect(real.push({ entries: [] })).rejects.toMatchObject({ failure: 'unauthorized' });
+  await expect(real.packPush([])({})).rejects.toMatchObject({ failure: 'unauthorized' });
 });
 
 it.each([
