@@ -77,7 +77,8 @@ export const account = {
     'They join the logbook on this phone, which moves into the next account that signs in here.',
   'left.moved': 'Moved into your logbook',
   'left.erased': 'Erased from this phone',
-  'left.eraseBackedUp': 'Its drafts go for good. Whatever is in that account’s backup stays there.',
+  'left.eraseBackedUp':
+    'Only this phone’s copy is erased. Whatever is in that account’s backup stays there.',
   'left.eraseUnsent': {
     one: '1 entry is not backed up, and goes for good.',
     other: '{{count}} entries are not backed up, and go for good.',

@@ -8,9 +8,11 @@ import { readFailures } from '../../services/diagnostics/failureLog';
 import { outgoingFile } from '../../services/storage/outgoingFile';
 
 async function shareLog(): Promise<void> {
-  const { name, version, ios } = Constants.expoConfig ?? {};
+  const { name, version, ios, android } = Constants.expoConfig ?? {};
   const file = outgoingFile('spotting-logbook-problems.txt', 'text/plain');
-  file.append(`${name} ${version} (${ios?.buildNumber}), ${Platform.OS} ${Platform.Version}\n`);
+  const build = ios?.buildNumber ?? android?.versionCode;
+  const system = Platform.OS === 'web' ? 'a browser' : `${Platform.OS} ${Platform.Version}`;
+  file.append(`${name} ${version}${build ? ` (${build})` : ''}, on ${system}\n`);
   for (const { lastAt, what, times, detail } of await readFailures()) {
     file.append(`\n${lastAt} ${what} (x${times})\n${detail}\n`);
   }
