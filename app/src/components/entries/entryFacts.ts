@@ -64,11 +64,3 @@ export const FACTS: Record<Exclude<FieldName, 'dateOnly'>, Describe> = {
   observedAt: (entry) => ({ label: t('entry.field.observedAt'), value: timeFact(entry) }),
   notes: stated('notes'),
 };
-
-const HEADING: string[] = ['kind', 'registrationRaw'] satisfies FieldName[];
-
-/** Every field but the kind and registration. The list is the same for every entry. */
-export const factsOf = (entry: Entry): Fact[] =>
-  Object.entries(FACTS).flatMap(([name, describe]) =>
-    HEADING.includes(name) ? [] : describe(entry),
-  );

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
@@ -20,6 +20,7 @@ import EmptyLogbook from './EmptyLogbook';
 import EntryList from './EntryList';
 import LogButton from './LogButton';
 import { useEntrySearch } from './useEntrySearch';
+import { useSettledFilter } from './useSettledFilter';
 
 const NO_MATCHES = (
   <StateCard
@@ -33,8 +34,7 @@ const NO_MATCHES = (
 
 /** The entries that match the filter, their count, and what can be done with them. */
 export default function LogbookResults() {
-  // A letter shows at once, and the rows follow in work that the next letter can interrupt.
-  return <Results filter={useDeferredValue(useLogbookView((view) => view.filter))} />;
+  return <Results filter={useSettledFilter()} />;
 }
 
 const Results = memo(function Results({ filter }: { filter: EntryFilter }) {
