@@ -47,6 +47,27 @@ describe('a 0.1.0 phone', () => {
     expect(today.entry()).toMatchObject({ ...later, notes: 'From the old phone' });
   });
 
+  test('shows a serial that it would not have accepted itself', async () => {
+    const { today, old } = await twoPhones();
+    await today.edit({ registrationRaw: 'BB+237' });
+    await today.sync();
+    expect(await old.sync()).toMatchObject({ state: 'backedUp' });
+    expect(old.entry().registrationKey).toBe('BB237');
+  });
+
+  test('goes on syncing when such a serial overtakes its own edit', async () => {
+    const { today, old } = await twoPhones();
+    await old.edit({ notes: 'From the old phone' });
+    await today.edit({ registrationRaw: 'BB+237' });
+    await today.sync();
+    expect(await old.sync()).toMatchObject({ state: 'backedUp', conflicts: 1 });
+    await today.sync();
+    expect([old.entry().registrationKey, today.entry().registrationRaw]).toEqual([
+      'BB237',
+      'BB+237',
+    ]);
+  });
+
   test('does not bring back a field that was emptied', async () => {
     const { today, old } = await twoPhones();
     await today.edit({ markings: undefined });

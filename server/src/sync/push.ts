@@ -8,6 +8,7 @@ import { recordTallyChange } from '../standings/tallyChange';
 import { checkPushed } from './checkPushed';
 import { hasEntriesBetween, readEntries, writeEntries } from './entryRows';
 import { noteDeleted } from './expireDeleted';
+import { forFirstRelease } from './forFirstRelease';
 import { advanceHead, cursorOf, locate, lockHead, markOf } from './history';
 import { judgePushed } from './judgePushed';
 
@@ -53,7 +54,8 @@ export async function pushEntries(
     // Ids do not compress, and would be nearly all of the reply.
     if (request.omitIds) for (const result of results) result.id = null;
     return {
-      results,
+      // Every later phone asks for that.
+      results: request.omitIds ? results : results.map(forFirstRelease),
       mark: markOf(head),
       cursor: isCaughtUp ? cursorOf(head.seq, head) : undefined,
       reset: readUpTo === undefined || undefined,
