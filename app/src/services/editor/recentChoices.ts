@@ -29,8 +29,7 @@ function lastSaved(entries: readonly Entry[]): Entry[] {
 /** The entry that was added last, whatever day it is about. */
 export function lastLogged(entries: readonly Entry[]): Entry | undefined {
   let last: Entry | undefined;
-  for (const entry of lastSaved(entries))
-    if (entry.createdAt > (last?.createdAt ?? '')) last = entry;
+  for (const entry of entries) if (entry.createdAt > (last?.createdAt ?? '')) last = entry;
   return last;
 }
 
