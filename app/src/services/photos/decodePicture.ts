@@ -23,10 +23,10 @@ async function render(source: string | ImageRef, size?: { width: number } | { he
   }
 }
 
-async function withCacheFile<Result>(bytes: Uint8Array, use: (uri: string) => Promise<Result>) {
+async function withCacheFile<Result>(bytes: Uint8Array, decode: (uri: string) => Promise<Result>) {
   const file = new File(Paths.cache, 'decoding');
   file.write(bytes);
-  return use(file.uri).finally(() => file.delete());
+  return decode(file.uri).finally(() => file.delete());
 }
 
 async function decodeFile(uri: string): Promise<Picture> {

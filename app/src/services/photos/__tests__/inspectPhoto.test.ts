@@ -39,3 +39,18 @@ it('turns away text, a film, an empty file, a cut one and one that has gone', as
     expect(await inspectPhoto({ uri, name: 'a.jpg' })).toBeUndefined();
   }
 });
+
+it('offers the camera’s own thumbnail, unless it would lie on its side', async () => {
+  const jpeg = await new File((await cameraFile('a.jpg')).uri).bytes();
+  const withThumbnail = (orientation: number) => {
+    // A little-endian TIFF: the orientation, then where the four bytes of the thumbnail are.
+    const words = [0x4949, 42, 8, 0, 1, 0x112, 3, 1, 0, orientation, 0, 26, 0];
+    words.push(2, 0x201, 4, 1, 0, 56, 0, 0x202, 4, 1, 0, 4, 0, 0, 0, 0xd8ff, 0xd9ff);
+    const exif = [...Buffer.from('Exif\0\0'), ...new Uint8Array(Uint16Array.from(words).buffer)];
+    const afterOwnExif = jpeg.subarray(4 + Buffer.from(jpeg).readUInt16BE(4));
+    const bytes = [0xff, 0xd8, 0xff, 0xe1, 0, exif.length + 2, ...exif, ...afterOwnExif];
+    return inspectPhoto({ uri: pictureFile(Uint8Array.from(bytes)), name: 'a.jpg' });
+  };
+  expect((await withThumbnail(1))?.preview).toBe('data:image/jpeg;base64,/9j/2Q==');
+  expect(await withThumbnail(6)).toMatchObject({ preview: undefined });
+});
