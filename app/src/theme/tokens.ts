@@ -17,7 +17,6 @@ export const size = {
   control: 48,
   header: 56,
   floatingButton: 56,
-  thumbnail: 72,
   content: 720,
   /** Bottom padding that keeps a list's last row clear of the floating button. */
   floatingClearance: 88,
