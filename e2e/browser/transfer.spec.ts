@@ -123,12 +123,8 @@ test('unclear files get a question, and unreadable ones a reason', async ({ phon
   await expect(phone.text('Which date is 01/02/2024?')).toBeVisible();
   await phone.page.getByRole('checkbox', { name: '2 Jan 2024' }).click();
   await phone.tap(/^York Taken for .* Rows 2, 3/);
-  await phone.page
-    .getByRole('dialog')
-    .getByRole('searchbox')
-    .or(phone.field('Search airports'))
-    .fill('WAW');
-  await phone.answer(/WAW/);
+  await phone.page.getByRole('dialog').getByRole('searchbox').fill('WAW');
+  await phone.answer(/^Warsaw Chopin/);
   await expect(phone.text('Set to WAW')).toBeVisible();
   await expectAccessible(phone.page);
   await phone.tap('Import 2 entries');

@@ -70,6 +70,7 @@ it.each([
   ['G-XLEA A388 BA JFK', 'G-XLEA | A388 | BAW | JFK'],
   ['A7-BEA B77W QR3', 'A7-BEA | B77W | QTR | QR3'],
   ['ZJ999/DZ Typhoon IX(B) Sqn', 'ZJ999 | EUFI | DZ, IXB Sqn'],
+  ['G-XLEA A388 (delivered 4 July 2013)', 'G-XLEA | A388 | BAW | delivered 4 July 2013'],
   ['G-XLEA', 'G-XLEA | A388 | BAW'],
   ['unknown A320 easyJet', 'UNKNOWN | A320 | EZY'],
 ])('reads %s', (line, ...expected) => expect(read(line).entries.map(summary)).toEqual(expected));

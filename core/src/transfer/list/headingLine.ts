@@ -27,6 +27,9 @@ const IN_ANY_LANGUAGE = dateShape(`${DAY}\\.? (?:de )?[^\\d\\s]{3,10} (?:de )?${
 const WITHOUT_YEAR = dateShape(`${DAY}(?: of)?[ -]?${MONTH}\\b`, `${MONTH} ${DAY}\\b`);
 const WEEKDAY =
   /\b(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|wed|thur?s?|fri|sat|sun)\b\.?/gi;
+// A date after one of these is in the aircraft's history, and is not when it was seen.
+const HISTORY =
+  /\b(?:built|delivered|flew|first flight|ff|registered|since|until|last seen|wfu|retired)[ :]*(?:on |in )?$/i;
 // What a title adds to its date and place.
 const TITLE_WORDS =
   /\b(?:(?:plane ?)?spotting|spotted|log(?:book|ged)?s?|trip|report|visit|list|day(?: out)?|today|date|place|location|where|when|morning|afternoon|evening|am|pm|my|seen|noted|(?<=^|\s)(?:at|on|in|from|for)(?=\s|$))\b|@|\d\d?[:.]\d\d/gi;
@@ -42,7 +45,7 @@ export function takeDate(line: string): Pick<Heading, 'date' | 'lacksYear'> & { 
   const whole =
     WITH_YEAR.exec(line) ?? (foreign && readDate(foreign[0], Infinity) ? foreign : null);
   const found = whole ?? WITHOUT_YEAR.exec(line);
-  if (!found) return { rest: line };
+  if (!found || HISTORY.test(line.slice(0, found.index))) return { rest: line };
   const rest = line
     .replace(found[0], '  ')
     .replace(WEEKDAY, '')

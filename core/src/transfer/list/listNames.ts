@@ -35,7 +35,10 @@ export function createListNames({ catalog, aircraft, sightings }: ImportSources)
     isMaker,
     isType: (text: string) =>
       /[a-z].|.[a-z]|\d{3}/i.test(text) && typesNamed(text).codes.length > 0,
-    isSureType: (text: string) => typesNamed(text).codes.length === 1 && !typesNamed(text).isGuess,
+    /** Only a name with a hyphen, such as A320-214, is worth the resolver's longer search. */
+    isSureType: (text: string) =>
+      isExactType(text) ||
+      (text.includes('-') && typesNamed(text).codes.length === 1 && !typesNamed(text).isGuess),
     /** Among other words, as in "172 SP", two or three letters are only a big airline's code. */
     isAirline: (text: string, standsAlone: boolean) =>
       SHORT_CODE.test(text) && !(standsAlone && /^[A-Z]{3}$/.test(text))
