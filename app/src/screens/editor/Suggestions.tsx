@@ -127,7 +127,7 @@ function Chips(offered: Offered) {
 const styles = StyleSheet.create({
   note: { ...row, gap: space.sm, minHeight: size.touch },
   words: { flex: 1 },
-  unknown: { justifyContent: 'center', maxWidth: '55%' },
+  unknown: { justifyContent: 'center', maxWidth: '65%' },
   strip: { flexGrow: 0, marginHorizontal: -space.gutter },
   chips: { gap: 6, paddingHorizontal: space.gutter },
 });
