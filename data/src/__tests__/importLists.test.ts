@@ -71,6 +71,8 @@ it.each([
   ['A7-BEA B77W QR3', 'A7-BEA | B77W | QTR | QR3'],
   ['ZJ999/DZ Typhoon IX(B) Sqn', 'ZJ999 | EUFI | DZ, IXB Sqn'],
   ['G-XLEA A388 (delivered 4 July 2013)', 'G-XLEA | A388 | BAW | delivered 4 July 2013'],
+  ['ph-qqq b738 klm', 'ph-qqq | B738 | KLM'],
+  ['"G-QQQA","A319","BA"', 'G-QQQA | A319 | BAW'],
   ['G-XLEA', 'G-XLEA | A388 | BAW'],
   ['unknown A320 easyJet', 'UNKNOWN | A320 | EZY'],
 ])('reads %s', (line, ...expected) => expect(read(line).entries.map(summary)).toEqual(expected));

@@ -68,8 +68,9 @@ export function readAircraftLine(
   names: ListNames,
   mayNamePlace: boolean,
 ): Sighting[] | 'prose' {
-  const quoted = QUOTED.exec(line);
-  const plain = quoted ? line.replace(quoted[0], '  ') : line;
+  // Quotes are around an aircraft's code or name, unless they are around every cell of a row.
+  const quoted = line.startsWith('"') ? null : QUOTED.exec(line);
+  const plain = quoted ? line.replace(quoted[0], '  ') : line.replaceAll('"', '');
   const timed = splitLine(plain.replace(CLOCK_IN_FRONT, '$1:$2'), names);
   const { mentions, between } = timed.mentions.length > 0 ? timed : splitLine(plain, names);
   const isPlace = (text: string) =>

@@ -81,7 +81,8 @@ export function readDetails(phrases: Phrase[], names: ListNames, isMilitary: boo
     const [first = ''] = words;
     if (found.type || words.length === 0) return words;
     // A designator ends the type, where a name such as "Piper PA-28 Warrior" runs on.
-    const isDesignator = /^[A-Z][A-Z\d]{2,3}$/.test(first) && names.isExactType(first);
+    const isDesignator =
+      /^(?:[A-Z][A-Z\d]{2,3}|[a-z]\d\w{1,2})$/.test(first) && names.isExactType(first);
     const longest = isDesignator && !names.isExactType(words.join(' ')) ? 2 : words.length;
     for (let size = Math.min(longest, words.length); size > 0; size--) {
       const text = words.slice(0, size).join(' ');

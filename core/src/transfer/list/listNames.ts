@@ -7,6 +7,9 @@ import { memoize } from '../../text/memoize';
 import type { ImportSources } from '../source';
 
 const EXACT = { match: 'exact', limit: 1 } as const;
+// Each of these is also an airline's code.
+const SMALL_WORD =
+  /^(?:a[mnst]|b[ey]|[dgnst]o|i[fnst]|m[eky]|o[fknr]|u[ps]|and|ex|for|off|sun|via|[A-Z][a-z]+)$/;
 const SHORT_CODE = /^\S{1,3}$/;
 
 /** With no heading over them, only the tables say whether words are a type, an airline or a place. */
@@ -42,7 +45,7 @@ export function createListNames({ catalog, aircraft, sightings }: ImportSources)
     /** Among other words, as in "172 SP", two or three letters are only a big airline's code. */
     isAirline: (text: string, standsAlone: boolean) =>
       SHORT_CODE.test(text) && !(standsAlone && /^[A-Z]{3}$/.test(text))
-        ? (standsAlone ? /[a-z]/i : /^\d?[A-Z]+\d?$/).test(text) && isBigAirline(text)
+        ? /[a-z]/i.test(text) && !SMALL_WORD.test(text) && isBigAirline(text)
         : isOperator(text),
     isFlightNumber(text: string, standsAlone: boolean) {
       const airline = isExactType(text) ? undefined : catalog.airlineOfFlightNumber(text);
