@@ -27,6 +27,14 @@ export class EntryPuller {
     const unstored: PullReply[] = [];
     let received = 0;
     let unstoredCount = 0;
+    const sizeBefore = logbook.size;
+    // Pages keep coming during a long write. Its failure is thrown where it is next awaited.
+    let storing = Promise.resolve();
+    const startStoring = async () => {
+      await storing;
+      storing = this.store(unstored.splice(0));
+      storing.catch(() => undefined);
+    };
     try {
       let page: PullReply | undefined = await this.fetch(logbook.position.cursor);
       while (page) {
@@ -39,14 +47,15 @@ export class EntryPuller {
 
         // A page touches every bucket. Storing only when that doubles the logbook keeps a large
         // restore linear.
-        const isDue = unstoredCount >= logbook.size;
+        const isDue = unstoredCount >= sizeBefore + received - unstoredCount;
         if (isDue) unstoredCount = 0;
         page = await overlap(
           page.hasMore ? this.fetch(page.cursor) : undefined,
-          isDue ? this.store(unstored.splice(0)) : undefined,
+          isDue ? startStoring() : undefined,
         );
       }
     } finally {
+      await storing;
       await this.store(unstored);
     }
   }
