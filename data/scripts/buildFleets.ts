@@ -7,7 +7,7 @@ import { aircraftUnderRule, downloadFaaRegister } from './fleets/faaRegister';
 import { readSeriesFolder } from './fleets/series';
 
 /** Raise it with every change to the series, or servers and phones keep the list they have. */
-const SERIES_COMPILED_AT = '2027-01-06T12:00:00.000Z';
+const SERIES_COMPILED_AT = '2027-01-06T12:30:00.000Z';
 /** Likewise for the FAA rules. It is added, in milliseconds, to the register's own date. */
 const FAA_RULES_REVISION = 1;
 

@@ -3,7 +3,7 @@ import { runToEnd } from '@spotting/core/transfer/readLogbook';
 import { writeFileSync } from 'node:fs';
 import { downloadFaaRegister } from './fleets/faaRegister';
 import { readSeriesFolder } from './fleets/series';
-import { owningOperator, seriesOperator } from './register/faaOperators';
+import { faaOperatorOf } from './register/faaOperators';
 import { faaTypeOf } from './register/faaTypes';
 
 const SERIES = new URL('../sources/register/series/', import.meta.url);
@@ -16,23 +16,29 @@ function write(name: string, rows: RegisterRow[]): void {
   console.log(`${name}: ${rows.length} aircraft`);
 }
 
-const compiled: RegisterRow[] = readSeriesFolder(SERIES).flatMap(({ airline, aircraft }) =>
-  aircraft.map(({ registration, typeCode }) => ({
-    registrationDisplay: registration,
-    aircraftTypeCode: typeCode,
-    airlineId: airline.id,
-  })),
-);
+const records = Object.values(downloadFaaRegister().records);
+const compiled: RegisterRow[] = [];
 const stated: RegisterRow[] = [];
 
-for (const record of Object.values(downloadFaaRegister().records)) {
+for (const record of records) {
   const aircraftTypeCode = faaTypeOf(record);
   if (!aircraftTypeCode) continue;
-  const aircraft = { registrationDisplay: record.registration, aircraftTypeCode };
-  const owning = owningOperator(record.operator ?? '', aircraftTypeCode);
-  const bySeries = !owning && seriesOperator(record.registration, aircraftTypeCode);
-  if (bySeries) compiled.push({ ...aircraft, ...bySeries });
-  else stated.push({ ...aircraft, ...owning });
+  const match = faaOperatorOf(record, aircraftTypeCode);
+  const row = { registrationDisplay: record.registration, aircraftTypeCode, ...match?.operator };
+  (match?.bySeries ? compiled : stated).push(row);
+}
+
+// The N-number of a retired airliner is soon given to another aircraft.
+const inUse = new Set(records.map(({ registration }) => registration));
+for (const { airline, aircraft } of readSeriesFolder(SERIES)) {
+  for (const { registration, typeCode } of aircraft) {
+    if (inUse.has(registration)) continue;
+    compiled.push({
+      registrationDisplay: registration,
+      aircraftTypeCode: typeCode,
+      airlineId: airline.id,
+    });
+  }
 }
 
 write('seriesRegister', compiled);

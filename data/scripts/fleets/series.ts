@@ -33,7 +33,7 @@ function numbers(group: string): string[] {
 export function expandSeries(series: string, skipped = ''): string[] {
   const match = GROUP.exec(series);
   if (!match) {
-    if (!/^[A-Z0-9-]+$/.test(series)) throw new Error(`"${series}" is not a registration series.`);
+    if (!/^[A-Z0-9+-]+$/.test(series)) throw new Error(`"${series}" is not a registration series.`);
     return [series];
   }
   const [group, letterGroup, numberGroup = ''] = match;

@@ -1,20 +1,27 @@
 import type { RegisterRow } from '@spotting/core/register/registerPacker';
-import { FAA_OPERATORS } from '../../sources/register/faaOperators';
+import { FAA_OPERATORS, REGIONAL_BRANDS } from '../../sources/register/faaOperators';
 
-/** An airline owns many regional jets that another flies for it. */
-const FLOWN_BY_PARTNERS = /^(AAL|DAL|UAL|ASA) (CRJ.|E1[347].|E45X|E75.)$/;
+const REGIONAL_JET = /^(CRJ.|E1[347].|E45X|E75.)$/;
 
-type Operator = Pick<RegisterRow, 'airlineId' | 'operatorName'>;
-
-/** The operator that the register itself names, as the aircraft's owner. */
-export function owningOperator(owner: string, typeCode: string): Operator | undefined {
-  const { airlineId, operatorName } = FAA_OPERATORS.find((one) => one.owner?.test(owner)) ?? {};
-  if (FLOWN_BY_PARTNERS.test(`${airlineId} ${typeCode}`)) return undefined;
-  return (airlineId ?? operatorName) ? { airlineId, operatorName } : undefined;
+export interface FaaOperatorMatch {
+  operator: Pick<RegisterRow, 'airlineId' | 'operatorName'>;
+  /** Told by a model-compiled series of N-numbers, and not by the register's own word. */
+  bySeries: boolean;
 }
 
-/** The operator whose model-compiled series of N-numbers the aircraft is in. */
-export function seriesOperator(registration: string, typeCode: string): Operator | undefined {
-  const found = FAA_OPERATORS.find(({ series }) => series?.test(`${registration} ${typeCode}`));
-  return found && { airlineId: found.airlineId, operatorName: found.operatorName };
+/** Who flies an aircraft. A series outranks the owner, since airlines lease to one another. */
+export function faaOperatorOf(
+  { registration, operator: owner = '' }: { registration: string; operator?: string },
+  typeCode: string,
+): FaaOperatorMatch | undefined {
+  const owning = FAA_OPERATORS.find((one) => one.owner?.test(owner));
+  const firm =
+    FAA_OPERATORS.find((one) => one.series?.test(`${registration} ${typeCode}`)) ?? owning;
+  if (!firm) return undefined;
+  const { airlineId, operatorName } = firm;
+  const brand = REGIONAL_JET.test(typeCode) && REGIONAL_BRANDS[airlineId ?? ''];
+  return {
+    operator: brand ? { operatorName: brand } : { airlineId, operatorName },
+    bySeries: firm !== owning,
+  };
 }

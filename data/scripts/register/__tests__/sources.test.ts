@@ -1,12 +1,13 @@
+import { registrationKey } from '@spotting/core/entry/registration';
 import { describe, expect, it } from 'vitest';
 import { builtInLookup } from '../../../src/builtInLookup';
 import { builtInRegisters } from '../../../src/builtInRegisters';
 import { catalog } from '../../../src/catalog';
 import faaRegister from '../../../tables/faaRegister.json';
 import seriesRegister from '../../../tables/seriesRegister.json';
-import { FAA_OPERATORS } from '../../../sources/register/faaOperators';
+import { FAA_OPERATORS, REGIONAL_BRANDS } from '../../../sources/register/faaOperators';
 import { readSeriesFolder } from '../../fleets/series';
-import { owningOperator } from '../faaOperators';
+import { faaOperatorOf } from '../faaOperators';
 import { faaTypeOf } from '../faaTypes';
 
 describe("the FAA's models", () => {
@@ -33,10 +34,16 @@ describe("the FAA's models", () => {
   });
 });
 
-it('takes an owner for the operator only when it is an airline that flies the type', () => {
-  expect(owningOperator('FEDERAL EXPRESS CORP', 'B763')?.airlineId).toBe('FDX');
-  expect(owningOperator('DELTA AIR LINES INC', 'CRJ9')).toBeUndefined();
-  expect(owningOperator('A PRIVATE OWNER', 'C172')).toBeUndefined();
+it.each([
+  ['N101FE', 'B763', 'FEDERAL EXPRESS CORP', 'FDX'],
+  ['N1XX', 'CRJ9', 'DELTA AIR LINES INC', 'Delta Connection'],
+  ['N601UX', 'E75L', 'UNITED AIRLINES INC', 'SKW'],
+  ['N390HA', 'A332', 'ALASKA AIRLINES INC', 'HAL'],
+  ['N2XX', 'P28A', 'SKYWEST LEASING INC', undefined],
+  ['N3XX', 'C172', 'A PRIVATE OWNER', undefined],
+])('gives %s, a %s owned by %s, the operator %s', (registration, type, owner, expected) => {
+  const operator = faaOperatorOf({ registration, operator: owner }, type)?.operator;
+  expect(operator?.airlineId ?? operator?.operatorName).toBe(expected);
 });
 
 describe('the built-in register', () => {
@@ -53,9 +60,11 @@ describe('the built-in register', () => {
   });
 
   it("holds no name but the listed firms'", () => {
-    expect(unknown(2, (name) => FAA_OPERATORS.some((one) => one.operatorName === name))).toEqual(
-      [],
-    );
+    const firms = [
+      ...FAA_OPERATORS.map((one) => one.operatorName),
+      ...Object.values(REGIONAL_BRANDS),
+    ];
+    expect(unknown(2, (name) => firms.includes(name))).toEqual([]);
   });
 
   it('holds each aircraft of the series once, and none that a starter fleet has', () => {
@@ -64,8 +73,10 @@ describe('the built-in register', () => {
       .flatMap(({ airline, aircraft }) =>
         aircraft.map((one) => ({ ...one, airlineId: airline.id })),
       )
+      // The FAA's word on an N-number replaces the series'.
+      .filter(({ registration }) => !/^N\d/.test(registration))
       .filter(({ registration, typeCode, airlineId }) => {
-        const found = lookup.find(registration.replace('-', ''));
+        const found = lookup.find(registrationKey(registration));
         const told = found.map((one) => [one.aircraftTypeCode, one.airlineId, one.source]).join();
         return told !== `${typeCode},${airlineId},model-compiled`;
       });
@@ -74,6 +85,8 @@ describe('the built-in register', () => {
 
   it.each([
     ['PHHXA', 'B738', 'TRA'],
+    ['CSLTA', 'C68A', 'NJE'],
+    ['5401', 'A400', 'GAF'],
     ['N240SY', 'E75L', 'SKW'],
     ['N850FD', 'B77L', 'FDX'],
     ['N35143', 'C177', undefined],
