@@ -1,2 +1,2 @@
 /** A browser runs nothing for a closed tab. */
-export const runInBackground = async (_work: () => Promise<boolean>): Promise<void> => undefined;
+export const runInBackground = async (): Promise<void> => undefined;
