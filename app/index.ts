@@ -6,7 +6,7 @@ import { listenForFailures } from './src/services/diagnostics/reportFailure';
 import { watchCrashes } from './src/services/diagnostics/watchCrashes';
 import { runInBackground } from './src/services/sync/backgroundTask';
 import { startApp } from './src/store/startApp';
-import { syncInBackground } from './src/store/syncInBackground';
+import { syncInBackground } from './src/store/sync/syncInBackground';
 
 listenForFailures((what, error) => void logFailure(what, error));
 watchCrashes();

@@ -74,14 +74,14 @@ test('with no screen, it backs up entries on mobile data, and photos too on Wi-F
   connectBy('CELLULAR');
   require('../index');
   const [name, runTask] = jest.mocked(defineTask).mock.lastCall!;
-  const status = require('../src/store/syncStore').useSyncStatus.getState;
+  const status = require('../src/store/sync/syncStore').useSyncStatus.getState;
   expect(await runTask({} as any)).toBe(BackgroundTaskResult.Success);
   expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 15 });
   expect(status()).toMatchObject({ state: 'waitingForWifi', waitingEntries: 0, waitingPhotos: 1 });
 
   const purchases = jest.fn();
-  const { keepAllPhotos, freePhotoSpace } = require('../src/store/photoSpace');
-  require('../src/store/syncTasks').setSyncTasks({ purchases, photos: keepAllPhotos });
+  const { keepAllPhotos, freePhotoSpace } = require('../src/store/photos/photoSpace');
+  require('../src/store/sync/syncTasks').setSyncTasks({ purchases, photos: keepAllPhotos });
   connectBy('WIFI');
   await runTask({} as any);
   expect(status().state).toBe('backedUp');

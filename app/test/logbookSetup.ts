@@ -10,7 +10,7 @@ import { deviceStorage } from '../src/services/storage/deviceStorage';
 import { followSession } from '../src/store/activeLogbook';
 import { useLogbook } from '../src/store/logbookStore';
 import { useSession } from '../src/store/sessionStore';
-import { syncNow } from '../src/store/syncStore';
+import { syncNow } from '../src/store/sync/syncStore';
 
 const STACK_SETTLES_MS = 50;
 

@@ -1,6 +1,6 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { useNetwork } from '../store/networkStore';
+import { useNetwork } from '../store/sync/networkStore';
 
 // By themselves these two follow a browser's events, which a phone does not have.
 onlineManager.setEventListener((setOnline) => {

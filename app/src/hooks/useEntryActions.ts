@@ -16,7 +16,7 @@ import {
   resolveConflict,
 } from '../store/logbookStore';
 import { getIsPro } from '../store/sessionStore';
-import { retrySync } from '../store/syncStore';
+import { retrySync } from '../store/sync/syncStore';
 import { showToast, type Toast } from '../store/toastStore';
 
 const named = (entry: Entry) => ({ registration: registrationOf(entry) });

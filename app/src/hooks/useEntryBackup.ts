@@ -2,7 +2,7 @@ import { connection } from '../api/connection';
 import { STAND_IN_USER_ID } from '../api/standIn/standInUserId';
 import { backupStateOf, type BackupState, type LocalEntry } from '../services/logbook/localEntry';
 import { useIsPro, useSession } from '../store/sessionStore';
-import { useSyncStatus } from '../store/syncStore';
+import { useSyncStatus } from '../store/sync/syncStore';
 
 /** `phoneOnly` is an entry that nothing is going to upload as things stand. */
 export type EntryBackup = BackupState | 'phoneOnly' | 'waitingForWifi';

@@ -1,4 +1,4 @@
-import { useSyncStatus } from '../store/syncStore';
+import { useSyncStatus } from '../store/sync/syncStore';
 
 /** Whether the account may hold entries that this phone has never downloaded. */
 export function useIsBackupUnread(): boolean {

@@ -2,7 +2,7 @@ import type { LeaderboardTab } from '@spotting/core/wire/leaderboard';
 import { useEffect } from 'react';
 import { leaderboardApi } from '../api/leaderboard';
 import { api } from '../store/sessionStore';
-import { useSyncStatus } from '../store/syncStore';
+import { useSyncStatus } from '../store/sync/syncStore';
 import { queryClient } from './queryClient';
 import { useServerQuery } from './useServerQuery';
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useNetwork } from '../store/networkStore';
+import { useNetwork } from '../store/sync/networkStore';
 
 /** For taking down an error that blamed the connection, once that is back. */
 export function useOnReconnect(action: () => void): void {

@@ -2,7 +2,7 @@ import type { PhotoSize } from '@spotting/core/wire/photos';
 import { useEffect, useState } from 'react';
 import { ApiError } from '../api/apiError';
 import { loadPhoto } from '../store/logbookStore';
-import { useSyncStatus } from '../store/syncStore';
+import { useSyncStatus } from '../store/sync/syncStore';
 
 export type PhotoProblem = 'offline' | 'notUploaded' | 'needsSignIn' | 'failed';
 

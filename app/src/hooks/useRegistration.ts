@@ -1,5 +1,5 @@
 import type { Entry } from '@spotting/core/entry/entry';
-import { findFleetAircraft, useFleetStore } from '../store/fleetStore';
+import { findFleetAircraft, useFleetStore } from '../store/fleets/fleetStore';
 import { aircraftLookup, useRegisters } from '../store/registerStore';
 
 type Registered = Pick<Entry, 'registrationKey' | 'registrationRaw'>;

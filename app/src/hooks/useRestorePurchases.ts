@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { explainError } from '../api/explainError';
 import { t } from '../i18n/t';
-import { restorePurchases } from '../store/billingStore';
+import { restorePurchases } from '../store/account/billingStore';
 import { useSession } from '../store/sessionStore';
 import { showToast } from '../store/toastStore';
 

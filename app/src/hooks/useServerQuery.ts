@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { ApiError, isApiFailure } from '../api/apiError';
 import { reportFailure } from '../services/diagnostics/reportFailure';
-import { useNetwork } from '../store/networkStore';
+import { useNetwork } from '../store/sync/networkStore';
 import { renewSession, useSession } from '../store/sessionStore';
 
 /** A weak signal can come back without the system noticing that it had gone. */

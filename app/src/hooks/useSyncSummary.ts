@@ -2,7 +2,7 @@ import { STAND_IN_USER_ID } from '../api/standIn/standInUserId';
 import { t } from '../i18n/t';
 import type { SyncState } from '../services/sync/syncStatus';
 import { useSession } from '../store/sessionStore';
-import { useSyncStatus } from '../store/syncStore';
+import { useSyncStatus } from '../store/sync/syncStore';
 
 export type ShownSyncState = SyncState | 'standIn';
 

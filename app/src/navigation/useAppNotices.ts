@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { t } from '../i18n/t';
 import { choose } from '../store/dialogStore';
-import { askAboutGoneAccount } from '../store/goneAccount';
+import { askAboutGoneAccount } from '../store/account/goneAccount';
 import { useLogbook } from '../store/logbookStore';
-import { useNetwork } from '../store/networkStore';
+import { useNetwork } from '../store/sync/networkStore';
 import { useSession } from '../store/sessionStore';
 import { showToast } from '../store/toastStore';
 

@@ -12,10 +12,10 @@ import { deviceStorage } from '../services/storage/deviceStorage';
 import { oneAtATime } from '../utils/oneAtATime';
 import { adoptHomeAirport, releaseHomeAirport } from './homeAirportStore';
 import { useLogbook } from './logbookStore';
-import { photosMustWait } from './networkStore';
+import { photosMustWait } from './sync/networkStore';
 import { getIsPro, onTokenRefused, signOut, useSession } from './sessionStore';
-import { refreshSyncStatus } from './syncStore';
-import { runSyncTask, runSyncTasks } from './syncTasks';
+import { refreshSyncStatus } from './sync/syncStore';
+import { runSyncTask, runSyncTasks } from './sync/syncTasks';
 
 // Keeps the open logbook that of whoever is signed in.
 

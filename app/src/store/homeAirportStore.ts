@@ -1,6 +1,6 @@
 import { changePreferences, loadPreferences, usePreferences } from './preferencesStore';
 import { changeProfile, useSession } from './sessionStore';
-import { runSyncTask } from './syncTasks';
+import { runSyncTask } from './sync/syncTasks';
 
 /** The choice made on this phone, if it counts for whoever is signed in. */
 function unsentChoice() {

@@ -15,7 +15,7 @@ import {
 import { loadBuiltInRegisters } from '../services/register/loadBuiltInRegisters';
 import { oneAtATime } from '../utils/oneAtATime';
 import { nameOtherTypesWith } from '../utils/referenceNames';
-import { currentFleetIndex } from './fleetStore';
+import { currentFleetIndex } from './fleets/fleetStore';
 import { api } from './sessionStore';
 
 interface RegisterState {

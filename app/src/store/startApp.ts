@@ -4,18 +4,18 @@ import { becomeOnlyWriter } from '../services/logbook/writerLock';
 import { endQueuedSessions } from '../services/session/endingSessions';
 import { watchSyncTriggers } from '../services/sync/syncTriggers';
 import { followSession, reportLoadFailure } from './activeLogbook';
-import { refreshBadges, watchBadges } from './badgeStore';
-import { deliverPurchases } from './billingStore';
-import { refreshFleets } from './fleetStore';
+import { refreshBadges, watchBadges } from './badges/badgeStore';
+import { deliverPurchases } from './account/billingStore';
+import { refreshFleets } from './fleets/fleetStore';
 import { sendHomeAirport } from './homeAirportStore';
 import { useLogbook } from './logbookStore';
-import { useNetwork } from './networkStore';
-import { keepAllPhotos } from './photoSpace';
+import { useNetwork } from './sync/networkStore';
+import { keepAllPhotos } from './photos/photoSpace';
 import { openBuiltInRegisters, refreshRegisters } from './registerStore';
 import { getIsPro, loadSession, renewSession, useSession } from './sessionStore';
-import { refreshSyncStatus, syncNow } from './syncStore';
-import { runSyncTasks, setSyncTasks, type SyncTasks } from './syncTasks';
-import { syncTrackedFleets } from './trackedFleetStore';
+import { refreshSyncStatus, syncNow } from './sync/syncStore';
+import { runSyncTasks, setSyncTasks, type SyncTasks } from './sync/syncTasks';
+import { syncTrackedFleets } from './fleets/trackedFleetStore';
 
 const SYNC_TASKS: Required<SyncTasks> = {
   session: renewSession,

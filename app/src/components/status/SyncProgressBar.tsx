@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { t } from '../../i18n/t';
-import { useSyncStatus } from '../../store/syncStore';
+import { useSyncStatus } from '../../store/sync/syncStore';
 import { space } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import ProgressBar from './ProgressBar';

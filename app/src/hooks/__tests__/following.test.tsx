@@ -8,7 +8,7 @@ import LiveScreen from '../../screens/live/LiveScreen';
 import LogbookCounts from '../../screens/profile/LogbookCounts';
 import { followSession } from '../../store/activeLogbook';
 import { addEntries } from '../../store/logbookStore';
-import { useNetwork } from '../../store/networkStore';
+import { useNetwork } from '../../store/sync/networkStore';
 import { useSession } from '../../store/sessionStore';
 
 jest.mock('../../api/connection', () => require('../../../test/scriptedServer'));

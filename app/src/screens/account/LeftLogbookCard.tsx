@@ -11,7 +11,7 @@ import { t } from '../../i18n/t';
 import { readLeftLogbook, type LeftLogbook } from '../../services/session/leftLogbooks';
 import { releaseLeftLogbook } from '../../store/activeLogbook';
 import { confirm } from '../../store/dialogStore';
-import { confirmErasing, describeContents } from '../../store/goneAccount';
+import { confirmErasing, describeContents } from '../../store/account/goneAccount';
 import { api, useSession } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
 import { space } from '../../theme/tokens';

@@ -4,7 +4,7 @@ import { t } from '../../i18n/t';
 import { readDrafts } from '../../services/editor/draftShelf';
 import { useHomeAirport } from '../../store/homeAirportStore';
 import { getRecentlyDeleted, useLogbook } from '../../store/logbookStore';
-import { useTrackedAirlineIds } from '../../store/trackedFleetStore';
+import { useTrackedAirlineIds } from '../../store/fleets/trackedFleetStore';
 import { formatList } from '../../utils/formatList';
 
 function SignedOutBelongings() {

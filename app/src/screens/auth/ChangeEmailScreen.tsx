@@ -5,7 +5,7 @@ import FormScreen from '../../components/layout/FormScreen';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
-import { changeEmail } from '../../store/accountStore';
+import { changeEmail } from '../../store/account/accountStore';
 import { useSession } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
 import EmailField from './EmailField';

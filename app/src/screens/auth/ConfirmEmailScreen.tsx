@@ -8,7 +8,7 @@ import { useBusyAction } from '../../hooks/useBusyAction';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
-import { confirmEmail, sendEmailCode } from '../../store/accountStore';
+import { confirmEmail, sendEmailCode } from '../../store/account/accountStore';
 import { useSession } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
 import CodeField from './CodeField';

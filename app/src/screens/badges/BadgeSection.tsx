@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import SectionLabel from '../../components/basics/SectionLabel';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
-import { useBadges } from '../../store/badgeStore';
+import { useBadges } from '../../store/badges/badgeStore';
 import { space } from '../../theme/tokens';
 import BadgeTile from './BadgeTile';
 

@@ -12,10 +12,10 @@ import { useTally } from '../../hooks/useTally';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n/t';
 import { RunningTotals } from '../../services/badges/runningTotals';
-import { useBadges } from '../../store/badgeStore';
-import { useFleetStore } from '../../store/fleetStore';
+import { useBadges } from '../../store/badges/badgeStore';
+import { useFleetStore } from '../../store/fleets/fleetStore';
 import { useIsPro } from '../../store/sessionStore';
-import { runSyncTask } from '../../store/syncTasks';
+import { runSyncTask } from '../../store/sync/syncTasks';
 import { row, space } from '../../theme/tokens';
 import BadgeSection from './BadgeSection';
 

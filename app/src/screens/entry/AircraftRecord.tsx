@@ -7,7 +7,7 @@ import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
 import { newestFirst } from '../../services/logbook/entryOrder';
 import type { LocalEntry } from '../../services/logbook/localEntry';
-import { findFleetAircraft, useFleetStore } from '../../store/fleetStore';
+import { findFleetAircraft, useFleetStore } from '../../store/fleets/fleetStore';
 import { space } from '../../theme/tokens';
 import { formatDate } from '../../utils/formatDate';
 

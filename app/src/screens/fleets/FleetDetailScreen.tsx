@@ -11,7 +11,7 @@ import StateCard from '../../components/status/StateCard';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
-import { useFleetStore } from '../../store/fleetStore';
+import { useFleetStore } from '../../store/fleets/fleetStore';
 import { shareText } from '../../store/shareText';
 import { space } from '../../theme/tokens';
 import { aircraftTypeLabel } from '../../utils/referenceNames';

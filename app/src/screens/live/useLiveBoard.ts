@@ -13,7 +13,7 @@ import {
   readKeptBoard,
   type Board,
 } from '../../services/live/keptBoard';
-import { useNetwork } from '../../store/networkStore';
+import { useNetwork } from '../../store/sync/networkStore';
 import { api } from '../../store/sessionStore';
 import { useLiveAirport } from './useLiveAirport';
 

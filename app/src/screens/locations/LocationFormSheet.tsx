@@ -4,7 +4,7 @@ import Sheet from '../../components/overlays/Sheet';
 import SubmitButton from '../../components/controls/SubmitButton';
 import { t } from '../../i18n/t';
 import { confirm } from '../../store/dialogStore';
-import { useNetwork } from '../../store/networkStore';
+import { useNetwork } from '../../store/sync/networkStore';
 
 interface Props extends ComponentProps<typeof SubmitButton> {
   title: string;

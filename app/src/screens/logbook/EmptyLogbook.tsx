@@ -5,7 +5,7 @@ import StateCard from '../../components/status/StateCard';
 import { useIsBackupUnread } from '../../hooks/useIsBackupUnread';
 import { t } from '../../i18n/t';
 import { useLogbook } from '../../store/logbookStore';
-import { syncNow, useSyncStatus } from '../../store/syncStore';
+import { syncNow, useSyncStatus } from '../../store/sync/syncStore';
 
 /** A logbook is called empty only once its backup, if it has one, has been read. */
 export default function EmptyLogbook() {

@@ -5,7 +5,7 @@ import StoppedBatch from '../../components/status/StoppedBatch';
 import SyncProgressBar from '../../components/status/SyncProgressBar';
 import { t } from '../../i18n/t';
 import { NO_FILTER, setFilter, useLogbookView } from '../../store/logbookViewStore';
-import { useSyncStatus } from '../../store/syncStore';
+import { useSyncStatus } from '../../store/sync/syncStore';
 import FreeAllowance from './FreeAllowance';
 import { listLayout } from '../../components/entries/listLayout';
 import { useRefusedCount } from './useRefusedCount';

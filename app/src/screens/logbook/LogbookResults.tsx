@@ -17,7 +17,7 @@ import { toggleSelected, useIsSelecting } from '../../store/selectionStore';
 import { row, size, space } from '../../theme/tokens';
 import SelectionBar from './bulk/SelectionBar';
 import EmptyLogbook from './EmptyLogbook';
-import EntryList from './EntryList';
+import EntryList from './list/EntryList';
 import LogButton from './LogButton';
 import { useEntrySearch } from './useEntrySearch';
 import { useSettledFilter } from './useSettledFilter';

@@ -9,7 +9,7 @@ import {
   startSearch,
   type Search,
 } from '../../services/logbook/entrySearch';
-import { isNew } from './isNew';
+import { isNew } from './list/isNew';
 
 // The count waits for a pause in the typing.
 const COUNT_AFTER_MS = 200;

@@ -7,7 +7,7 @@ import Notice from '../../components/status/Notice';
 import { useRestorePurchases } from '../../hooks/useRestorePurchases';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { t } from '../../i18n/t';
-import { billingFor } from '../../store/billingStore';
+import { billingFor } from '../../store/account/billingStore';
 import PurchaseForm from './PurchaseForm';
 
 interface Props {

@@ -9,7 +9,7 @@ import Notice from '../../components/status/Notice';
 import { useOnReconnect } from '../../hooks/useOnReconnect';
 import { t } from '../../i18n/t';
 import type { Billing, Product } from '../../services/billing/billing';
-import { buyPro } from '../../store/billingStore';
+import { buyPro } from '../../store/account/billingStore';
 import { space } from '../../theme/tokens';
 import PlanRow from './PlanRow';
 

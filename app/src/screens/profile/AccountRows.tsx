@@ -4,7 +4,7 @@ import { useLeftOwnerIds } from '../../hooks/useLeftOwnerIds';
 import { t } from '../../i18n/t';
 import { confirm } from '../../store/dialogStore';
 import { signOut, useSession } from '../../store/sessionStore';
-import { useSyncStatus } from '../../store/syncStore';
+import { useSyncStatus } from '../../store/sync/syncStore';
 import { showError, showToast } from '../../store/toastStore';
 import DeleteAccountRow from './DeleteAccountRow';
 import { entriesAndPhotos } from './entriesAndPhotos';

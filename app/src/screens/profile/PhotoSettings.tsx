@@ -6,10 +6,10 @@ import { useBusyAction } from '../../hooks/useBusyAction';
 import { t } from '../../i18n/t';
 import { reportFailure } from '../../services/diagnostics/reportFailure';
 import { confirm } from '../../store/dialogStore';
-import { freePhotoSpace, measurePhotoSpace, usePhotoSpace } from '../../store/photoSpace';
+import { freePhotoSpace, measurePhotoSpace, usePhotoSpace } from '../../store/photos/photoSpace';
 import { changePreferences, usePreferences } from '../../store/preferencesStore';
 import { useIsPro, useSession } from '../../store/sessionStore';
-import { syncNow } from '../../store/syncStore';
+import { syncNow } from '../../store/sync/syncStore';
 import { showError, showToast } from '../../store/toastStore';
 import { formatBytes } from '../../utils/formatNumber';
 

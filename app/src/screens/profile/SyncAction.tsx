@@ -3,9 +3,9 @@ import Button from '../../components/controls/Button';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import type { ShownSyncState } from '../../hooks/useSyncSummary';
 import { t } from '../../i18n/t';
-import { askAboutGoneAccount } from '../../store/goneAccount';
+import { askAboutGoneAccount } from '../../store/account/goneAccount';
 import { useSession } from '../../store/sessionStore';
-import { retrySync, syncNow, uploadPhotosNow } from '../../store/syncStore';
+import { retrySync, syncNow, uploadPhotosNow } from '../../store/sync/syncStore';
 
 /** The one thing that moves the backup on from this state. */
 export default function SyncAction({ state }: { state: ShownSyncState }) {

@@ -1,7 +1,7 @@
 import Notice from '../../components/status/Notice';
 import type { SyncTaskName } from '../../i18n/en/syncStatus';
 import { t } from '../../i18n/t';
-import { useTaskFailures } from '../../store/syncTasks';
+import { useTaskFailures } from '../../store/sync/syncTasks';
 
 /** What could not be synced beside the entries. Tasks that failed for one reason share a notice. */
 export default function TaskFailures() {

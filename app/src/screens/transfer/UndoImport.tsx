@@ -3,7 +3,7 @@ import { t } from '../../i18n/t';
 import { confirm } from '../../store/dialogStore';
 import { closePreview } from '../../store/import/importStore';
 import { useUndoableImport } from '../../store/import/runImport';
-import { undoLastBatch } from '../../store/undoBatch';
+import { undoLastBatch } from '../../store/batch/undoBatch';
 
 async function undo(label: string): Promise<void> {
   const sure = await confirm({

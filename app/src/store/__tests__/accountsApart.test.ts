@@ -10,7 +10,7 @@ import { endQueuedSessions } from '../../services/session/endingSessions';
 import { leftOwnerIds } from '../../services/session/leftLogbooks';
 import { followSession, releaseLeftLogbook } from '../activeLogbook';
 import { useDialogStore } from '../dialogStore';
-import { askAboutGoneAccount } from '../goneAccount';
+import { askAboutGoneAccount } from '../account/goneAccount';
 import { getHomeAirport, setHomeAirport } from '../homeAirportStore';
 import {
   addEntries,
@@ -22,7 +22,7 @@ import {
 import { changePreferences } from '../preferencesStore';
 import { signIn, signOut, useSession } from '../sessionStore';
 import { dismissToast } from '../toastStore';
-import { setFleetTracked } from '../trackedFleetStore';
+import { setFleetTracked } from '../fleets/trackedFleetStore';
 
 jest.mock('../../api/connection', () => require('../../../test/scriptedServer'));
 

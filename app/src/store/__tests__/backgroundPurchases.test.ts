@@ -3,7 +3,7 @@ import { findNativeStore } from '../../services/billing/nativeStore';
 import { storedSession } from '../../services/session/storedSession';
 import { useLogbook } from '../logbookStore';
 import { startApp } from '../startApp';
-import { syncInBackground } from '../syncInBackground';
+import { syncInBackground } from '../sync/syncInBackground';
 
 jest.mock('../../api/connection', () => require('../../../test/scriptedServer'));
 jest.mock('../../services/billing/nativeStore', () => ({ findNativeStore: jest.fn() }));

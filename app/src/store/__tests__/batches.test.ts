@@ -4,13 +4,13 @@ import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { launchWith, record, records } from '../../../test/logbookSetup';
 import { followSession } from '../activeLogbook';
-import { applyBatch, BATCH_TASK, finishBatch, runBatch, useLastBatch } from '../batchStore';
+import { applyBatch, BATCH_TASK, finishBatch, runBatch, useLastBatch } from '../batch/batchStore';
 import { useDialogStore } from '../dialogStore';
 import { changeEntries, getEntry, useLogbook } from '../logbookStore';
 import { useSession } from '../sessionStore';
 import { cancelTask, useTasks } from '../taskStore';
 import { dismissToast, useToastStore } from '../toastStore';
-import { undoLastBatch } from '../undoBatch';
+import { undoLastBatch } from '../batch/undoBatch';
 
 const WORDS = { label: 'Change of airport', progress: 'Changing…' };
 const setItem = jest.mocked(AsyncStorage.setItem);

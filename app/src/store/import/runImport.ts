@@ -3,7 +3,7 @@ import type { ReadRow } from '@spotting/core/transfer/row/rowReader';
 import { randomUUID } from 'expo-crypto';
 import { t } from '../../i18n/t';
 import { runInSlices } from '../../utils/runInSlices';
-import { runBatch, useLastBatch } from '../batchStore';
+import { runBatch, useLastBatch } from '../batch/batchStore';
 import { getEntry, getRoomForEntries } from '../logbookStore';
 import { restorePhotos, type RestoredPhotos } from '../photos/importArchive';
 import { explainImportError, matchWithLogbook, useImport, type Preview } from './importStore';

@@ -8,7 +8,7 @@ import { loadPhotoTools } from '../../services/photos/loadPhotoTools';
 import { photoFiles } from '../../services/photos/photoFiles';
 import { outgoingFile } from '../../services/storage/outgoingFile';
 import { runInSlices } from '../../utils/runInSlices';
-import { ensureOriginal } from '../originalPhotos';
+import { ensureOriginal } from './originalPhotos';
 import { runTask } from '../taskStore';
 
 export const EXPORT_TASK = 'exportPhotos';

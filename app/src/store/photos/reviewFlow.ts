@@ -10,12 +10,12 @@ import { MAX_PHOTOS_AT_ONCE } from '../../services/photos/shootPicker';
 import { discardPickedCopy } from '../../services/storage/pickedCopy';
 import type { PickedFile } from '../../services/storage/pickedFile';
 import { describeUnreadable, listNames } from '../../utils/listNames';
-import { runBatch } from '../batchStore';
+import { runBatch } from '../batch/batchStore';
 import { aircraftSources } from '../editor/aircraftSources';
 import { getHomeAirport } from '../homeAirportStore';
 import { getEntry, useLogbook } from '../logbookStore';
 import { cancelTask, runTask, type Report } from '../taskStore';
-import { showUndoToast } from '../undoBatch';
+import { showUndoToast } from '../batch/undoBatch';
 import { attachPhotos } from './attachPhotos';
 import { useReview } from './reviewStore';
 

@@ -9,7 +9,7 @@ import { notificationAsync } from 'expo-haptics';
 import { renderScreen } from '../../../../test/render';
 import { answers, FREE_USER } from '../../../../test/scriptedServer';
 import { followSession } from '../../../store/activeLogbook';
-import { refreshBadges, useBadges, watchBadges } from '../../../store/badgeStore';
+import { refreshBadges, useBadges, watchBadges } from '../../../store/badges/badgeStore';
 import { addEntries, deleteEntries, useLogbook } from '../../../store/logbookStore';
 import { useSession } from '../../../store/sessionStore';
 import BadgesScreen from '../BadgesScreen';

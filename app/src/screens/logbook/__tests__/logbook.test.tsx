@@ -5,7 +5,7 @@ import dayjs from 'dayjs';
 import { AppState, RefreshControl } from 'react-native';
 import { renderWithProviders } from '../../../../test/render';
 import { useSession } from '../../../store/sessionStore';
-import { useSyncStatus } from '../../../store/syncStore';
+import { useSyncStatus } from '../../../store/sync/syncStore';
 import LogbookScreen from '../LogbookScreen';
 import { button, launchWith, network, press, record, records } from '../../../../test/logbookSetup';
 

@@ -8,7 +8,7 @@ import AirlineSheet from '../../../components/pickers/AirlineSheet';
 import AirportSheet from '../../../components/pickers/AirportSheet';
 import { t } from '../../../i18n/t';
 import type { LocalEntry } from '../../../services/logbook/localEntry';
-import { changeSelected, moveSelected } from '../../../store/bulkEdit';
+import { changeSelected, moveSelected } from '../../../store/batch/bulkEdit';
 import { showError } from '../../../store/toastStore';
 import { closeSheet, openSheet } from '../OpenSheet';
 import DateSheet from './DateSheet';

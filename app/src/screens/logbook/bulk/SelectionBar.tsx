@@ -5,7 +5,7 @@ import Icon, { type IconName } from '../../../components/basics/Icon';
 import Touchable from '../../../components/controls/Touchable';
 import { t } from '../../../i18n/t';
 import type { LocalEntry } from '../../../services/logbook/localEntry';
-import { deleteSelected } from '../../../store/bulkEdit';
+import { deleteSelected } from '../../../store/batch/bulkEdit';
 import {
   getSelected,
   stopSelecting,

@@ -12,7 +12,7 @@ import type { LocalEntry } from '../../../services/logbook/localEntry';
 import { CAN_SHARE, copyText, shareText } from '../../../store/shareText';
 import { showError } from '../../../store/toastStore';
 import { space } from '../../../theme/tokens';
-import { isNew } from '../isNew';
+import { isNew } from '../list/isNew';
 import { closeSheet } from '../OpenSheet';
 
 const PREVIEW_LINES = 14;

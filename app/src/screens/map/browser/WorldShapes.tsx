@@ -2,7 +2,7 @@ import type { FlownRoute } from '@spotting/core/map/flownRoutes';
 import { arcSegments } from '@spotting/core/map/greatCircle';
 import { useQuery } from '@tanstack/react-query';
 import { memo } from 'react';
-import { useNetwork } from '../../../store/networkStore';
+import { useNetwork } from '../../../store/sync/networkStore';
 import { usePalette } from '../../../theme/themedStyles';
 import { arcWidth } from '../canvasProps';
 import { describeRoute } from '../mapLabels';

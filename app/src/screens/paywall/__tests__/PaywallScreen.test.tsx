@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-libr
 import { renderScreen } from '../../../../test/render';
 import { answers, FREE_USER } from '../../../../test/scriptedServer';
 import { findNativeStore } from '../../../services/billing/nativeStore';
-import { deliverPurchases } from '../../../store/billingStore';
+import { deliverPurchases } from '../../../store/account/billingStore';
 import { getIsPro, useSession } from '../../../store/sessionStore';
 import PaywallScreen from '../PaywallScreen';
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../../test/render';
 import SyncGlance from '../../logbook/SyncGlance';
-import { useSyncStatus } from '../../../store/syncStore';
-import { runSyncTasks, setSyncTasks } from '../../../store/syncTasks';
+import { useSyncStatus } from '../../../store/sync/syncStore';
+import { runSyncTasks, setSyncTasks } from '../../../store/sync/syncTasks';
 import { ApiError } from '../../../api/apiError';
 import SyncCard from '../SyncCard';
 

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { randomUUID } from 'expo-crypto';
 import { button, launchWith, network, press, record } from '../../../../test/logbookSetup';
 import { photoFiles } from '../../../services/photos/photoFiles';
-import { useNetwork } from '../../../store/networkStore';
+import { useNetwork } from '../../../store/sync/networkStore';
 import { usePreferences } from '../../../store/preferencesStore';
 import PhotoSettings from '../PhotoSettings';
 import SyncCard from '../SyncCard';

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import type { Connectivity } from '../services/sync/syncTriggers';
-import { usePreferences } from './preferencesStore';
+import type { Connectivity } from '../../services/sync/syncTriggers';
+import { usePreferences } from '../preferencesStore';
 
 /** What the system says. It is a hint: being online does not mean that the server can be reached. */
 export const useNetwork = create<Connectivity>(() => ({ online: true, onMobileData: false }));

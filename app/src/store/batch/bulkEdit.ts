@@ -2,17 +2,17 @@ import { firstAcrossZones, planBulkChange, type BulkChange } from '@spotting/cor
 import { FREE_ENTRY_LIMIT } from '@spotting/core/entry/freeLimit';
 import { RESTORE_WINDOW_DAYS } from '@spotting/core/sync/erase';
 import { catalog } from '@spotting/data/catalog';
-import { t } from '../i18n/t';
-import { formatObserved } from '../utils/formatDate';
-import { airportShortLabel } from '../utils/referenceNames';
-import { runInSlices } from '../utils/runInSlices';
+import { t } from '../../i18n/t';
+import { formatObserved } from '../../utils/formatDate';
+import { airportShortLabel } from '../../utils/referenceNames';
+import { runInSlices } from '../../utils/runInSlices';
 import { applyBatch } from './batchStore';
-import { choose, confirm } from './dialogStore';
-import { getCountedEntries } from './logbookStore';
-import { getSelected, stopSelecting } from './selectionStore';
-import { getIsPro } from './sessionStore';
-import { runTask } from './taskStore';
-import { showToast } from './toastStore';
+import { choose, confirm } from '../dialogStore';
+import { getCountedEntries } from '../logbookStore';
+import { getSelected, stopSelecting } from '../selectionStore';
+import { getIsPro } from '../sessionStore';
+import { runTask } from '../taskStore';
+import { showToast } from '../toastStore';
 import { showUndoToast } from './undoBatch';
 
 // What can be done to the selected entries. Each rejects if a write fails.

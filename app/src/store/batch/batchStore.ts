@@ -1,14 +1,14 @@
 import { RESTORE_WINDOW_DAYS } from '@spotting/core/sync/erase';
 import { create } from 'zustand';
-import { t } from '../i18n/t';
-import { joinSteps, remainderOf, stepsOf, type BatchWrites } from '../services/batch/batchSteps';
-import { StoredBatch, type BatchRecord } from '../services/batch/storedBatch';
-import { reportAs } from '../services/diagnostics/reportFailure';
-import { SIGNED_OUT_OWNER } from '../services/logbook/logbook';
-import { deviceStorage } from '../services/storage/deviceStorage';
-import { oneAtATime } from '../utils/oneAtATime';
-import { addEntries, changeEntries, getEntry, useLogbook } from './logbookStore';
-import { runTask, type Report } from './taskStore';
+import { t } from '../../i18n/t';
+import { joinSteps, remainderOf, stepsOf, type BatchWrites } from '../../services/batch/batchSteps';
+import { StoredBatch, type BatchRecord } from '../../services/batch/storedBatch';
+import { reportAs } from '../../services/diagnostics/reportFailure';
+import { SIGNED_OUT_OWNER } from '../../services/logbook/logbook';
+import { deviceStorage } from '../../services/storage/deviceStorage';
+import { oneAtATime } from '../../utils/oneAtATime';
+import { addEntries, changeEntries, getEntry, useLogbook } from '../logbookStore';
+import { runTask, type Report } from '../taskStore';
 
 /** The task that writes or undoes a batch. */
 export const BATCH_TASK = 'batch';

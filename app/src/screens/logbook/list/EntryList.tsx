@@ -12,16 +12,16 @@ import {
 } from 'react';
 import { RefreshControl } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { listLayout } from '../../components/entries/listLayout';
-import type { EntryFilter } from '../../services/logbook/entryFilter';
-import { FIRST_WINDOW } from '../../services/logbook/entrySearch';
-import type { LocalEntry } from '../../services/logbook/localEntry';
-import { syncNow } from '../../store/syncStore';
-import { usePalette } from '../../theme/themedStyles';
+import { listLayout } from '../../../components/entries/listLayout';
+import type { EntryFilter } from '../../../services/logbook/entryFilter';
+import { FIRST_WINDOW } from '../../../services/logbook/entrySearch';
+import type { LocalEntry } from '../../../services/logbook/localEntry';
+import { syncNow } from '../../../store/sync/syncStore';
+import { usePalette } from '../../../theme/themedStyles';
 import DayHeading from './DayHeading';
 import { wholeDaysOf, withDayHeadings, type DayRow } from './dayRows';
 import EntryRow from './EntryRow';
-import LogbookNotices from './LogbookNotices';
+import LogbookNotices from '../LogbookNotices';
 
 interface Props {
   found: readonly LocalEntry[];

@@ -1,9 +1,9 @@
 import type { Entitlement, ProductId } from '@spotting/core/wire/billing';
-import { billingApi } from '../api/billing';
-import type { Billing, PurchaseResult } from '../services/billing/billing';
-import { chooseBilling } from '../services/billing/chooseBilling';
-import { findNativeStore } from '../services/billing/nativeStore';
-import { apiFor, getIsPro, setEntitlement, useSession } from './sessionStore';
+import { billingApi } from '../../api/billing';
+import type { Billing, PurchaseResult } from '../../services/billing/billing';
+import { chooseBilling } from '../../services/billing/chooseBilling';
+import { findNativeStore } from '../../services/billing/nativeStore';
+import { apiFor, getIsPro, setEntitlement, useSession } from '../sessionStore';
 
 // Each call is tied to one account, so a purchase never lands on whoever signs in next.
 export const billingFor = (userId: string) => chooseBilling(apiFor(userId), userId);

@@ -1,18 +1,18 @@
 import { memo } from 'react';
-import AppText from '../../components/basics/AppText';
-import Touchable from '../../components/controls/Touchable';
-import BackupMark from '../../components/entries/BackupMark';
-import { aircraftLine, placeLine } from '../../components/entries/entryLines';
-import EntrySummary from '../../components/entries/EntrySummary';
-import StatusTag from '../../components/status/StatusTag';
-import { useEntryBackup } from '../../hooks/useEntryBackup';
-import { useRegistration } from '../../hooks/useRegistration';
-import { useIsFirstSighting } from '../../hooks/useSightingsOf';
-import { t } from '../../i18n/t';
-import { backupErrorOf, type LocalEntry } from '../../services/logbook/localEntry';
-import { toggleSelected, useAreSelected } from '../../store/selectionStore';
-import { themedStyles } from '../../theme/themedStyles';
-import { radius, space } from '../../theme/tokens';
+import AppText from '../../../components/basics/AppText';
+import Touchable from '../../../components/controls/Touchable';
+import BackupMark from '../../../components/entries/BackupMark';
+import { aircraftLine, placeLine } from '../../../components/entries/entryLines';
+import EntrySummary from '../../../components/entries/EntrySummary';
+import StatusTag from '../../../components/status/StatusTag';
+import { useEntryBackup } from '../../../hooks/useEntryBackup';
+import { useRegistration } from '../../../hooks/useRegistration';
+import { useIsFirstSighting } from '../../../hooks/useSightingsOf';
+import { t } from '../../../i18n/t';
+import { backupErrorOf, type LocalEntry } from '../../../services/logbook/localEntry';
+import { toggleSelected, useAreSelected } from '../../../store/selectionStore';
+import { themedStyles } from '../../../theme/themedStyles';
+import { radius, space } from '../../../theme/tokens';
 import SelectionTick from './SelectionTick';
 
 interface Props {

@@ -1,5 +1,5 @@
 import { dayOf } from '@spotting/core/entry/entry';
-import type { LocalEntry } from '../../services/logbook/localEntry';
+import type { LocalEntry } from '../../../services/logbook/localEntry';
 
 /** The entries on show of one day, which is YYYY-MM-DD. */
 export interface Day {

@@ -1,11 +1,11 @@
 import { latestChoices, trackedAirlineIds, withChoice } from '@spotting/core/fleets/tracking';
 import type { TrackingChoice } from '@spotting/core/wire/fleets';
 import { create } from 'zustand';
-import { fleetsApi } from '../api/fleets';
-import { readTracking, storedTracking } from '../services/fleets/storedTracking';
-import { oneAtATime } from '../utils/oneAtATime';
-import { apiFor, useSession } from './sessionStore';
-import { runSyncTask } from './syncTasks';
+import { fleetsApi } from '../../api/fleets';
+import { readTracking, storedTracking } from '../../services/fleets/storedTracking';
+import { oneAtATime } from '../../utils/oneAtATime';
+import { apiFor, useSession } from '../sessionStore';
+import { runSyncTask } from '../sync/syncTasks';
 
 const useTracking = create<{ userId?: string; airlineIds: readonly string[] }>(() => ({
   airlineIds: [],

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import type { SyncStatus } from '../services/sync/syncStatus';
-import { useLogbook } from './logbookStore';
+import type { SyncStatus } from '../../services/sync/syncStatus';
+import { useLogbook } from '../logbookStore';
 import { runSyncTasks } from './syncTasks';
 
 export const useSyncStatus = create<SyncStatus>(() => ({

@@ -1,9 +1,9 @@
 import { EMAIL_UNCONFIRMED } from '@spotting/core/wire/accounts';
 import { create } from 'zustand';
-import { ApiError } from '../api/apiError';
-import { explainError } from '../api/explainError';
-import type { SyncTaskName } from '../i18n/en/syncStatus';
-import { reportFailure } from '../services/diagnostics/reportFailure';
+import { ApiError } from '../../api/apiError';
+import { explainError } from '../../api/explainError';
+import type { SyncTaskName } from '../../i18n/en/syncStatus';
+import { reportFailure } from '../../services/diagnostics/reportFailure';
 
 /**
  * Small things that are kept in step with the server beside the entries. They run at start, at

@@ -1,4 +1,4 @@
-import Icon from '../../components/basics/Icon';
+import Icon from '../../../components/basics/Icon';
 
 export default function SelectionTick({ selected }: { selected: boolean }) {
   return selected ? (

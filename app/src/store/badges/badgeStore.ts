@@ -1,15 +1,15 @@
 import { wallClockAt } from '@spotting/core/time/observedAt';
 import { create } from 'zustand';
-import { badgesApi } from '../api/badges';
-import { BadgeCase, NO_BADGES, storedBadges, type Badges } from '../services/badges/badgeCase';
-import { RunningTotals } from '../services/badges/runningTotals';
-import { reportAs } from '../services/diagnostics/reportFailure';
-import type { EntryChange } from '../services/logbook/logbook';
-import type { OpenLogbook } from '../services/logbook/openLogbook';
+import { badgesApi } from '../../api/badges';
+import { BadgeCase, NO_BADGES, storedBadges, type Badges } from '../../services/badges/badgeCase';
+import { RunningTotals } from '../../services/badges/runningTotals';
+import { reportAs } from '../../services/diagnostics/reportFailure';
+import type { EntryChange } from '../../services/logbook/logbook';
+import type { OpenLogbook } from '../../services/logbook/openLogbook';
 import { celebrateBadges } from './celebrateBadges';
-import { useFleetStore } from './fleetStore';
-import { useLogbook } from './logbookStore';
-import { apiFor, getIsPro, useSession } from './sessionStore';
+import { useFleetStore } from '../fleets/fleetStore';
+import { useLogbook } from '../logbookStore';
+import { apiFor, getIsPro, useSession } from '../sessionStore';
 
 /** The badges of whoever is signed in. */
 export const useBadges = create<Badges>(() => NO_BADGES);

@@ -1,7 +1,7 @@
 import type { Entry } from '@spotting/core/entry/entry';
-import { isApiFailure } from '../api/apiError';
-import { photoFiles } from '../services/photos/photoFiles';
-import { loadPhoto } from './logbookStore';
+import { isApiFailure } from '../../api/apiError';
+import { photoFiles } from '../../services/photos/photoFiles';
+import { loadPhoto } from '../logbookStore';
 
 /** The ids of these entries' photos that this phone does not hold at full size. */
 export async function missingOriginals(

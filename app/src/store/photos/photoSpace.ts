@@ -1,14 +1,14 @@
 import { create } from 'zustand';
-import { photosApi } from '../api/photos';
-import type { OpenLogbook } from '../services/logbook/openLogbook';
-import { freeUpSpace } from '../services/photos/freeUpSpace';
-import { photoFiles } from '../services/photos/photoFiles';
-import { oneAtATime } from '../utils/oneAtATime';
-import { useLogbook } from './logbookStore';
-import { photosMustWait } from './networkStore';
+import { photosApi } from '../../api/photos';
+import type { OpenLogbook } from '../../services/logbook/openLogbook';
+import { freeUpSpace } from '../../services/photos/freeUpSpace';
+import { photoFiles } from '../../services/photos/photoFiles';
+import { oneAtATime } from '../../utils/oneAtATime';
+import { useLogbook } from '../logbookStore';
+import { photosMustWait } from '../sync/networkStore';
 import { ensureOriginal } from './originalPhotos';
-import { changePreferences, usePreferences } from './preferencesStore';
-import { apiFor } from './sessionStore';
+import { changePreferences, usePreferences } from '../preferencesStore';
+import { apiFor } from '../sessionStore';
 
 interface PhotoSpace {
   bytes: number;

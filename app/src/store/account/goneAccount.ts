@@ -1,13 +1,13 @@
-import { t } from '../i18n/t';
-import { readDrafts } from '../services/editor/draftShelf';
-import { contentsOf, type LogbookContents } from '../services/logbook/logbookContents';
-import { formatList } from '../utils/formatList';
-import { followSession, leaveGoneAccount } from './activeLogbook';
-import { choose, confirm } from './dialogStore';
-import { useLogbook } from './logbookStore';
-import { missingOriginals } from './originalPhotos';
-import { useSession } from './sessionStore';
-import { showError, showToast } from './toastStore';
+import { t } from '../../i18n/t';
+import { readDrafts } from '../../services/editor/draftShelf';
+import { contentsOf, type LogbookContents } from '../../services/logbook/logbookContents';
+import { formatList } from '../../utils/formatList';
+import { followSession, leaveGoneAccount } from '../activeLogbook';
+import { choose, confirm } from '../dialogStore';
+import { useLogbook } from '../logbookStore';
+import { missingOriginals } from '../photos/originalPhotos';
+import { useSession } from '../sessionStore';
+import { showError, showToast } from '../toastStore';
 
 /** "3 entries, 1 recently deleted entry and 2 drafts", or '' for a logbook with nothing in it. */
 export const describeContents = ({ entries, recentlyDeleted, drafts }: LogbookContents): string =>

@@ -1,8 +1,8 @@
 import type { BadgeDef } from '@spotting/core/wire/badges';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { t } from '../i18n/t';
-import { reportAs } from '../services/diagnostics/reportFailure';
-import { showToast, useToastStore } from './toastStore';
+import { t } from '../../i18n/t';
+import { reportAs } from '../../services/diagnostics/reportFailure';
+import { showToast, useToastStore } from '../toastStore';
 
 /** Lets the save's own haptic and toast come first. */
 const AFTER_SAVE_MS = 600;

@@ -1,9 +1,9 @@
-import { t } from '../i18n/t';
-import { joinSteps, reversalOf, type Reversal } from '../services/batch/batchSteps';
+import { t } from '../../i18n/t';
+import { joinSteps, reversalOf, type Reversal } from '../../services/batch/batchSteps';
 import { withBatch } from './batchStore';
-import { choose } from './dialogStore';
-import { changeEntries, FreeLimitError, getEntry } from './logbookStore';
-import { showError, showToast } from './toastStore';
+import { choose } from '../dialogStore';
+import { changeEntries, FreeLimitError, getEntry } from '../logbookStore';
+import { showError, showToast } from '../toastStore';
 
 /** Those of `reversals` that the user wants, or undefined for none at all. */
 async function askAboutLaterEdits(reversals: Reversal[]): Promise<Reversal[] | undefined> {

@@ -1,7 +1,7 @@
 import type { EmailChange } from '@spotting/core/wire/accounts';
-import { accountsApi } from '../api/accounts';
-import { api, refreshUser, useSession } from './sessionStore';
-import { runSyncTasks } from './syncTasks';
+import { accountsApi } from '../../api/accounts';
+import { api, refreshUser, useSession } from '../sessionStore';
+import { runSyncTasks } from '../sync/syncTasks';
 
 const accounts = accountsApi(api);
 

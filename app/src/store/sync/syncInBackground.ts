@@ -1,7 +1,7 @@
-import { reportFailure } from '../services/diagnostics/reportFailure';
-import { useLogbook } from './logbookStore';
-import { loadPreferences } from './preferencesStore';
-import { checkNetwork, startApp } from './startApp';
+import { reportFailure } from '../../services/diagnostics/reportFailure';
+import { useLogbook } from '../logbookStore';
+import { loadPreferences } from '../preferencesStore';
+import { checkNetwork, startApp } from '../startApp';
 import { syncNow, useSyncStatus } from './syncStore';
 
 /** The next chance may be hours away, so one dropped connection does not end this one. */

@@ -3,10 +3,10 @@ import type { PackedFleet } from '@spotting/core/fleets/packedFleet';
 import type { FleetAircraft } from '@spotting/core/wire/fleets';
 import { packedStarterFleets } from '@spotting/data/starterFleets';
 import { create } from 'zustand';
-import { fleetsApi } from '../api/fleets';
-import { keepLists, readLists, updateLists } from '../services/fleets/fleetLists';
-import { oneAtATime } from '../utils/oneAtATime';
-import { api } from './sessionStore';
+import { fleetsApi } from '../../api/fleets';
+import { keepLists, readLists, updateLists } from '../../services/fleets/fleetLists';
+import { oneAtATime } from '../../utils/oneAtATime';
+import { api } from '../sessionStore';
 
 interface FleetState {
   /** The newest list of each airline that this phone has, by airline name. */
