@@ -13,7 +13,7 @@ import { oneAtATime } from '../utils/oneAtATime';
 import { adoptHomeAirport, releaseHomeAirport } from './homeAirportStore';
 import { useLogbook } from './logbookStore';
 import { photosMustWait } from './sync/networkStore';
-import { getIsPro, onTokenRefused, signOut, useSession } from './sessionStore';
+import { dropSession, getIsPro, onTokenRefused, useSession } from './sessionStore';
 import { refreshSyncStatus } from './sync/syncStore';
 import { runSyncTask, runSyncTasks } from './sync/syncTasks';
 
@@ -118,7 +118,7 @@ export function leaveGoneAccount(choice: Choice): Promise<void> {
   return switchLogbook(async () => {
     if (userId) await release(userId, choice);
     await releaseHomeAirport(choice.keepEntries);
-    await signOut();
+    await dropSession();
   });
 }
 

@@ -133,6 +133,11 @@ export async function setEntitlement(
     await refreshUser({ ...user, isPro, proExpiresAt: expiresAt, subscription });
 }
 
+async function endSession(): Promise<void> {
+  await storedSession.erase();
+  useSession.setState(SIGNED_OUT);
+}
+
 /**
  * The account's entries stay on this phone, and are there when it next signs in. The server ends
  * the session at the next `signOuts` task that reaches it.
@@ -142,6 +147,8 @@ export const signOut = (): Promise<void> =>
     const { token } = useSession.getState();
     if (token) await queueSessionEnd(token);
     await noteDeparture();
-    await storedSession.erase();
-    useSession.setState(SIGNED_OUT);
+    await endSession();
   });
+
+/** For an account that no longer exists: nothing more is stored about it. */
+export const dropSession = (): Promise<void> => inTurn(endSession);
