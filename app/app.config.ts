@@ -20,7 +20,7 @@ const googleSignInPlugins: ExpoConfig['plugins'] = googleScheme
 const config: ExpoConfig = {
   name: 'Spotting Logbook',
   slug: 'aircraft-spotting-logbook',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: NIGHT_NAVY,
