@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { t } from '../i18n/t';
-import { choose } from '../store/dialogStore';
+import type { Connectivity } from '../services/sync/syncTriggers';
 import { askAboutGoneAccount } from '../store/account/goneAccount';
+import { choose } from '../store/dialogStore';
 import { useLogbook } from '../store/logbookStore';
-import { useNetwork } from '../store/sync/networkStore';
 import { useSession } from '../store/sessionStore';
+import { useNetwork } from '../store/sync/networkStore';
 import { showToast } from '../store/toastStore';
 
-function announceConnectivity({ online }: { online: boolean }): void {
+function announceConnectivity({ online }: Connectivity, before: Connectivity): void {
+  if (online === before.online) return;
   showToast(
     online ? { message: t('shell.online') } : { tone: 'accent', message: t('shell.offline') },
   );

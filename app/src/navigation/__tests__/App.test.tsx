@@ -81,6 +81,8 @@ it('starts, signs in to the stand-in, and keeps the entries of a deleted account
   expect(getHomeAirport()).toBe('EGKK');
 
   const [onNetwork] = jest.mocked(addNetworkStateListener).mock.calls[0];
+  act(() => onNetwork({ isConnected: true, type: 'CELLULAR' }));
+  expect(screen.queryByText('Back online')).toBeNull();
   act(() => onNetwork({ isConnected: false }));
   expect(screen.getByText('You are offline. Logging still works.')).toBeOnTheScreen();
 
