@@ -15,8 +15,10 @@ export type Report = (share: number) => void;
 export const useTasks = create<{ tasks: readonly Task[] }>(() => ({ tasks: [] }));
 
 /** Whether that task, or with no name any task, is under way. */
-export const useIsTaskRunning = (name?: string): boolean =>
-  useTasks(({ tasks }) => tasks.some((task) => name === undefined || task.name === name));
+export const isTaskRunning = (name?: string): boolean =>
+  useTasks.getState().tasks.some((task) => name === undefined || task.name === name);
+
+export const useIsTaskRunning = (name?: string): boolean => useTasks(() => isTaskRunning(name));
 
 export function cancelTask(name: string): void {
   for (const task of useTasks.getState().tasks) if (task.name === name) task.cancel();

@@ -8,9 +8,10 @@ import { explainError } from '../../api/explainError';
 import { t } from '../../i18n/t';
 import { pickCsvFile, type CsvFile } from '../../services/transfer/pickCsvFile';
 import { runInSlices } from '../../utils/runInSlices';
+import { BATCH_TASK } from '../batch/batchStore';
 import { getSightings, useLogbook } from '../logbookStore';
 import { aircraftLookup, openRegisters } from '../registerStore';
-import { cancelTask, runTask } from '../taskStore';
+import { cancelTask, isTaskRunning, runTask } from '../taskStore';
 
 const READING = 'import';
 
@@ -82,12 +83,14 @@ async function read(start: Omit<Preview, 'reading' | 'match'>): Promise<void> {
 /** Drops the preview and any error. An import or undo that is under way carries on. */
 export function closePreview(): void {
   cancelTask(READING);
+  if (!isTaskRunning(BATCH_TASK)) useImport.getState().preview?.file.archive?.discard();
   useImport.setState({ preview: undefined, error: undefined, finished: undefined });
 }
 
-export function previewFile(file: CsvFile, choices: ImportChoices = {}): Promise<void> {
+export async function previewFile(file: CsvFile, choices: ImportChoices = {}): Promise<void> {
   closePreview();
-  return read({ file, choices, decisions: {}, stored: 0 });
+  await read({ file, choices, decisions: {}, stored: 0 });
+  if (useImport.getState().preview?.file !== file) file.archive?.discard();
 }
 
 export async function chooseFile(choices?: ImportChoices): Promise<void> {

@@ -28,6 +28,19 @@ async function exportSelection() {
   await press('Export with photos');
 }
 
+/** Picks the exported file on a new phone. Resolves to the picker's copy of it. */
+async function previewExport(uri: string) {
+  await launchWith('pro', []);
+  const copy = new File(Paths.cache, 'picked.zip');
+  copy.write(await new File(uri).bytes());
+  const assets = [{ uri: copy.uri, name: 'log.zip', lastModified: 0 }];
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
+  renderScreen('Import', ImportScreen);
+  await press('Choose a file');
+  await screen.findByText('Import 1 entry', {}, SLOW);
+  return copy;
+}
+
 beforeEach(() => jest.mocked(shareAsync).mockClear());
 
 it('shares a selection as a ZIP with no Pro or connection, and imports it under one Undo', async () => {
@@ -37,14 +50,7 @@ it('shares a selection as a ZIP with no Pro or connection, and imports it under 
   expect(options).toMatchObject({ mimeType: 'application/zip' });
   screen.unmount();
 
-  await launchWith('pro', []);
-  const copy = new File(Paths.cache, 'picked.zip');
-  copy.write(await new File(uri).bytes());
-  const assets = [{ uri: copy.uri, name: 'log.zip', lastModified: 0 }];
-  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
-  renderScreen('Import', ImportScreen);
-  await press('Choose a file');
-  await screen.findByText('Import 1 entry', {}, SLOW);
+  const copy = await previewExport(uri);
   await press('Import 1 entry');
   await screen.findByText(
     /G-EUOA_2\S+ could not be read.*Not in the ZIP file: \S+G-EUOA_3/,
@@ -56,8 +62,18 @@ it('shares a selection as a ZIP with no Pro or connection, and imports it under 
   expect([...(await photoFiles.readOriginal(entry!.photoIds[0]!))!]).toEqual([...JPEG]);
 
   await press('Undo the import');
-  if (screen.queryByRole('button', { name: 'Undo' })) await press('Undo');
+  await press('Undo');
   await waitFor(() => expect(useLogbook.getState().entries).toEqual([]));
+});
+
+it("removes the picker's copy of a ZIP that is previewed and not imported", async () => {
+  await exportSelection();
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled(), SLOW);
+  screen.unmount();
+  const copy = await previewExport(jest.mocked(shareAsync).mock.calls[0]![0]);
+  expect(copy.exists).toBe(true);
+  screen.unmount();
+  expect(copy.exists).toBe(false);
 });
 
 it('shares nothing and leaves no half of a ZIP when the disk fills', async () => {
