@@ -27,6 +27,15 @@ export const useLogbook = create<LogbookState>(() => ({
   leftBehind: 0,
 }));
 
+/** Calls `listener` with each logbook that opens, starting with the one that is open now. */
+export function onLogbookOpened(listener: (open: OpenLogbook, before?: OpenLogbook) => void): void {
+  useLogbook.subscribe(
+    ({ open }, before) => open && open !== before.open && listener(open, before.open),
+  );
+  const { open } = useLogbook.getState();
+  if (open) listener(open);
+}
+
 type OnProgress = (share: number) => void;
 
 export class FreeLimitError extends Error {}
@@ -81,8 +90,8 @@ export async function addEntries(entries: readonly NewEntry[], onProgress?: OnPr
 export const editEntry = async (original: Entry, fields: EntryFields, photoIds: string[]) =>
   opened().writer.edit(original, fields, photoIds);
 
-export const deleteEntries = async (ids: readonly string[], onProgress?: OnProgress) =>
-  opened().writer.setDeleted(ids, true, onProgress);
+export const deleteEntries = async (ids: readonly string[]) =>
+  opened().writer.setDeleted(ids, true);
 
 /** The caller checks the changed fields, and stores the files of added photos, first. */
 export async function changeEntries(changes: readonly Change[], onProgress?: OnProgress) {

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { EntryFilter } from '../services/logbook/entryFilter';
-import { useLogbook } from './logbookStore';
+import { onLogbookOpened } from './logbookStore';
 
 export const NO_FILTER: EntryFilter = { query: '' };
 
@@ -18,4 +18,4 @@ export const changeFilter = (part: Partial<EntryFilter>): void =>
 export const resetLogbookView = (): void =>
   useLogbookView.setState(useLogbookView.getInitialState());
 
-useLogbook.subscribe(({ open }, before) => open !== before.open && resetLogbookView());
+onLogbookOpened(resetLogbookView);

@@ -8,10 +8,12 @@ import { readTracking } from '../../services/fleets/storedTracking';
 import { photoFiles } from '../../services/photos/photoFiles';
 import { endQueuedSessions } from '../../services/session/endingSessions';
 import { leftOwnerIds } from '../../services/session/leftLogbooks';
+import { askAboutGoneAccount } from '../account/goneAccount';
 import { followSession, releaseLeftLogbook } from '../activeLogbook';
 import { useDialogStore } from '../dialogStore';
-import { askAboutGoneAccount } from '../account/goneAccount';
+import { setFleetTracked } from '../fleets/trackedFleetStore';
 import { getHomeAirport, setHomeAirport } from '../homeAirportStore';
+import { usePaste } from '../import/pasteStore';
 import {
   addEntries,
   deleteEntries,
@@ -21,8 +23,8 @@ import {
 } from '../logbookStore';
 import { changePreferences } from '../preferencesStore';
 import { signIn, signOut, useSession } from '../sessionStore';
+import { useTaskFailures } from '../sync/syncTasks';
 import { dismissToast } from '../toastStore';
-import { setFleetTracked } from '../fleets/trackedFleetStore';
 
 jest.mock('../../api/connection', () => require('../../../test/scriptedServer'));
 
@@ -200,4 +202,19 @@ it('sessions that were left offline are ended once each, when the server can be 
   await endQueuedSessions();
   await endQueuedSessions();
   expect(answers['POST /auth/signout']).toHaveBeenCalledTimes(2);
+});
+
+it('carries a pasted list into an account, but not out of one', async () => {
+  usePaste.setState({ text: 'G-EUOA' });
+  await enter(randomUUID());
+  expect(usePaste.getState().text).toBe('G-EUOA');
+  await leave();
+  expect(usePaste.getState().text).toBe('');
+});
+
+it("does not tell the next user of an account's failed sync tasks", async () => {
+  await enter(randomUUID());
+  useTaskFailures.setState({ badges: 'Refused.' });
+  await leave();
+  expect(useTaskFailures.getState()).toEqual({});
 });

@@ -5,12 +5,12 @@ import { randomUUID } from 'expo-crypto';
 import { launchWith, record, records } from '../../../test/logbookSetup';
 import { followSession } from '../activeLogbook';
 import { applyBatch, BATCH_TASK, finishBatch, runBatch, useLastBatch } from '../batch/batchStore';
+import { showUndoToast, undoLastBatch } from '../batch/undoBatch';
 import { useDialogStore } from '../dialogStore';
 import { changeEntries, getEntry, useLogbook } from '../logbookStore';
 import { useSession } from '../sessionStore';
 import { cancelTask, useTasks } from '../taskStore';
 import { dismissToast, useToastStore } from '../toastStore';
-import { undoLastBatch } from '../batch/undoBatch';
 
 const WORDS = { label: 'Change of airport', progress: 'Changing…' };
 const setItem = jest.mocked(AsyncStorage.setItem);
@@ -168,4 +168,16 @@ it("offers no other account's Undo", async () => {
   await followSession();
   expect(await undoLastBatch()).toBe(false);
   expect(useLastBatch.getState().batch).toBeUndefined();
+});
+
+it('offers no Undo after work that wrote nothing, since it would undo the batch before', async () => {
+  await launchWith('pro', records(2));
+  await moveAll();
+  showUndoToast('2 entries changed');
+  expect(useToastStore.getState().toast?.action?.label).toBe('Undo');
+
+  await runBatch({ label: 'Photos', progress: 'Attaching…' }, async () => {});
+  showUndoToast('0 photos attached');
+  expect(useToastStore.getState().toast?.action).toBeUndefined();
+  expect(useLastBatch.getState().batch?.label).toBe(WORDS.label);
 });

@@ -6,10 +6,10 @@ import { RunningTotals } from '../../services/badges/runningTotals';
 import { reportAs } from '../../services/diagnostics/reportFailure';
 import type { EntryChange } from '../../services/logbook/logbook';
 import type { OpenLogbook } from '../../services/logbook/openLogbook';
-import { celebrateBadges } from './celebrateBadges';
 import { useFleetStore } from '../fleets/fleetStore';
-import { useLogbook } from '../logbookStore';
+import { onLogbookOpened, useLogbook } from '../logbookStore';
 import { apiFor, getIsPro, useSession } from '../sessionStore';
+import { celebrateBadges } from './celebrateBadges';
 
 /** The badges of whoever is signed in. */
 export const useBadges = create<Badges>(() => NO_BADGES);
@@ -61,14 +61,8 @@ export const refreshBadges = async () => catchUp?.();
 
 /** Call once, before the first logbook opens. */
 export function watchBadges(): void {
-  useLogbook.subscribe(({ open }, previous) => {
-    if (open === previous.open) return;
+  onLogbookOpened((open) => {
     useBadges.setState(NO_BADGES);
-    catchUp = open?.userId ? keepBadges(open, open.userId) : undefined;
-  });
-  useSession.subscribe(({ user }, previous) => {
-    if (previous.status === 'accountGone' && previous.user && previous.user.id !== user?.id) {
-      storedBadges(previous.user.id).erase().catch(reportAs('erase badges'));
-    }
+    catchUp = open.userId ? keepBadges(open, open.userId) : undefined;
   });
 }

@@ -7,14 +7,20 @@ import { reportAs } from '../../services/diagnostics/reportFailure';
 import { SIGNED_OUT_OWNER } from '../../services/logbook/logbook';
 import { deviceStorage } from '../../services/storage/deviceStorage';
 import { oneAtATime } from '../../utils/oneAtATime';
-import { addEntries, changeEntries, getEntry, useLogbook } from '../logbookStore';
+import { addEntries, changeEntries, getEntry, onLogbookOpened, useLogbook } from '../logbookStore';
 import { runTask, type Report } from '../taskStore';
 
 /** The task that writes or undoes a batch. */
 export const BATCH_TASK = 'batch';
 
-/** The batch that Undo would take back. Each logbook keeps its last, across restarts. */
-export const useLastBatch = create<{ batch?: BatchRecord }>(() => ({}));
+interface LastBatch {
+  /** What Undo would take back. Each logbook keeps its last, across restarts. */
+  batch?: BatchRecord;
+  /** The latest work wrote it. Work that writes nothing leaves the batch before it in place. */
+  isOfLatestWork?: boolean;
+}
+
+export const useLastBatch = create<LastBatch>(() => ({}));
 
 export interface BatchWords {
   /** Names the batch wherever Undo is offered: "Import of diary.csv". */
@@ -49,7 +55,7 @@ export function withBatch<Result>(
   return inTurn(() => runTask({ name: BATCH_TASK, label }, (report) => work(batch, report)));
 }
 
-type Write = (writes: BatchWrites, onProgress?: Report) => Promise<void>;
+export type Write = (writes: BatchWrites, onProgress?: Report) => Promise<void>;
 
 async function record(
   { label, progress }: BatchWords,
@@ -58,6 +64,7 @@ async function record(
 ): Promise<boolean> {
   const isDone = await withBatch(progress, async ({ stored, show, forget }, report) => {
     const last = await stored.read();
+    useLastBatch.setState({ isOfLatestWork: false });
     // Running a stopped batch again leaves one Undo for both runs.
     let batch = last?.state === 'stopped' && last.label === label ? last : undefined;
     await work(async (writes, onProgress) => {
@@ -66,6 +73,7 @@ async function record(
       if (!batch) await forget();
       batch = await stored.write(batch ?? { label, state, startedAt: Date.now(), parts: 0 }, steps);
       show(batch);
+      useLastBatch.setState({ isOfLatestWork: true });
       const { add = [], change = [] } = writes;
       const added = add.length / (add.length + change.length);
       await addEntries(add, (share) => onProgress?.(share * added));
@@ -122,10 +130,7 @@ async function loadLastBatch(): Promise<void> {
   else show(batch);
 }
 
-function followLogbook(): void {
-  useLastBatch.setState({ batch: undefined });
+onLogbookOpened(() => {
+  useLastBatch.setState({}, true);
   inTurn(loadLastBatch).catch(reportAs('read the last batch'));
-}
-
-useLogbook.subscribe(({ open }, before) => open !== before.open && followLogbook());
-if (useLogbook.getState().open) followLogbook();
+});

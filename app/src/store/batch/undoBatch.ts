@@ -1,9 +1,9 @@
 import { t } from '../../i18n/t';
 import { joinSteps, reversalOf, type Reversal } from '../../services/batch/batchSteps';
-import { withBatch } from './batchStore';
 import { choose } from '../dialogStore';
 import { changeEntries, FreeLimitError, getEntry } from '../logbookStore';
 import { showError, showToast } from '../toastStore';
+import { useLastBatch, withBatch } from './batchStore';
 
 /** Those of `reversals` that the user wants, or undefined for none at all. */
 async function askAboutLaterEdits(reversals: Reversal[]): Promise<Reversal[] | undefined> {
@@ -48,5 +48,7 @@ export async function undoLastBatch(): Promise<boolean> {
 }
 
 /** Announces a batch that has ended. The Logbook's menu keeps its Undo once the toast has gone. */
-export const showUndoToast = (message: string): void =>
-  showToast({ message, action: { label: t('common.undo'), onPress: () => void undoLastBatch() } });
+export function showUndoToast(message: string): void {
+  const undo = { label: t('common.undo'), onPress: () => void undoLastBatch() };
+  showToast({ message, action: useLastBatch.getState().isOfLatestWork ? undo : undefined });
+}

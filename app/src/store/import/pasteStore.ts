@@ -3,6 +3,7 @@ import type { ImportChoices } from '@spotting/core/transfer/source';
 import { getStringAsync } from 'expo-clipboard';
 import { create } from 'zustand';
 import { t } from '../../i18n/t';
+import { onLogbookOpened } from '../logbookStore';
 import { showToast } from '../toastStore';
 import { previewFile, useImport } from './importStore';
 
@@ -30,7 +31,12 @@ export function previewList(): Promise<void> {
   return previewFile({ name: t('paste.name'), text }, withToday(choices));
 }
 
+const clearList = () => usePaste.setState(usePaste.getInitialState());
+
 useImport.subscribe(({ finished }, { preview }) => {
   const isImported = finished?.leftOut === 0 && preview?.file.text === usePaste.getState().text;
-  if (isImported) usePaste.setState({ text: '', choices: {} });
+  if (isImported) clearList();
 });
+
+// A list typed signed out follows its author into an account. An account's list stays its own.
+onLogbookOpened((open, before) => before?.userId && before.userId !== open.userId && clearList());

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { t } from '../../i18n/t';
-import { reportFailure } from '../../services/diagnostics/reportFailure';
+import { reportAs } from '../../services/diagnostics/reportFailure';
 import { SIGNED_OUT_OWNER } from '../../services/logbook/logbook';
 import type { OpenLogbook } from '../../services/logbook/openLogbook';
 import { removePhotoFiles } from '../../services/photos/photoCleanup';
@@ -9,7 +9,7 @@ import { storedValue } from '../../services/storage/storedValue';
 import { listNames } from '../../utils/listNames';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { choose } from '../dialogStore';
-import { useLogbook } from '../logbookStore';
+import { onLogbookOpened, useLogbook } from '../logbookStore';
 
 /** Android reads back no value over 2 MB, so a larger job is noted only this far. */
 const MAX_NOTED = 5000;
@@ -57,9 +57,6 @@ async function tellWhatWasInterrupted(open: OpenLogbook): Promise<void> {
   });
 }
 
-useLogbook.subscribe(({ open }, before) => {
-  if (!open || open === before.open) return;
-  inTurn(() => tellWhatWasInterrupted(open)).catch((error: unknown) =>
-    reportFailure('check for interrupted photos', error),
-  );
+onLogbookOpened((open) => {
+  inTurn(() => tellWhatWasInterrupted(open)).catch(reportAs('check for interrupted photos'));
 });

@@ -1,12 +1,12 @@
 import type { EntryFields } from '@spotting/core/entry/fields';
 import { photoIdFor } from '@spotting/core/photos/photoId';
 import { t } from '../../i18n/t';
-import type { BatchWrites } from '../../services/batch/batchSteps';
 import {
   importPhoto,
   UnreadablePhotoError,
   type PhotoSource,
 } from '../../services/photos/photoImport';
+import type { Write } from '../batch/batchStore';
 import { changeEntries, getEntry, useLogbook } from '../logbookStore';
 import type { Report } from '../taskStore';
 import { withJournal } from './attachJournal';
@@ -24,8 +24,6 @@ export interface Attachment {
   fields?: EntryFields;
   photos: PhotoToAttach[];
 }
-
-export type Write = (writes: BatchWrites) => Promise<void>;
 
 const writeWithoutUndo: Write = ({ change = [] }) => changeEntries(change);
 

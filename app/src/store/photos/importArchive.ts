@@ -7,9 +7,10 @@ import { t } from '../../i18n/t';
 import { printOfFile } from '../../services/photos/inspectPhoto';
 import { UnreadablePhotoError } from '../../services/photos/photoImport';
 import { describeUnreadable, listNames } from '../../utils/listNames';
+import type { Write } from '../batch/batchStore';
 import { getEntry } from '../logbookStore';
 import type { Report } from '../taskStore';
-import { attachPhotos, type Attachment, type Write } from './attachPhotos';
+import { attachPhotos, type Attachment } from './attachPhotos';
 
 /** Far above what the app stores, and enough for a camera's own JPEG. */
 const MAX_PHOTO_BYTES = 40 * 1024 * 1024;

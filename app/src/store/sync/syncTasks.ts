@@ -4,6 +4,7 @@ import { ApiError } from '../../api/apiError';
 import { explainError } from '../../api/explainError';
 import type { SyncTaskName } from '../../i18n/en/syncStatus';
 import { reportFailure } from '../../services/diagnostics/reportFailure';
+import { onLogbookOpened } from '../logbookStore';
 
 /**
  * Small things that are kept in step with the server beside the entries. They run at start, at
@@ -13,6 +14,8 @@ export type SyncTasks = Partial<Record<SyncTaskName, () => Promise<unknown>>>;
 
 /** Why each task failed when it last ran. It runs again the next time. */
 export const useTaskFailures = create<Partial<Record<SyncTaskName, string>>>(() => ({}));
+
+onLogbookOpened(() => useTaskFailures.setState({}, true));
 
 let tasks: SyncTasks = {};
 
