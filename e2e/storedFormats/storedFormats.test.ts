@@ -1,14 +1,21 @@
+import { entryOf } from '@spotting/core/entry/entry';
 import { expect, onTestFinished, test } from 'vitest';
 import { openLogbook } from '../../app/src/services/logbook/openLogbook';
 import { memoryPhotoFiles } from '../support/memoryPhotoFiles';
 import { MemoryStorage } from '../support/memoryStorage';
 import { nodeHost } from '../support/nodeHost';
+import { releasedOpenLogbook } from './releasedPhone';
 import { releases, serveRelease } from './releases';
 import { serverAnswers } from './serverAnswers';
 
 const byId = (entries: any[]) => Object.fromEntries(entries.map((entry) => [entry.id, entry]));
 
-test.for(releases())('what $version stored opens whole, and syncs on', async (release) => {
+const cases = releases().flatMap((release) => [
+  { ...release, app: 'upgraded' },
+  { ...release, app: 'left as it was' },
+]);
+
+test.for(cases)('what $version stored opens whole and syncs on, its app $app', async (release) => {
   const { url, owner, close } = await serveRelease(release.version);
   onTestFinished(close);
   expect(await serverAnswers(owner)).toMatchObject(release.expected.server);
@@ -19,7 +26,9 @@ test.for(releases())('what $version stored opens whole, and syncs on', async (re
     ([name, base64]) => [name, new Uint8Array(Buffer.from(base64, 'base64'))] as const,
   );
   const host = nodeHost(url, owner, { storage, photoFiles: memoryPhotoFiles(new Map(files)) });
-  const phone = await openLogbook(host, owner.id);
+  const open =
+    release.app === 'upgraded' ? openLogbook : await releasedOpenLogbook(release.version);
+  const phone = await open(host, owner.id);
   expect(byId(phone.logbook.filter())).toMatchObject(byId(release.expected.records));
   expect(phone.syncStatus()).toMatchObject({ waitingEntries: 2, waitingPhotos: 1 });
 
@@ -30,5 +39,9 @@ test.for(releases())('what $version stored opens whole, and syncs on', async (re
   expect([body.entries, body.reset]).toEqual([[], undefined]);
   await phone.engine!.syncNow();
   expect(phone.syncStatus().state).toBe('backedUp');
-  expect((await owner.get('/sync')).body.entries).toHaveLength(release.expected.records.length);
+  const after = await serverAnswers(owner);
+  expect(byId(after.entries)).toMatchObject(byId(release.expected.records.map(entryOf)));
+  const originals = Object.values(release.phone.photos);
+  const unsent = release.expected.records.flatMap((record: any) => record.unsentPhotoIds ?? []);
+  for (const id of unsent) expect(originals).toContain(after.photos[id]);
 });

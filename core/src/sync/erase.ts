@@ -26,6 +26,8 @@ const FREE_TEXT = ENTRY_FIELD_NAMES.filter((name) => IS_FREE_TEXT[name]);
 const NO_TEXT = Object.fromEntries(FREE_TEXT.map((name) => [name, undefined]));
 const clearedFields = LATER_FIELDS.filter((name) => IS_FREE_TEXT[name]);
 
+export const hasFreeText = (entry: Entry): boolean => FREE_TEXT.some((name) => entry[name]);
+
 /** What is left of a deleted entry that can no longer be restored: enough to keep it deleted. */
 export const withoutText = <Version extends Entry>(deleted: Version): Version => ({
   ...deleted,

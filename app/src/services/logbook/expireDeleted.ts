@@ -1,4 +1,4 @@
-import { withoutText } from '@spotting/core/sync/erase';
+import { hasFreeText, withoutText } from '@spotting/core/sync/erase';
 import { removePhotoFiles } from '../photos/photoCleanup';
 import type { PhotoFileStore } from '../photos/photoFileStore';
 import { isPastRestoring } from './localEntry';
@@ -10,7 +10,7 @@ export async function expireDeleted(logbook: Logbook, files: PhotoFileStore, now
   // Not an edit, and so not queued: the server does the same by its own clock. Photos leave the
   // queue first, so that the uploader never looks for a file that has gone.
   await logbook.update(
-    expired.filter((entry) => !entry.erased || entry.unsentPhotoIds || entry.refusedPhotos),
+    expired.filter((entry) => hasFreeText(entry) || entry.unsentPhotoIds || entry.refusedPhotos),
     (current) =>
       current && isPastRestoring(current, now)
         ? { ...withoutText(current), unsentPhotoIds: undefined, refusedPhotos: undefined }
