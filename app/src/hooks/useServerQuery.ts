@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { ApiError, isApiFailure } from '../api/apiError';
-import { reportFailure } from '../services/diagnostics/reportFailure';
-import { useNetwork } from '../store/sync/networkStore';
+import { reportAs } from '../services/diagnostics/reportFailure';
 import { renewSession, useSession } from '../store/sessionStore';
+import { useNetwork } from '../store/sync/networkStore';
 
 /** A weak signal can come back without the system noticing that it had gone. */
 const RETRY_UNREACHED_MS = 10_000;
@@ -13,7 +13,7 @@ const isUnreached = (error: unknown) => error instanceof ApiError && error.isOff
 /** Rethrows. If the server says that Pro has ended, the phone learns it first, and locks. */
 export async function noticeLostPro(error: unknown): Promise<never> {
   if (isApiFailure(error, 'needsPro')) {
-    await renewSession().catch((failure: unknown) => reportFailure('session', failure));
+    await renewSession().catch(reportAs('session'));
   }
   throw error;
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { t } from '../i18n/t';
 import type { Connectivity } from '../services/sync/syncTriggers';
 import { askAboutGoneAccount } from '../store/account/goneAccount';
-import { choose } from '../store/dialogStore';
+import { inform } from '../store/dialogStore';
 import { useLogbook } from '../store/logbookStore';
 import { useSession } from '../store/sessionStore';
 import { useNetwork } from '../store/sync/networkStore';
@@ -31,11 +31,10 @@ export function useAppNotices(): void {
 
   useEffect(() => {
     if (!damagedLogbook) return;
-    void choose({
+    void inform({
       title: t('shell.damaged'),
       message: t('shell.damagedDetail'),
       cancelLabel: t('shell.damagedClose'),
-      choices: [],
     });
   }, [damagedLogbook]);
 }

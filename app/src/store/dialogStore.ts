@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { t } from '../i18n/t';
 
 interface Choice<Value> {
   value: Value;
@@ -42,3 +43,17 @@ export async function confirm({
   const choices = [{ value: 'yes', label: confirmLabel, destructive }];
   return (await choose({ ...question, choices })) !== undefined;
 }
+
+/** Tells the user something that a toast would not hold. Resolves once they have closed it. */
+export async function inform(news: Question): Promise<void> {
+  await choose({ cancelLabel: t('common.close'), ...news, choices: [] });
+}
+
+/** Asks before what was typed or chosen is thrown away. */
+export const confirmDiscard = (question: Question): Promise<boolean> =>
+  confirm({
+    cancelLabel: t('common.keepEditing'),
+    ...question,
+    confirmLabel: t('common.discard'),
+    destructive: true,
+  });

@@ -1,3 +1,5 @@
+import { pause } from './pause';
+
 const SLICE_MS = 20;
 
 /**
@@ -14,7 +16,7 @@ export async function runInSlices<Result>(
     if (step.done) return step.value;
     if (Date.now() < pauseAt) continue;
     onProgress?.(step.value);
-    await new Promise((resolve) => setTimeout(resolve));
+    await pause();
     pauseAt = Date.now() + SLICE_MS;
   }
 }

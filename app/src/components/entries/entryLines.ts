@@ -1,8 +1,10 @@
 import type { Entry } from '@spotting/core/entry/entry';
+import type { EntryFields } from '@spotting/core/entry/fields';
 import { UNLISTED } from '@spotting/core/reference/records';
 import type { RankedField } from '@spotting/core/tally/totals';
 import { t } from '../../i18n/t';
 import { formatObserved } from '../../utils/formatDate';
+import { joinParts } from '../../utils/joinText';
 import {
   aircraftTypeLabel,
   airportLabel,
@@ -10,15 +12,12 @@ import {
   operatorLabel,
 } from '../../utils/referenceNames';
 
-export const joinParts = (...parts: (string | false | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
-
 /** "Airbus A319 · British Airways". */
 export const aircraftLine = (entry: Entry): string =>
   joinParts(aircraftTypeLabel(entry.aircraftTypeCode), operatorLabel(entry));
 
 /** "LHR", or the name of an unlisted place. */
-export const shortPlaceOf = ({ airportIcao, placeName }: Entry): string =>
+export const shortPlaceOf = ({ airportIcao, placeName }: EntryFields): string =>
   (airportIcao === UNLISTED && placeName) || airportShortLabel(airportIcao);
 
 /** "AMS → LHR", when the entry has both ends. */

@@ -1,10 +1,18 @@
-import AirportPicker from '../../components/pickers/AirportPicker';
+import { ENTRY_KINDS } from '@spotting/core/entry/fields';
 import SegmentedControl from '../../components/controls/SegmentedControl';
+import { KIND_LOOKS } from '../../components/entries/kindLooks';
+import AirportPicker from '../../components/pickers/AirportPicker';
 import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
 import { offeredAirport } from '../../services/editor/offers';
 import { airportShortLabel } from '../../utils/referenceNames';
 import { useEditor, useEditorState } from './editorContext';
+
+const KINDS = ENTRY_KINDS.map((value) => ({
+  value,
+  label: t(`entry.kind.${value}`),
+  icon: KIND_LOOKS[value].icon,
+}));
 
 const ROUTE_ENDS = [
   { name: 'originIcao', label: 'editor.origin', icon: 'plane-departure' },
@@ -22,10 +30,7 @@ export default function KindAndRoute() {
     <>
       <SegmentedControl
         label={t('editor.kind')}
-        options={[
-          { value: 'spotted', label: t('entry.kind.spotted'), icon: 'binoculars' },
-          { value: 'flown', label: t('entry.kind.flown'), icon: 'plane' },
-        ]}
+        options={KINDS}
         value={kind}
         onChange={(chosen) => drafts.choose({ kind: chosen })}
       />

@@ -1,7 +1,7 @@
 import { dayOf } from '@spotting/core/entry/entry';
 import { isPartialKey, registrationProblem, UNKNOWN } from '@spotting/core/entry/registration';
-import { UNLISTED } from '@spotting/core/reference/records';
 import AppText from '../../components/basics/AppText';
+import { shortPlaceOf } from '../../components/entries/entryLines';
 import { t } from '../../i18n/t';
 import { clockAt, draftTime } from '../../services/editor/draftTime';
 import { keyOf } from '../../services/editor/draftValues';
@@ -10,7 +10,6 @@ import type { EditorState } from '../../store/editor/draftStore';
 import { useLogbook } from '../../store/logbookStore';
 import type { InkName } from '../../theme/ink';
 import { formatDate } from '../../utils/formatDate';
-import { airportShortLabel } from '../../utils/referenceNames';
 import { useEditorState } from './editorContext';
 
 type Status = [text: string, ink: InkName];
@@ -28,9 +27,9 @@ function aircraftStatus(state: EditorState, index: LogbookIndex): Status | undef
     .filter(({ id }) => id !== draft.id);
   const [last] = others;
   if (last) {
-    const { airportIcao, placeName, observedAt } = last;
+    const { airportIcao, observedAt } = last;
     const date = isToday(dayOf(last), airportIcao) ? t('editor.seenToday') : formatDate(observedAt);
-    const place = (airportIcao === UNLISTED && placeName) || airportShortLabel(airportIcao);
+    const place = shortPlaceOf(last);
     return [t('editor.seen', { count: others.length, date, place }), 'text'];
   }
   // Until it has a type, it may be half typed, or the serial of a service that is not chosen yet.

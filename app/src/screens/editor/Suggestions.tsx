@@ -11,6 +11,7 @@ import type { Guess } from '../../services/editor/guesses';
 import type { Identity, KnownAircraft } from '../../services/editor/knownAircraft';
 import { choosing } from '../../services/editor/offers';
 import { row, size, space } from '../../theme/tokens';
+import { joinParts } from '../../utils/joinText';
 import { describeAircraft } from './describeAircraft';
 import { useEditor, useEditorState } from './editorContext';
 import SuggestionChip from './SuggestionChip';
@@ -65,7 +66,7 @@ const Row = memo(function Row({ offered }: { offered: Offered }) {
 });
 
 function chipOf(identity: Identity, title: string, choices: Choices) {
-  const codes = [identity.aircraftTypeCode, identity.airlineId].filter(Boolean).join(' · ');
+  const codes = joinParts(identity.aircraftTypeCode, identity.airlineId);
   const label = t('editor.suggestion', { title, codes, details: describeAircraft(identity) });
   return { title, codes, label, choices };
 }

@@ -2,19 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { isUnidentified } from '@spotting/core/entry/aircraft';
 import { registrationKey } from '@spotting/core/entry/registration';
 import { UNLISTED } from '@spotting/core/reference/records';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { registrationOf } from '../../hooks/useRegistration';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
-import { reportAs } from '../../services/diagnostics/reportFailure';
+import { vibrate } from '../../services/haptics/vibrate';
 import type { EditorSession, Saved } from '../../store/editor/editorSession';
 import { useLogbook } from '../../store/logbookStore';
 import { dismissToast, showToast } from '../../store/toastStore';
+import { joinParts } from '../../utils/joinText';
 import { useEditor } from './editorContext';
 
 export type Save = (then: 'next' | 'close') => void;
-
-const buzz = (type: NotificationFeedbackType) => notificationAsync(type).catch(reportAs('buzz'));
 
 function announce(session: EditorSession, saved: Saved): void {
   if (saved.draft.original) return showToast({ message: t('editor.changesSaved') });
@@ -31,7 +29,7 @@ function announce(session: EditorSession, saved: Saved): void {
       () => showToast({ message: t('editor.undoFailed'), tone: 'error' }),
     );
   showToast({
-    message: news.filter(Boolean).join(' · '),
+    message: joinParts(...news),
     action: { label: t('common.undo'), onPress: () => void undo() },
   });
 }
@@ -47,12 +45,12 @@ export function useSave({ onNext, onRefused }: Record<'onNext' | 'onRefused', ()
     dismissToast();
     if (outcome.status === 'freeLimit') navigation.navigate('Paywall');
     if (outcome.status === 'refused') {
-      void buzz(NotificationFeedbackType.Error);
+      vibrate('Error');
       onRefused();
     }
     if (outcome.status !== 'saved') return;
 
-    void buzz(NotificationFeedbackType.Success);
+    vibrate('Success');
     announce(session, outcome);
     if (then === 'close') return navigation.goBack();
     // New params redraw the whole navigator.

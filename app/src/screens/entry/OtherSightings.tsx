@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
-import { joinParts, routeOf } from '../../components/entries/entryLines';
+import { routeOf } from '../../components/entries/entryLines';
 import KindTag from '../../components/entries/KindTag';
 import SettingsGroup from '../../components/layout/SettingsGroup';
 import SettingsRow from '../../components/layout/SettingsRow';
@@ -8,6 +8,7 @@ import { registrationOf } from '../../hooks/useRegistration';
 import { t } from '../../i18n/t';
 import type { LocalEntry } from '../../services/logbook/localEntry';
 import { formatObserved } from '../../utils/formatDate';
+import { joinParts } from '../../utils/joinText';
 import { airportLabel, operatorLabel } from '../../utils/referenceNames';
 
 const FIRST_FEW = 5;

@@ -13,6 +13,7 @@ import { useTally } from '../../hooks/useTally';
 import { t } from '../../i18n/t';
 import type { Board } from '../../services/live/keptBoard';
 import { space } from '../../theme/tokens';
+import { joinSentences } from '../../utils/joinText';
 import FlightRow from './FlightRow';
 
 /** The list opens at the present, under the flights that have just gone by. */
@@ -69,7 +70,7 @@ export default function FlightList({ board, direction, onlyNeeded }: Props) {
         contentContainerStyle={styles.list}
       />
       <AppText variant="meta" color="muted" center style={styles.credit}>
-        {[t('live.localTimes'), flights[0]?.attribution].filter(Boolean).join(' ')}
+        {joinSentences(t('live.localTimes'), flights[0]?.attribution)}
       </AppText>
     </>
   );

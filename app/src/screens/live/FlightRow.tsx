@@ -2,12 +2,13 @@ import type { LiveFlight } from '@spotting/core/wire/live';
 import { catalog } from '@spotting/data/catalog';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
-import Card from '../../components/layout/Card';
 import RegistrationText from '../../components/basics/RegistrationText';
+import Card from '../../components/layout/Card';
 import StatusTag from '../../components/status/StatusTag';
 import { t } from '../../i18n/t';
 import { row, space } from '../../theme/tokens';
 import { formatTime, formatWeekday } from '../../utils/formatDate';
+import { joinParts } from '../../utils/joinText';
 import { aircraftTypeLabel, airportShortLabel, operatorLabel } from '../../utils/referenceNames';
 
 interface Props {
@@ -53,7 +54,7 @@ export default function FlightRow({ flight, isPast, isNeeded, onPress }: Props) 
           {isNeeded && <StatusTag tone="accent" label={t('live.needed')} />}
         </View>
         <AppText variant="small" color="muted">
-          {[airline, type].filter(Boolean).join(' · ')}
+          {joinParts(airline, type)}
         </AppText>
       </View>
     </Card>

@@ -5,7 +5,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { ApiError, isApiFailure } from '../../api/apiError';
 import { liveApi } from '../../api/live';
 import { useServerQuery } from '../../hooks/useServerQuery';
-import { reportFailure } from '../../services/diagnostics/reportFailure';
+import { reportAs } from '../../services/diagnostics/reportFailure';
 import {
   isCurrent,
   KEEP_BOARD_MS,
@@ -13,8 +13,8 @@ import {
   readKeptBoard,
   type Board,
 } from '../../services/live/keptBoard';
-import { useNetwork } from '../../store/sync/networkStore';
 import { api } from '../../store/sessionStore';
+import { useNetwork } from '../../store/sync/networkStore';
 import { useLiveAirport } from './useLiveAirport';
 
 const REFRESH_MS = 2 * 60_000;
@@ -31,7 +31,7 @@ function problemOf(error: Error | null): LiveProblem | undefined {
 async function loadBoard(userId: string, icao: string): Promise<Board> {
   const flights = await liveApi(api).flights(icao, liveWindowAt(Date.now()));
   const board = { userId, icao, flights, receivedAt: Date.now() };
-  keptBoard.write(board).catch((error: unknown) => reportFailure('keeping live flights', error));
+  keptBoard.write(board).catch(reportAs('keeping live flights'));
   return board;
 }
 

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
-import Notice from '../../components/status/Notice';
-import Sheet from '../../components/overlays/Sheet';
 import SubmitButton from '../../components/controls/SubmitButton';
+import Sheet from '../../components/overlays/Sheet';
+import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
-import { confirm } from '../../store/dialogStore';
+import { confirmDiscard } from '../../store/dialogStore';
 import { useNetwork } from '../../store/sync/networkStore';
 
 interface Props extends ComponentProps<typeof SubmitButton> {
@@ -20,15 +20,9 @@ interface Props extends ComponentProps<typeof SubmitButton> {
 export default function LocationFormSheet(props: Props) {
   const { title, hasUnsavedChanges, onClose, children, footer, label, form } = props;
   const online = useNetwork((network) => network.online);
-  const mayDiscard = () =>
-    confirm({
-      title: t('locations.discard'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      destructive: true,
-    });
+
   const close = async () => {
-    if (!hasUnsavedChanges || (await mayDiscard())) onClose();
+    if (!hasUnsavedChanges || (await confirmDiscard({ title: t('locations.discard') }))) onClose();
   };
   return (
     <Sheet visible title={title} onClose={close}>

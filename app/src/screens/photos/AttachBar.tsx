@@ -1,13 +1,13 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/controls/Button';
 import Notice from '../../components/status/Notice';
 import TaskProgress from '../../components/status/TaskProgress';
 import { useBusyAction } from '../../hooks/useBusyAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { t } from '../../i18n/t';
 import type { Review, ReviewRow } from '../../services/photos/review';
-import { confirm } from '../../store/dialogStore';
 import { confirmReview } from '../../store/photos/reviewFlow';
 import { useReview } from '../../store/photos/reviewStore';
 import { themedStyles } from '../../theme/themedStyles';
@@ -31,15 +31,11 @@ export default function AttachBar({ review, rows, onLog }: Props) {
   const count = countIn(rows, ({ chosen }) => chosen.length);
   const hasWork = count > 0 || review.newEntries.length > 0;
   const isCorrected = hasWork && Object.keys(review.corrections).length > 0;
-  usePreventRemove(isCorrected && !isDone && !attaching.busy, ({ data }) => {
-    void confirm({
-      title: t('photos.leaveTitle'),
-      message: t('photos.leave'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      destructive: true,
-    }).then((isSure) => isSure && navigation.dispatch(data.action));
-  });
+  useDiscardGuard(
+    isCorrected && !isDone && !attaching.busy,
+    t('photos.leaveTitle'),
+    t('photos.leave'),
+  );
   // After the guard, so that it has been lifted by now.
   useEffect(() => {
     if (isDone) navigation.goBack();

@@ -5,7 +5,7 @@ import IconButton from '../../components/controls/IconButton';
 import Sheet from '../../components/overlays/Sheet';
 import { t } from '../../i18n/t';
 import type { Review } from '../../services/photos/review';
-import { confirm } from '../../store/dialogStore';
+import { confirmDiscard } from '../../store/dialogStore';
 import { planPhotoDraft, startPhotoDraft } from '../../store/photos/photoDraft';
 import { themedStyles } from '../../theme/themedStyles';
 import { radius, space } from '../../theme/tokens';
@@ -39,14 +39,9 @@ export default function NewEntrySheet({ review, photos, onNext, onClose }: Props
     if (planPhotoDraft(session, photos)) onNext();
     registration.current?.focus();
   }
-  const unlessTyped = (leave: () => void) => () => {
-    const question = {
-      title: t('photos.discardEntry'),
-      confirmLabel: t('common.discard'),
-      destructive: true,
-    };
-    if (session.drafts.hasChanges) void confirm(question).then((isSure) => isSure && leave());
-    else leave();
+  const unlessTyped = (leave: () => void) => async () => {
+    if (!session.drafts.hasChanges || (await confirmDiscard({ title: t('photos.discardEntry') })))
+      leave();
   };
 
   return (

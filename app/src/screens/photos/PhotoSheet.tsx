@@ -6,7 +6,6 @@ import AppText from '../../components/basics/AppText';
 import SectionLabel from '../../components/basics/SectionLabel';
 import Button from '../../components/controls/Button';
 import FilterChip from '../../components/controls/FilterChip';
-import { joinParts } from '../../components/entries/entryLines';
 import Card from '../../components/layout/Card';
 import { afterClosing } from '../../components/overlays/afterClosing';
 import Sheet from '../../components/overlays/Sheet';
@@ -15,6 +14,7 @@ import { timeOfPhoto, type Review, type ReviewRow } from '../../services/photos/
 import { leaveOut, movePhotos } from '../../store/photos/reviewStore';
 import { row as sideBySide, space } from '../../theme/tokens';
 import { formatTime } from '../../utils/formatDate';
+import { joinParts } from '../../utils/joinText';
 import EnlargedPhoto from './EnlargedPhoto';
 import ReviewTile, { TILE_GRID } from './ReviewTile';
 import RowHeading, { timeAndAircraft } from './RowHeading';

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import RegistrationText from '../../components/basics/RegistrationText';
-import { aircraftLine, joinParts } from '../../components/entries/entryLines';
+import { aircraftLine } from '../../components/entries/entryLines';
 import { useRegistration } from '../../hooks/useRegistration';
 import { row, space } from '../../theme/tokens';
 import { formatTime } from '../../utils/formatDate';
+import { joinParts } from '../../utils/joinText';
 
 export const timeAndAircraft = (entry: Entry): string =>
   joinParts(!entry.dateOnly && formatTime(entry.observedAt), aircraftLine(entry));

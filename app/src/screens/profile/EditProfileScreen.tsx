@@ -1,13 +1,12 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { profileChangeSchema } from '@spotting/core/wire/accounts';
 import { useEffect, useState } from 'react';
+import SubmitButton from '../../components/controls/SubmitButton';
 import DisplayNameField from '../../components/fields/DisplayNameField';
 import FormScreen from '../../components/layout/FormScreen';
-import SubmitButton from '../../components/controls/SubmitButton';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
-import { confirm } from '../../store/dialogStore';
 import { changeProfile, useSession } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
 
@@ -20,14 +19,7 @@ export default function EditProfileScreen({ navigation }: ScreenProps<'EditProfi
     setSaved(true);
   });
 
-  usePreventRemove(!saved && form.values.displayName !== displayName, ({ data }) => {
-    void confirm({
-      title: t('profile.discard'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      destructive: true,
-    }).then((discard) => discard && navigation.dispatch(data.action));
-  });
+  useDiscardGuard(!saved && form.values.displayName !== displayName, t('profile.discard'));
 
   useEffect(() => {
     if (saved) navigation.goBack();

@@ -4,7 +4,7 @@ import SettingsGroup from '../../components/layout/SettingsGroup';
 import SettingsRow from '../../components/layout/SettingsRow';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { t } from '../../i18n/t';
-import { reportFailure } from '../../services/diagnostics/reportFailure';
+import { reportAs } from '../../services/diagnostics/reportFailure';
 import { confirm } from '../../store/dialogStore';
 import { freePhotoSpace, measurePhotoSpace, usePhotoSpace } from '../../store/photos/photoSpace';
 import { changePreferences, usePreferences } from '../../store/preferencesStore';
@@ -12,6 +12,7 @@ import { useIsPro, useSession } from '../../store/sessionStore';
 import { syncNow } from '../../store/sync/syncStore';
 import { showError, showToast } from '../../store/toastStore';
 import { formatBytes } from '../../utils/formatNumber';
+import { joinSentences } from '../../utils/joinText';
 
 function change(setting: Parameters<typeof changePreferences>[0]): void {
   changePreferences(setting).catch(showError);
@@ -26,7 +27,7 @@ async function freeUpSpace(): Promise<void> {
     freed > 0 ? t('photoSpace.freed', { count: freed }) : t('photoSpace.nothingFreed'),
     kept > 0 && t('photoSpace.kept', { count: kept }),
   ];
-  showToast({ message: news.filter(Boolean).join(' ') });
+  showToast({ message: joinSentences(...news) });
 }
 
 /** What photos take on this phone, and when they travel. Hidden where there can be none. */
@@ -41,7 +42,7 @@ export default function PhotoSettings() {
 
   useEffect(() => {
     if (!isFocused) return;
-    measurePhotoSpace().catch((error: unknown) => reportFailure('measuring photos', error));
+    measurePhotoSpace().catch(reportAs('measuring photos'));
   }, [isFocused, isDownloading]);
 
   if (!hasAccount || (!isPro && bytes === 0)) return null;

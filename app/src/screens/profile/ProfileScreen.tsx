@@ -37,13 +37,12 @@ export default function ProfileScreen() {
         <ManageSubscriptionRow />
         <RestoreRow />
       </SettingsGroup>
-      {PROFILE_LINKS.length > 0 && (
-        <SettingsGroup title={t('profile.explore')}>
-          {PROFILE_LINKS.map(({ route, ...row }) => (
-            <SettingsRow key={route} {...row} onPress={() => navigation.navigate(route)} />
-          ))}
-        </SettingsGroup>
-      )}
+
+      <SettingsGroup title={t('profile.explore')}>
+        {PROFILE_LINKS.map(({ route, ...row }) => (
+          <SettingsRow key={route} {...row} onPress={() => navigation.navigate(route)} />
+        ))}
+      </SettingsGroup>
       <PhotoSettings />
       <PhoneSettings />
       <SettingsGroup>

@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
-import Card from '../../components/layout/Card';
 import IconDisc from '../../components/basics/IconDisc';
+import Card from '../../components/layout/Card';
 import SyncProgressBar from '../../components/status/SyncProgressBar';
 import { useSyncSummary, type SyncSummary } from '../../hooks/useSyncSummary';
 import { t } from '../../i18n/t';
 import { radius, row, space } from '../../theme/tokens';
 import { formatAgo } from '../../utils/formatDate';
+import { joinSentences } from '../../utils/joinText';
 import { entriesAndPhotos } from './entriesAndPhotos';
 import SyncAction from './SyncAction';
 import TaskFailures from './TaskFailures';
@@ -25,7 +26,7 @@ function explain(summary: SyncSummary) {
     hasAdvice ? t(`sync.advice.${state}`) : reason,
     missingPhotos > 0 && t('sync.photosMissing', { count: missingPhotos }),
   ];
-  return sentences.filter(Boolean).join(' ');
+  return joinSentences(...sentences);
 }
 
 function LastSynced({ at }: { at: number }) {

@@ -3,6 +3,7 @@ import { UNLISTED } from '@spotting/core/reference/records';
 import { markAircraft, type AircraftMark } from '@spotting/core/transfer/previewRows';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KIND_LOOKS } from '../../components/entries/kindLooks';
 import SettingsRow from '../../components/layout/SettingsRow';
 import StatusTag from '../../components/status/StatusTag';
 import { t } from '../../i18n/t';
@@ -10,9 +11,9 @@ import type { Preview } from '../../store/import/importStore';
 import { useLogbook } from '../../store/logbookStore';
 import { space } from '../../theme/tokens';
 import { formatObserved } from '../../utils/formatDate';
+import { joinParts } from '../../utils/joinText';
 import { aircraftTypeLabel, airportShortLabel, operatorLabel } from '../../utils/referenceNames';
 import PagedGroup from './PagedGroup';
-import { dotted } from './rowNames';
 
 const TONES = { new: 'success', seen: 'neutral', notKnown: 'accent' } as const;
 const MARKS = Object.keys(TONES) as AircraftMark[];
@@ -40,7 +41,7 @@ export default function AircraftRows({ preview: { reading, match } }: { preview:
 
   return (
     <PagedGroup
-      title={dotted(t('import.aircraft'), ...counts)}
+      title={joinParts(t('import.aircraft'), ...counts)}
       items={match.newRows}
       first={reading.layout ? FIRST_OF_TABLE : FIRST_OF_LIST}
     >
@@ -50,9 +51,9 @@ export default function AircraftRows({ preview: { reading, match } }: { preview:
         return (
           <SettingsRow
             key={at}
-            icon={fields.kind === 'flown' ? 'plane' : 'binoculars'}
-            label={dotted(fields.registrationRaw, type !== UNLISTED && aircraftTypeLabel(type))}
-            detail={[operatorLabel(fields), dotted(placeOf(fields), formatObserved(fields))]
+            icon={KIND_LOOKS[fields.kind].icon}
+            label={joinParts(fields.registrationRaw, type !== UNLISTED && aircraftTypeLabel(type))}
+            detail={[operatorLabel(fields), joinParts(placeOf(fields), formatObserved(fields))]
               .filter(Boolean)
               .join('\n')}
             trailing={

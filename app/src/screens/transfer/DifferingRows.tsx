@@ -5,8 +5,9 @@ import { t } from '../../i18n/t';
 import { choose } from '../../store/dialogStore';
 import { decideRow, type Preview } from '../../store/import/importStore';
 import { getEntry } from '../../store/logbookStore';
+import { joinParts } from '../../utils/joinText';
 import PagedGroup from './PagedGroup';
-import { dotted, excerpt, rowNames } from './rowNames';
+import { excerpt, rowNames } from './rowNames';
 
 const FIRST = 5;
 
@@ -52,7 +53,7 @@ export default function DifferingRows({ preview: { reading, match } }: { preview
     >
       {(difference) => {
         const { row, fields } = difference.row;
-        const title = dotted(rowNames([row], reading), fields.registrationRaw);
+        const title = joinParts(rowNames([row], reading), fields.registrationRaw);
         return (
           <SettingsRow
             key={difference.entryId}

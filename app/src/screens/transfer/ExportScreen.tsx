@@ -1,7 +1,5 @@
 import type { WrittenArchive } from '@spotting/core/photos/writeArchive';
 import { wallClockNow } from '@spotting/core/time/observedAt';
-import { writeLogbook } from '@spotting/core/transfer/writeLogbook';
-import { catalog } from '@spotting/data/catalog';
 import { useMemo, useState } from 'react';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
@@ -13,12 +11,11 @@ import { useBusyAction } from '../../hooks/useBusyAction';
 import { useIsBackupUnread } from '../../hooks/useIsBackupUnread';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
-import { shareCsv } from '../../services/transfer/csvFiles';
+import { exportCsv } from '../../store/exportCsv';
 import { useLogbook } from '../../store/logbookStore';
 import { EXPORT_TASK, exportArchive } from '../../store/photos/exportArchive';
 import { useIsTaskRunning } from '../../store/taskStore';
 import { listNames } from '../../utils/listNames';
-import { runInSlices } from '../../utils/runInSlices';
 
 const fileName = (extension: string) => `spotting-logbook-${wallClockNow().date}.${extension}`;
 
@@ -35,9 +32,7 @@ export default function ExportScreen({ navigation, route }: ScreenProps<'Export'
   const isPacking = useIsTaskRunning(EXPORT_TASK);
   const [written, setWritten] = useState<WrittenArchive>();
 
-  const asCsv = useBusyAction(async () =>
-    shareCsv(fileName('csv'), await runInSlices(writeLogbook(entries, catalog))),
-  );
+  const asCsv = useBusyAction(() => exportCsv(fileName('csv'), entries));
   const withPhotos = useBusyAction(async () => {
     setWritten(undefined);
     setWritten(await exportArchive(fileName('zip'), entries));

@@ -2,26 +2,26 @@ import { UNLISTED } from '@spotting/core/reference/records';
 import { groupGuesses, type GuessGroup } from '@spotting/core/transfer/previewRows';
 import type { NameField } from '@spotting/core/transfer/source';
 import { useMemo, useState } from 'react';
+import { codeLabel } from '../../components/entries/entryLines';
 import SettingsRow from '../../components/layout/SettingsRow';
 import AircraftTypeSheet from '../../components/pickers/AircraftTypeSheet';
 import AirlineSheet from '../../components/pickers/AirlineSheet';
 import AirportSheet from '../../components/pickers/AirportSheet';
 import { t } from '../../i18n/t';
 import { correctName, type Preview } from '../../store/import/importStore';
-import { aircraftTypeLabel, airportLabel, operatorLabel } from '../../utils/referenceNames';
 import PagedGroup from './PagedGroup';
 import { excerpt, rowNames } from './rowNames';
 
 const FIRST = 8;
-const LABELS = {
-  airport: airportLabel,
-  airline: (airlineId: string) => operatorLabel({ airlineId }) ?? airlineId,
-  type: aircraftTypeLabel,
-};
+const ENTRY_FIELDS = {
+  airport: 'airportIcao',
+  airline: 'airlineId',
+  type: 'aircraftTypeCode',
+} as const;
 
 type NameGuess = GuessGroup & { field: NameField };
 
-const isName = (guess: GuessGroup): guess is NameGuess => guess.field in LABELS;
+const isName = (guess: GuessGroup): guess is NameGuess => guess.field in ENTRY_FIELDS;
 
 function NameSheet({ guess, onClose }: { guess: NameGuess; onClose: () => void }) {
   const { field, text, code } = guess;
@@ -54,7 +54,8 @@ export default function GuessRows({ preview }: { preview: Preview }) {
         {(guess) => {
           const { field, text, code } = guess;
           const correction = isName(guess) && choices.names?.[guess.field]?.get(text);
-          const name = isName(guess) && code ? LABELS[guess.field](code) : undefined;
+          const name =
+            isName(guess) && code ? codeLabel(ENTRY_FIELDS[guess.field], code) : undefined;
           const meaning = correction
             ? t('import.guess.corrected', {
                 name: name ?? correction.operatorName ?? t('pickers.noAirline'),

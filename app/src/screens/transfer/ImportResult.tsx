@@ -3,6 +3,7 @@ import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
 import type { FinishedImport } from '../../store/import/importStore';
 import { useIsPro } from '../../store/sessionStore';
+import { joinSentences } from '../../utils/joinText';
 import ProblemRows from './ProblemRows';
 import UndoImport from './UndoImport';
 
@@ -25,7 +26,7 @@ export default function ImportResult({ finished }: { finished: FinishedImport })
         icon="check"
         tone="success"
         title={title}
-        message={sentences.filter(Boolean).join(' ')}
+        message={joinSentences(...sentences)}
         action={{
           label: t('import.done.open'),
           onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Logbook' })),

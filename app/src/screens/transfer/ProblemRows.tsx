@@ -5,8 +5,9 @@ import SettingsRow from '../../components/layout/SettingsRow';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { t } from '../../i18n/t';
 import { shareCsv } from '../../services/transfer/csvFiles';
+import { joinParts } from '../../utils/joinText';
 import PagedGroup from './PagedGroup';
-import { dotted, excerpt, rowNames } from './rowNames';
+import { excerpt, rowNames } from './rowNames';
 
 const FIRST = 20;
 
@@ -28,7 +29,10 @@ export default function ProblemRows({
           <SettingsRow
             key={row}
             icon="exclamation-circle"
-            label={dotted(rowNames([row], file), excerpt((layout ? registration : cells[0]) ?? ''))}
+            label={joinParts(
+              rowNames([row], file),
+              excerpt((layout ? registration : cells[0]) ?? ''),
+            )}
             detail={reason}
           />
         )}

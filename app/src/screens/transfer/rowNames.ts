@@ -19,8 +19,5 @@ export function excerpt(text: string): string {
   return line.length > MAX_QUOTE_LENGTH ? `${line.slice(0, MAX_QUOTE_LENGTH)}…` : line;
 }
 
-export const dotted = (...parts: (string | false | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
-
 export const columnName = (column: number, { headings }: Layout): string =>
   excerpt(headings[column] ?? '') || t('import.columns.unnamed', { number: column + 1 });

@@ -1,3 +1,4 @@
+import { pause } from '../../utils/pause';
 import { logFailure } from './failureLog';
 
 /** A fatal error ends the app, which waits this long at most for the log to be written. */
@@ -13,7 +14,7 @@ interface Hermes {
 export function watchCrashes(): void {
   const handle = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => {
-    const deadline = new Promise((resolve) => setTimeout(resolve, LAST_WRITE_MS));
+    const deadline = pause(LAST_WRITE_MS);
     void Promise.race([logFailure('crash', error), deadline]).then(() => handle(error, isFatal));
   });
 

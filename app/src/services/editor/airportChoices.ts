@@ -4,6 +4,7 @@ import { createAirportResolver } from '@spotting/core/reference/resolve/airportR
 import { foldText } from '@spotting/core/text/foldText';
 import { catalog } from '@spotting/data/catalog';
 import { t } from '../../i18n/t';
+import { joinParts } from '../../utils/joinText';
 import { codeChoice, type ChoiceSearch } from './choice';
 import { recentChoices } from './recentChoices';
 
@@ -22,7 +23,7 @@ export function airportSearch(entries: readonly Entry[], home = ''): ChoiceSearc
     // Such as "Manchester, UK" or a retired code, which only the resolver reads.
     const named = found.length === 0 && catalog.airport(airportNamed(typed)?.code ?? '');
     return (named ? [named] : found).map(({ icao, iata, name, city, country }) =>
-      codeChoice(icao, name, [iata, city, country].filter(Boolean).join(' · ')),
+      codeChoice(icao, name, joinParts(iata, city, country)),
     );
   };
 }

@@ -7,6 +7,7 @@ import {
 import { foldText } from '@spotting/core/text/foldText';
 import { catalog } from '@spotting/data/catalog';
 import { t } from '../../i18n/t';
+import { joinParts } from '../../utils/joinText';
 import { rankCodes, type Choice, type ChoiceSearch } from './choice';
 import { recentChoices } from './recentChoices';
 
@@ -32,8 +33,8 @@ const byName = (operatorName: string, subtitle?: string, title = operatorName) =
 
 function byCode(airlineId: string): Choice<Operator>[] {
   const { name, iata, country } = catalog.airline(airlineId) ?? {};
-  const subtitle = [iata, country].filter(Boolean).join(' · ');
-  return name ? [operatorChoice({ airlineId }, name, subtitle)] : [];
+
+  return name ? [operatorChoice({ airlineId }, name, joinParts(iata, country))] : [];
 }
 
 /** An air force has a code for each of its call signs, and is listed once. */

@@ -1,12 +1,13 @@
 import { latestChoices } from '@spotting/core/fleets/tracking';
 import { trackingChoiceSchema, type TrackingChoice } from '@spotting/core/wire/fleets';
 import { z } from 'zod';
+import { SIGNED_OUT_OWNER } from '../logbook/logbook';
 import { storedValue } from '../storage/storedValue';
 
 const choicesSchema = z.array(trackingChoiceSchema);
 
 export const storedTracking = (userId: string | undefined) =>
-  storedValue(`fleets/tracked/${userId ?? 'signed-out'}`, choicesSchema);
+  storedValue(`fleets/tracked/${userId ?? SIGNED_OUT_OWNER}`, choicesSchema);
 
 /** Gives one owner's stars to another, who never loses one to them. Resolves to all that `to` has. */
 export async function moveTracking(from: string | undefined, to: string | undefined) {

@@ -3,7 +3,7 @@ import { readDrafts } from '../../services/editor/draftShelf';
 import { contentsOf, type LogbookContents } from '../../services/logbook/logbookContents';
 import { formatList } from '../../utils/formatList';
 import { followSession, leaveGoneAccount } from '../activeLogbook';
-import { choose, confirm } from '../dialogStore';
+import { choose, confirm, inform } from '../dialogStore';
 import { useLogbook } from '../logbookStore';
 import { missingOriginals } from '../photos/originalPhotos';
 import { useSession } from '../sessionStore';
@@ -55,12 +55,7 @@ async function decideAndLeave(): Promise<void> {
   if (!things) showToast({ tone: 'info', message: t('account.goneEmpty') });
   await leaveGoneAccount({ keepEntries: things !== '' && !(await wantsToErase(things)) });
   if (!appleGrantRemains) return;
-  await choose({
-    title: t('account.appleGrant'),
-    message: t('account.appleGrantDetail'),
-    cancelLabel: t('common.close'),
-    choices: [],
-  });
+  await inform({ title: t('account.appleGrant'), message: t('account.appleGrantDetail') });
 }
 
 /** Signs out of an account that no longer exists. What it held stays unless the user erases it. */

@@ -1,7 +1,6 @@
 import type { BadgeDef } from '@spotting/core/wire/badges';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { t } from '../../i18n/t';
-import { reportAs } from '../../services/diagnostics/reportFailure';
+import { vibrate } from '../../services/haptics/vibrate';
 import { showToast, useToastStore } from '../toastStore';
 
 /** Lets the save's own haptic and toast come first. */
@@ -13,7 +12,7 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 function announce(): void {
   const news = t('badges.won', { count: waiting.length, title: waiting[0]?.title ?? '' });
   waiting = [];
-  notificationAsync(NotificationFeedbackType.Success).catch(reportAs('vibrate'));
+  vibrate('Success');
   // Joins the toast on show, so that its Undo is not taken away.
   const { toast } = useToastStore.getState();
   showToast(toast ? { ...toast, message: `${toast.message}\n${news}` } : { message: news });

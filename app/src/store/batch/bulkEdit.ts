@@ -6,13 +6,13 @@ import { t } from '../../i18n/t';
 import { formatObserved } from '../../utils/formatDate';
 import { airportShortLabel } from '../../utils/referenceNames';
 import { runInSlices } from '../../utils/runInSlices';
-import { applyBatch } from './batchStore';
-import { choose, confirm } from '../dialogStore';
+import { choose, confirm, inform } from '../dialogStore';
 import { getCountedEntries } from '../logbookStore';
 import { getSelected, stopSelecting } from '../selectionStore';
 import { getIsPro } from '../sessionStore';
 import { runTask } from '../taskStore';
 import { showToast } from '../toastStore';
+import { applyBatch } from './batchStore';
 import { showUndoToast } from './undoBatch';
 
 // What can be done to the selected entries. Each rejects if a write fails.
@@ -31,9 +31,7 @@ export async function changeSelected(change: BulkChange): Promise<void> {
       registration: refused.entry.registrationRaw.toUpperCase(),
       reason: Object.values(refused.problems).join(' '),
     });
-    const cancelLabel = t('common.close');
-    await choose({ title: t('bulk.nothingChanged'), message, cancelLabel, choices: [] });
-    return;
+    return inform({ title: t('bulk.nothingChanged'), message });
   }
 
   const count = plan.changes.length;

@@ -2,6 +2,7 @@ import type { NewEntry } from '@spotting/core/sync/edit';
 import type { ReadRow } from '@spotting/core/transfer/row/rowReader';
 import { randomUUID } from 'expo-crypto';
 import { t } from '../../i18n/t';
+import { joinSentences } from '../../utils/joinText';
 import { runInSlices } from '../../utils/runInSlices';
 import { runBatch, useLastBatch } from '../batch/batchStore';
 import { getEntry, getRoomForEntries } from '../logbookStore';
@@ -70,9 +71,11 @@ export async function runImport(preview: Preview, { update = false } = {}): Prom
   } else {
     useImport.setState({
       preview: { ...preview, match: await matchWithLogbook(preview), stored: added },
-      error: [t('import.stopped', { count }), file.archive && t('photos.importStopped'), outcome]
-        .filter(Boolean)
-        .join(' '),
+      error: joinSentences(
+        t('import.stopped', { count }),
+        file.archive && t('photos.importStopped'),
+        outcome,
+      ),
     });
   }
 }

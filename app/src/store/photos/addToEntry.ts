@@ -4,6 +4,7 @@ import { t } from '../../i18n/t';
 import { inspectPhoto } from '../../services/photos/inspectPhoto';
 import { pickPhotos } from '../../services/photos/photoPicker';
 import { discardPickedCopy } from '../../services/storage/pickedCopy';
+import { joinSentences } from '../../utils/joinText';
 import { describeUnreadable } from '../../utils/listNames';
 import { getEntry } from '../logbookStore';
 import { showToast } from '../toastStore';
@@ -36,6 +37,6 @@ export async function addPhotosToEntry(entryId: string): Promise<void> {
     leftOut && t('editor.photosLeftOut', { limit, count: leftOut }),
     held && t('photos.held', { count: held }),
   ];
-  const message = news.filter(Boolean).join(' ');
+  const message = joinSentences(...news);
   if (message) showToast({ message, tone: unreadable[0] || leftOut ? 'error' : 'info' });
 }

@@ -8,7 +8,7 @@ import { photoFiles } from '../../services/photos/photoFiles';
 import { storedValue } from '../../services/storage/storedValue';
 import { listNames } from '../../utils/listNames';
 import { oneAtATime } from '../../utils/oneAtATime';
-import { choose } from '../dialogStore';
+import { inform } from '../dialogStore';
 import { onLogbookOpened, useLogbook } from '../logbookStore';
 
 /** Android reads back no value over 2 MB, so a larger job is noted only this far. */
@@ -49,11 +49,9 @@ async function tellWhatWasInterrupted(open: OpenLogbook): Promise<void> {
   const noted = await journalOf(open).read();
   const names = noted ? (await settle(open, noted)).map(({ name }) => name) : [];
   if (names.length === 0) return;
-  void choose({
+  void inform({
     title: t('photos.interrupted', { count: names.length }),
     message: t('photos.interruptedHint', { names: listNames(names) }),
-    choices: [],
-    cancelLabel: t('common.close'),
   });
 }
 

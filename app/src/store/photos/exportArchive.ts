@@ -7,9 +7,10 @@ import { t } from '../../i18n/t';
 import { loadPhotoTools } from '../../services/photos/loadPhotoTools';
 import { photoFiles } from '../../services/photos/photoFiles';
 import { outgoingFile } from '../../services/storage/outgoingFile';
+import { pause } from '../../utils/pause';
 import { runInSlices } from '../../utils/runInSlices';
-import { ensureOriginal } from './originalPhotos';
 import { runTask } from '../taskStore';
+import { ensureOriginal } from './originalPhotos';
 
 export const EXPORT_TASK = 'exportPhotos';
 /** With no connection, every further photo would wait out a time-out of its own. */
@@ -28,7 +29,7 @@ function photoReader() {
   }
   return async (id: string) => {
     // A phone's files answer without ever yielding to the screen.
-    await new Promise((resolve) => setTimeout(resolve));
+    await pause();
     const kept = await photoFiles.readOriginal(id);
     if (kept || failures >= MAX_FAILURES_IN_A_ROW) return kept;
     await download(id);

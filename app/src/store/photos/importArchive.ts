@@ -6,6 +6,7 @@ import type { ZippedFile } from '@spotting/core/photos/readZip';
 import { t } from '../../i18n/t';
 import { printOfFile } from '../../services/photos/inspectPhoto';
 import { UnreadablePhotoError } from '../../services/photos/photoImport';
+import { joinSentences } from '../../utils/joinText';
 import { describeUnreadable, listNames } from '../../utils/listNames';
 import type { Write } from '../batch/batchStore';
 import { getEntry } from '../logbookStore';
@@ -71,5 +72,5 @@ export async function restorePhotos(
     describeUnreadable(unreadable),
     absent[0] && t('photos.notInArchive', { names: listNames(absent) }),
   ];
-  return { count, problem: problems.filter(Boolean).join(' ') || undefined };
+  return { count, problem: joinSentences(...problems) || undefined };
 }

@@ -9,13 +9,15 @@ import { entriesOn, matched, type ReviewRow } from '../../services/photos/review
 import { MAX_PHOTOS_AT_ONCE } from '../../services/photos/shootPicker';
 import { discardPickedCopy } from '../../services/storage/pickedCopy';
 import type { PickedFile } from '../../services/storage/pickedFile';
+import { joinSentences } from '../../utils/joinText';
 import { describeUnreadable, listNames } from '../../utils/listNames';
+import { pause } from '../../utils/pause';
 import { runBatch } from '../batch/batchStore';
+import { showUndoToast } from '../batch/undoBatch';
 import { aircraftSources } from '../editor/aircraftSources';
 import { getHomeAirport } from '../homeAirportStore';
 import { getEntry, useLogbook } from '../logbookStore';
 import { cancelTask, runTask, type Report } from '../taskStore';
-import { showUndoToast } from '../batch/undoBatch';
 import { attachPhotos } from './attachPhotos';
 import { useReview } from './reviewStore';
 
@@ -36,7 +38,7 @@ async function inspectAll(files: readonly PickedFile[], report: Report) {
     else skipped.push(file.name);
     if (Date.now() < pauseAt) continue;
     // A phone reads files without ever yielding to the screen.
-    await new Promise((resolve) => setTimeout(resolve));
+    await pause();
     pauseAt = Date.now() + PAUSE_EVERY_MS;
   }
   report(1);
@@ -112,9 +114,9 @@ async function attachRows(rows: readonly ReviewRow[]): Promise<boolean> {
   const attached = t('photos.attached', { count: wanted.length - left.length });
   const problem = isDone
     ? describeUnreadable(unreadable)
-    : `${t('photos.stopped', { count: left.length, names: listNames(left) })} ${cause}`.trim();
+    : joinSentences(t('photos.stopped', { count: left.length, names: listNames(left) }), cause);
   if (!problem || useReview.getState().review?.photos !== review.photos) {
-    showUndoToast([attached, problem].filter(Boolean).join(' '));
+    showUndoToast(joinSentences(attached, problem));
     return true;
   }
 

@@ -1,4 +1,5 @@
-import { reportFailure } from '../../services/diagnostics/reportFailure';
+import { reportAs } from '../../services/diagnostics/reportFailure';
+import { pause } from '../../utils/pause';
 import { useLogbook } from '../logbookStore';
 import { loadPreferences } from '../preferencesStore';
 import { checkNetwork, startApp } from '../startApp';
@@ -16,12 +17,12 @@ export async function syncInBackground(launch: Promise<void>): Promise<boolean> 
   await launch;
   if (useLogbook.getState().phase === 'failed') await startApp();
   if (useLogbook.getState().phase === 'failed') return false;
-  await loadPreferences().catch((error: unknown) => reportFailure('reading the settings', error));
+  await loadPreferences().catch(reportAs('reading the settings'));
   await checkNetwork();
   for (let tries = 1; ; tries++) {
     await syncNow();
     const isOffline = useSyncStatus.getState().state === 'offline';
     if (!isOffline || tries === TRIES) return !isOffline;
-    await new Promise((resolve) => setTimeout(resolve, BETWEEN_TRIES_MS));
+    await pause(BETWEEN_TRIES_MS);
   }
 }

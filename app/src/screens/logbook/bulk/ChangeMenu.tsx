@@ -2,6 +2,7 @@ import type { BulkChange } from '@spotting/core/entry/bulkChange';
 import { ENTRY_KINDS } from '@spotting/core/entry/fields';
 import type { ReactElement } from 'react';
 import type { IconName } from '../../../components/basics/Icon';
+import { KIND_LOOKS } from '../../../components/entries/kindLooks';
 import MenuSheet from '../../../components/overlays/MenuSheet';
 import AircraftTypeSheet from '../../../components/pickers/AircraftTypeSheet';
 import AirlineSheet from '../../../components/pickers/AirlineSheet';
@@ -25,14 +26,12 @@ const item = (of: BulkChange['of'], icon: IconName, sheet: ReactElement) => ({
   onPress: () => openSheet(sheet),
 });
 
-const KIND_ICONS = { spotted: 'binoculars', flown: 'plane' } as const;
-
 /** Chooses one thing to change in all the selected entries, and then its new value. */
 export default function ChangeMenu({ entries }: { entries: readonly LocalEntry[] }) {
   const sheet = { onClose: closeSheet };
   const move = (icao: string) => void moveSelected(icao).catch(showError);
   const kinds = ENTRY_KINDS.map((kind) => ({
-    icon: KIND_ICONS[kind],
+    icon: KIND_LOOKS[kind].icon,
     label: t(`entry.kind.${kind}`),
     onPress: () => apply({ of: 'kind', kind }),
   }));

@@ -1,13 +1,9 @@
 import { dayOf } from '@spotting/core/entry/entry';
-import { writeLogbook } from '@spotting/core/transfer/writeLogbook';
-import { catalog } from '@spotting/data/catalog';
 import type { MenuItem } from '../../../components/overlays/MenuSheet';
 import { t } from '../../../i18n/t';
 import type { LocalEntry } from '../../../services/logbook/localEntry';
-import { shareCsv } from '../../../services/transfer/csvFiles';
-import { runTask } from '../../../store/taskStore';
+import { exportCsv } from '../../../store/exportCsv';
 import { showError, showToast } from '../../../store/toastStore';
-import { runInSlices } from '../../../utils/runInSlices';
 import { openSheet } from '../OpenSheet';
 import SharedTextSheet from './SharedTextSheet';
 
@@ -19,14 +15,11 @@ function shareAsText(entries: readonly LocalEntry[]): void {
   showToast({ tone: 'error', message: t('share.tooLong', { limit: MAX_TEXT_ENTRIES }) });
 }
 
-async function shareAsCsv(entries: readonly LocalEntry[]): Promise<void> {
-  const text = await runTask({ name: 'shareCsv', label: t('share.writing') }, (report) =>
-    runInSlices(writeLogbook(entries, catalog), report),
-  );
+function shareAsCsv(entries: readonly LocalEntry[]): Promise<void> {
   const days = new Set(
     [entries.at(-1), entries[0]].flatMap((entry) => (entry ? dayOf(entry) : [])),
   );
-  if (text) await shareCsv(`spotting-log-${[...days].join('-to-')}.csv`, text);
+  return exportCsv(`spotting-log-${[...days].join('-to-')}.csv`, entries);
 }
 
 /** The ways to share a day or a selection. */

@@ -1,0 +1,4 @@
+export const KIND_LOOKS = {
+  spotted: { icon: 'binoculars', tone: 'success' },
+  flown: { icon: 'plane', tone: 'info' },
+} as const;
