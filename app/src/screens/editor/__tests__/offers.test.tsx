@@ -54,7 +54,7 @@ it('logs the only suggestion on the return key, says that it was new, and counts
 it('logs a display team with one tap each, an unread one included', async () => {
   await log({ registrationRaw: 'XX322', airlineId: 'RRR', aircraftTypeCode: 'HAWK' });
   await showEditor();
-  await type('Registration', 'XX219');
+  await type('Registration', 'XX301');
   await tap(/^Same as last HAWK/);
   await saveAndNext();
   await tap('Registration unknown');
@@ -64,7 +64,7 @@ it('logs a display team with one tap each, an unread one included', async () => 
   const logged = entries().map(
     (one) => `${one.registrationKey} ${one.airlineId} ${one.aircraftTypeCode}`,
   );
-  expect(logged.sort()).toEqual(['UNKNOWN RRR HAWK', 'XX219 RRR HAWK', 'XX322 RRR HAWK']);
+  expect(logged.sort()).toEqual(['UNKNOWN RRR HAWK', 'XX301 RRR HAWK', 'XX322 RRR HAWK']);
 });
 
 it("calls another air force's serial new", async () => {
