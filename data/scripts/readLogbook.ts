@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 import { checkCsvSize, decodeCsv } from '@spotting/core/csv/decodeCsv';
 import { createAirportResolver } from '@spotting/core/reference/resolve/airportResolver';
 import { readRegisterFile } from '@spotting/core/register/readRegisterFile';
-import { checkRegisterSize } from '@spotting/core/register/unzipRegister';
+import { checkRegisterSize } from '@spotting/core/register/registerBytes';
 import { createEntry } from '@spotting/core/sync/edit';
 import { DATE_ORDERS, readDate } from '@spotting/core/transfer/dateText';
 import { readLogbook, runToEnd } from '@spotting/core/transfer/readLogbook';

@@ -46,14 +46,39 @@ function countNewlines(text: string, newline: string, from: number, to: number):
   return count;
 }
 
-/** Every row that is not empty, in batches small enough to handle between two frames. */
-export function* csvBatches(text: string, { separator, newline }: CsvDialect): Generator<CsvBatch> {
+/**
+ * Every row that is not empty, in batches small enough to handle between two frames. A file too
+ * large to hold is given as its `start` and the `rest` in pieces, and then has no useful progress.
+ */
+export function* csvBatches(
+  start: string,
+  { separator, newline }: CsvDialect,
+  rest?: Iterator<string>,
+): Generator<CsvBatch> {
+  let text = start;
   let position = 0;
   let line = 1;
   let row = 1;
   let brokenQuotes = 0;
 
-  while (position < text.length) {
+  function readOn(): boolean {
+    const piece = rest?.next();
+    if (!piece || piece.done) return false;
+    [text, position] = [text.slice(position) + piece.value, 0];
+    return true;
+  }
+
+  function skipLine(): void {
+    do {
+      const end = text.indexOf(newline, position);
+      position = end < 0 ? text.length : end + 1;
+      if (end >= 0) return;
+    } while (readOn());
+  }
+
+  for (;;) {
+    if (text.length - position <= BATCH_CHARACTERS && readOn()) continue;
+    if (position === text.length) return;
     const window = text.slice(position, position + BATCH_CHARACTERS);
     const isLast = position + window.length === text.length;
     const rows: CsvRow[] = [];
@@ -87,10 +112,9 @@ export function* csvBatches(text: string, { separator, newline }: CsvDialect): G
           `This is not a CSV file: line ${line} and many others have stray quotes.`,
         );
       }
-      const end = text.indexOf(newline, position);
       const cells = window.split(newline, 1).join('').trimEnd().split(separator);
       rows.push({ line: line++, row: row++, cells, problem: BROKEN_QUOTE });
-      position = end < 0 ? text.length : end + 1;
+      skipLine();
     }
     yield { rows, progress: position / text.length };
   }

@@ -8,15 +8,19 @@ const MAX_TITLE_ROWS = 30;
 const MAX_POSSIBLE_HEADERS = 100;
 const MAX_COLUMNS = 500;
 const HEAD_CHARACTERS = 16 * 1024;
-const SORTED_HEAD_CHARACTERS = 1024 * 1024;
+/** How far down the headings are looked for. */
+export const SORTED_HEAD_CHARACTERS = 1024 * 1024;
 
 export interface CsvTable<Field extends string> {
   headings: string[];
   headerLine: number;
   /** The fields that the headings name. It may be empty: the caller knows what it needs. */
   columns: Columns<Field>;
-  /** The rows under the header, without empty ones and repeats of the header. */
-  batches(options?: { withRowsAbove: boolean }): Generator<CsvBatch>;
+  /**
+   * The rows under the header, without empty ones and repeats of the header. `rest` carries on
+   * from a text that was only the start of the file.
+   */
+  batches(options?: { withRowsAbove?: boolean; rest?: Iterator<string> }): Generator<CsvBatch>;
 }
 
 /** The first rows and, since sorting a sheet moves its header down, later ones with no digit. */
@@ -83,7 +87,7 @@ export function openCsv<Field extends string>(
     *batches(options) {
       const firstLine = options?.withRowsAbove ? 1 : headerRow.line;
       const isData = (row: CsvRow) => row.line >= firstLine && !isHeader(row);
-      for (const { rows, progress } of csvBatches(text, dialect)) {
+      for (const { rows, progress } of csvBatches(text, dialect, options?.rest)) {
         yield { rows: rows.filter(isData).map(checkWidth), progress };
       }
     },

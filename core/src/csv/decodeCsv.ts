@@ -16,18 +16,27 @@ export function checkCsvSize(byteCount: number, maxBytes = MAX_CSV_BYTES): void 
   throw new CsvError(`The file is over ${maxBytes / MEGABYTE} MB. Split it into smaller files.`);
 }
 
-/** The text of a UTF-8 file. Anything else is refused, since a guess would garble names. */
+/** Gives the text of each part of a UTF-8 file. Anything else is refused: a guess would garble names. */
+export function csvDecoder() {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const notUtf8 = () => new CsvError(`This file is not UTF-8 text. ${HOW_TO_SAVE}`);
+  let isFirst = true;
+  return (bytes: Uint8Array, { isLast }: { isLast: boolean }): string => {
+    if (isFirst && (isZip(bytes) || isOldWorkbook(bytes))) {
+      throw new CsvError(`This is an Excel workbook or a zip file, not a CSV file. ${HOW_TO_SAVE}`);
+    }
+    isFirst = false;
+    // UTF-16 with no byte-order mark would pass for UTF-8 full of NULs.
+    if (bytes.includes(0)) throw notUtf8();
+    try {
+      return decoder.decode(bytes, { stream: !isLast });
+    } catch {
+      throw notUtf8();
+    }
+  };
+}
+
 export function decodeCsv(bytes: Uint8Array, maxBytes = MAX_CSV_BYTES): string {
   checkCsvSize(bytes.length, maxBytes);
-  if (isZip(bytes) || isOldWorkbook(bytes)) {
-    throw new CsvError(`This is an Excel workbook or a zip file, not a CSV file. ${HOW_TO_SAVE}`);
-  }
-  const notUtf8 = new CsvError(`This file is not UTF-8 text. ${HOW_TO_SAVE}`);
-  // UTF-16 with no byte-order mark would pass for UTF-8 full of NULs.
-  if (bytes.includes(0)) throw notUtf8;
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw notUtf8;
-  }
+  return csvDecoder()(bytes, { isLast: true });
 }

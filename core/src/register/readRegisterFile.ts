@@ -1,5 +1,4 @@
 import { CsvError } from '../csv/csvError';
-import { isZip } from '../csv/decodeCsv';
 import { MAX_CONSTRUCTION_NUMBER_LENGTH } from '../entry/fields';
 import { registrationProblem } from '../entry/registration';
 import type { Catalog } from '../reference/catalog';
@@ -7,9 +6,9 @@ import { UNLISTED } from '../reference/records';
 import { memoize } from '../text/memoize';
 import { listedSpelling } from './listedSpelling';
 import type { PackedRegister } from './packedRegister';
+import { registerBytes, type FileBytes } from './registerBytes';
 import { createRegisterPacker, type RegisterRow } from './registerPacker';
 import { openRegisterTable, type RegisterCells } from './registerTable';
-import { checkRegisterSize, unzipRegister } from './unzipRegister';
 
 export const MAX_REGISTER_AIRCRAFT = 1_000_000;
 const MAX_PROBLEMS_LISTED = 20;
@@ -27,7 +26,8 @@ export interface RegisterReading {
   problems: { line: number; reason: string }[];
 }
 
-const tidy = (cell: string) => cell.trim().slice(0, MAX_CELL_LENGTH);
+// Joining copies the text. A mere slice of the file would keep all that is around it in memory.
+const tidy = (cell: string) => ` ${cell.trim().slice(0, MAX_CELL_LENGTH)}`.slice(1);
 const only = <Found>([first, second]: Found[]) => (second ? undefined : first);
 
 function rowReader(catalog: Catalog) {
@@ -49,7 +49,7 @@ function rowReader(catalog: Catalog) {
     if (!aircraftTypeCode) return `Type "${tidy(cells.type)}" is not an ICAO designator.`;
     const operator = tidy(cells.operator);
     const airlineId = airlineIdOf(tidy(cells.operatorCode)) || airlineIdOf(operator);
-    const constructionNumber = cells.constructionNumber.trim();
+    const constructionNumber = tidy(cells.constructionNumber);
     return {
       registrationDisplay: listedSpelling(registration, /[^A-Z0-9+]+/),
       aircraftTypeCode,
@@ -74,17 +74,14 @@ function typeNameVote() {
 }
 
 /**
- * Reads the open export, zipped or not, or a CSV. It yields often, so that a server can go on
- * serving, and throws a `CsvError` that names the cause when the file is no whole register.
+ * Reads the open export, zipped or not, or a CSV, a part at a time. It yields often, so that a server
+ * can go on serving, and throws a `CsvError` that names the cause when the file is no whole register.
  */
 export function* readRegisterFile(
-  file: Uint8Array,
+  file: FileBytes,
   catalog: Catalog,
 ): Generator<number, RegisterReading> {
-  checkRegisterSize(file.length);
-  const { exportedOn, batches } = openRegisterTable(
-    isZip(file) ? yield* unzipRegister(file) : file,
-  );
+  const { exportedOn, batches } = openRegisterTable(registerBytes(file));
   const readRow = rowReader(catalog);
   const packer = createRegisterPacker();
   const typeNames = typeNameVote();
@@ -104,14 +101,14 @@ export function* readRegisterFile(
     } else leftOut.repeated += 1;
   }
 
-  for (const { rows, progress } of batches) {
+  for (const rows of batches) {
     rows.forEach(take);
     if (aircraftCount > MAX_REGISTER_AIRCRAFT) {
       throw new CsvError(
         'The register has over a million aircraft. Remove those that no longer fly.',
       );
     }
-    yield progress;
+    yield aircraftCount;
   }
   if (aircraftCount === 0) {
     const example = problems[0] ? ` Line ${problems[0].line}: ${problems[0].reason}` : '';

@@ -1,9 +1,8 @@
 import type { ColumnNames } from '../csv/columns';
 import { CsvError } from '../csv/csvError';
-import { openCsv } from '../csv/csvTable';
-import { decodeCsv } from '../csv/decodeCsv';
+import { openCsv, SORTED_HEAD_CHARACTERS } from '../csv/csvTable';
+import { csvDecoder } from '../csv/decodeCsv';
 import { unguardCell } from '../csv/writeCsv';
-import { MAX_REGISTER_BYTES } from './unzipRegister';
 
 /** An aircraft as the file writes it. */
 export type RegisterCells = Record<Field, string> & { line: number; problem?: string };
@@ -33,36 +32,66 @@ const HEADINGS = {
 export interface RegisterTable {
   /** The day of the open export. A CSV has none. */
   exportedOn?: string;
-  batches: Iterable<{ rows: RegisterCells[]; progress: number }>;
+  batches: Iterable<RegisterCells[]>;
 }
 
 const EXPORT_HEAD = /^0{6}\t(\d[^\t]*)\t/;
-const EXPORT_BATCH_CHARACTERS = 64 * 1024;
+const EXPORT_HEAD_BYTES = 100;
+const EXPORT_CELLS = 4;
+const MAX_EXPORT_ROW = 32 * 1024;
 
 const cutShort = () =>
   new CsvError('The file is cut short: its last row is incomplete. Download or save it again.');
 
-function* exportBatches(text: string) {
-  let line = 1;
-  for (let from = text.indexOf('\n') + 1; from < text.length;) {
-    const to = text.indexOf('\n', from + EXPORT_BATCH_CHARACTERS) + 1 || text.length;
-    const rows = text
-      .slice(from, to - 1)
-      .split('\n')
-      .flatMap((row): RegisterCells[] => {
-        line += 1;
-        if (row.trim() === '') return [];
-        const [, registration = '', type = '', typeName = ''] = row.split('\t');
-        const unstated = { operator: '', operatorCode: '', constructionNumber: '' };
-        return [{ line, registration, type, typeName, ...unstated }];
-      });
-    from = to;
-    yield { rows, progress: from / text.length };
+/** The first pieces, as many as reach `length`. The others are left to be read. */
+function firstOf<Piece extends { length: number }>(
+  pieces: Iterator<Piece>,
+  length: number,
+): Piece[] {
+  const first: Piece[] = [];
+  for (let size = 0; size < length;) {
+    const piece = pieces.next();
+    if (piece.done) break;
+    first.push(piece.value);
+    size += piece.value.length;
   }
+  return first;
 }
 
-function* csvBatches(text: string) {
-  const { columns, headings, batches } = openCsv(text, HEADINGS);
+function* exportBatches(parts: Iterable<Uint8Array>) {
+  // A few of the export's descriptions are not UTF-8, which is no reason to refuse it.
+  const lenient = new TextDecoder();
+  let line = 0;
+  let unfinished = '';
+  const read = (row: string): RegisterCells[] => {
+    if (++line === 1 || row.trim() === '') return [];
+    const [, registration = '', type = '', typeName = ''] = row.split('\t');
+    const unstated = { operator: '', operatorCode: '', constructionNumber: '' };
+    return [{ line, registration, type, typeName, ...unstated }];
+  };
+  for (const part of parts) {
+    const rows = (unfinished + lenient.decode(part, { stream: true })).split('\n');
+    unfinished = (rows.pop() ?? '').slice(0, MAX_EXPORT_ROW);
+    yield rows.flatMap(read);
+  }
+  if (unfinished !== '' && unfinished.split('\t').length < EXPORT_CELLS) throw cutShort();
+  yield read(unfinished);
+}
+
+function* csvBatches(parts: Iterable<Uint8Array>) {
+  let endsInNewline = false;
+  function* pieces() {
+    const decode = csvDecoder();
+    for (const part of parts) {
+      const text = decode(part, { isLast: false });
+      endsInNewline = /[\r\n]/.test(text.slice(-1));
+      yield text;
+    }
+    yield decode(new Uint8Array(), { isLast: true });
+  }
+  const rest = pieces();
+  const start = firstOf(rest, SORTED_HEAD_CHARACTERS).join('');
+  const { columns, headings, batches } = openCsv(start, HEADINGS);
   const missing = (['registration', 'type'] as const).filter((name) => columns[name] === undefined);
   if (missing.length > 0) {
     throw new CsvError(
@@ -70,8 +99,8 @@ function* csvBatches(text: string) {
     );
   }
   let lastWidth = headings.length;
-  for (const { rows, progress } of batches()) {
-    const read = rows.map(({ line, cells, problem }): RegisterCells => {
+  for (const { rows } of batches({ rest })) {
+    yield rows.map(({ line, cells, problem }): RegisterCells => {
       const cell = (field: Field) => unguardCell(cells[columns[field] ?? -1] ?? '');
       lastWidth = problem ? 0 : cells.length;
       return {
@@ -85,19 +114,18 @@ function* csvBatches(text: string) {
         constructionNumber: cell('constructionNumber'),
       };
     });
-    yield { rows: read, progress };
   }
-  if (lastWidth < headings.length && !/[\r\n]/.test(text.slice(-1))) throw cutShort();
+  if (lastWidth < headings.length && !endsInNewline) throw cutShort();
 }
 
 /** The open export, which starts with its date and has no headings, or else a CSV. */
-export function openRegisterTable(bytes: Uint8Array): RegisterTable {
-  // A few of the export's descriptions are not UTF-8, which is no reason to refuse it.
-  const lenient = new TextDecoder();
-  const exportedOn = EXPORT_HEAD.exec(lenient.decode(bytes.subarray(0, 100)))?.[1];
-  if (!exportedOn) return { batches: csvBatches(decodeCsv(bytes, MAX_REGISTER_BYTES)) };
-  const text = lenient.decode(bytes);
-  if (text.endsWith('\n')) return { exportedOn, batches: exportBatches(text) };
-  if (text.slice(text.lastIndexOf('\n')).split('\t').length < 4) throw cutShort();
-  return { exportedOn, batches: exportBatches(`${text}\n`) };
+export function openRegisterTable(parts: Generator<Uint8Array>): RegisterTable {
+  const first = firstOf(parts, EXPORT_HEAD_BYTES);
+  const head = first.map((part) => new TextDecoder().decode(part)).join('');
+  const exportedOn = EXPORT_HEAD.exec(head.slice(0, EXPORT_HEAD_BYTES))?.[1];
+  function* all() {
+    yield* first;
+    yield* parts;
+  }
+  return { exportedOn, batches: exportedOn ? exportBatches(all()) : csvBatches(all()) };
 }

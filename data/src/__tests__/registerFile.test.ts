@@ -1,6 +1,6 @@
 import { openRegister } from '@spotting/core/register/openRegister';
 import { readRegisterFile } from '@spotting/core/register/readRegisterFile';
-import { checkRegisterSize } from '@spotting/core/register/unzipRegister';
+import { checkRegisterSize } from '@spotting/core/register/registerBytes';
 import { runToEnd } from '@spotting/core/transfer/readLogbook';
 import { strToU8, zipSync } from 'fflate';
 import { randomBytes } from 'node:crypto';
@@ -57,6 +57,26 @@ describe('a register file', () => {
     expect(register.find('GTEST')).toMatchObject([{ operatorName: 'Kite; Club' }]);
     expect(JSON.stringify(packed)).not.toContain('Person');
     expect(problems.map(({ line }) => line)).toEqual([5, 6]);
+  });
+
+  it('is read a little at a time, whatever falls between two parts', () => {
+    const row = (at: number) =>
+      `N${at + 1},C172,"Aéro\r\nClub ${at % 7}",${'é'.repeat(at % 50)}\r\n`;
+    const rows = Array.from({ length: 30_000 }, (_, at) => row(at));
+    rows[25_000] = `N0,"${'x'.repeat(100_000)}\r\n`;
+    const bytes = strToU8(`registration,type,operator,remarks\r\n${rows.join('')}`);
+    let most = 0;
+    function subarray(from: number, to: number) {
+      most = Math.max(most, to - from);
+      return bytes.subarray(from, to);
+    }
+    const reading = runToEnd(readRegisterFile({ length: bytes.length, subarray }, catalog));
+    expect(most).toBeLessThan(bytes.length / 50);
+    expect(reading).toMatchObject({ aircraftCount: 29_999, problems: [{ line: 50_002 }] });
+    expect(reading.packed.kinds.split('\n').sort()).toEqual(
+      Array.from({ length: 7 }, (_, at) => `C172||Aéro Club ${at}`),
+    );
+    expect(read(zipSync({ 'register.csv': bytes }))).toEqual(reading);
   });
 
   it.each([

@@ -1,6 +1,6 @@
 import { CsvError } from '@spotting/core/csv/csvError';
 import { readRegisterFile } from '@spotting/core/register/readRegisterFile';
-import { MAX_REGISTER_BYTES } from '@spotting/core/register/unzipRegister';
+import { MAX_REGISTER_BYTES, type FileBytes } from '@spotting/core/register/registerBytes';
 import { MAX_CREDIT_LENGTH } from '@spotting/core/wire/register';
 import { catalog } from '@spotting/data/catalog';
 import type { FastifyRequest } from 'fastify';
@@ -14,6 +14,7 @@ import {
   readRegisterInfo,
   removeRegister,
 } from '../register/registerRows';
+import { withSpooledUpload } from '../register/spooledUpload';
 import { sendPage, type Page } from './layout';
 import { registerPage, registerPreviewPage, removeRegisterPage } from './registerPages';
 
@@ -23,7 +24,7 @@ const applyForm = removeForm.extend({
   credit: z.string().trim().max(MAX_CREDIT_LENGTH).default(''),
 });
 
-async function readWhileServing(file: Buffer) {
+async function readWhileServing(file: FileBytes) {
   const steps = readRegisterFile(file, catalog);
   for (;;) {
     const step = steps.next();
@@ -36,9 +37,8 @@ async function preview(context: Context, request: FastifyRequest): Promise<Page>
   // A larger file is cut off one byte over the limit, which the reader then names.
   const upload = await request.file({ limits: { fileSize: MAX_REGISTER_BYTES + 1 } });
   if (!upload) throw new CsvError('Choose a register file.');
-  const file = await upload.toBuffer();
-  const reading = await context.heavyWork.run('register', file.length, () =>
-    readWhileServing(file),
+  const reading = await withSpooledUpload(upload.file, (file) =>
+    context.heavyWork.run('register', file.length, () => readWhileServing(file)),
   );
   const version = await keepPreview(context, reading);
   return registerPreviewPage(reading, version, await readRegisterInfo(context.db));

@@ -1,6 +1,6 @@
 import { openRegister } from '@spotting/core/register/openRegister';
 import type { RegisterReading } from '@spotting/core/register/readRegisterFile';
-import { MAX_REGISTER_BYTES } from '@spotting/core/register/unzipRegister';
+import { MAX_REGISTER_BYTES } from '@spotting/core/register/registerBytes';
 import { MAX_CREDIT_LENGTH, type RegisterInfo } from '@spotting/core/wire/register';
 import { describeType } from './fleetPages';
 import { html } from './html';

@@ -1,5 +1,12 @@
 import { Unzip, UnzipInflate, unzipSync, type UnzipFileInfo } from 'fflate';
 import { CsvError } from '../csv/csvError';
+import { isZip } from '../csv/decodeCsv';
+
+/** A file's bytes, which need not all be in memory. */
+export interface FileBytes {
+  length: number;
+  subarray(from: number, to: number): Uint8Array;
+}
 
 export const MAX_REGISTER_BYTES = 200 * 1024 * 1024;
 const BYTES_PER_STEP = 32 * 1024;
@@ -32,19 +39,22 @@ function tableIn(zip: Uint8Array): UnzipFileInfo {
   );
 }
 
+function* partsOf(file: FileBytes): Generator<Uint8Array> {
+  for (let at = 0; at < file.length; at += BYTES_PER_STEP)
+    yield file.subarray(at, at + BYTES_PER_STEP);
+}
+
 /** The one table in a zip file, inflated a little at a time. */
-export function* unzipRegister(zip: Uint8Array): Generator<number, Uint8Array> {
+function* unzipped(zip: Uint8Array): Generator<Uint8Array> {
   const { name, originalSize } = tableIn(zip);
   checkRegisterSize(originalSize);
-  const table = new Uint8Array(originalSize);
-  let filled = 0;
+  const parts: Uint8Array[] = [];
+  let size = 0;
   const unzip = new Unzip((file) => {
     if (file.name !== name) return;
-    file.ondata = (error, chunk) => {
-      if (error) throw error;
-      // This throws for a file that is larger than its directory says.
-      table.set(chunk, filled);
-      filled += chunk.length;
+    file.ondata = (error, part) => {
+      if (error || (size += part.length) > originalSize) throw damaged();
+      parts.push(part);
     };
     file.start();
   });
@@ -55,8 +65,13 @@ export function* unzipRegister(zip: Uint8Array): Generator<number, Uint8Array> {
     } catch {
       throw damaged();
     }
-    yield at / zip.length;
+    for (const part of parts.splice(0)) yield* partsOf(part);
   }
-  if (filled !== originalSize) throw damaged();
-  return table;
+  if (size !== originalSize) throw damaged();
+}
+
+/** The bytes of a register's table, zipped or not, in small parts. */
+export function registerBytes(file: FileBytes): Generator<Uint8Array> {
+  checkRegisterSize(file.length);
+  return isZip(file.subarray(0, 4)) ? unzipped(file.subarray(0, file.length)) : partsOf(file);
 }
