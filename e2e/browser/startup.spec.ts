@@ -1,8 +1,36 @@
+import sharp from 'sharp';
 import { expectAccessible } from './support/axe';
-import { logEntry } from './support/editor';
+import { addPhotos, logEntry, openEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { Phone } from './support/phone';
 import { seedEntries } from './support/seedEntries';
+
+const FIRST_SCRIPT_BYTES = 2_200_000;
+
+test('the first script is at most 2.2 MB on the wire', async ({ phone }) => {
+  await expect(phone.button('Skip for now')).toBeVisible();
+  const bytes = await phone.page.evaluate(() => {
+    const [timing] = performance.getEntriesByName(document.scripts[0].src);
+    return (timing as PerformanceResourceTiming).encodedBodySize;
+  });
+  expect(bytes).toBeGreaterThan(0);
+  expect(bytes).toBeLessThanOrEqual(FIRST_SCRIPT_BYTES);
+});
+
+test('the scripts that load late are there without a connection', async ({ phone, server }) => {
+  await phone.signIn(await server.signUpPro());
+  await phone.page.waitForLoadState('networkidle');
+  await phone.setOffline(true);
+
+  await phone.openTab('Map');
+  await expect(phone.page.getByTestId('land')).toBeVisible();
+
+  await phone.openTab('Logbook');
+  await openEditor(phone);
+  const create = { width: 300, height: 200, channels: 3, background: 'blue' } as const;
+  await addPhotos(phone, { 'blue.jpg': await sharp({ create }).jpeg().toBuffer() });
+  await expect(phone.page.locator('img[src^="blob:"]').first()).toBeVisible();
+});
 
 test('a second tab cannot overwrite the first, and takes over when that closes', async ({
   phone,

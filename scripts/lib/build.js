@@ -6,6 +6,7 @@ import { inRoot, readJson, ROOT, runTool, TO_STDERR } from './processes.js';
 
 const NOT_INPUTS = /^(\..*|node_modules|dist|android|ios|test|__tests__|.*\.tsbuildinfo)$/;
 const SHARED_INPUTS = ['core', 'data', 'package.json', 'package-lock.json', 'scripts/lib/build.js'];
+const WEB_SCRIPTS = '_expo/static/js/web';
 
 function filesUnder(path, skipped) {
   if (!fs.statSync(path).isDirectory()) return [path];
@@ -55,6 +56,17 @@ export const buildServer = () =>
     });
   });
 
+/** Has the browser keep the scripts that load late, so that they are there without a connection. */
+function prefetchLateScripts(output) {
+  const page = join(output, 'index.html');
+  const html = fs.readFileSync(page, 'utf8');
+  const links = fs
+    .readdirSync(join(output, WEB_SCRIPTS))
+    .filter((name) => !html.includes(name))
+    .map((name) => `<link rel="prefetch" href="/${WEB_SCRIPTS}/${name}">`);
+  fs.writeFileSync(page, html.replace('</head>', `${links.join('')}</head>`));
+}
+
 export const buildWeb = () =>
   buildWhenChanged('web', ['app', ...SHARED_INPUTS], (output) => {
     console.error('Building the app for the browser. The first time takes a minute or two...');
@@ -71,6 +83,7 @@ export const buildWeb = () =>
         EXPO_OFFLINE: '1',
       },
     });
+    prefetchLateScripts(output);
     for (const file of filesUnder(output).filter((path) => /\.(js|ttf)$/.test(path))) {
       fs.writeFileSync(`${file}.gz`, gzipSync(fs.readFileSync(file), { level: 9 }));
     }

@@ -1,13 +1,10 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../theme/themedStyles';
 import { space } from '../../theme/tokens';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import Screen, { SCROLL_CONTENT, type ScreenFrameProps } from './Screen';
 
 interface Props extends ScreenFrameProps {

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
@@ -8,6 +7,7 @@ import { column, radius, row, space } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import { acceptTap } from '../controls/doubleTap';
 import IconButton from '../controls/IconButton';
+import { KeyboardAvoidingView } from '../layout/keyboard';
 import ModalLayer from './ModalLayer';
 
 export interface SheetProps {

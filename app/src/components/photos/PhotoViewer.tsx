@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
@@ -9,6 +8,7 @@ import { column, row, space } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import FullPhoto from './FullPhoto';
 import IconButton from '../controls/IconButton';
+import GestureRoot from '../layout/GestureRoot';
 import ModalLayer from '../overlays/ModalLayer';
 
 interface Props {
@@ -40,7 +40,7 @@ export default function PhotoViewer({ photoIds, startIndex, onClose, renderFoote
     <ModalLayer label={t('detail.photos')} onClose={onClose}>
       <StatusBar style="light" />
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-      <GestureHandlerRootView
+      <GestureRoot
         style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <IconButton
@@ -96,7 +96,7 @@ export default function PhotoViewer({ photoIds, startIndex, onClose, renderFoote
             onPress={() => turnTo(index + 1)}
           />
         </View>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </ModalLayer>
   );
 }

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-
-const MAX_ZOOM = 6;
+import { MAX_ZOOM } from './zoomLimit';
 
 /** Magnifies around two fingers while they are down, which leaves one finger free for swiping. */
 export default function PinchToZoom({ children }: { children: ReactNode }) {
@@ -36,7 +35,7 @@ export default function PinchToZoom({ children }: { children: ReactNode }) {
   }));
 
   return (
-    <GestureDetector gesture={pinch} touchAction="pan-x">
+    <GestureDetector gesture={pinch}>
       <View
         collapsable={false}
         onLayout={({ nativeEvent: { layout } }) =>

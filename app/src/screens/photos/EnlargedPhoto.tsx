@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import GestureRoot from '../../components/layout/GestureRoot';
 import { PHOTO_SHAPE } from '../../components/photos/PhotoFrame';
 import PinchToZoom from '../../components/photos/PinchToZoom';
 import type { PickedFile } from '../../services/storage/pickedFile';
@@ -16,7 +16,7 @@ export default function EnlargedPhoto({ photo }: { photo: PickedFile }) {
   const maxHeight = useWindowDimensions().height * SHARE_OF_WINDOW;
   return (
     // On Android a modal is a window of its own, outside the app's gesture root.
-    <GestureHandlerRootView style={[styles.frame, { maxHeight }]}>
+    <GestureRoot style={[styles.frame, { maxHeight }]}>
       <PinchToZoom>
         <Image
           accessible
@@ -28,7 +28,7 @@ export default function EnlargedPhoto({ photo }: { photo: PickedFile }) {
           style={StyleSheet.absoluteFill}
         />
       </PinchToZoom>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

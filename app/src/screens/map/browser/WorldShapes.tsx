@@ -2,13 +2,12 @@ import type { FlownRoute } from '@spotting/core/map/flownRoutes';
 import { arcSegments } from '@spotting/core/map/greatCircle';
 import { useQuery } from '@tanstack/react-query';
 import { memo } from 'react';
-import { useNetwork } from '../../../store/sync/networkStore';
 import { usePalette } from '../../../theme/themedStyles';
 import { arcWidth } from '../canvasProps';
 import { describeRoute } from '../mapLabels';
 import { WORLD, worldPointOf } from './viewport';
 
-/** A script of its own, fetched when the map first opens. Arcs and pins do not wait for it. */
+/** A script of its own, run when the map first opens. Arcs and pins do not wait for it. */
 const loadOutline = async () => (await import('./worldOutline')).worldOutline(WORLD);
 
 const RoutePath = memo(function RoutePath({ route }: { route: FlownRoute }) {
@@ -28,7 +27,6 @@ export default memo(function WorldShapes({ routes }: { routes: readonly FlownRou
     queryKey: ['worldOutline'],
     queryFn: loadOutline,
     staleTime: Infinity,
-    enabled: useNetwork((network) => network.online),
   });
   return (
     <>
