@@ -1,6 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { inkOf, type InkName } from '../../theme/ink';
-import { usePalette } from '../../theme/themedStyles';
+import { useInks, type InkName } from '../../theme/ink';
 import { typography } from '../../theme/tokens';
 
 export interface AppTextProps extends TextProps {
@@ -16,7 +15,7 @@ export default function AppText({
   style,
   ...props
 }: AppTextProps) {
-  const ink = { color: inkOf(usePalette(), color) };
+  const ink = useInks()[color];
   return <Text {...props} style={[styles[variant], ink, center && styles.center, style]} />;
 }
 

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTints } from '../../theme/ink';
 import type { Tone } from '../../theme/palettes';
-import { usePalette } from '../../theme/themedStyles';
 import { centered, radius } from '../../theme/tokens';
 import Icon, { type IconName } from './Icon';
 
@@ -11,11 +11,12 @@ interface Props {
 }
 
 export default function IconDisc({ icon, tone = 'accent', size = 40 }: Props) {
-  const backgroundColor = usePalette().tones[tone].tint;
-  const disc = { width: size, height: size, borderRadius: radius.round, backgroundColor };
+  const tint = useTints()[tone];
   return (
-    <View style={[centered, disc]}>
+    <View style={[{ width: size, height: size }, styles.disc, tint]}>
       <Icon name={icon} size={Math.round(size * 0.4)} color={`on:${tone}`} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ disc: { ...centered, borderRadius: radius.round } });

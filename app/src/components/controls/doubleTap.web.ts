@@ -15,6 +15,7 @@ export function acceptTap(event: GestureResponderEvent | undefined): boolean {
     left: ${pageX - radius}px; top: ${pageY - radius}px; padding: ${radius}px; border-radius: 50%;
     -webkit-tap-highlight-color: transparent`;
   cover.onmousedown = (press) => press.preventDefault();
-  cover.animate([], withinMs).onfinish = () => cover.remove();
+  // A delay, since a duration would have the browser draw frame after frame until it ends.
+  cover.animate([], { delay: withinMs }).onfinish = () => cover.remove();
   return true;
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n/t';
 import { space } from '../../theme/tokens';
@@ -13,14 +14,6 @@ interface Props extends InputBoxProps {
 }
 
 export default function SearchField({ label, ...input }: Props) {
-  const clear = (
-    <IconButton
-      icon="times-circle"
-      color="muted"
-      label={t('common.clearSearch')}
-      onPress={() => input.onChangeText('')}
-    />
-  );
   return (
     <InputBox
       role="searchbox"
@@ -31,11 +24,24 @@ export default function SearchField({ label, ...input }: Props) {
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={100}
-      leading={<Icon name="search" size={14} style={styles.icon} />}
-      trailing={input.value !== '' && clear}
+      leading={LENS}
+      trailing={input.value !== '' && <ClearButton onChangeText={input.onChangeText} />}
       {...input}
     />
   );
 }
 
+const ClearButton = memo(function ClearButton({ onChangeText }: Pick<Props, 'onChangeText'>) {
+  return (
+    <IconButton
+      icon="times-circle"
+      color="muted"
+      label={t('common.clearSearch')}
+      onPress={() => onChangeText('')}
+    />
+  );
+});
+
 const styles = StyleSheet.create({ icon: { marginLeft: space.card, marginRight: -space.xs } });
+
+const LENS = <Icon name="search" size={14} style={styles.icon} />;

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
 import { row, space } from '../../theme/tokens';
@@ -27,19 +26,9 @@ export default function PickerRow({
   onPress,
 }: Props) {
   const styles = useStyles();
+  const selected = key === selectedKey;
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <RowText title={title} subtitle={subtitle} code={code} selected={key === selectedKey} />
-    </Touchable>
-  );
-}
-
-type RowTextProps = Omit<RowWords, 'key'> & { selected: boolean };
-
-const RowText = memo(function RowText({ title, subtitle, code, selected }: RowTextProps) {
-  const styles = useStyles();
-  return (
-    <>
       <View style={styles.names}>
         <AppText variant="strong" color={selected ? 'accent' : 'text'}>
           {title}
@@ -56,9 +45,9 @@ const RowText = memo(function RowText({ title, subtitle, code, selected }: RowTe
           {code}
         </RegistrationText>
       ) : null}
-    </>
+    </Touchable>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   row: {

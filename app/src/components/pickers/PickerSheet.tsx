@@ -1,5 +1,6 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useFocusInModal } from '../../hooks/modalFocus';
 import { t } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
@@ -39,15 +40,17 @@ export default function PickerSheet<Item>({
   );
 }
 
-function SearchableList<Item>({ searchLabel, pinned, ...choices }: Choices<Item>) {
+function SearchableList<Item>({ searchLabel, search, pinned, onPick, ...words }: Choices<Item>) {
   const styles = useStyles();
   const focusOnOpening = useFocusInModal();
   const [query, setQuery] = useState('');
-  // The letter shows at once, and the rows follow in slices that the next letter can interrupt.
-  const listedQuery = useDeferredValue(query);
+  // Read at the press, so that a keystroke redraws only the rows that it changes.
+  const typed = useRef(query);
+  const type = useCallback((text: string) => setQuery((typed.current = text)), []);
+  const pick = useCallback((item: Item) => onPick(item, typed.current), [onPick]);
   const pickFirst = () => {
-    const first = query.trim() ? (choices.search(query)[0] ?? pinned) : undefined;
-    if (first !== undefined) choices.onPick(first, query);
+    const first = query.trim() ? (search(query)[0] ?? pinned) : undefined;
+    if (first !== undefined) pick(first);
   };
   return (
     <>
@@ -56,37 +59,38 @@ function SearchableList<Item>({ searchLabel, pinned, ...choices }: Choices<Item>
           {...focusOnOpening}
           label={searchLabel}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={type}
           onSubmitEditing={pickFirst}
         />
       </View>
-      <Matches {...choices} query={listedQuery} />
+      <Matches {...words} search={search} query={query} onPick={pick} />
       {pinned !== undefined && (
         <View style={styles.pinned}>
-          <PickerRow
-            row={choices.describe(pinned)}
-            selectedKey={choices.selectedKey}
-            onPress={() => choices.onPick(pinned, query)}
-          />
+          <Row {...words} item={pinned} onPick={pick} />
         </View>
       )}
     </>
   );
 }
 
-type MatchesProps<Item> = Omit<Choices<Item>, 'searchLabel' | 'pinned'> & { query: string };
+interface Rows<Item> extends Pick<Choices<Item>, 'describe' | 'selectedKey'> {
+  onPick: (item: Item) => void;
+}
 
-function MatchList<Item>({ query, search, describe, selectedKey, onPick }: MatchesProps<Item>) {
+type MatchesProps<Item> = Rows<Item> & Pick<Choices<Item>, 'search'> & { query: string };
+
+/** The letter shows at once, and the rows follow in slices that the next letter can interrupt. */
+function Matches<Item>(props: MatchesProps<Item>) {
+  return <List {...props} query={useDeferredValue(props.query)} />;
+}
+
+function MatchList<Item>({ query, search, ...rows }: MatchesProps<Item>) {
   const styles = useStyles();
   const items = useMemo(() => search(query), [search, query]);
-  const renderItem = ({ item }: { item: Item }) => (
-    <PickerRow row={describe(item)} selectedKey={selectedKey} onPress={() => onPick(item, query)} />
-  );
-
   return (
     <FlatList
       data={items}
-      renderItem={renderItem}
+      renderItem={({ item }) => <Row {...rows} item={item} />}
       // By place, so that a keystroke changes the rows' text and does not build new ones.
       keyExtractor={(_, place) => String(place)}
       initialNumToRender={12}
@@ -103,7 +107,17 @@ function MatchList<Item>({ query, search, describe, selectedKey, onPick }: Match
   );
 }
 
-const Matches = memo(MatchList) as typeof MatchList;
+function ItemRow<Item>({ item, describe, selectedKey, onPick }: Rows<Item> & { item: Item }) {
+  return <PickerRow row={describe(item)} selectedKey={selectedKey} onPress={() => onPick(item)} />;
+}
+
+const List = memo(MatchList) as typeof MatchList;
+// Each search makes its items afresh.
+const Row = memo(
+  ItemRow,
+  ({ item: last, ...lastRest }, { item, ...rest }) =>
+    shallow(lastRest, rest) && shallow(rest.describe(last), rest.describe(item)),
+) as typeof ItemRow;
 
 const useStyles = themedStyles((palette) => ({
   search: { paddingHorizontal: space.gutter, paddingBottom: space.sm },

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { themedStyles, usePalette } from '../../theme/themedStyles';
+import { themedStyles } from '../../theme/themedStyles';
 import { radius } from '../../theme/tokens';
 
 interface Props {
@@ -11,7 +11,6 @@ interface Props {
 
 export default function ProgressBar({ label, value, max, color = 'accent' }: Props) {
   const styles = useStyles();
-  const backgroundColor = usePalette()[color];
   const percent = max > 0 ? Math.min(100, (value / max) * 100) : 0;
   return (
     <View
@@ -23,7 +22,7 @@ export default function ProgressBar({ label, value, max, color = 'accent' }: Pro
       aria-valuenow={Math.min(value, max)}
       style={styles.track}
     >
-      {value > 0 && <View style={[styles.fill, { width: `${percent}%`, backgroundColor }]} />}
+      {value > 0 && <View style={[{ width: `${percent}%` }, styles.fill, styles[color]]} />}
     </View>
   );
 }
@@ -31,4 +30,6 @@ export default function ProgressBar({ label, value, max, color = 'accent' }: Pro
 const useStyles = themedStyles((palette) => ({
   track: { height: 6, borderRadius: radius.round, backgroundColor: palette.border },
   fill: { height: 6, minWidth: 6, borderRadius: radius.round },
+  accent: { backgroundColor: palette.accent },
+  success: { backgroundColor: palette.success },
 }));

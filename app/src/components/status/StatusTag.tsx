@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { useTints } from '../../theme/ink';
 import type { Tone } from '../../theme/palettes';
-import { usePalette } from '../../theme/themedStyles';
 import { radius, row, space } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Icon, { type IconName } from '../basics/Icon';
@@ -15,9 +15,9 @@ interface Props {
 }
 
 export default function StatusTag({ label, tone = 'neutral', icon, small }: Props) {
-  const backgroundColor = usePalette().tones[tone].tint;
+  const tint = useTints()[tone];
   return (
-    <View style={[styles.tag, small && styles.smallTag, { backgroundColor }]}>
+    <View style={[styles.tag, small && styles.smallTag, tint]}>
       {icon && <Icon name={icon} size={10} color={`on:${tone}`} />}
       <AppText
         variant="meta"

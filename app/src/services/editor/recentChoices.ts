@@ -26,10 +26,14 @@ function lastSaved(entries: readonly Entry[]): Entry[] {
   return latest;
 }
 
+const lastLoggedOf = new WeakMap<readonly Entry[], Entry | undefined>();
+
 /** The entry that was added last, whatever day it is about. */
 export function lastLogged(entries: readonly Entry[]): Entry | undefined {
+  if (lastLoggedOf.has(entries)) return lastLoggedOf.get(entries);
   let last: Entry | undefined;
   for (const entry of entries) if (entry.createdAt > (last?.createdAt ?? '')) last = entry;
+  lastLoggedOf.set(entries, last);
   return last;
 }
 

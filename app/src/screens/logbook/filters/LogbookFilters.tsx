@@ -8,17 +8,20 @@ import { openSheet } from '../OpenSheet';
 import FilterChips from './FilterChips';
 import FilterSheet from './FilterSheet';
 
-export default function LogbookFilters() {
+const type = (query: string) => changeFilter({ query });
+
+/** By itself, so that a keystroke redraws nothing around it. */
+function QueryField() {
   const query = useLogbookView(({ filter }) => filter.query);
+  return <SearchField label={t('logbook.search')} value={query} onChangeText={type} />;
+}
+
+export default function LogbookFilters() {
   return (
     <View>
       <View style={styles.search}>
         <View style={styles.field}>
-          <SearchField
-            label={t('logbook.search')}
-            value={query}
-            onChangeText={(typed) => changeFilter({ query: typed })}
-          />
+          <QueryField />
         </View>
         <IconButton
           icon="sliders-h"
