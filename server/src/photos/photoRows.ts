@@ -14,7 +14,7 @@ export async function findPhoto(db: Database, userId: string, id: string) {
   const [row] = await db
     .select()
     .from(photos)
-    .where(and(eq(photos.userId, userId), eq(photos.id, id)));
+    .where(among(userId, [id]));
   return row;
 }
 
@@ -45,9 +45,8 @@ export async function followEntries(
     const notYet = and(among(userId, released), isNull(photos.releasedAt));
     await tx.update(photos).set({ releasedAt: now }).where(notYet);
   }
-  const erased = versions.flatMap((entry) =>
-    entry.erased ? entry.photoIds.concat(entry.removedPhotoIds ?? []) : [],
-  );
+  // Not those that it still names, which a conflict or a late restore may yet bring back.
+  const erased = versions.flatMap((entry) => (entry.erased && entry.removedPhotoIds) || []);
   if (erased.length > 0) {
     await tx.update(photos).set({ releasedAt: LONG_AGO }).where(among(userId, erased));
   }

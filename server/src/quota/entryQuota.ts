@@ -39,7 +39,8 @@ export async function entryQuota(tx: Database, settings: Settings, userId: strin
   const megabytes = settings.ENTRY_QUOTA_MB;
   const full = await isFull(tx, userId, seq, megabytes * 1e6);
   return (version: Entry, held: Entry | undefined): string | undefined => {
-    const isDelete = held && !held.deletedAt && version.deletedAt;
+    const isDelete =
+      held && ((version.deletedAt && !held.deletedAt) || (version.erased && !held.erased));
     if (!full || isDelete || sizeOf(version) <= sizeOf(held)) return undefined;
     return `Your backup is full: it has room for ${megabytes} MB of entries. This one is kept on your phone.`;
   };

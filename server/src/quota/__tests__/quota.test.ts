@@ -1,3 +1,4 @@
+import { erasedVersion } from '@spotting/core/sync/edit';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { edited, photoForm, sampleEntry, sampleJpeg } from '../../../test/sampleEntries';
@@ -21,6 +22,8 @@ test('a full account is refused new entries, can still delete, and holds up nobo
     { status: 'stored' },
     { status: 'refused' },
   ]);
+  const forGood = erasedVersion(deleted, [], { now: Date.now, newId: randomUUID });
+  expect(await push(user, forGood)).toMatchObject([{ status: 'stored' }]);
   expect(await push(await server.signUpPro(), sampleEntry())).toMatchObject([{ status: 'stored' }]);
 });
 
