@@ -4,6 +4,7 @@ import { registrationKey } from '@spotting/core/entry/registration';
 import { withoutText } from '@spotting/core/sync/erase';
 import { LATER_FIELDS } from '@spotting/core/sync/laterFields';
 import { pushedEntrySchema, type PushResult } from '@spotting/core/wire/sync';
+import { z } from 'zod';
 
 export interface Pushed {
   /** As the client wrote it, for its result. */
@@ -23,15 +24,26 @@ const refusal = (id: unknown, reason: string): PushResult => ({
 export const tooManyIds = (id: unknown): PushResult =>
   refusal(id, `A list in an entry can have at most ${MAX_PHOTO_IDS} ids.`);
 
+const { shape } = pushedEntrySchema;
+const NAMES = pushedEntrySchema.keyof().options;
+
+/** The schema describes every bad item, which for a push full of them would take seconds. */
+function upToFirstBadItem(schema: z.ZodType, list: unknown[]): unknown[] {
+  const bad = list.findIndex((item) => !z.validate(schema, [item]));
+  return bad < 0 ? list : list.slice(0, bad + 1);
+}
+
 /** The entry as it would be stored, or its refusal. */
 export function checkPushed(sent: unknown, now: number): Pushed | PushResult {
   if (typeof sent !== 'object' || sent === null) return refusal(null, 'An entry is a JSON object.');
   const fields = sent as Record<string, unknown>;
   const nulled = LATER_FIELDS.filter((name) => fields[name] === null);
-  for (const name in fields) {
-    const value = (fields[name] ??= undefined);
-    // The schema would describe every bad item of a list before it minded the length.
-    if (Array.isArray(value) && value.length > MAX_PHOTO_IDS) return tooManyIds(fields.id);
+  for (const name of NAMES) {
+    const value = fields[name];
+    if (value === null) fields[name] = undefined;
+    if (!Array.isArray(value)) continue;
+    if (value.length > MAX_PHOTO_IDS) return tooManyIds(fields.id);
+    fields[name] = upToFirstBadItem(shape[name], value);
   }
 
   const { data, error } = pushedEntrySchema.safeParse(fields);

@@ -2,8 +2,10 @@ import { BADGE_DEFINITIONS } from '@spotting/core/badges/definitions';
 import { badgesReached, fleetShares } from '@spotting/core/badges/evaluate';
 import { LogbookTally } from '@spotting/core/tally/logbookTally';
 import { streaksOf } from '@spotting/core/tally/streaks';
+import { formatOffset } from '@spotting/core/time/observedAt';
 import { catalog } from '@spotting/data/catalog';
 import { packedStarterFleets, starterFleet } from '@spotting/data/starterFleets';
+import { and, eq, gt } from 'drizzle-orm';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
@@ -84,6 +86,17 @@ it('records nothing for an edit that changes no count', async () => {
   await user.get('/leaderboard');
   await user.post('/sync', { entries: [edited(entry, { notes: 'New livery' })] });
   expect(await server.db.$count(tallyChanges)).toBe(0);
+});
+
+it('keeps a few rows for the days to come, however many UTC offsets they have', async () => {
+  const user = await server.signUpPro();
+  const tomorrow = daysAgo(-1).slice(0, 10);
+  const entries = Array.from({ length: 60 }, (_, minute) =>
+    sampleEntry({ observedAt: `${tomorrow}T00:00:00${formatOffset(-60 - minute)}` }),
+  );
+  await user.post('/sync', { entries });
+  const isWaiting = and(eq(tallyChanges.userId, user.id), gt(tallyChanges.pushedAt, server.now()));
+  expect(await server.db.$count(tallyChanges, isWaiting)).toBe(5);
 });
 
 it('counts other accounts in the background, past one that fails', async () => {

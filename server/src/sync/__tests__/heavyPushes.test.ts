@@ -1,3 +1,5 @@
+import { pushedEntrySchema } from '@spotting/core/wire/sync';
+import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { sampleEntry } from '../../../test/sampleEntries';
@@ -29,6 +31,16 @@ it.each([
   onTestFinished(() => parse.mockRestore());
   expect((await pushGzipped(`{"entries":[${entries()}]}`)).status).toBe(status);
   expect(parse.mock.calls.filter(([text]) => String(text).length > 1e6).length).toBe(0);
+});
+
+it.each([0, ''])('describes only the first of a thousand ids such as %j', async (bad) => {
+  const check = vi.spyOn(pushedEntrySchema, 'safeParse');
+  onTestFinished(() => check.mockRestore());
+  const entries = [sampleEntry({ photoIds: [randomUUID(), ...Array(999).fill(bad)] })];
+  expect((await user.post('/sync', { entries })).body.results).toMatchObject([
+    { status: 'refused', reason: 'An id is a UUID. (photoIds.1)' },
+  ]);
+  expect(check.mock.results.map(({ value }) => value.error.issues.length)).toEqual([1]);
 });
 
 it.each(['', '{"entries":[', 'null'])('refuses the body %j', async (json) => {
