@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { HOUR_MS } from '../time/durations';
 import { registrationProblem } from './registration';
 
 export const MAX_NOTES_LENGTH = 500;
@@ -66,7 +67,7 @@ export type EveryField = { [Name in FieldName]: EntryFields[Name] | undefined };
 export const ENTRY_FIELD_NAMES = entryFieldsSchema.keyof().options;
 
 export function futureDateProblem(observedAt: string, now: number): string | undefined {
-  return Date.parse(observedAt) - now > MAX_HOURS_AHEAD * 3_600_000
+  return Date.parse(observedAt) - now > MAX_HOURS_AHEAD * HOUR_MS
     ? `The date is more than ${MAX_HOURS_AHEAD} hours ahead.`
     : undefined;
 }

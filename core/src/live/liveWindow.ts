@@ -1,6 +1,7 @@
+import { HOUR_MS } from '../time/durations';
+
 export const HOURS_BEHIND = 2;
 export const HOURS_AHEAD = 12;
-export const HOUR_MS = 3_600_000;
 
 /** Instants in milliseconds. Both ends are included. */
 export interface TimeWindow {

@@ -1,5 +1,6 @@
 import { foldText } from '../text/foldText';
 import { readDate } from '../transfer/dateText';
+import { DAY_MS } from './durations';
 
 /** A date in a search, and the text that it was typed as. */
 export interface DatePhrase {
@@ -12,7 +13,6 @@ const MONTHS =
   'january february march april may june july august september october november december'.split(
     ' ',
   );
-const DAY_MS = 86_400_000;
 
 // A month may be cut short after its third letter.
 const MONTH = MONTHS.flatMap((name) => [...name.slice(2)].map((_, at) => name.slice(0, at + 3)));

@@ -1,7 +1,7 @@
-const MINUTE = 60_000;
-const DAY = 86_400_000;
+import { DAY_MS, MINUTE_MS } from './durations';
+
 // Clocks have not changed and changed back within six days, so samples this far apart miss nothing.
-const SAMPLE_SPACING = 6 * DAY;
+const SAMPLE_SPACING = 6 * DAY_MS;
 
 interface Zone {
   /** Minutes east of UTC at an instant. */
@@ -74,14 +74,14 @@ export const offsetAtInstant = (instant: number, timeZone?: string): number =>
  */
 export function offsetAtWallClock(wallClock: number, timeZone?: string): number {
   const zone = zoneNamed(timeZone);
-  const last = Math.ceil((wallClock + DAY) / SAMPLE_SPACING);
-  let sample = Math.floor((wallClock - DAY) / SAMPLE_SPACING);
+  const last = Math.ceil((wallClock + DAY_MS) / SAMPLE_SPACING);
+  let sample = Math.floor((wallClock - DAY_MS) / SAMPLE_SPACING);
   const steady = sampledOffset(zone, sample);
   while (sample < last && sampledOffset(zone, sample + 1) === steady) sample++;
   if (sample === last) return steady;
 
-  const before = zone.offsetAt(wallClock - DAY);
-  const after = zone.offsetAt(wallClock + DAY);
-  const fits = (offset: number) => zone.offsetAt(wallClock - offset * MINUTE) === offset;
+  const before = zone.offsetAt(wallClock - DAY_MS);
+  const after = zone.offsetAt(wallClock + DAY_MS);
+  const fits = (offset: number) => zone.offsetAt(wallClock - offset * MINUTE_MS) === offset;
   return before === after || fits(before) || !fits(after) ? before : after;
 }

@@ -1,6 +1,7 @@
 import { visibleText } from '@spotting/core/text/publicName';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import type { Database } from '../db/database';
 import { driverErrorOf } from '../db/driverError';
 import { accountUnknown, HttpError } from '../http/httpError';
 import { users, type Account } from './tables';
@@ -49,4 +50,17 @@ export async function changeAccount({ db }: Context, id: string, change: Partial
     .catch(explainClash);
   if (!account) throw accountUnknown();
   return account;
+}
+
+/**
+ * Makes others who ask for this lock wait for the end of the transaction, and says whether the
+ * account exists. Pushes do not wait for it: their foreign keys take a weaker one.
+ */
+export async function lockAccount(tx: Database, id: string): Promise<boolean> {
+  const found = await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, id))
+    .for('no key update');
+  return found.length > 0;
 }

@@ -4,9 +4,9 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { html } from '../admin/html';
-import { sendPublicPage } from '../admin/layout';
+import { hiddenFields, sendPublicPage } from '../admin/layout';
 import { asHttpError } from '../http/errorHandler';
-import { HttpError } from '../http/httpError';
+import { notFound } from '../http/httpError';
 import type { Routes } from '../http/routes';
 import { deleteAccount, deletionChoicesSchema } from './deleteAccount';
 import { signInWithPassword } from './passwords';
@@ -62,7 +62,7 @@ export const deletionPage: Routes = async (app, context) => {
     const { token } = await openSession(context, account);
     const body = html`${WHAT_GOES}
       <form method="post" action="${PATH}/confirm">
-        <input type="hidden" name="token" value="${token}" />
+        ${hiddenFields({ token })}
         <label
           >Spotting locations that you added
           <select name="withdrawLocations">
@@ -98,7 +98,7 @@ export const deletionPage: Routes = async (app, context) => {
   app.post(`${PATH}/google`, options(googleAnswer), async ({ body }, reply) => {
     const { sub } = await verifyIdToken(context, { method: 'google', idToken: body.id_token });
     const account = await findSocialAccount(context, 'google', sub);
-    if (!account) throw new HttpError(404, 'not_found', 'That Google account has no logbook here.');
+    if (!account) throw notFound('That Google account has no logbook here.');
     return askToConfirm(reply, account);
   });
 

@@ -7,7 +7,7 @@ import type { Database } from '../db/database';
 import { notFound } from '../http/httpError';
 import type { Routes } from '../http/routes';
 import { html } from './html';
-import { sendPage, type Page } from './layout';
+import { hiddenFields, sendPage, type Page } from './layout';
 
 const search = z.object({ account: z.string().trim().default('') });
 const grantForm = z.object({
@@ -37,7 +37,7 @@ function grantSection(account: Account, now: Date) {
       ${isPro(account, now) ? `Pro until ${lastDay}.` : 'Not Pro.'}
     </p>
     <form method="post" action="/admin/pro">
-      <input type="hidden" name="userId" value="${account.id}" />
+      ${hiddenFields({ userId: account.id })}
       <label>Last day of Pro (UTC) <input type="date" name="until" required /></label>
       <button>Grant Pro</button>
     </form>`;

@@ -1,11 +1,11 @@
 import { count, desc, eq, min } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../db/database';
-import { invalidField } from '../http/httpError';
+import { checked } from '../http/httpError';
 import type { Routes } from '../http/routes';
 import { SUBJECTS, type Subject } from '../reports/subjects';
 import { html } from './html';
-import { sendPage, type Page } from './layout';
+import { hiddenFields, sendPage, type Page } from './layout';
 
 const LISTED_PER_KIND = 100;
 const KINDS = ['location', 'name'] as const;
@@ -35,8 +35,7 @@ async function section(db: Database, kind: (typeof KINDS)[number]) {
       html`<h3><bdi>${text}</bdi></h3>
         <p>Reports: ${reporters}, since ${since?.toISOString().slice(0, 10)}.</p>
         <form method="post" action="/admin/reports">
-          <input type="hidden" name="kind" value="${kind}" />
-          <input type="hidden" name="id" value="${id}" />
+          ${hiddenFields({ kind, id })}
           <label>New name <input name="name" value="${text}" /></label>
           <button name="action" value="rename">Rename</button>
           <button name="action" value="dismiss">Keep</button>
@@ -60,13 +59,7 @@ async function decide(tx: Database, { kind, id, action, name }: z.infer<typeof d
   const { reports, nameSchema, rename, remove } = SUBJECTS[kind];
   const ofSubject = eq(reports.subjectId, id);
   if (action === 'dismiss') return tx.update(reports).set({ isDismissed: true }).where(ofSubject);
-  if (action === 'remove') {
-    await remove(tx, id);
-  } else {
-    const { data, error } = nameSchema.safeParse(name);
-    if (error) throw invalidField('name', error.issues[0]?.message ?? error.message);
-    await rename(tx, id, data);
-  }
+  await (action === 'remove' ? remove(tx, id) : rename(tx, id, checked(nameSchema, name)));
   // The text that was reported is gone, so those who hid it see the new one.
   return tx.delete(reports).where(ofSubject);
 }

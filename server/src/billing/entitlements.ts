@@ -1,5 +1,6 @@
 import { PURCHASE_TAKEN, type Entitlement as EntitlementReply } from '@spotting/core/wire/billing';
 import { and, desc, eq, inArray, max, min, sql, type SQL } from 'drizzle-orm';
+import { lockAccount } from '../accounts/accountRows';
 import { isUnconfirmed, users, type Account } from '../accounts/tables';
 import type { Database } from '../db/database';
 import { HttpError } from '../http/httpError';
@@ -45,9 +46,8 @@ function changeEntitlements(
   userId: string,
   change: (tx: Database) => Promise<unknown>,
 ) {
-  const theAccount = eq(users.id, userId);
   return db.transaction(async (tx) => {
-    await tx.select({ id: users.id }).from(users).where(theAccount).for('no key update');
+    await lockAccount(tx, userId);
     await change(tx);
     const summary = (value: SQL) =>
       sql`(${tx.select({ value }).from(entitlements).where(eq(entitlements.userId, userId))})`;
@@ -58,7 +58,7 @@ function changeEntitlements(
         proRecheckAt: summary(min(entitlements.recheckAt)),
         subscription: sql`(${subscriptionOf(tx, userId)})`,
       })
-      .where(theAccount)
+      .where(eq(users.id, userId))
       .returning();
     return account as Account;
   });

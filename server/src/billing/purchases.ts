@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@spotting/core/time/durations';
 import { and, eq, lte } from 'drizzle-orm';
 import { z } from 'zod';
 import { users, type Account } from '../accounts/tables';
@@ -10,7 +11,6 @@ import { entitlements } from './tables';
 
 type Held = typeof entitlements.$inferSelect;
 
-const HOUR_MS = 3_600_000;
 /** While a subscription runs, which is how a refund is noticed. */
 const RECHECK_RUNNING_MS = 24 * HOUR_MS;
 /** Once it has ended, since a late payment brings it back. */

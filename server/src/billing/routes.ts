@@ -1,3 +1,4 @@
+import { DAY_MS } from '@spotting/core/time/durations';
 import {
   entitlementSchema,
   purchaseProofSchema,
@@ -19,7 +20,7 @@ export const billingRoutes: Routes = (app, context) => {
 
   function simulatePurchase({ id }: Account, productId: ProductId) {
     if (settings.mode === 'production') throw storeNotOffered();
-    const expiresAt = new Date(now().getTime() + SIMULATED_DAYS[productId] * 86_400_000);
+    const expiresAt = new Date(now().getTime() + SIMULATED_DAYS[productId] * DAY_MS);
     return recordEntitlement(db, { source: 'local', purchaseId: id, userId: id, expiresAt });
   }
 

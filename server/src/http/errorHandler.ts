@@ -3,7 +3,7 @@ import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import { driverErrorOf, isDatabaseUnavailable } from '../db/driverError';
-import { accountUnknown, HttpError, serverBusy } from './httpError';
+import { accountUnknown, HttpError, notFound, serverBusy } from './httpError';
 
 const CODE_OF_STATUS: Record<number, string> = {
   401: 'unauthorized',
@@ -20,6 +20,8 @@ const isUnstorable = (error: unknown) => driverErrorOf(error)?.code?.startsWith(
 const lostItsAccount = (error: unknown) =>
   /(user_id|created_by)_users_id_fk$/.test(driverErrorOf(error)?.constraint ?? '');
 
+const FOREIGN_KEY_BROKEN = '23503';
+
 export function asHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
 
@@ -29,6 +31,7 @@ export function asHttpError(error: FastifyError): HttpError {
     return new HttpError(400, 'invalid_request', issue.message ?? error.message, { field });
   }
   if (lostItsAccount(error)) return accountUnknown();
+  if (driverErrorOf(error)?.code === FOREIGN_KEY_BROKEN) return notFound('That has been removed.');
   if (isDatabaseUnavailable(error)) return serverBusy();
   if (isUnstorable(error)) {
     return new HttpError(

@@ -1,4 +1,5 @@
 import { ACCOUNT_UNKNOWN } from '@spotting/core/wire/errors';
+import type { ZodType } from 'zod';
 
 interface Details {
   /** The input at fault. */
@@ -20,6 +21,15 @@ export class HttpError extends Error {
 
 export const invalidField = (field: string, message: string) =>
   new HttpError(400, 'invalid_request', message, { field });
+
+/** For input that no route schema has checked. */
+export function checked<Value>(schema: ZodType<Value>, input: unknown): Value {
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const [issue] = error.issues;
+  const field = issue?.path.join('.') || undefined;
+  throw new HttpError(400, 'invalid_request', issue?.message ?? error.message, { field });
+}
 
 export const notFound = (message: string) => new HttpError(404, 'not_found', message);
 

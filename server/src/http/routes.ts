@@ -18,6 +18,6 @@ export type App = FastifyInstance<
 
 /**
  * Adds one feature's routes, in a scope of its own. A route needs a signed-in account
- * (`request.account`) unless its `config.access` says `public` or `pro`.
+ * (`request.account`) unless its `config.access` says otherwise.
  */
 export type Routes = (app: App, context: Context) => void | Promise<void>;

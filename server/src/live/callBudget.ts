@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@spotting/core/live/liveWindow';
+import { HOUR_MS } from '@spotting/core/time/durations';
 import { count, lt, max, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { liveCalls } from './tables';

@@ -1,10 +1,10 @@
 import {
-  HOUR_MS,
   HOURS_AHEAD,
   HOURS_BEHIND,
   liveWindowAt,
   type TimeWindow,
 } from '@spotting/core/live/liveWindow';
+import { HOUR_MS } from '@spotting/core/time/durations';
 import {
   LIVE_NOT_CONFIGURED,
   liveFlightsSchema,
@@ -13,8 +13,8 @@ import {
 } from '@spotting/core/wire/live';
 import { sampleFlights } from '@spotting/data/sampleFlights';
 import { HttpError, invalidField } from '../http/httpError';
-import { repeatJob } from '../http/repeatJob';
 import type { Routes } from '../http/routes';
+import { repeatJob } from '../jobs/repeatJob';
 import { requireAirport } from '../reference/requireAirport';
 import { dropExpiredBoards, sharedBoard } from './sharedBoard';
 

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR_MS } from '@spotting/core/live/liveWindow';
+import { HOUR_MS } from '@spotting/core/time/durations';
 import type { LiveFlight } from '@spotting/core/wire/live';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';

@@ -1,7 +1,7 @@
 import { visibleText } from '@spotting/core/text/publicName';
 import type { LocationChange, NewLocation } from '@spotting/core/wire/locations';
 import { and, eq, ne } from 'drizzle-orm';
-import { users } from '../accounts/tables';
+import { lockAccount } from '../accounts/accountRows';
 import type { Database } from '../db/database';
 import { HttpError, invalidField } from '../http/httpError';
 import { requireAirport } from '../reference/requireAirport';
@@ -26,7 +26,7 @@ async function checkAgainstAirport(db: Database, { id, airportIcao, name }: NewL
 export const addLocation = (db: Database, userId: string, location: NewLocation) =>
   db.transaction(async (tx) => {
     // One addition at a time for each account, so that the count below is exact.
-    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+    await lockAccount(tx, userId);
     await checkAgainstAirport(tx, location);
     const isOwn = eq(spottingLocations.createdBy, userId);
     const [stored] = await tx

@@ -35,15 +35,16 @@ export async function takePart(
     if (received < length) return { received };
   }
 
-  return inDecodingTurn(context, userId, length, async () => {
-    const file = isWhole ? content : await joinParts(db, key);
-    // Another part may have completed it while this one waited.
-    let photo = await replyIfStored(context, userId, upload);
-    if (!photo && !file) return { received: 0 };
-    photo ??= await storePhoto(context, userId, upload, file as Buffer).catch(async (error) => {
+  const store = (file: Buffer) =>
+    storePhoto(context, userId, upload, file).catch(async (error: unknown) => {
       if (error instanceof HttpError && error.details.field === 'file') await dropParts(db, key);
       throw error;
     });
+  return inDecodingTurn(context, userId, length, async () => {
+    const file = isWhole ? content : await joinParts(db, key);
+    // Another part may have completed it while this one waited.
+    const photo = (await replyIfStored(context, userId, upload)) ?? (file && (await store(file)));
+    if (!photo) return { received: 0 };
     await dropParts(db, key);
     return { received: length, photo };
   });

@@ -1,7 +1,8 @@
 import { lte, max, min, or } from 'drizzle-orm';
 import type { Context } from '../context';
-import { repeatJob } from '../http/repeatJob';
 import type { Routes } from '../http/routes';
+import { repeatJob } from '../jobs/repeatJob';
+import { workThrough } from '../jobs/workThrough';
 import { countSomePushes } from './countPushes';
 import { isDue } from './dueChanges';
 import { tallyChanges } from './tables';
@@ -13,7 +14,7 @@ const LONGEST_WAIT_MS = 20_000;
 
 /** Counts a part for each account that is due, and says whether any has more. */
 export async function countDueAccounts(context: Context, stop?: AbortSignal) {
-  const { db, now, log } = context;
+  const { db, now } = context;
   const ago = (ms: number) => new Date(now().getTime() - ms).toISOString();
   const { userId, pushedAt } = tallyChanges;
   const due = await db
@@ -24,14 +25,9 @@ export async function countDueAccounts(context: Context, stop?: AbortSignal) {
     .having(or(lte(max(pushedAt), ago(QUIET_MS)), lte(min(pushedAt), ago(LONGEST_WAIT_MS))));
 
   let hasMore = false;
-  for (const account of due) {
-    if (stop?.aborted) return false;
-    try {
-      if (await countSomePushes(context, account.userId)) hasMore = true;
-    } catch (error) {
-      log.error(error, `The pushes of account ${account.userId} could not be counted.`);
-    }
-  }
+  await workThrough(context, due, stop, async (account) => {
+    if (await countSomePushes(context, account.userId)) hasMore = true;
+  });
   return hasMore;
 }
 

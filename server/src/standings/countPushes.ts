@@ -3,7 +3,7 @@ import { bestStreakOf } from '@spotting/core/tally/streaks';
 import { catalog } from '@spotting/data/catalog';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { lockAccount } from '../accounts/accountRows';
 import { confirmedBadgesOf, readUnconfirmed, writeBadges } from '../badges/badgeRows';
 import { userBadges } from '../badges/tables';
 import type { Context } from '../context';
@@ -27,24 +27,14 @@ const BYTES_PER_PART = 100_000;
 /** So that however many wait for an account, they take one connection between them. */
 const inTurn = turnsByKey();
 
-/**
- * Runs `work` in one server copy at a time, unless the account has been deleted. Pushes do not wait
- * for this lock: their foreign keys take a weaker one.
- */
+/** Runs `work` in one server copy at a time, unless the account has been deleted. */
 export function withAccountLock<Result>(
   db: Database,
   userId: string,
   work: (tx: Database) => Promise<Result>,
 ): Promise<Result | undefined> {
   return inTurn(userId, () =>
-    db.transaction(async (tx) => {
-      const [account] = await tx
-        .select({ id: users.id })
-        .from(users)
-        .where(eq(users.id, userId))
-        .for('no key update');
-      return account && work(tx);
-    }),
+    db.transaction(async (tx) => ((await lockAccount(tx, userId)) ? work(tx) : undefined)),
   );
 }
 

@@ -1,17 +1,18 @@
 import type { Entry } from '@spotting/core/entry/entry';
-import { isExpired, withoutText } from '@spotting/core/sync/erase';
+import { hasFreeText, isExpired, withoutText } from '@spotting/core/sync/erase';
+import { DAY_MS } from '@spotting/core/time/durations';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { uuidArray } from '../db/arrays';
 import type { Database } from '../db/database';
+import { workThrough } from '../jobs/workThrough';
 import { readEntries, writeEntries } from './entryRows';
 import { advanceHead, lockHead } from './history';
 import { binnedEntries } from './tables';
 
-const LOOK_AGAIN_MS = 86_400_000;
 const ENTRIES_AT_ONCE = 2000;
 
-const holdsText = (entry: Entry) => entry.deletedAt && !entry.erased;
+const holdsText = (entry: Entry) => entry.deletedAt && hasFreeText(entry);
 
 /** Has the sweep look at these versions, if they are deleted, from `lookAt` on. */
 export async function noteDeleted(
@@ -28,7 +29,8 @@ export async function noteDeleted(
     on conflict do nothing`);
 }
 
-async function expireSome(tx: Database, userId: string, now: Date): Promise<void> {
+/** Says whether more may be due. */
+async function expireSome(tx: Database, userId: string, now: Date): Promise<boolean> {
   const head = await lockHead(tx, userId);
   const isOwn = eq(binnedEntries.userId, userId);
   const due = await tx
@@ -44,24 +46,25 @@ async function expireSome(tx: Database, userId: string, now: Date): Promise<void
   for (const [id, entry] of held) {
     if (holdsText(entry) && isExpired(entry, now.getTime())) changed.set(id, withoutText(entry));
   }
-  const later = new Date(now.getTime() + LOOK_AGAIN_MS);
+  const later = new Date(now.getTime() + DAY_MS);
   await noteDeleted(tx, userId, new Map([...held, ...changed]).values(), later);
-  if (changed.size === 0) return;
-  // The stamps stay, so that a restore which a phone has yet to send still wins.
-  await writeEntries(tx, userId, head.seq, { held, changed });
-  await advanceHead(tx, userId, head.seq + changed.size);
+  if (changed.size > 0) {
+    // The stamps stay, so that a restore which a phone has yet to send still wins.
+    await writeEntries(tx, userId, head.seq, { held, changed });
+    await advanceHead(tx, userId, head.seq + changed.size);
+  }
+  return ids.length === ENTRIES_AT_ONCE;
 }
 
 /** Erases the free text of entries that can no longer be restored. Copies may run it at once. */
-export async function expireDeleted({ db, now }: Context, stop?: AbortSignal): Promise<void> {
-  const startedAt = now();
-  while (!stop?.aborted) {
-    const [due] = await db
-      .select({ userId: binnedEntries.userId })
-      .from(binnedEntries)
-      .where(lte(binnedEntries.lookAt, startedAt))
-      .limit(1);
-    if (!due) return;
-    await db.transaction((tx) => expireSome(tx, due.userId, startedAt));
-  }
+export async function expireDeleted(context: Context, stop?: AbortSignal): Promise<void> {
+  const { db } = context;
+  const startedAt = context.now();
+  const due = await db
+    .selectDistinct({ userId: binnedEntries.userId })
+    .from(binnedEntries)
+    .where(lte(binnedEntries.lookAt, startedAt));
+  await workThrough(context, due, stop, async ({ userId }) => {
+    while (!stop?.aborted && (await db.transaction((tx) => expireSome(tx, userId, startedAt))));
+  });
 }

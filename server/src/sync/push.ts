@@ -54,7 +54,7 @@ export async function pushEntries(
     // Ids do not compress, and would be nearly all of the reply.
     if (request.omitIds) for (const result of results) result.id = null;
     return {
-      // Every later phone asks for that.
+      // Only a 0.1.0 phone needs the respelling, and every later one sends `omitIds`.
       results: request.omitIds ? results : results.map(forFirstRelease),
       mark: markOf(head),
       cursor: isCaughtUp ? cursorOf(head.seq, head) : undefined,

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@spotting/core/time/durations';
 import {
   MAX_ENTRIES_PER_CALL,
   pushedEntrySchema,
@@ -9,8 +10,8 @@ import {
 import type { FastifyRequest } from 'fastify';
 import type { Readable } from 'node:stream';
 import { z } from 'zod';
-import { repeatJob } from '../http/repeatJob';
 import type { Routes } from '../http/routes';
+import { repeatJob } from '../jobs/repeatJob';
 import { expireDeleted } from './expireDeleted';
 import { pullEntries } from './pull';
 import { pushEntries } from './push';
@@ -28,8 +29,6 @@ const describedRequestSchema = pushRequestSchema.extend({
 });
 
 const holderOf = ({ account }: FastifyRequest) => `push ${account.id}`;
-
-const HOUR_MS = 3_600_000;
 
 export const syncRoutes: Routes = (app, context) => {
   repeatJob(app, HOUR_MS, (stop) => expireDeleted(context, stop));

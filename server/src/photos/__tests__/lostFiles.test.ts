@@ -12,7 +12,7 @@ import { photoPath } from '../fileStore';
 import { checkFolders } from '../sweep';
 import { photos } from '../tables';
 
-const server = await useTestServer({ env: await createTestBucket() });
+const server = await useTestServer({ env: { ...(await createTestBucket()), LOG_LEVEL: 'silent' } });
 const { files } = server.context;
 const jpeg = await sampleJpeg();
 
@@ -76,6 +76,16 @@ test('files that come back, as on a disk that was not mounted, count again', asy
   await checkFolders(server.context);
   expect(await news()).toEqual({ entries: 1, missing: undefined });
   expect((await user.post('/photos/held', { ids: [id, randomUUID()] })).body.ids).toEqual([id]);
+});
+
+test('the daily check goes on past a folder that cannot be read', async () => {
+  const { user, id, path, news } = await backedUpPhoto();
+  await backedUpPhoto();
+  await files.remove(path);
+  const list = (folder: string) =>
+    folder === user.id ? files.list(folder) : Promise.reject(new Error('Denied'));
+  await checkFolders({ ...server.context, files: { ...files, list } });
+  expect((await news()).missing).toEqual([id]);
 });
 
 test('a lost thumbnail is made again', async () => {

@@ -1,3 +1,5 @@
+import { erasedVersion } from '@spotting/core/sync/edit';
+import { withoutText } from '@spotting/core/sync/erase';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
@@ -10,9 +12,10 @@ import { photoPath } from '../fileStore';
 import { sweepPhotos } from '../sweep';
 
 const DAY_MS = 86_400_000;
-const server = await useTestServer({ env: await createTestBucket() });
+const server = await useTestServer({ env: { ...(await createTestBucket()), LOG_LEVEL: 'silent' } });
 const { files } = server.context;
 const jpeg = await sampleJpeg();
+const author = { now: Date.now, newId: randomUUID };
 
 const upload = (user: TestUser, fields: Record<string, string> = {}, file = jpeg) =>
   user.post('/photos', photoForm({ id: randomUUID(), entryId: randomUUID(), ...fields }, file));
@@ -111,9 +114,41 @@ describe('removing', () => {
     const user = await server.signUpPro();
     const entry = sampleEntry({ photoIds: [randomUUID()] });
     await upload(user, { id: entry.photoIds[0], entryId: entry.id });
-    await push(user, edited(entry, { deletedAt: new Date().toISOString(), erased: true }));
+    await push(user, erasedVersion(entry, [], author));
     await sweepIn(0);
     expect(await hasFiles(user, entry.photoIds[0])).toEqual([false, false]);
+  });
+
+  it('keeps a photo that whoever deleted its entry for good never saw', async () => {
+    const user = await server.signUpPro();
+    const [entry, id] = [sampleEntry(), randomUUID()];
+    await upload(user, { id, entryId: entry.id });
+    await push(user, edited(entry, { photoIds: [id] }));
+    const { results } = await push(user, erasedVersion(entry, [], author));
+    expect(results[0].entry).toMatchObject({ erased: true, unseenPhotos: true, photoIds: [id] });
+    await sweepIn(0);
+    expect(await hasFiles(user, id)).toEqual([true, true]);
+  });
+
+  it('keeps the photos of an expired entry for a restore that is still on its way', async () => {
+    const user = await server.signUpPro();
+    const entry = sampleEntry({ photoIds: [randomUUID()] });
+    await upload(user, { id: entry.photoIds[0], entryId: entry.id });
+    await push(user, withoutText(edited(entry, { deletedAt: entry.updatedAt })));
+    await sweepIn(0);
+    expect((await push(user, edited(entry, {}, 2))).missingPhotoIds).toEqual([]);
+  });
+
+  it('goes on past a file that cannot be removed', async () => {
+    const user = await server.signUpPro();
+    const entry = sampleEntry({ photoIds: [randomUUID(), randomUUID(), randomUUID()] });
+    for (const id of entry.photoIds) await upload(user, { id, entryId: entry.id });
+    await push(user, erasedVersion(entry, [], author));
+    const remove = (path: string) =>
+      path.includes(entry.photoIds[1]) ? Promise.reject(new Error('Denied')) : files.remove(path);
+    await sweepPhotos({ ...server.context, files: { ...files, remove } });
+    const left = await Promise.all(entry.photoIds.map((id: string) => hasFiles(user, id)));
+    expect(left.map(([full]) => full)).toEqual([false, true, false]);
   });
 
   it("removes a deleted account's files, and any that arrive late", async () => {
