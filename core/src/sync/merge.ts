@@ -22,8 +22,9 @@ function photosOfBoth(winner: Entry, loser: Entry) {
 function binsUnseenPhotos(merged: Entry, winner: Entry, loser: Entry): boolean {
   if (winner.unseenPhotos || (loser.unseenPhotos && !isLater(winner, loser))) return true;
   if (loser.deletedAt && !loser.unseenPhotos) return false;
+  const seen = new Set(winner.photoIds);
   return (
-    merged.photoIds.some((id) => !winner.photoIds.includes(id)) ||
+    merged.photoIds.some((id) => !seen.has(id)) ||
     (merged.coverChoices !== winner.coverChoices && merged.photoIds[0] !== winner.photoIds[0])
   );
 }
