@@ -1,11 +1,10 @@
 import type { Entry } from '@spotting/core/entry/entry';
 import { useShallow } from 'zustand/react/shallow';
 import type { LocalEntry } from '../services/logbook/localEntry';
-import { useLogbook } from '../store/logbookStore';
+import { isFirstSighting, useLogbook } from '../store/logbookStore';
 
-/** Whether the entry is the earliest of its aircraft. */
 export const useIsFirstSighting = (entry: Entry): boolean =>
-  useLogbook(({ open }) => open?.index.isFirstSighting(entry) ?? false);
+  useLogbook(() => isFirstSighting(entry));
 
 /** The other entries of the entry's aircraft and airframe, newest first. */
 export const useOtherSightings = (entry: Entry): LocalEntry[] =>

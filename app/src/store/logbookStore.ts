@@ -55,6 +55,10 @@ export const useEntry = (id: string): LocalEntry | undefined => useLogbook(() =>
 /** The entries of each aircraft, by registration key, newest first. */
 export const getSightings = () => opened().index.sightings;
 
+/** Whether the entry is the earliest of its aircraft. */
+export const isFirstSighting = (entry: Entry): boolean =>
+  useLogbook.getState().open?.index.isFirstSighting(entry) ?? false;
+
 export function getRecentlyDeleted(): LocalEntry[] {
   const now = Date.now();
   return opened()

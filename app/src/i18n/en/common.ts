@@ -14,7 +14,6 @@ export const common = {
   'common.loading': 'Loading…',
   'common.retry': 'Retry',
   'common.save': 'Save',
-  'common.search': 'Search',
   'common.signIn': 'Sign in',
   'common.undo': 'Undo',
   'common.entries': { one: '{{count}} entry', other: '{{count}} entries' },

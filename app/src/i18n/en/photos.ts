@@ -3,7 +3,6 @@ export const photos = {
   'photoView.previous': 'Previous photo',
   'photoView.next': 'Next photo',
   'photoView.loading': 'Loading the photo',
-  'photoView.retry': 'Photo not available. Retry',
   'photoView.problem.offline': 'This photo needs a connection to download.',
   'photoView.problem.notUploaded':
     'This photo is not in your backup yet. Open the app on the phone that added it.',

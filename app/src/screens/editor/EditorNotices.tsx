@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FREE_ENTRY_LIMIT } from '@spotting/core/entry/freeLimit';
 import { useEffect } from 'react';
 import Notice from '../../components/status/Notice';
+import { useTickingNow } from '../../hooks/useTickingNow';
 import { t } from '../../i18n/t';
 import { hasChanges } from '../../services/editor/draft';
 import { draftTime, heldSince } from '../../services/editor/draftTime';
@@ -9,7 +10,6 @@ import { getRoomForEntries, useLogbook } from '../../store/logbookStore';
 import { useIsPro } from '../../store/sessionStore';
 import { formatDate, formatObserved } from '../../utils/formatDate';
 import { useEditor, useEditorState } from './editorContext';
-import { useTickingNow } from './useTickingNow';
 
 export default function EditorNotices() {
   const session = useEditor();

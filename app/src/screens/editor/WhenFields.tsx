@@ -2,17 +2,17 @@ import { catalog } from '@spotting/data/catalog';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
+import ClockField from '../../components/fields/ClockField';
 import Notice from '../../components/status/Notice';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
+import { useTickingNow } from '../../hooks/useTickingNow';
 import { t } from '../../i18n/t';
 import { whenOf, type When } from '../../services/editor/draft';
 import { clockAt, heldSince, withDate } from '../../services/editor/draftTime';
 import { offeredDay } from '../../services/editor/offers';
 import { row, space } from '../../theme/tokens';
 import { airportShortLabel } from '../../utils/referenceNames';
-import ClockField from '../../components/fields/ClockField';
 import { useEditor, useEditorState } from './editorContext';
-import { useTickingNow } from './useTickingNow';
 
 function explain(when: When, airport = ''): string {
   const place = catalog.airport(airport) && airportShortLabel(airport);

@@ -9,7 +9,7 @@ import {
   startSearch,
   type Search,
 } from '../../services/logbook/entrySearch';
-import { isNew } from './list/isNew';
+import { isFirstSighting } from '../../store/logbookStore';
 
 // The count waits for a pause in the typing.
 const COUNT_AFTER_MS = 200;
@@ -21,7 +21,7 @@ export function useEntrySearch(filter: EntryFilter) {
   const today = useToday();
 
   const started = useMemo(
-    () => startSearch({ entries, filter, today, isNew }),
+    () => startSearch({ entries, filter, today, isNew: isFirstSighting }),
     [entries, filter, today],
   );
   const [continued, setContinued] = useState(started);

@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import IconDisc from '../../components/basics/IconDisc';
 import Card from '../../components/layout/Card';
 import SyncProgressBar from '../../components/status/SyncProgressBar';
 import { useSyncSummary, type SyncSummary } from '../../hooks/useSyncSummary';
+import { useTickingNow } from '../../hooks/useTickingNow';
 import { t } from '../../i18n/t';
 import { radius, row, space } from '../../theme/tokens';
 import { formatAgo } from '../../utils/formatDate';
@@ -12,8 +12,6 @@ import { joinSentences } from '../../utils/joinText';
 import { entriesAndPhotos } from './entriesAndPhotos';
 import SyncAction from './SyncAction';
 import TaskFailures from './TaskFailures';
-
-const CLOCK_TICK_MS = 30_000;
 
 function explain(summary: SyncSummary) {
   const { state, waitingEntries, waitingPhotos, missingPhotos, failedEntries, reason } = summary;
@@ -30,11 +28,7 @@ function explain(summary: SyncSummary) {
 }
 
 function LastSynced({ at }: { at: number }) {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const clock = setInterval(() => setNow(Date.now()), CLOCK_TICK_MS);
-    return () => clearInterval(clock);
-  }, []);
+  const now = useTickingNow();
   return (
     <AppText variant="small" color="muted">
       {t('sync.last', { when: formatAgo(at, now) })}

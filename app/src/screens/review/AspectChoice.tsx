@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
-import Icon from '../../components/basics/Icon';
+import Tick from '../../components/controls/Tick';
 import Touchable from '../../components/controls/Touchable';
 import type { Fact } from '../../components/entries/entryFacts';
 import PhotoThumbnail from '../../components/photos/PhotoThumbnail';
@@ -27,12 +27,7 @@ export default function AspectChoice({ fact, photoId, checked, onPress }: Props)
       onPress={onPress}
       style={styles.choice}
     >
-      <Icon
-        name={checked ? 'check-circle' : 'circle'}
-        outline={!checked}
-        size={20}
-        color={checked ? 'accent' : 'muted'}
-      />
+      <Tick checked={checked} />
       <View style={styles.words}>
         <AppText variant="meta" color="muted">
           {fact.label}

@@ -4,21 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import AppText from '../../../components/basics/AppText';
 import IconButton from '../../../components/controls/IconButton';
+import Tick from '../../../components/controls/Tick';
 import Touchable from '../../../components/controls/Touchable';
 import { shortPlaceOf } from '../../../components/entries/entryLines';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n/t';
 import { isFiltered } from '../../../services/logbook/entryFilter';
-import { useLogbook } from '../../../store/logbookStore';
+import { isFirstSighting, useLogbook } from '../../../store/logbookStore';
 import { useLogbookView } from '../../../store/logbookViewStore';
 import { toggleSelected, useAreSelected } from '../../../store/selectionStore';
 import { centered, row, space } from '../../../theme/tokens';
 import { formatDayHeading } from '../../../utils/formatDate';
+import { openSheet } from '../OpenSheet';
 import DayMenu from './DayMenu';
 import type { Day } from './dayRows';
-import { isNew } from './isNew';
-import { openSheet } from '../OpenSheet';
-import SelectionTick from './SelectionTick';
 
 const PLACES_NAMED = 2;
 const MUTED = { variant: 'small', color: 'muted' } as const;
@@ -35,7 +34,7 @@ function DayHeading({ day, entries }: Day) {
   const name = formatDayHeading(day, dayjs(useToday()).valueOf());
   const isPartial = useLogbookView(({ filter }) => isFiltered(filter));
   const selected = useAreSelected(entries);
-  const newCount = useLogbook(() => entries.filter(isNew).length);
+  const newCount = useLogbook(() => entries.filter(isFirstSighting).length);
   const counted = t(isPartial ? 'logbook.day.found' : 'logbook.day.logged', {
     count: entries.length,
   });
@@ -76,7 +75,7 @@ function DayHeading({ day, entries }: Day) {
           onPress={act}
           style={centered}
         >
-          <SelectionTick selected={selected} />
+          <Tick checked={selected} />
         </Touchable>
       )}
     </Touchable>

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import AppText from '../../../components/basics/AppText';
+import Tick from '../../../components/controls/Tick';
 import Touchable from '../../../components/controls/Touchable';
 import BackupMark from '../../../components/entries/BackupMark';
 import { aircraftLine, placeLine } from '../../../components/entries/entryLines';
@@ -13,7 +14,6 @@ import { backupErrorOf, type LocalEntry } from '../../../services/logbook/localE
 import { toggleSelected, useAreSelected } from '../../../store/selectionStore';
 import { themedStyles } from '../../../theme/themedStyles';
 import { radius, space } from '../../../theme/tokens';
-import SelectionTick from './SelectionTick';
 
 interface Props {
   entry: LocalEntry;
@@ -55,7 +55,7 @@ function EntryRow({ entry, isFirst, isLast, onOpen }: Props) {
         selected && styles.selected,
       ]}
     >
-      <EntrySummary entry={entry} overCover={isSelecting && <SelectionTick selected={selected} />}>
+      <EntrySummary entry={entry} overCover={isSelecting && <Tick checked={selected} />}>
         {isNew && <StatusTag small tone="accent" label={t('entry.new')} />}
         <BackupMark quiet backup={backup} />
       </EntrySummary>

@@ -9,17 +9,17 @@ import Card from '../../../components/layout/Card';
 import Sheet from '../../../components/overlays/Sheet';
 import { t } from '../../../i18n/t';
 import type { LocalEntry } from '../../../services/logbook/localEntry';
+import { isFirstSighting } from '../../../store/logbookStore';
 import { CAN_SHARE, copyText, shareText } from '../../../store/shareText';
 import { showError } from '../../../store/toastStore';
 import { space } from '../../../theme/tokens';
-import { isNew } from '../list/isNew';
 import { closeSheet } from '../OpenSheet';
 
 const PREVIEW_LINES = 14;
 
 /** Shows the start of the text, so that the user sees what others will. */
 export default function SharedTextSheet({ entries }: { entries: readonly LocalEntry[] }) {
-  const [text] = useState(() => writeSharedList(entries, catalog, isNew));
+  const [text] = useState(() => writeSharedList(entries, catalog, isFirstSighting));
   const lines = text.split('\n');
   const more = lines.length - PREVIEW_LINES;
   return (
