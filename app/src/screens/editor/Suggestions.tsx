@@ -79,7 +79,11 @@ function chipsOf({ typedKey, suggestions, guesses }: Offered) {
   }));
   const guessed = guesses.map(({ like, ...identity }) => {
     const title = like ? t('editor.sameAs', { registration: like }) : t('editor.sameAsLast');
-    return { ...chipOf(identity, title, choosing(identity)), look: 'guess' as const };
+    return {
+      ...chipOf(identity, title, choosing(identity)),
+      look: 'guess' as const,
+      isSeen: false,
+    };
   });
   // These two fit many aircraft, though they are typed in full.
   const isWhole = isServiceSerial(typedKey) || isPartialKey(typedKey);
@@ -118,8 +122,12 @@ function Chips(offered: Offered) {
       contentContainerStyle={styles.chips}
     >
       {/* Keyed by place, so that a keystroke changes the chips' text and does not build new ones. */}
-      {chips.map(({ choices: _choices, ...chip }, place) => (
-        <SuggestionChip key={place} {...chip} place={place} onPick={pick} />
+      {chips.map(({ look, title, codes, label, isSeen }, place) => (
+        <SuggestionChip
+          key={place}
+          {...{ look, title, codes, label, isSeen, place }}
+          onPick={pick}
+        />
       ))}
     </ScrollView>
   );

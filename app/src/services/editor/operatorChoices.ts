@@ -33,7 +33,6 @@ const byName = (operatorName: string, subtitle?: string, title = operatorName) =
 
 function byCode(airlineId: string): Choice<Operator>[] {
   const { name, iata, country } = catalog.airline(airlineId) ?? {};
-
   return name ? [operatorChoice({ airlineId }, name, joinParts(iata, country))] : [];
 }
 

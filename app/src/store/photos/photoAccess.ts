@@ -12,7 +12,6 @@ export const OPEN_SETTINGS = {
 /** Asks for the photo library, and leads to Settings when it is denied. */
 export async function mayPickPhotos(): Promise<boolean> {
   if (await askForPhotos()) return true;
-
   showToast({ tone: 'error', message: t('editor.photosDenied'), action: OPEN_SETTINGS });
   return false;
 }
