@@ -3,19 +3,19 @@ import { connection } from '../api/connection';
 import { becomeOnlyWriter } from '../services/logbook/writerLock';
 import { endQueuedSessions } from '../services/session/endingSessions';
 import { watchSyncTriggers } from '../services/sync/syncTriggers';
+import { deliverPurchases } from './account/billingStore';
 import { followSession, reportLoadFailure } from './activeLogbook';
 import { refreshBadges, watchBadges } from './badges/badgeStore';
-import { deliverPurchases } from './account/billingStore';
 import { refreshFleets } from './fleets/fleetStore';
+import { syncTrackedFleets } from './fleets/trackedFleetStore';
 import { sendHomeAirport } from './homeAirportStore';
 import { useLogbook } from './logbookStore';
-import { useNetwork } from './sync/networkStore';
 import { keepAllPhotos } from './photos/photoSpace';
 import { openBuiltInRegisters, refreshRegisters } from './registerStore';
 import { getIsPro, loadSession, renewSession, useSession } from './sessionStore';
+import { useNetwork } from './sync/networkStore';
 import { refreshSyncStatus, syncNow } from './sync/syncStore';
 import { runSyncTasks, setSyncTasks, type SyncTasks } from './sync/syncTasks';
-import { syncTrackedFleets } from './fleets/trackedFleetStore';
 
 const SYNC_TASKS: Required<SyncTasks> = {
   session: renewSession,

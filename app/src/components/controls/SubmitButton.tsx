@@ -1,5 +1,5 @@
-import Button from './Button';
 import Notice from '../status/Notice';
+import Button from './Button';
 
 interface Props {
   label: string;

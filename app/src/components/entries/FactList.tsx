@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import AppText from '../basics/AppText';
 import { t } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
 import { space } from '../../theme/tokens';
+import AppText from '../basics/AppText';
 import type { Fact } from './entryFacts';
 
 export default function FactList({ facts }: { facts: readonly Fact[] }) {

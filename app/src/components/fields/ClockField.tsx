@@ -1,13 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
-import Button from '../controls/Button';
-import PickerField from './PickerField';
-import Sheet from '../overlays/Sheet';
 import { t } from '../../i18n/t';
 import { useScheme } from '../../theme/themedStyles';
 import { formatDate } from '../../utils/formatDate';
+import Button from '../controls/Button';
+import Sheet from '../overlays/Sheet';
 import type { ClockFieldProps } from './clockFieldProps';
+import PickerField from './PickerField';
 
 // The system's pickers deal in instants. In UTC, the phone's zone and its clock changes play no part.
 const CONVERT = {

@@ -1,11 +1,11 @@
 import type { CSSProperties } from 'react';
 import { View } from 'react-native';
-import Field, { useFieldStyles } from './Field';
-import IconButton from '../controls/IconButton';
 import { t } from '../../i18n/t';
 import { usePalette, useScheme } from '../../theme/themedStyles';
 import { size, space } from '../../theme/tokens';
+import IconButton from '../controls/IconButton';
 import type { ClockFieldProps } from './clockFieldProps';
+import Field, { useFieldStyles } from './Field';
 
 const INPUT: CSSProperties = {
   flex: 1,

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/t';
 import { row, space } from '../../theme/tokens';
 import AppText from '../basics/AppText';
-import Field, { useFieldStyles, type FieldProps } from './Field';
 import Icon, { type IconName } from '../basics/Icon';
 import IconButton from '../controls/IconButton';
 import Touchable from '../controls/Touchable';
+import Field, { useFieldStyles, type FieldProps } from './Field';
 
 interface Props extends FieldProps {
   value?: string;

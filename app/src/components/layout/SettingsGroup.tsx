@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../theme/tokens';
-import Card from './Card';
 import SectionLabel from '../basics/SectionLabel';
+import Card from './Card';
 
 interface Props {
   title?: string;

@@ -6,10 +6,10 @@ import { t } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
 import { column, row, space } from '../../theme/tokens';
 import AppText from '../basics/AppText';
-import FullPhoto from './FullPhoto';
 import IconButton from '../controls/IconButton';
 import GestureRoot from '../layout/GestureRoot';
 import ModalLayer from '../overlays/ModalLayer';
+import FullPhoto from './FullPhoto';
 
 interface Props {
   photoIds: readonly string[];

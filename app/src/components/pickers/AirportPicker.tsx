@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { t } from '../../i18n/t';
 import { airportLabel } from '../../utils/referenceNames';
-import AirportSheet from './AirportSheet';
-import type { FieldProps } from '../fields/Field';
 import type { IconName } from '../basics/Icon';
+import type { FieldProps } from '../fields/Field';
 import PickerField from '../fields/PickerField';
+import AirportSheet from './AirportSheet';
 
 interface Props extends FieldProps {
   /** An ICAO code. */

@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native';
 import type { Tone } from '../../theme/palettes';
 import { radius, space } from '../../theme/tokens';
 import AppText from '../basics/AppText';
-import Button from '../controls/Button';
-import Card from '../layout/Card';
 import type { IconName } from '../basics/Icon';
 import IconDisc from '../basics/IconDisc';
+import Button from '../controls/Button';
+import Card from '../layout/Card';
 
 export interface StateCardProps {
   icon: IconName;

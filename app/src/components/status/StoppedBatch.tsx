@@ -2,10 +2,10 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { t } from '../../i18n/t';
 import type { BatchRecord } from '../../services/batch/storedBatch';
 import { BATCH_TASK, finishBatch, keepBatch, useLastBatch } from '../../store/batch/batchStore';
+import { undoLastBatch } from '../../store/batch/undoBatch';
 import { choose } from '../../store/dialogStore';
 import { useIsTaskRunning } from '../../store/taskStore';
 import { showError } from '../../store/toastStore';
-import { undoLastBatch } from '../../store/batch/undoBatch';
 import Notice from './Notice';
 
 const ACTIONS = { finish: finishBatch, keep: keepBatch, undo: undoLastBatch };

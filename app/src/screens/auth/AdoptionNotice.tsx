@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
 import { readDrafts } from '../../services/editor/draftShelf';
+import { useTrackedAirlineIds } from '../../store/fleets/trackedFleetStore';
 import { useHomeAirport } from '../../store/homeAirportStore';
 import { getRecentlyDeleted, useLogbook } from '../../store/logbookStore';
-import { useTrackedAirlineIds } from '../../store/fleets/trackedFleetStore';
 import { formatList } from '../../utils/formatList';
 
 function SignedOutBelongings() {

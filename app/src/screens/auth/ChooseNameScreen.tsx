@@ -1,8 +1,8 @@
 import { signUpSchema } from '@spotting/core/wire/accounts';
 import AppText from '../../components/basics/AppText';
+import SubmitButton from '../../components/controls/SubmitButton';
 import DisplayNameField from '../../components/fields/DisplayNameField';
 import FormScreen from '../../components/layout/FormScreen';
-import SubmitButton from '../../components/controls/SubmitButton';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';

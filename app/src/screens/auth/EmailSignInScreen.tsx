@@ -1,9 +1,9 @@
 import { emailSignInSchema, signUpSchema } from '@spotting/core/wire/accounts';
 import type { ZodType } from 'zod';
 import Button from '../../components/controls/Button';
+import SubmitButton from '../../components/controls/SubmitButton';
 import DisplayNameField from '../../components/fields/DisplayNameField';
 import FormScreen from '../../components/layout/FormScreen';
-import SubmitButton from '../../components/controls/SubmitButton';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';

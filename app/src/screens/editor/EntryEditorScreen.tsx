@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import Screen from '../../components/layout/Screen';
 import ErrorState from '../../components/status/ErrorState';
 import LoadingState from '../../components/status/LoadingState';
-import Screen from '../../components/layout/Screen';
 import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';

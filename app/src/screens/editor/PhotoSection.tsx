@@ -1,15 +1,15 @@
 import { MAX_PHOTOS_PER_ENTRY } from '@spotting/core/entry/entry';
 import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, View, type LayoutChangeEvent } from 'react-native';
-import Button from '../../components/controls/Button';
-import Field from '../../components/fields/Field';
 import Icon from '../../components/basics/Icon';
+import Button from '../../components/controls/Button';
+import Touchable from '../../components/controls/Touchable';
+import Field from '../../components/fields/Field';
 import AddPhotoBox from '../../components/photos/AddPhotoBox';
 import PhotoFrame from '../../components/photos/PhotoFrame';
 import PhotosLocked from '../../components/photos/PhotosLocked';
 import PhotoThumbnail from '../../components/photos/PhotoThumbnail';
 import PhotoViewer from '../../components/photos/PhotoViewer';
-import Touchable from '../../components/controls/Touchable';
 import { t } from '../../i18n/t';
 import { hasCamera } from '../../services/photos/photoPicker';
 import { useIsPro } from '../../store/sessionStore';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Notice from '../../components/status/Notice';
+import { useEntryActions } from '../../hooks/useEntryActions';
 import { useEntryBackup } from '../../hooks/useEntryBackup';
 import { t } from '../../i18n/t';
 import {
@@ -8,7 +9,6 @@ import {
   missingPhotoCountOf,
   type LocalEntry,
 } from '../../services/logbook/localEntry';
-import { useEntryActions } from '../../hooks/useEntryActions';
 
 /** What is wrong with an entry, each with its remedy. */
 export default function EntryNotices({ entry }: { entry: LocalEntry }) {

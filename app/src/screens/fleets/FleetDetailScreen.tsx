@@ -4,9 +4,9 @@ import { catchState, fleetProgress, type CatchState } from '@spotting/core/fleet
 import type { FleetAircraft } from '@spotting/core/wire/fleets';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import SectionLabel from '../../components/basics/SectionLabel';
 import Button from '../../components/controls/Button';
 import Screen from '../../components/layout/Screen';
-import SectionLabel from '../../components/basics/SectionLabel';
 import StateCard from '../../components/status/StateCard';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { t } from '../../i18n/t';

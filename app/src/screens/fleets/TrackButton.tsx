@@ -1,8 +1,8 @@
 import type { FleetAirline } from '@spotting/core/wire/fleets';
 import IconButton from '../../components/controls/IconButton';
 import { t } from '../../i18n/t';
-import { showToast } from '../../store/toastStore';
 import { setFleetTracked, useTrackedAirlineIds } from '../../store/fleets/trackedFleetStore';
+import { showToast } from '../../store/toastStore';
 
 const reportFailure = () => showToast({ message: t('fleets.trackFailed'), tone: 'error' });
 

@@ -1,9 +1,9 @@
 import { LEADERBOARD_TABS, type LeaderboardTab } from '@spotting/core/wire/leaderboard';
 import { useState } from 'react';
 import AppText from '../../components/basics/AppText';
-import ProLocked from '../../components/status/ProLocked';
-import Screen from '../../components/layout/Screen';
 import SegmentedControl from '../../components/controls/SegmentedControl';
+import Screen from '../../components/layout/Screen';
+import ProLocked from '../../components/status/ProLocked';
 import SignInNeeded from '../../components/status/SignInNeeded';
 import { t } from '../../i18n/t';
 import { useIsPro, useSession } from '../../store/sessionStore';

@@ -1,9 +1,9 @@
 import type { LeaderboardTab } from '@spotting/core/wire/leaderboard';
 import { explainError } from '../../api/explainError';
+import SectionLabel from '../../components/basics/SectionLabel';
 import ErrorState from '../../components/status/ErrorState';
 import LoadingState from '../../components/status/LoadingState';
 import Notice from '../../components/status/Notice';
-import SectionLabel from '../../components/basics/SectionLabel';
 import StateCard from '../../components/status/StateCard';
 import { useLeaderboard } from '../../hooks/useLeaderboard';
 import { t } from '../../i18n/t';

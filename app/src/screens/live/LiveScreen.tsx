@@ -1,5 +1,5 @@
-import ProLocked from '../../components/status/ProLocked';
 import Screen from '../../components/layout/Screen';
+import ProLocked from '../../components/status/ProLocked';
 import SignInNeeded from '../../components/status/SignInNeeded';
 import { t } from '../../i18n/t';
 import { useIsPro, useSession } from '../../store/sessionStore';

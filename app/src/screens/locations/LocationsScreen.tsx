@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import AirportPicker from '../../components/pickers/AirportPicker';
 import Screen from '../../components/layout/Screen';
+import AirportPicker from '../../components/pickers/AirportPicker';
 import SignInNeeded from '../../components/status/SignInNeeded';
 import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';

@@ -1,8 +1,8 @@
 import { STAR_CHOICES } from '@spotting/core/wire/locations';
 import { StyleSheet, View } from 'react-native';
-import Field, { type FieldProps } from '../../components/fields/Field';
 import Icon from '../../components/basics/Icon';
 import Touchable from '../../components/controls/Touchable';
+import Field, { type FieldProps } from '../../components/fields/Field';
 import { t } from '../../i18n/t';
 import { centered, row, space } from '../../theme/tokens';
 

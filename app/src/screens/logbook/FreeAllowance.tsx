@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { FREE_ENTRY_LIMIT } from '@spotting/core/entry/freeLimit';
+import { listLayout } from '../../components/entries/listLayout';
 import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
 import { getRoomForEntries, useLogbook } from '../../store/logbookStore';
 import { useIsPro } from '../../store/sessionStore';
-import { listLayout } from '../../components/entries/listLayout';
 
 const WARN_WHEN_LEFT = 5;
 

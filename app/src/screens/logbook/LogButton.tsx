@@ -1,6 +1,6 @@
+import FloatingButton from '../../components/controls/FloatingButton';
 import { useLogAircraft } from '../../hooks/useLogAircraft';
 import { t } from '../../i18n/t';
-import FloatingButton from '../../components/controls/FloatingButton';
 
 /** The floating "+". */
 export default function LogButton({ onPress }: { onPress?: () => void }) {

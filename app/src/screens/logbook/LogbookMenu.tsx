@@ -4,11 +4,11 @@ import { useAddPhotos } from '../../hooks/useAddPhotos';
 import { t } from '../../i18n/t';
 import type { BatchRecord } from '../../services/batch/storedBatch';
 import { useLastBatch } from '../../store/batch/batchStore';
+import { undoLastBatch } from '../../store/batch/undoBatch';
 import { confirm } from '../../store/dialogStore';
 import { useLogbook } from '../../store/logbookStore';
 import { useLogbookView } from '../../store/logbookViewStore';
 import { toggleSelected } from '../../store/selectionStore';
-import { undoLastBatch } from '../../store/batch/undoBatch';
 import { formatAgo } from '../../utils/formatDate';
 import { closeSheet } from './OpenSheet';
 

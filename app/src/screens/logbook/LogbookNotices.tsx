@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { listLayout } from '../../components/entries/listLayout';
 import Notice from '../../components/status/Notice';
 import StoppedBatch from '../../components/status/StoppedBatch';
 import SyncProgressBar from '../../components/status/SyncProgressBar';
@@ -7,7 +8,6 @@ import { t } from '../../i18n/t';
 import { NO_FILTER, setFilter, useLogbookView } from '../../store/logbookViewStore';
 import { useSyncStatus } from '../../store/sync/syncStore';
 import FreeAllowance from './FreeAllowance';
-import { listLayout } from '../../components/entries/listLayout';
 import { useRefusedCount } from './useRefusedCount';
 
 /** What needs the user's hand. */

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import Touchable from '../../components/controls/Touchable';
+import StatusTag from '../../components/status/StatusTag';
 import { useSyncSummary, type SyncSummary } from '../../hooks/useSyncSummary';
 import { t } from '../../i18n/t';
 import { space } from '../../theme/tokens';
 import { formatPercent } from '../../utils/formatNumber';
-import StatusTag from '../../components/status/StatusTag';
-import Touchable from '../../components/controls/Touchable';
 
 function wordsOf({ state, title, progress, waitingEntries, waitingPhotos }: SyncSummary): string {
   const count = waitingEntries + waitingPhotos;

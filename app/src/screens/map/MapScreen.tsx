@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/controls/Button';
 import IconButton from '../../components/controls/IconButton';
-import ProLocked from '../../components/status/ProLocked';
 import Screen from '../../components/layout/Screen';
+import ProLocked from '../../components/status/ProLocked';
 import StateCard from '../../components/status/StateCard';
 import { t } from '../../i18n/t';
 import { mapProvider } from '../../services/map/mapProvider';

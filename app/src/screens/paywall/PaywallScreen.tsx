@@ -1,13 +1,13 @@
 import { FREE_ENTRY_LIMIT } from '@spotting/core/entry/freeLimit';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
-import Button from '../../components/controls/Button';
-import Card from '../../components/layout/Card';
 import Icon from '../../components/basics/Icon';
 import IconDisc from '../../components/basics/IconDisc';
+import Button from '../../components/controls/Button';
+import Card from '../../components/layout/Card';
+import Screen from '../../components/layout/Screen';
 import ConfirmEmailNotice from '../../components/status/ConfirmEmailNotice';
 import Notice from '../../components/status/Notice';
-import Screen from '../../components/layout/Screen';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
 import { getRoomForEntries, useLogbook } from '../../store/logbookStore';

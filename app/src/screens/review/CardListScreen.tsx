@@ -2,13 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/basics/AppText';
-import LogButton from '../logbook/LogButton';
+import { listLayout } from '../../components/entries/listLayout';
 import Screen from '../../components/layout/Screen';
 import StateCard, { type StateCardProps } from '../../components/status/StateCard';
 import { FIRST_WINDOW } from '../../services/logbook/entrySearch';
 import type { LocalEntry } from '../../services/logbook/localEntry';
 import { useLogbook } from '../../store/logbookStore';
-import { listLayout } from '../../components/entries/listLayout';
+import LogButton from '../logbook/LogButton';
 
 interface Props {
   title: string;

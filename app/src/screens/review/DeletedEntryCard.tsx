@@ -2,13 +2,13 @@ import { RESTORE_WINDOW_DAYS } from '@spotting/core/sync/erase';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
-import Card from '../../components/layout/Card';
 import EntrySummary from '../../components/entries/EntrySummary';
+import Card from '../../components/layout/Card';
+import { useEntryActions } from '../../hooks/useEntryActions';
 import { useRegistration } from '../../hooks/useRegistration';
 import { t } from '../../i18n/t';
 import { hasConflict, type LocalEntry } from '../../services/logbook/localEntry';
 import { row, space } from '../../theme/tokens';
-import { useEntryActions } from '../../hooks/useEntryActions';
 
 const DAY_MS = 86_400_000;
 

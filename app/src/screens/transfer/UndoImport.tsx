@@ -1,9 +1,9 @@
 import Button from '../../components/controls/Button';
 import { t } from '../../i18n/t';
+import { undoLastBatch } from '../../store/batch/undoBatch';
 import { confirm } from '../../store/dialogStore';
 import { closePreview } from '../../store/import/importStore';
 import { useUndoableImport } from '../../store/import/runImport';
-import { undoLastBatch } from '../../store/batch/undoBatch';
 
 async function undo(label: string): Promise<void> {
   const sure = await confirm({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { readDrafts } from '../editor/draftShelf';
-import { contentsOf, type LogbookContents } from '../logbook/logbookContents';
 import { Logbook, SIGNED_OUT_OWNER } from '../logbook/logbook';
+import { contentsOf, type LogbookContents } from '../logbook/logbookContents';
 import { deviceStorage, storedKeys } from '../storage/deviceStorage';
 import { storedValue } from '../storage/storedValue';
 

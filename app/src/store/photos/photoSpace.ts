@@ -5,10 +5,10 @@ import { freeUpSpace } from '../../services/photos/freeUpSpace';
 import { photoFiles } from '../../services/photos/photoFiles';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { useLogbook } from '../logbookStore';
-import { photosMustWait } from '../sync/networkStore';
-import { ensureOriginal } from './originalPhotos';
 import { changePreferences, usePreferences } from '../preferencesStore';
 import { apiFor } from '../sessionStore';
+import { photosMustWait } from '../sync/networkStore';
+import { ensureOriginal } from './originalPhotos';
 
 interface PhotoSpace {
   bytes: number;

@@ -3,8 +3,8 @@ import { photoNameOf } from '@spotting/core/photos/photoName';
 import { t } from '../../i18n/t';
 import { photoFiles } from '../../services/photos/photoFiles';
 import { outgoingFile } from '../../services/storage/outgoingFile';
-import { ensureOriginal } from './originalPhotos';
 import { showToast } from '../toastStore';
+import { ensureOriginal } from './originalPhotos';
 
 export async function sharePhoto(entry: Entry, photoId: string): Promise<void> {
   await ensureOriginal(photoId);

@@ -1,6 +1,7 @@
 import type { LogbookTally } from '@spotting/core/tally/logbookTally';
 import type { RankedField } from '@spotting/core/tally/totals';
 import { useCallback } from 'react';
+import { codeLabel } from '../../../components/entries/entryLines';
 import type { RowWords } from '../../../components/pickers/PickerRow';
 import PickerSheet from '../../../components/pickers/PickerSheet';
 import { useTally } from '../../../hooks/useTally';
@@ -8,7 +9,6 @@ import { t } from '../../../i18n/t';
 import { wordsOfCode } from '../../../services/logbook/searchLine';
 import { wordsTest } from '../../../services/logbook/searchQuery';
 import { changeFilter, useLogbookView } from '../../../store/logbookViewStore';
-import { codeLabel } from '../../../components/entries/entryLines';
 
 const ALL = 'all';
 const TALLIES = {

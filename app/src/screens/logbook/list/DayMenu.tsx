@@ -2,9 +2,9 @@ import MenuSheet from '../../../components/overlays/MenuSheet';
 import { useAddPhotos } from '../../../hooks/useAddPhotos';
 import { t } from '../../../i18n/t';
 import { toggleSelected } from '../../../store/selectionStore';
-import type { Day } from './dayRows';
 import { closeSheet } from '../OpenSheet';
 import { shareItems } from '../share/shareItems';
+import type { Day } from './dayRows';
 
 export default function DayMenu({ title, day, entries }: Day & { title: string }) {
   const addPhotos = useAddPhotos();

@@ -18,10 +18,10 @@ import { FIRST_WINDOW } from '../../../services/logbook/entrySearch';
 import type { LocalEntry } from '../../../services/logbook/localEntry';
 import { syncNow } from '../../../store/sync/syncStore';
 import { usePalette } from '../../../theme/themedStyles';
+import LogbookNotices from '../LogbookNotices';
 import DayHeading from './DayHeading';
 import { wholeDaysOf, withDayHeadings, type DayRow } from './dayRows';
 import EntryRow from './EntryRow';
-import LogbookNotices from '../LogbookNotices';
 
 interface Props {
   found: readonly LocalEntry[];
