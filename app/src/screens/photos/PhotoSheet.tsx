@@ -6,7 +6,6 @@ import AppText from '../../components/basics/AppText';
 import SectionLabel from '../../components/basics/SectionLabel';
 import Button from '../../components/controls/Button';
 import FilterChip from '../../components/controls/FilterChip';
-import Card from '../../components/layout/Card';
 import { afterClosing } from '../../components/overlays/afterClosing';
 import Sheet from '../../components/overlays/Sheet';
 import { t } from '../../i18n/t';
@@ -16,10 +15,8 @@ import { row as sideBySide, space } from '../../theme/tokens';
 import { formatTime } from '../../utils/formatDate';
 import { joinParts } from '../../utils/joinText';
 import EnlargedPhoto from './EnlargedPhoto';
+import MoveTargets from './MoveTargets';
 import ReviewTile, { TILE_GRID } from './ReviewTile';
-import RowHeading, { timeAndAircraft } from './RowHeading';
-
-const NEAREST = 3;
 
 interface Props {
   review: Review;
@@ -44,7 +41,6 @@ function othersByTime(rows: readonly ReviewRow[], own: ReviewRow, time?: string)
 export default function PhotoSheet({ review, rows, row, index, onLog, onClose }: Props) {
   const { entry, chosen } = row;
   const [takesBurst, setTakesBurst] = useState(!entry);
-  const [showsAll, setShowsAll] = useState(false);
   const photo = review.photos[index];
   if (!photo) return null;
 
@@ -52,7 +48,6 @@ export default function PhotoSheet({ review, rows, row, index, onLog, onClose }:
   const burstOf = (one: number) => review.placements[one]?.burst;
   const burst = row.photos.filter((other) => burstOf(other) === burstOf(index));
   const photos = takesBurst ? burst : [index];
-  const targets = othersByTime(rows, row, time);
   const isLeftOut = entry && !chosen.includes(index);
   const hasRoom = entry && entry.photoIds.length + chosen.length < MAX_PHOTOS_PER_ENTRY;
   const closeAnd = (action: () => void) => () => {
@@ -60,6 +55,10 @@ export default function PhotoSheet({ review, rows, row, index, onLog, onClose }:
     action();
   };
 
+  const moveTo = (entryId: string) => {
+    onClose();
+    movePhotos(photos, entryId);
+  };
   const swapTile = (other: number) => {
     const rival = review.photos[other];
     if (!rival || !entry) return null;
@@ -129,28 +128,7 @@ export default function PhotoSheet({ review, rows, row, index, onLog, onClose }:
           <View style={TILE_GRID}>{chosen.map(swapTile)}</View>
         </>
       )}
-      {targets.length > 0 && <SectionLabel>{t('photos.moveTo')}</SectionLabel>}
-      {targets.slice(0, showsAll ? undefined : NEAREST).map((target) => (
-        <Card
-          key={target.id}
-          aria-label={t('photos.moveToEntry', {
-            registration: target.registrationRaw,
-            details: timeAndAircraft(target),
-          })}
-          onPress={closeAnd(() => movePhotos(photos, target.id))}
-          style={styles.target}
-        >
-          <RowHeading entry={target} />
-        </Card>
-      ))}
-      {!showsAll && targets.length > NEAREST && (
-        <Button
-          variant="plain"
-          icon="chevron-down"
-          label={t('photos.anotherEntry')}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      <MoveTargets targets={othersByTime(rows, row, time)} onPick={moveTo} />
     </Sheet>
   );
 }
@@ -158,5 +136,4 @@ export default function PhotoSheet({ review, rows, row, index, onLog, onClose }:
 const styles = StyleSheet.create({
   line: { ...sideBySide, flexWrap: 'wrap', gap: space.sm },
   fill: { flexGrow: 1, flexBasis: 120 },
-  target: { paddingVertical: space.sm, marginTop: -space.xs },
 });
