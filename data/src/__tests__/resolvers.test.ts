@@ -23,6 +23,12 @@ describe('a type', () => {
     ['Lockheed EC-130H Compass Call', 'C130'],
     ['Eurocopter EC130 B4', 'EC30'],
     ['Westland Sea King HAR3', 'S61'],
+    ['Ce.550 Bravo', 'C55B'],
+    ['Ce182', 'C182'],
+    ['Hawk T1A', 'HAWK'],
+    ['Wildcat AH.1', 'LYNX'],
+    ['Bonanza F33A', 'BE33'],
+    ['B787-900', 'B789'],
     ['Piper Apache', 'PA23'],
     ['Mikoyan-Gurevich MiG-21MF', 'MG21'],
   ])('written %s is %s', (name, code) => expect(typesNamed(name).codes).toEqual([code]));
@@ -30,6 +36,7 @@ describe('a type', () => {
   it('is a guess when its name is shared or only part of the text, and none for a bare number', () => {
     const isGuess = (name: string) => Boolean(typesNamed(name).isGuess);
     expect(['A300', 'Spitfire Mk IX', '737-8AS'].map(isGuess)).toEqual([true, true, false]);
+    expect(['747-436 stored', 'Boeing 747-436 Jumbo'].map(isGuess)).toEqual([true, false]);
     expect(typesNamed('Wobbly Flyer-Thing 200').codes).not.toContain('BE20');
     expect(typesNamed('Airbus A330').codes.length).toBeGreaterThan(1);
   });
@@ -42,10 +49,29 @@ describe('an operator', () => {
     ['Germany - Air Force', 'GAF'],
     ['United States - US Air Force (USAF)', 'RCH'],
     ['Southwest Airlines Co.', 'SWA'],
+    ['Netherlands - Royal Air Force', 'NAF'],
+    ['Atlantis - Royal Air Force', undefined],
+    ['Polish AF', 'PLF'],
+    ['China Airlines Cargo', 'CAL'],
+    ['Lufthansa Cargo', 'GEC'],
+    ['Finnair Express (FIN/AY)', 'FIN'],
+    ['Vueling.com', 'VLG'],
+    ['Delta Flying Club', undefined],
+    ['American Eagle', undefined],
     ['Klm', 'KLM'],
     ['private', undefined],
     ['Wow', undefined],
   ])('written %s is %s', (name, code) => expect(airlineNamed(name)?.code).toBe(code));
+
+  it.each([
+    ['Titan opf Jet2', 'AWC'],
+    ['Delta Connection (Endeavor)', 'EDV'],
+    ['Iberia - Oneworld', 'IBE'],
+    ['Pegasus Air', 'PGT'],
+    ['VistaJet Malta', 'VJT'],
+  ])('written %s is guessed to be %s', (name, code) =>
+    expect(airlineNamed(name)).toEqual({ code, isGuess: true }),
+  );
 
   it('is a guess when a word happens to be an obscure code', () => {
     expect(airlineNamed('Fly')).toEqual({ code: 'FLY', isGuess: true });
@@ -77,12 +103,17 @@ describe('a place', () => {
     ['Bali', 'WADD', false],
     ['Bombay', 'VABB', false],
     ['Kemble', 'EGBP', false],
+    ['Kai Tak', 'VHHX', false],
+    ['Gatwick 26L', 'EGKK', true],
+    ['Nellis AFB', 'KLSV', true],
     ['Tenerife', 'GCTS', true],
     ['York', expect.not.stringMatching(/KJFK|KLGA/), true],
     ['Oxford', expect.any(String), true],
   ])('written %s is %s', (name, code, isGuess) =>
     expect(airportNamed(name)).toMatchObject({ code, isGuess }),
   );
+
+  it('is not found by a letter of it', () => expect(airportNamed('o/f garden')).toBeUndefined());
 
   it('has neighbours, the busy ones first', () => {
     const near = catalog.airportsNear('EGLL', 8).map(({ icao }) => icao);

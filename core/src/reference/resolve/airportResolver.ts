@@ -10,7 +10,13 @@ const BETWEEN_PARTS = /[/,()]| [-\u2013] /;
 // Words that are in the names or codes of airports, but say nothing of which one is meant.
 const ANYWHERE = /^(?:farm|field|strip|home|city|town|park|base|regional|county)?$/i;
 
-const essence = (name: string) => withoutFiller(wordsOf(name)).join(' ');
+// "Heathrow T5", "Nellis AFB", "Schiphol Polderbaan".
+const PART_OF_AIRPORT =
+  / (?:apt|arpt|afb|ab|air ?base|t\d|terminal(?: \w)?|rvp|(?:rwy|runway) ?\d\d[lcr]?|\d\d[lcr]|viewing \w+|\w+baan)\.?$/i;
+const CLOSED = ' (closed)';
+const SHORTEST_NAME = 3;
+
+const essence = (name: string) => withoutFiller(wordsOf(name.replace(CLOSED, ''))).join(' ');
 const cityOf = ({ city }: Airport) => essence(city.split(/[,(]/)[0] ?? '');
 
 export function createAirportResolver(catalog: Catalog) {
@@ -25,7 +31,7 @@ export function createAirportResolver(catalog: Catalog) {
 
   function byName(text: string): Resolved | undefined {
     const wanted = essence(text);
-    if (ANYWHERE.test(wanted)) return undefined;
+    if (wanted.length < SHORTEST_NAME || ANYWHERE.test(wanted)) return undefined;
     const isNamed = ({ name }: Airport) => essence(name) === wanted;
     const isInCity = (airport: Airport) => cityOf(airport) === wanted;
     // York is not New York, though Frankfurt is Frankfurt am Main.
@@ -50,12 +56,13 @@ export function createAirportResolver(catalog: Catalog) {
     // Among small fields, a shared word is not enough: "Grass strip" is nowhere in particular.
     const found = catalog.searchAirports(text, { match: 'words' });
     const alike = found.filter((airport) => isNamed(airport) || isInCity(airport));
-    const airport = alike[0] ?? (found.length === 1 && found[0]?.iata ? found[0] : undefined);
+    const [only] = found.length === 1 ? found : [];
+    const airport = alike[0] ?? (only?.iata || only?.name.endsWith(CLOSED) ? only : undefined);
     // The one field that is called York may well not be the writer's York.
     return airport && { code: airport.icao, isGuess: found.length > 1 };
   }
 
-  return (text: string): Resolved | undefined => {
+  function byText(text: string): Resolved | undefined {
     if (ANYWHERE.test(text)) return undefined;
     // Lima is in Peru, and LIMA is in Turin.
     if (CODE.test(text)) return byCode(text) ?? (text.length > 3 ? byName(text) : undefined);
@@ -72,5 +79,12 @@ export function createAirportResolver(catalog: Catalog) {
     const code = parts.find((part) => /^[A-Z]{3,4}$/.test(part));
     const inPart = code ? byCode(code) : byName(parts[0] ?? '');
     return inPart && { ...inPart, isGuess: true };
+  }
+
+  return (text: string): Resolved | undefined => {
+    const whole = byText(text);
+    if (whole || !PART_OF_AIRPORT.test(text)) return whole;
+    const airport = byText(text.replace(PART_OF_AIRPORT, ''));
+    return airport && { ...airport, isGuess: true };
   };
 }

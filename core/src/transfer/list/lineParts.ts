@@ -52,7 +52,12 @@ export function splitLine(line: string, names: ListNames) {
 
   for (const word of words) {
     const { text, gap } = word;
-    if (registrations.has(word)) {
+    // Further along the line, the same registration is the aircraft's call sign.
+    const isCallSign =
+      !afterMention && gap !== 'comma' && mentions.at(-1)?.written === text && text !== UNKNOWN;
+    if (registrations.has(word) && isCallSign) {
+      open = undefined;
+    } else if (registrations.has(word)) {
       if (open && gap === 'space') Object.assign(open, { touches: true, isApart: false });
       const written = /^un[ki]/i.test(text) ? UNKNOWN : text;
       mentions.push({ written, isRunOn: afterMention && gap === 'space' });

@@ -10,6 +10,8 @@ const EXACT = { match: 'exact', limit: 1 } as const;
 // Each of these is also an airline's code.
 const SMALL_WORD =
   /^(?:a[mnst]|b[ey]|[dgnst]o|i[fnst]|m[eky]|o[fknr]|u[ps]|and|ex|for|off|sun|via|[A-Z][a-z]+)$/;
+// A330F could also be flight 30F of A3.
+const AIRBUS_VARIANT = /^A3[0-8]\d[A-Z]/;
 const SHORT_CODE = /^\S{1,3}$/;
 
 /** With no heading over them, only the tables say whether words are a type, an airline or a place. */
@@ -48,7 +50,8 @@ export function createListNames({ catalog, aircraft, sightings }: ImportSources)
         ? /[a-z]/i.test(text) && !SMALL_WORD.test(text) && isBigAirline(text)
         : isOperator(text),
     isFlightNumber(text: string, standsAlone: boolean) {
-      const airline = isExactType(text) ? undefined : catalog.airlineOfFlightNumber(text);
+      const isType = AIRBUS_VARIANT.test(text) || isExactType(text);
+      const airline = isType ? undefined : catalog.airlineOfFlightNumber(text);
       return airline !== undefined && (standsAlone || isBigAirline(airline.id));
     },
     airport: memoize(createAirportResolver(catalog)),

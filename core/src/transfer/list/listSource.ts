@@ -4,6 +4,7 @@ import { readDate } from '../dateText';
 import { createTimeReader } from '../row/rowTime';
 import type { ImportChoices, ImportSources, RowSource, RowWords, SourceRow } from '../source';
 import { readAircraftLine, type Sighting } from './aircraftLine';
+import { asFlightLine } from './flightLine';
 import { createHeadingReader, isYear, takeDate, type Heading } from './headingLine';
 import { createListNames } from './listNames';
 import { readSharedHeading, readSharedLine } from './sharedLine';
@@ -94,13 +95,19 @@ export function openList(text: string, sources: ImportSources, choices: ImportCh
       if (found) return { words: [wordsOf({ found, remarks: [] }, day, true)] };
 
       const { rest, ...own } = takeDate(line);
-      const mayNamePlace = Boolean(own.date) || !(place.airport ?? choices.airportIcao);
+      const hasPlace = Boolean(place.airport ?? choices.airportIcao);
+      const flight = own.date && asFlightLine(rest, names);
       const sightings = isYear(line)
         ? []
-        : readAircraftLine(rest.replace(NUMBERING, ''), names, mayNamePlace);
+        : readAircraftLine(
+            flight || rest.replace(NUMBERING, ''),
+            names,
+            !flight && Boolean(own.date || !hasPlace),
+          );
       if (sightings === 'prose') return { problem: PROSE };
-      if (sightings.length > 0)
-        return { words: sightings.map((one) => wordsOf(one, own.date ? own : day)) };
+      const words = sightings.map((one) => wordsOf(one, own.date ? own : day));
+      if (flight && !hasPlace) for (const one of words) one.likelyKind = 'flown';
+      if (words.length > 0) return { words };
 
       const heading = readHeading(line);
       if (!heading || (heading.place && !isPlace(heading, at))) return { problem: NO_PATTERN };

@@ -2,6 +2,7 @@ import { isServiceSerial } from '../../entry/aircraft';
 import type { EntryFields } from '../../entry/fields';
 import { UNKNOWN } from '../../entry/registration';
 import { UNLISTED } from '../../reference/records';
+import type { ListedAircraft } from '../../register/aircraftLookup';
 import type { ImportSources } from '../source';
 import type { Draft } from './draft';
 
@@ -22,11 +23,15 @@ function byNearness(entries: readonly EntryFields[], listed: KnownAircraft[], da
 
 /** What the user's logbook, the lists and the registers say of a row's registration, best first. */
 export function knownAircraft(
-  { key, date, fields: { airlineId, operatorName } }: Draft,
+  { key, date, fields: { airlineId, operatorName, registrationRaw = '' } }: Draft,
   { aircraft, sightings }: Pick<ImportSources, 'aircraft' | 'sightings'>,
 ): KnownAircraft[] {
   if (key === UNKNOWN) return [];
-  const found = aircraft.find(key);
+  // 54+01 is German, and 5401 is anyone's.
+  const isSameSerial = (one: ListedAircraft) =>
+    one.registrationDisplay.includes('+') === registrationRaw.includes('+') ||
+    (airlineId && one.airlineId === airlineId);
+  const found = aircraft.find(key).filter((one) => !isServiceSerial(key) || isSameSerial(one));
   const listed = found.length === 1 ? found : [];
   const own = sightings?.(key);
   const known = own ? byNearness(own, listed, date) : listed;

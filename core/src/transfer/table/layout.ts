@@ -52,7 +52,9 @@ export interface Layout extends TimeHabits {
 }
 
 const BOOKING = /pnr|booking|confirmation|locator|ticket(?:n|$)|passport|frequentflyer/;
-const BOOKKEEPING = /(?:^|[ _])o?id$|^(?:#|no\.?|nr\.?|index|why it was not imported)$/i;
+// A spotter's "Prev ID" is the aircraft's former registration.
+const BOOKKEEPING =
+  /^(?!prev|former|ex\b).*(?:^|[ _])o?id$|^(?:#|no\.?|nr\.?|index|why it was not imported)$/i;
 // Flight diaries write these as one letter or digit, which would mean nothing in a note.
 const CODED = /^(?:seattype|(?:flight)?(?:class|reason))$/;
 

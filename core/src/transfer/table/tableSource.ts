@@ -6,6 +6,7 @@ import { createListNames } from '../list/listNames';
 import { holdsRegistration, registrationShape } from '../registrationShapes';
 import { createTimeReader } from '../row/rowTime';
 import type { ImportChoices, ImportSources, RowSource, RowWords, SourceRow } from '../source';
+import { createDittoReader } from './dittos';
 import { COLUMN_NAMES, type ColumnName } from './headings';
 import { layoutOf, type Layout } from './layout';
 import { createWordsReader } from './tableWords';
@@ -58,6 +59,7 @@ export function openTable(text: string, sources: ImportSources, choices: ImportC
     // With no column for them, a date or a place on a row of its own holds for the rows below.
     let day: RowWords['when'] | undefined;
     let place: string | undefined;
+    const withoutDittos = createDittoReader();
 
     function isHeading({ cells, line }: CsvRow): boolean {
       const [only, ...more] = cells.filter(tidy);
@@ -73,6 +75,7 @@ export function openTable(text: string, sources: ImportSources, choices: ImportC
     function read(row: SourceRow): SourceRow {
       const isAbove = row.line < table.headerLine;
       if (row.problem && !isAbove) return row;
+      if (!layout.isOwnExport && !isAbove) row.cells = withoutDittos(row.cells);
       const words = wordsOf(row.cells);
       const mayBeHeading = isAbove || lacksDate || lacksPlace || !words.when.date;
       if ((mayBeHeading && isHeading(row)) || (isAbove && isTitle(row, words))) {
