@@ -10,11 +10,15 @@ import { releasedOpenLogbook } from './releasedPhone';
 const server = await useTestServer();
 const later = { constructionNumber: '1513', markings: 'Retro', placeName: 'Myrtle Avenue' };
 
+// Two edits in one millisecond would tie, and the one made first could win.
+let lastStamp = 0;
+const now = () => (lastStamp = Math.max(lastStamp + 1, Date.now()));
+
 /** One entry with the later fields, on a phone of today and on one of 0.1.0. */
 async function twoPhones() {
   const account = await server.signUpPro();
   const id = randomUUID();
-  async function launch(open: typeof openLogbook, host = nodeHost(server.url, account)) {
+  async function launch(open: typeof openLogbook, host = nodeHost(server.url, account, { now })) {
     const phone = await open(host, account.id);
     onTestFinished(phone.close);
     const entry = () => phone.logbook.get(id)!;
