@@ -7,11 +7,11 @@ import { inform } from '../store/dialogStore';
 import { useLogbook } from '../store/logbookStore';
 import { useSession } from '../store/sessionStore';
 import { useNetwork } from '../store/sync/networkStore';
-import { showToast } from '../store/toastStore';
+import { showToastIfFree } from '../store/toastStore';
 
 function announceConnectivity({ online }: Connectivity, before: Connectivity): void {
   if (online === before.online) return;
-  showToast(
+  showToastIfFree(
     online ? { message: t('shell.online') } : { tone: 'accent', message: t('shell.offline') },
   );
 }

@@ -21,6 +21,8 @@ export const useToastStore = create<ToastState>(() => ({ place: 'overTitle' }));
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 
+const staysLong = ({ action, tone }: Toast) => action !== undefined || tone === 'error';
+
 export function dismissToast(): void {
   clearTimeout(timer);
   useToastStore.setState({ toast: undefined });
@@ -29,8 +31,14 @@ export function dismissToast(): void {
 /** Replaces the toast on show. Errors and toasts with an action stay longer. */
 export function showToast(toast: Toast): void {
   clearTimeout(timer);
-  timer = setTimeout(dismissToast, toast.action || toast.tone === 'error' ? LONG_MS : BRIEF_MS);
+  timer = setTimeout(dismissToast, staysLong(toast) ? LONG_MS : BRIEF_MS);
   useToastStore.setState({ toast });
+}
+
+/** For news that the user did not ask for. It never takes an Undo or an error away. */
+export function showToastIfFree(toast: Toast): void {
+  const shown = useToastStore.getState().toast;
+  if (!shown || !staysLong(shown)) showToast(toast);
 }
 
 /** For `.catch(showError)`. */

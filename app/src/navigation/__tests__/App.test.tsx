@@ -9,6 +9,7 @@ import { getHomeAirport, setHomeAirport } from '../../store/homeAirportStore';
 import { addEntries, useLogbook } from '../../store/logbookStore';
 import { useSession } from '../../store/sessionStore';
 import { startApp } from '../../store/startApp';
+import { showToast } from '../../store/toastStore';
 
 jest.mock('../../api/connection', () => ({
   connection: {
@@ -85,6 +86,11 @@ it('starts, signs in to the stand-in, and keeps the entries of a deleted account
   expect(screen.queryByText('Back online')).toBeNull();
   act(() => onNetwork({ isConnected: false }));
   expect(screen.getByText('You are offline. Logging still works.')).toBeOnTheScreen();
+  // The signal comes and goes at the fence.
+  act(() => showToast({ message: 'Logged', action: { label: 'Undo', onPress() {} } }));
+  act(() => onNetwork({ isConnected: true, type: 'CELLULAR' }));
+  act(() => onNetwork({ isConnected: false }));
+  await press('Undo');
 
   await press('Delete account');
   await act(async () =>
