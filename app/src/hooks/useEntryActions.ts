@@ -6,6 +6,7 @@ import { registrationOf } from './useRegistration';
 import { t } from '../i18n/t';
 import type { LocalEntry } from '../services/logbook/localEntry';
 import { confirm } from '../store/dialogStore';
+import { dropErasedDrafts } from '../store/editor/dropErasedDrafts';
 import {
   deleteEntries,
   eraseEntries,
@@ -91,8 +92,9 @@ export function useEntryActions() {
       confirmLabel: t('deleted.erase'),
       destructive: true,
     });
-    if (confirmed)
-      await report(eraseEntries(entries), () => ({ message: t('deleted.erased', { what }) }));
+    if (!confirmed) return;
+    const erasing = eraseEntries(entries).then(() => dropErasedDrafts());
+    await report(erasing, () => ({ message: t('deleted.erased', { what }) }));
   }
 
   return { remove, restore, erase, resolve, retryBackup: () => report(retrySync()) };

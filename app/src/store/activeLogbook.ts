@@ -4,12 +4,13 @@ import { connection } from '../api/connection';
 import { reportFailure } from '../services/diagnostics/reportFailure';
 import { DraftShelf, releaseDrafts } from '../services/editor/draftShelf';
 import { moveTracking } from '../services/fleets/storedTracking';
-import { openLogbook, type LogbookHost } from '../services/logbook/openLogbook';
+import { openLogbook, type LogbookHost, type OpenLogbook } from '../services/logbook/openLogbook';
 import { releaseLogbook } from '../services/logbook/releaseLogbook';
 import { photoFiles } from '../services/photos/photoFiles';
 import { countLeftByFreeAccount, forgetAccount } from '../services/session/leftLogbooks';
 import { deviceStorage } from '../services/storage/deviceStorage';
 import { oneAtATime } from '../utils/oneAtATime';
+import { dropErasedDrafts } from './editor/dropErasedDrafts';
 import { adoptHomeAirport, releaseHomeAirport } from './homeAirportStore';
 import { useLogbook } from './logbookStore';
 import { photosMustWait } from './sync/networkStore';
@@ -69,12 +70,13 @@ async function adoptBelongings(userId: string): Promise<void> {
   await adoptHomeAirport();
 }
 
-/** Neither is a reason to keep the logbook shut. */
-async function prepareFor(userId: string | undefined): Promise<void> {
+/** None of this is a reason to keep the logbook shut. */
+async function prepareFor(open: OpenLogbook): Promise<void> {
   useLogbook.setState({ leftBehind: 0 });
   try {
-    if (userId) await adoptBelongings(userId);
+    if (open.userId) await adoptBelongings(open.userId);
     else useLogbook.setState({ leftBehind: await countLeftByFreeAccount() });
+    await dropErasedDrafts(open);
   } catch (error) {
     reportFailure('switch accounts', error);
   }
@@ -83,7 +85,7 @@ async function prepareFor(userId: string | undefined): Promise<void> {
 async function openForSession(): Promise<void> {
   const open = await openLogbook(host, useSession.getState().user?.id).catch(reportLoadFailure);
   if (!open) return;
-  await prepareFor(open.userId);
+  await prepareFor(open);
   const publish = () => {
     useLogbook.setState({ phase: 'ready', error: undefined, open, entries: open.index.entries });
     refreshSyncStatus();

@@ -49,6 +49,19 @@ export class StoredBatch {
     return written;
   }
 
+  /** Drops the steps of those entries, and resolves to whether any others are left. */
+  async dropSteps({ parts }: BatchRecord, ids: ReadonlySet<string>): Promise<boolean> {
+    let isAnyLeft = false;
+    for (const key of this.partKeys(parts)) {
+      const [text = '[]'] = await this.storage.getMany([key]);
+      const steps = JSON.parse(text) as BatchStep[];
+      const left = steps.filter(({ id }) => !ids.has(id));
+      if (left.length < steps.length) await this.storage.set(key, JSON.stringify(left));
+      isAnyLeft ||= left.length > 0;
+    }
+    return isAnyLeft;
+  }
+
   async erase(): Promise<void> {
     const record = await this.read();
     if (!record) return;

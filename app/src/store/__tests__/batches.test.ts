@@ -7,7 +7,7 @@ import { followSession } from '../activeLogbook';
 import { applyBatch, BATCH_TASK, finishBatch, runBatch, useLastBatch } from '../batch/batchStore';
 import { showUndoToast, undoLastBatch } from '../batch/undoBatch';
 import { useDialogStore } from '../dialogStore';
-import { changeEntries, getEntry, useLogbook } from '../logbookStore';
+import { changeEntries, eraseEntries, getEntry, useLogbook } from '../logbookStore';
 import { useSession } from '../sessionStore';
 import { cancelTask, useTasks } from '../taskStore';
 import { dismissToast, useToastStore } from '../toastStore';
@@ -180,4 +180,20 @@ it('offers no Undo after work that wrote nothing, since it would undo the batch 
   showUndoToast('0 photos attached');
   expect(useToastStore.getState().toast?.action).toBeUndefined();
   expect(useLastBatch.getState().batch?.label).toBe(WORDS.label);
+});
+
+it('keeps nothing of an entry that is deleted for good, and no Undo once all of them are', async () => {
+  const [first, second] = [record('G-EUOA', { notes: 'Gate code' }), record('G-EUOB')];
+  await launchWith('pro', [first, second]);
+  await applyBatch(WORDS, {
+    change: [first, second].map(({ id }) => ({ id, fields: { notes: 'New' }, deleted: true })),
+  });
+  const everything = async () =>
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+  await eraseEntries([getEntry(first.id)!]);
+  await waitFor(async () => expect(await everything()).not.toContain('Gate code'));
+  expect(useLastBatch.getState().batch).toBeDefined();
+  await eraseEntries([getEntry(second.id)!]);
+  await waitFor(() => expect(useLastBatch.getState().batch).toBeUndefined());
 });

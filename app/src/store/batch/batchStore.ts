@@ -4,7 +4,7 @@ import { t } from '../../i18n/t';
 import { joinSteps, remainderOf, stepsOf, type BatchWrites } from '../../services/batch/batchSteps';
 import { StoredBatch, type BatchRecord } from '../../services/batch/storedBatch';
 import { reportAs } from '../../services/diagnostics/reportFailure';
-import { SIGNED_OUT_OWNER } from '../../services/logbook/logbook';
+import { SIGNED_OUT_OWNER, type EntryChange } from '../../services/logbook/logbook';
 import { deviceStorage } from '../../services/storage/deviceStorage';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { addEntries, changeEntries, getEntry, onLogbookOpened, useLogbook } from '../logbookStore';
@@ -130,7 +130,21 @@ async function loadLastBatch(): Promise<void> {
   else show(batch);
 }
 
-onLogbookOpened(() => {
+/** A step may hold an entry's text, and has nothing to undo once that is deleted for good. */
+function forgetErased(changes: EntryChange[]): void {
+  const ids = changes.flatMap(({ before, after }) =>
+    after.erased && before && !before.erased ? after.id : [],
+  );
+  if (ids.length === 0) return;
+  const { stored, forget } = openBatch();
+  inTurn(async () => {
+    const batch = await stored.read();
+    if (batch && !(await stored.dropSteps(batch, new Set(ids)))) await forget();
+  }).catch(reportAs('clear the last batch'));
+}
+
+onLogbookOpened(({ logbook }) => {
   useLastBatch.setState({}, true);
   inTurn(loadLastBatch).catch(reportAs('read the last batch'));
+  logbook.subscribe(forgetErased);
 });

@@ -1,7 +1,9 @@
 import { entryOf } from '@spotting/core/entry/entry';
 import { screen, within } from '@testing-library/react-native';
 import { renderScreen } from '../../../../test/render';
-import { getEntry } from '../../../store/logbookStore';
+import { startDraft } from '../../../services/editor/draft';
+import { DraftShelf, readDrafts } from '../../../services/editor/draftShelf';
+import { getEntry, useLogbook } from '../../../store/logbookStore';
 import ConflictsScreen from '../ConflictsScreen';
 import RecentlyDeletedScreen from '../RecentlyDeletedScreen';
 import { launchWith, press, record, records } from '../../../../test/logbookSetup';
@@ -39,4 +41,19 @@ it.each([
   expect(screen.getByText('No conflicts')).toBeOnTheScreen();
   const settled = getEntry(base.id)!;
   expect({ notes: settled.notes, deletedAt: settled.deletedAt }).toEqual(expected);
+});
+
+it('takes a kept edit along with an entry that is deleted for good', async () => {
+  const [gone, kept] = [record('G-EUOA', { deletedAt }), record('G-EUPA', { deletedAt })];
+  await launchWith('free', [gone, kept]);
+  const { userId } = useLogbook.getState().open!;
+  const shelf = await DraftShelf.open(userId);
+  for (const entry of [gone, kept]) {
+    await shelf.keep(startDraft({ id: entry.id, original: entryOf(entry), carried: {} }));
+  }
+  renderScreen('RecentlyDeleted', RecentlyDeletedScreen);
+  await press('Delete for good: G-EUOA');
+  await press('Delete for good');
+  await screen.findByText('G-EUOA deleted for good');
+  expect((await readDrafts(userId)).map(({ id }) => id)).toEqual([kept.id]);
 });
