@@ -33,7 +33,7 @@ async function paste(phone: Phone, list: string) {
 
 const expectCounts = (phone: Phone, fresh: number, there: number, unusable: number) =>
   expect(phone.page.getByTestId(/^count-/)).toHaveText([
-    `${fresh}New`,
+    `${fresh}To add`,
     `${there}Already there`,
     `${unusable}Not usable`,
   ]);

@@ -20,7 +20,7 @@ export const transfer = {
   'paste.edit': 'Edit the list',
   'paste.another': 'Paste another list',
 
-  'import.count.new': 'New',
+  'import.count.new': 'To add',
   'import.count.there': 'Already there',
   'import.count.unusable': 'Not usable',
   'import.add': { one: 'Import {{count}} entry', other: 'Import {{count}} entries' },
@@ -34,7 +34,7 @@ export const transfer = {
       'The import stopped after {{count}} entries. Import again to add the rest, with no duplicates.',
   },
   'import.freeLimit':
-    'A free logbook holds {{limit}} entries, so the first {{room}} of these {{count}} fit. With Pro, import the file again to add the rest.',
+    'A free logbook holds {{limit}} entries, so the first {{room}} of these {{count}} fit. With Pro, import again to add the rest.',
   'import.freeFull': 'A free logbook holds {{limit}} entries, and yours is full.',
   'import.backupUnread':
     'Your backup has not been read yet. Rows that are already in it would be added twice, so let it sync first.',

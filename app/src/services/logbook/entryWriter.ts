@@ -43,10 +43,12 @@ export class EntryWriter {
 
   /** Adding an id that is already there does nothing, so a repeated save saves once. */
   add(entries: readonly NewEntry[], onProgress?: OnProgress): Promise<void> {
+    // One stamp for all, or entries of one minute would be listed in the order of their buckets.
+    const stamp = this.author.now();
+    const author = { ...this.author, now: () => stamp };
     return this.logbook.update(
       entries,
-      (current, entry) =>
-        current ?? queued(createEntry(entry, this.author), undefined, entry.photoIds),
+      (current, entry) => current ?? queued(createEntry(entry, author), undefined, entry.photoIds),
       onProgress,
     );
   }

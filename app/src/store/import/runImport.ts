@@ -19,13 +19,15 @@ export const useUndoableImport = (): string | undefined =>
   useLastBatch(({ batch }) => (batch?.label.startsWith(batchLabel('')) ? batch.label : undefined));
 
 function* withIds(rows: ReadRow[], ids: Map<ReadRow, string>): Generator<number, NewEntry[]> {
-  const entries: NewEntry[] = [];
-  for (const row of rows) {
-    const id = randomUUID();
+  const fresh: string[] = [];
+  while (fresh.length < rows.length) if (fresh.push(randomUUID()) % ROWS_PER_STEP === 0) yield 0;
+  // Entries of one minute are listed by id, so sorted ids keep the order of the rows.
+  fresh.sort();
+  return rows.map((row, at) => {
+    const id = fresh[at] as string;
     ids.set(row, id);
-    if (entries.push({ id, fields: row.fields }) % ROWS_PER_STEP === 0) yield 0;
-  }
-  return entries;
+    return { id, fields: row.fields };
+  });
 }
 
 /** Adds the new rows and any photos under one Undo and, if asked, updates the entries whose rows differ. */

@@ -163,13 +163,17 @@ it('lets go of a selected entry that a sync deletes', async () => {
 it("hands a day's text to the share sheet or the clipboard, with new aircraft marked", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const copy = jest.spyOn(clipboard, 'setStringAsync').mockResolvedValue(true);
-  await show([record('G-EUOA'), record('G-EUOB'), record('G-EUOB', at('2020-01-01T10:00:00Z'))]);
+  await show([
+    record('geuoa', { createdAt: '2024-09-08T13:30:05.000Z' }),
+    record('G-EUOB', { createdAt: '2024-09-08T13:30:40.000Z' }),
+    record('G-EUOB', at('2020-01-01T10:00:00Z')),
+  ]);
   await press('Actions for Sun 8 Sep 2024');
   await choose('Share as text');
   await press('Send');
   await press('Copy');
   const [text] = copy.mock.calls[0]!;
-  expect(text.match(/^G-EUO.*/gm)?.sort()).toEqual([
+  expect(text.match(/^G-EUO.*/gm)).toEqual([
     'G-EUOA  A319  British Airways  14:30  NEW',
     'G-EUOB  A319  British Airways  14:30',
   ]);

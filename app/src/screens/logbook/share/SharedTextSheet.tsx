@@ -7,6 +7,7 @@ import RegistrationText from '../../../components/basics/RegistrationText';
 import Button from '../../../components/controls/Button';
 import Card from '../../../components/layout/Card';
 import Sheet from '../../../components/overlays/Sheet';
+import { registrationOf } from '../../../hooks/useRegistration';
 import { t } from '../../../i18n/t';
 import type { LocalEntry } from '../../../services/logbook/localEntry';
 import { isFirstSighting } from '../../../store/logbookStore';
@@ -17,9 +18,15 @@ import { closeSheet } from '../OpenSheet';
 
 const PREVIEW_LINES = 14;
 
+/** Spelt as the Logbook spells them, and turned round so that one minute's entries are in order too. */
+function textOf(newestFirst: readonly LocalEntry[]): string {
+  const spelt = newestFirst.map((entry) => ({ ...entry, registrationRaw: registrationOf(entry) }));
+  return writeSharedList(spelt.reverse(), catalog, isFirstSighting);
+}
+
 /** Shows the start of the text, so that the user sees what others will. */
 export default function SharedTextSheet({ entries }: { entries: readonly LocalEntry[] }) {
-  const [text] = useState(() => writeSharedList(entries, catalog, isFirstSighting));
+  const [text] = useState(() => textOf(entries));
   const lines = text.split('\n');
   const more = lines.length - PREVIEW_LINES;
   return (

@@ -46,6 +46,10 @@ it("writes nothing until asked, removes the picker's copy, and shares an export"
   expect([entries().length, copy.exists]).toEqual([0, false]);
   await press('Import 12 entries');
   await screen.findByText('12 entries imported');
+  const oldestFirst = entries()
+    .map(({ registrationRaw }) => registrationRaw)
+    .reverse();
+  expect(oldestFirst).toEqual(SHEET.match(/N\d+AB/g));
   unmount();
 
   renderScreen('Export', ExportScreen);
