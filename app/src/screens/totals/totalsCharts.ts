@@ -30,14 +30,17 @@ export const yearBars = (days: Days): Bar[] =>
     .reverse()
     .map(([year, counts]) => ({ label: year, ...counts, filter: daysOf(year) }));
 
-/** Back from the last month with entries: the rest of the year or, with none, twelve months. */
+/** Back from the last month with entries to the first: at most that year or, with none, twelve. */
 export function monthBars(days: Days, year = ''): Bar[] {
   const months = countsByPeriod(days, (day) =>
     day.startsWith(year) ? day.slice(0, 7) : undefined,
   );
   const last = [...months.keys()].at(-1);
   if (!last) return [];
-  return Array.from({ length: year ? Number(last.slice(5)) : 12 }, (_, back) => {
+  const [first] = countsByPeriod(days, (day) => day.slice(0, 7)).keys();
+  const sinceFirst = dayjs(`${last}-01`).diff(`${first}-01`, 'month') + 1;
+  const length = Math.min(sinceFirst, year ? Number(last.slice(5)) : 12);
+  return Array.from({ length }, (_, back) => {
     const start = dayjs(`${last}-01`).subtract(back, 'month');
     const month = start.format('YYYY-MM');
     const filter = { from: `${month}-01`, to: `${month}-${start.daysInMonth()}` };

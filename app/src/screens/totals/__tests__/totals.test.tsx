@@ -3,7 +3,7 @@ import { countsByDay } from '@spotting/core/tally/totals';
 import { button, launchWith, press, record } from '../../../../test/logbookSetup';
 import { renderScreen } from '../../../../test/render';
 import { useLogbookView } from '../../../store/logbookViewStore';
-import { compareYears } from '../totalsCharts';
+import { compareYears, monthBars } from '../totalsCharts';
 import TotalsScreen from '../TotalsScreen';
 
 const on = (day: string, registration: string, given = {}) =>
@@ -60,4 +60,14 @@ it('says what to do when there is nothing to count', async () => {
   await launchWith('signedOut', []);
   renderScreen('Totals', TotalsScreen);
   expect(button('Log an aircraft')).toBeOnTheScreen();
+});
+
+it('draws no month from before the logbook began', () => {
+  const one = { entries: 1, newAircraft: 1 };
+  const days = new Map([
+    ['2023-12-31', one],
+    ['2024-02-01', one],
+  ]);
+  expect(monthBars(days).map(({ label }) => label)).toEqual(['Feb 2024', 'Jan 2024', 'Dec 2023']);
+  expect(monthBars(days, '2023').map(({ label }) => label)).toEqual(['Dec 2023']);
 });
