@@ -10,6 +10,11 @@ it.each(Object.entries(usual))('puts 19 photos in 20 on the right entry: %s', (_
   expect(matchingScore(SEEDS, habits).right).toBeGreaterThanOrEqual(0.95);
 });
 
+it.each(['a usual day', 'logged on approach', 'arrivals every 90 seconds'] as const)(
+  'marks four in five wrong photos as doubtful: %s',
+  (name) => expect(matchingScore(SEEDS, SHOOTS[name]).marked).toBeGreaterThanOrEqual(0.8),
+);
+
 it('still gets most right when entries are as far from their photos as from each other', () => {
   expect(matchingScore(SEEDS, hardest).right).toBeGreaterThanOrEqual(0.75);
 });

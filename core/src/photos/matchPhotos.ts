@@ -3,7 +3,7 @@ import { groupBy } from './groupBy';
 import { alignBursts, type Fit } from './alignBursts';
 import { fitClock, refineFit, statedShiftOf } from './fitClock';
 import { burstsOf, secondsOnClock, type Burst, type Shot, type Sighting } from './shots';
-import { Timeline } from './timeline';
+import { Timeline, type Moment } from './timeline';
 
 /** Unmatched shots this close together are offered as one new entry. */
 const SAME_AIRCRAFT_S = 30;
@@ -59,6 +59,16 @@ function isDoubtful(time: number, entry: Sighting, timeline: Timeline, { spread 
   return lag > 3 * spread || timeline.near(time).some(isRival);
 }
 
+/** The entries that got bursts far apart, of which one may show an aircraft that was not logged. */
+function sharedEntries(moments: ReadonlyMap<Burst, Moment | undefined>, { spread }: Fit) {
+  const bursts = [...moments.keys()].sort((a, b) => a.start - b.start);
+  const longestPause = Math.max(SAME_AIRCRAFT_S, spread);
+  const isSplit = (own: Burst[]) =>
+    own.some(({ start }, at) => start - (own[at - 1]?.end ?? start) > longestPause);
+  const byEntry = groupBy(bursts, (burst) => moments.get(burst)?.entry);
+  return new Set([...byEntry].flatMap(([entry, own]) => (entry && isSplit(own) ? entry : [])));
+}
+
 export interface MatchOptions {
   /** The user's own setting of any clock, in minutes, by the clock's id. */
   chosenShifts?: Readonly<Record<string, number>>;
@@ -104,6 +114,7 @@ export function matchPhotos(
     clocks.push({ id, camera: shot.camera, firstShot, ...clock });
 
     const { moments } = alignBursts(bursts, timeline, fit);
+    const shared = sharedEntries(moments, fit);
     let pass = { burst: 0, end: -Infinity, label: undefined as string | undefined };
     for (const burst of bursts) {
       const time = burst.start + fit.shift;
@@ -115,7 +126,7 @@ export function matchPhotos(
       const goesOn = label === pass.label && (label || burst.start - pass.end <= SAME_AIRCRAFT_S);
       pass = { burst: goesOn ? pass.burst : (burst.shots[0] ?? 0), end: burst.end, label };
       const doubt = byTime
-        ? !clock.isSure || isDoubtful(time, byTime, timeline, fit)
+        ? !clock.isSure || shared.has(byTime) || isDoubtful(time, byTime, timeline, fit)
         : nearest && next && lagOf(next) - lagOf(nearest) < 3 * fit.spread;
       for (const index of burst.shots) {
         placements[index] = { entryId: entry?.id, isDoubtful: Boolean(doubt), burst: pass.burst };
