@@ -70,6 +70,7 @@ export const photos = {
   'photos.moveTo': 'Move to',
   'photos.moveToEntry': 'Move to {{registration}}, {{details}}',
   'photos.anotherEntry': 'All entries',
+  'photos.resumed': 'Your corrections from last time are back.',
   'photos.leaveTitle': 'Leave without attaching?',
   'photos.leave': 'Your corrections and new entries would be lost.',
 

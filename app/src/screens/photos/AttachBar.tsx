@@ -7,6 +7,7 @@ import TaskProgress from '../../components/status/TaskProgress';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { t } from '../../i18n/t';
+import { hasUserWork } from '../../services/photos/keptReview';
 import type { Review, ReviewRow } from '../../services/photos/review';
 import { confirmReview } from '../../store/photos/reviewFlow';
 import { useReview } from '../../store/photos/reviewStore';
@@ -30,7 +31,7 @@ export default function AttachBar({ review, rows, onLog }: Props) {
 
   const count = countIn(rows, ({ chosen }) => chosen.length);
   const hasWork = count > 0 || review.newEntries.length > 0;
-  const isCorrected = hasWork && Object.keys(review.corrections).length > 0;
+  const isCorrected = hasWork && hasUserWork(review);
   useDiscardGuard(
     isCorrected && !isDone && !attaching.busy,
     t('photos.leaveTitle'),

@@ -5,6 +5,7 @@ import Notice from '../../components/status/Notice';
 import { t } from '../../i18n/t';
 import type { Review, ReviewRow } from '../../services/photos/review';
 import { MAX_PHOTOS_AT_ONCE as limit } from '../../services/photos/shootPicker';
+import { useReview } from '../../store/photos/reviewStore';
 import { space } from '../../theme/tokens';
 import { formatDayHeading } from '../../utils/formatDate';
 import { describeUnreadable } from '../../utils/listNames';
@@ -22,6 +23,7 @@ interface Props {
 
 export default function ReviewHeader({ review, rows, heldCount, filter, onFilter }: Props) {
   const { photos, days, clocks, skipped, overLimit } = review;
+  const isResumed = useReview((state) => state.isResumed);
   const unreadable = describeUnreadable(skipped);
   const [day, ...otherDays] = new Set(days);
   const matched = countIn(rows, ({ chosen }) => chosen.length);
@@ -41,6 +43,7 @@ export default function ReviewHeader({ review, rows, heldCount, filter, onFilter
           </AppText>
         )}
       </View>
+      {isResumed && <Notice icon="history" message={t('photos.resumed')} />}
       {unreadable && <Notice tone="error" message={unreadable} />}
       {overLimit > 0 && (
         <Notice tone="accent" message={t('photos.overLimit', { limit, count: overLimit })} />

@@ -19,6 +19,7 @@ import { getHomeAirport } from '../homeAirportStore';
 import { getEntry, useLogbook } from '../logbookStore';
 import { cancelTask, runTask, type Report } from '../taskStore';
 import { attachPhotos } from './attachPhotos';
+import { resumeWork } from './keepReview';
 import { useReview } from './reviewStore';
 
 export const READING_TASK = 'readingPhotos';
@@ -41,7 +42,6 @@ async function inspectAll(files: readonly PickedFile[], report: Report) {
     await pause();
     pauseAt = Date.now() + PAUSE_EVERY_MS;
   }
-  report(1);
   return { inspected, skipped };
 }
 
@@ -70,8 +70,10 @@ export async function openReview(files: readonly PickedFile[], day?: string): Pr
     const airportIcao = logged[0]?.airportIcao ?? getHomeAirport();
     const overLimit = files.length - taken.length;
     const untouched = { chosenShifts: {}, corrections: {}, newEntries: [] };
-    const review = { days, photos, skipped, overLimit, airportIcao, ...untouched };
-    useReview.setState({ review: matched(review, entries) });
+    const resumed = await resumeWork(photos);
+    report(1);
+    const review = { days, photos, skipped, overLimit, airportIcao, ...untouched, ...resumed };
+    useReview.setState({ review: matched(review, entries), isResumed: resumed !== undefined });
   });
 }
 

@@ -11,6 +11,8 @@ import { useLogbook } from '../logbookStore';
 
 interface ReviewState {
   review?: Review;
+  /** It has the corrections of a review that the app's end cut short. */
+  isResumed?: boolean;
   /** What went wrong when it was last confirmed. */
   problem?: string;
   /** The logbook as it was on confirming. The screen keeps to it, so that no row moves meanwhile. */
@@ -23,7 +25,8 @@ function update(change: (review: Review) => Partial<Review>): void {
   useReview.setState(({ review }) => ({ review: review && { ...review, ...change(review) } }));
 }
 
-let lastRank = 0;
+// Above the ranks of a review that is resumed.
+let lastRank = Date.now();
 
 function correct(photos: readonly number[], change: Correction): void {
   update(({ corrections }) => {

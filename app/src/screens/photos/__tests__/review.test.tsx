@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -101,6 +102,49 @@ it('logs a burst with no entry at its own time, filled in as the editor does, un
   });
   await press('Undo');
   await waitFor(() => expect(counts()).toEqual({ 'G-EUOA': 0, 'G-XLEA': 0 }));
+});
+
+it('brings back corrections and typed registrations after a kill, and keeps none after Attach', async () => {
+  const shots = () => [...threeShots(), shot('13:05:40')];
+  const kept = async () =>
+    AsyncStorage.multiGet(
+      (await AsyncStorage.getAllKeys()).filter((key) => /^reviewing/.test(key)),
+    );
+  const first = await review(shots());
+  await press('10:00:11.jpg');
+  await press('Leave out');
+  await press('Log it');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Registration'), 'G-EUPJ'));
+  await press('Add and next');
+  // A kill runs no clean-up, so storage is put back as it was.
+  const atKill = await kept();
+  await act(async () => first.unmount());
+  expect(await kept()).toEqual([]);
+  await AsyncStorage.multiSet(atKill as [string, string][]);
+
+  await review(shots().reverse());
+  expect(screen.getByText(/corrections .* are back/)).toBeOnTheScreen();
+  await press('Attach 3 photos');
+  await waitFor(() => expect(counts()).toEqual({ 'G-EUOA': 1, 'G-XLEA': 1, 'G-EUPJ': 1 }));
+  await waitFor(async () => expect(await kept()).toEqual([]));
+});
+
+it('stops at Cancel with what is attached kept, and carries on when asked', async () => {
+  await review(threeShots());
+  const { adopt } = photoFiles;
+  let carryOn = () => {};
+  jest.spyOn(photoFiles, 'adopt').mockImplementationOnce(async (...given) => {
+    await new Promise<void>((resolve) => (carryOn = resolve));
+    return adopt(...given);
+  });
+  await press('Attach 3 photos');
+  await waitFor(() => expect(photoFiles.adopt).toHaveBeenCalled());
+  await press('Cancel');
+  await act(async () => carryOn());
+  await screen.findByText('1 photo attached. 2 were not: 10:00:11.jpg, 10:30:05.jpg.');
+  expect([counts(), fileCount()]).toEqual([{ 'G-EUOA': 1, 'G-XLEA': 0 }, 2]);
+  await press('Attach 2 photos');
+  await waitFor(() => expect(counts()).toEqual({ 'G-EUOA': 2, 'G-XLEA': 1 }));
 });
 
 it('keeps what was attached before the disk filled, names the rest, and finishes it', async () => {
