@@ -75,9 +75,9 @@ test('either of two pins can be chosen and reported, and a third is warned of', 
   server,
 }) => {
   const author = await server.signUpPro();
-  await addLocation(author, 'Viewing area', 'NZAA', -37.01, 174.79);
-  await addLocation(author, 'Rude words', 'NZAA', -37.0, 174.81);
-  await openMapAt(phone, await server.signUpPro(), 'NZAA');
+  await addLocation(author, 'Viewing area', 'YPPH', -31.94, 115.96);
+  await addLocation(author, 'Rude words', 'YPPH', -31.93, 115.98);
+  await openMapAt(phone, await server.signUpPro(), 'YPPH');
   await phone.tap('Add a spotting location at the centre');
   await phone.field('Name').fill('viewing area');
   await expect(phone.text('“Viewing area” is already listed here')).toBeVisible();
