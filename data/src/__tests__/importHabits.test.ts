@@ -16,6 +16,41 @@ it('does not take a freighter for a flight number', () => {
   ]);
 });
 
+it.each([
+  ['G-TEST ATR72', { flightNumber: undefined, airlineId: undefined }],
+  ['G-TEST (MH415) Spitfire', { flightNumber: undefined, markings: 'MH415' }],
+  ['9M-MAB A359 MH415', { flightNumber: 'MH415', markings: undefined }],
+])('finds in %s only the flight that is one', (line, expected) => {
+  const none = { flightNumber: undefined, airlineId: undefined, markings: undefined };
+  expect({ ...none, ...readList(line).entries[0] }).toMatchObject(expected);
+});
+
+it('reads a Markdown table without its markup, and a yes or no as no livery', () => {
+  const { entries } = readList(
+    '| Reg | Special livery? |\n|---|---|\n| **G-EUOA** | No |\n| [G-EUOE](/a) | Yes |',
+  );
+  expect(entries.map((one) => [one.registrationRaw, one.markings, one.notes])).toEqual([
+    ['G-EUOA', undefined, 'Special livery?: No'],
+    ['G-EUOE', undefined, 'Special livery?: Yes'],
+  ]);
+});
+
+it.each(['Aircraft', 'Reg'])(
+  'parts a type and a registration that share the column %s',
+  (heading) => {
+    const cells = ['747-400 G-TEST', 'G-TESU (Boeing 777-200)', 'A319', 'Cessna 172 / N1TE'];
+    const { entries } = readList(
+      [`${heading},Notes`, ...cells.map((cell) => `${cell},x`)].join('\n'),
+    );
+    expect(entries.map((one) => `${one.registrationRaw} ${one.aircraftTypeCode}`)).toEqual([
+      'G-TEST B744',
+      'G-TESU B772',
+      'UNKNOWN A319',
+      'N1TE C172',
+    ]);
+  },
+);
+
 it('keeps the words that follow a variant', () => {
   expect(readList('G-CIVB B747-436 stored').entries[0]?.notes).toContain('stored');
 });

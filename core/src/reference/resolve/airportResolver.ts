@@ -12,7 +12,7 @@ const ANYWHERE = /^(?:farm|field|strip|home|city|town|park|base|regional|county)
 
 // "Heathrow T5", "Nellis AFB", "Schiphol Polderbaan".
 const PART_OF_AIRPORT =
-  / (?:apt|arpt|afb|ab|air ?base|t\d|terminal(?: \w)?|rvp|(?:rwy|runway) ?\d\d[lcr]?|\d\d[lcr]|viewing \w+|\w+baan)\.?$/i;
+  / (?:apt|arpt|afb|ab|air ?(?:base|show)|fly-in|open day|t\d|terminal(?: \w)?|rvp|(?:rwy|runway) ?\d\d[lcr]?|\d\d[lcr]|viewing \w+|\w+baan)\.?$/i;
 const CLOSED = ' (closed)';
 const SHORTEST_NAME = 3;
 

@@ -1,5 +1,6 @@
 import { expandRun, isSerial } from '../registrationShapes';
 import { readDetails, type Details, type Phrase } from './details';
+import { BRITISH_SERIAL } from './findRegistrations';
 import { splitLine, type Mention } from './lineParts';
 import type { ListNames } from './listNames';
 import { castsDoubt, isName, isSentence } from './prose';
@@ -88,6 +89,12 @@ export function readAircraftLine(
     const details = readDetails([...own, ...(phrases[at] ?? [])], names, isSerial(first));
     if (isProse(details, between[0] ?? [])) return 'prose';
     const { found } = details;
+    // A warbird has no flight number: it wears its old serial.
+    const wearsSerial = !found.airline && BRITISH_SERIAL.test(found.flightNumber ?? '');
+    if (wearsSerial && found.type && !names.isAirliner(found.type)) {
+      found.markings = [found.flightNumber, found.markings].join(' ').trim();
+      found.flightNumber = undefined;
+    }
     const remarks = placeRest(details, names.isKnownAircraft(first), isPlace);
     const markings = [!isType && code, found.markings, found.unit, quoted?.[1]]
       .filter(Boolean)

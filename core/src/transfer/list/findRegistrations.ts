@@ -11,7 +11,7 @@ const FORMER = /^(?:ex|ex\.|formerly|really|as)$/i;
 const PARTLY_READ = /^(?:[A-Z\d]{1,2}-|N\d)[A-Z\d]*\?[A-Z\d?]*$/i;
 const NOT_READ = /^(?:unknown|unid\w*)$/i;
 // MH434 is a Spitfire as well as a flight to Kuala Lumpur.
-const BRITISH_SERIAL = /^[A-Z]{2}\d{3}$/;
+export const BRITISH_SERIAL = /^[A-Z]{2}\d{3}$/;
 
 export const isConnector = ({ text }: Word): boolean => /^(?:and|&|\+|plus|[-?/]+)$/i.test(text);
 

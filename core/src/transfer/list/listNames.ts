@@ -10,8 +10,8 @@ const EXACT = { match: 'exact', limit: 1 } as const;
 // Each of these is also an airline's code.
 const SMALL_WORD =
   /^(?:a[mnst]|b[ey]|[dgnst]o|i[fnst]|m[eky]|o[fknr]|u[ps]|and|ex|for|off|sun|via|[A-Z][a-z]+)$/;
-// A330F could also be flight 30F of A3.
-const AIRBUS_VARIANT = /^A3[0-8]\d[A-Z]/;
+// A330F could also be flight 30F of A3, and ATR72 a flight of the airline ATR.
+const TYPE_LIKE_FLIGHT = /^(?:A3[0-8]\d[A-Z]|ATR ?[47]2)/;
 const SHORT_CODE = /^\S{1,3}$/;
 
 /** With no heading over them, only the tables say whether words are a type, an airline or a place. */
@@ -40,6 +40,7 @@ export function createListNames({ catalog, aircraft, sightings }: ImportSources)
     isMaker,
     isType: (text: string) =>
       /[a-z].|.[a-z]|\d{3}/i.test(text) && typesNamed(text).codes.length > 0,
+    isAirliner: (text: string) => typesNamed(text).codes.some(catalog.isAirliner),
     /** Only a name with a hyphen, such as A320-214, is worth the resolver's longer search. */
     isSureType: (text: string) =>
       isExactType(text) ||
@@ -50,7 +51,7 @@ export function createListNames({ catalog, aircraft, sightings }: ImportSources)
         ? /[a-z]/i.test(text) && !SMALL_WORD.test(text) && isBigAirline(text)
         : isOperator(text),
     isFlightNumber(text: string, standsAlone: boolean) {
-      const isType = AIRBUS_VARIANT.test(text) || isExactType(text);
+      const isType = TYPE_LIKE_FLIGHT.test(text) || isExactType(text);
       const airline = isType ? undefined : catalog.airlineOfFlightNumber(text);
       return airline !== undefined && (standsAlone || isBigAirline(airline.id));
     },

@@ -1,6 +1,7 @@
 import { CsvError } from '../../csv/csvError';
 import { wallClockAt } from '../../time/observedAt';
 import { readDate } from '../dateText';
+import { withoutMarkup } from '../markup';
 import { createTimeReader } from '../row/rowTime';
 import type { ImportChoices, ImportSources, RowSource, RowWords, SourceRow } from '../source';
 import { readAircraftLine, type Sighting } from './aircraftLine';
@@ -12,9 +13,6 @@ import { readSharedHeading, readSharedLine } from './sharedLine';
 const MAX_LINES = 200_000;
 const MAX_LINE_LENGTH = 10_000;
 const LINES_PER_BATCH = 16;
-const MARKUP =
-  /\[\/?(?:b|i|u|code|pre|quote|size|color|font|list|\*)(?:=[^\]]*)?\]|<\/?[a-z]+ ?\/?>|\*\*|`|[\u200b-\u200f\ufeff]/gi;
-const LINK = /!?\[([^[\]]*)\]\([^()]*\)/g;
 const BULLET =
   /^(?:[\s#>*\u00b7\u2022\u25a0-\u27bf\u{1f000}-\u{1faff}]|\ufe0f|[-\u2013\u2014+]\s|\[[ x]\])+/u;
 const NUMBERING = /^\s*\d{1,4}[.)]\s+(?=\S)/;
@@ -33,10 +31,7 @@ export function openList(text: string, sources: ImportSources, choices: ImportCh
   const readHeading = createHeadingReader(names);
   const timeOf = createTimeReader(sources.now, { isOwnExport: true });
   const plain = (at: number) =>
-    (lines[at] ?? '')
-      .slice(0, MAX_LINE_LENGTH)
-      .replace(LINK, '$1')
-      .replace(MARKUP, '')
+    withoutMarkup((lines[at] ?? '').slice(0, MAX_LINE_LENGTH))
       .replace(/[^\S\t]/g, ' ')
       .replace(BULLET, '')
       .trim();

@@ -17,6 +17,7 @@ const isDateOrPeriod = (text: string) =>
   (readDate(splitDateAndTime(text).day, ANY_YEAR) ?? readPeriod(text, ANY_YEAR)) !== undefined;
 const isClock = (text: string) => /\D/.test(text) && readClock(text) !== undefined;
 const isRegistration = (text: string) => registrationShape(text) === 'sure';
+const isYesOrNo = (text: string) => /^(?:y|n|x|yes|no|true|false|0|1)$/i.test(text);
 const isKind = (text: string) => text.length > 3 && readKind(text) !== undefined;
 
 /** Whether most of what the first rows have in a column passes a test. */
@@ -57,6 +58,7 @@ export function settleColumns(headings: string[], named: Columns<ColumnName>, sa
   if (mostly(found.origin, isWhen)) move('origin', 'time');
   move('departure', mostly(found.departure, isWhen) ? 'time' : undefined);
   if (mostly(found.destination, isWhen)) move('destination');
+  if (mostly(found.livery, isYesOrNo)) move('livery');
   if (mostly(found.type, isKind)) move('type', 'kind');
   if (mostly(found.airport, isDate)) move('airport', 'date');
   if (mostly(found.airport, isClock)) move('airport', 'time');

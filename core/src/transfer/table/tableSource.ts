@@ -3,15 +3,19 @@ import { openCsv, type CsvTable } from '../../csv/csvTable';
 import { tidy } from '../cellText';
 import { createHeadingReader } from '../list/headingLine';
 import { createListNames } from '../list/listNames';
+import { withoutMarkup } from '../markup';
 import { holdsRegistration, registrationShape } from '../registrationShapes';
 import { createTimeReader } from '../row/rowTime';
 import type { ImportChoices, ImportSources, RowSource, RowWords, SourceRow } from '../source';
+import { splitAircraftCell } from './aircraftCell';
 import { createDittoReader } from './dittos';
 import { COLUMN_NAMES, type ColumnName } from './headings';
 import { layoutOf, type Layout } from './layout';
 import { createWordsReader } from './tableWords';
 
 const SAMPLE_ROWS = 60;
+const MARKDOWN_RULE = /^ *\|? *:?-{3,}:? *\|/m;
+const MARKDOWN_HEAD = 4096;
 
 function sampleOf(table: CsvTable<ColumnName>): string[][] {
   for (const { rows } of table.batches()) {
@@ -45,7 +49,11 @@ export function openTable(text: string, sources: ImportSources, choices: ImportC
   const layout = layoutWith(choices);
   const wordsOf = createWordsReader(layout, sources.now);
   const timeOf = createTimeReader(sources.now);
-  const readHeading = createHeadingReader(createListNames(sources));
+  const names = createListNames(sources);
+  const readHeading = createHeadingReader(names);
+  const hasOneAircraftColumn =
+    layout.columns.registration.length + layout.columns.type.length === 1;
+  const isMarkdown = !layout.isOwnExport && MARKDOWN_RULE.test(text.slice(0, MARKDOWN_HEAD));
   const lacksDate = layout.columns.date.length === 0;
   const lacksPlace = layout.columns.airport.length + layout.columns.origin.length === 0;
 
@@ -75,12 +83,14 @@ export function openTable(text: string, sources: ImportSources, choices: ImportC
     function read(row: SourceRow): SourceRow {
       const isAbove = row.line < table.headerLine;
       if (row.problem && !isAbove) return row;
+      if (isMarkdown) row.cells = row.cells.map(withoutMarkup);
       if (!layout.isOwnExport && !isAbove) row.cells = withoutDittos(row.cells);
       const words = wordsOf(row.cells);
       const mayBeHeading = isAbove || lacksDate || lacksPlace || !words.when.date;
       if ((mayBeHeading && isHeading(row)) || (isAbove && isTitle(row, words))) {
         return { ...row, problem: undefined };
       }
+      if (hasOneAircraftColumn) splitAircraftCell(words, names);
       if (day && !words.when.dateText) words.when = { ...words.when, ...day };
       if (place) words.airport = place;
       if (!row.problem) row.words = [words];
