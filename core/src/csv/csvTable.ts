@@ -93,7 +93,3 @@ export function openCsv<Field extends string>(
     },
   };
 }
-
-/** All the rows at once, for a caller with no screen to keep responsive. */
-export const allRows = (table: Pick<CsvTable<string>, 'batches'>): CsvRow[] =>
-  [...table.batches()].flatMap((batch) => batch.rows);

@@ -1,11 +1,15 @@
 import { UNLISTED } from '../reference/records';
 import { foldText } from '../text/foldText';
+import { DAY_MS } from '../time/durations';
 import type { Entry } from './entry';
 import { UNKNOWN } from './registration';
 
 type Keyed = Pick<Entry, 'registrationKey'>;
 export type Identified = Keyed &
   Partial<Pick<Entry, 'airlineId' | 'operatorName' | 'aircraftTypeCode' | 'constructionNumber'>>;
+
+/** Aircraft change hands and registrations are reissued, so an entry this old yields to the lists. */
+export const OWN_ENTRY_HOLDS_MS = 2 * 365.25 * DAY_MS;
 
 // A short number with no nationality mark, such as 205 or J-015, is unique only in its own service.
 const SERVICE_SERIAL = /^(?:\d{2,5}|[A-MO-Z]\d{1,3})$/;

@@ -10,7 +10,7 @@ import { registerBytes, type FileBytes } from './registerBytes';
 import { createRegisterPacker, type RegisterRow } from './registerPacker';
 import { openRegisterTable, type RegisterCells } from './registerTable';
 
-export const MAX_REGISTER_AIRCRAFT = 1_000_000;
+const MAX_REGISTER_AIRCRAFT = 1_000_000;
 const MAX_PROBLEMS_LISTED = 20;
 const MAX_CELL_LENGTH = 60;
 const DESIGNATOR = /^[A-Z][A-Z0-9]{1,3}$/;

@@ -1,5 +1,6 @@
 import type { Entry } from '../entry/entry';
 import { ENTRY_FIELD_NAMES, type FieldName } from '../entry/fields';
+import { DAY_MS } from '../time/durations';
 import { LATER_FIELDS } from './laterFields';
 
 export const RESTORE_WINDOW_DAYS = 30;
@@ -39,5 +40,5 @@ export const withoutText = <Version extends Entry>(deleted: Version): Version =>
 /** An entry whose delete missed some photos stays restorable until the user has chosen. */
 export function isExpired({ deletedAt, unseenPhotos }: Entry, now: number): boolean {
   if (!deletedAt || unseenPhotos) return false;
-  return now - Date.parse(deletedAt) > RESTORE_WINDOW_DAYS * 86_400_000;
+  return now - Date.parse(deletedAt) > RESTORE_WINDOW_DAYS * DAY_MS;
 }

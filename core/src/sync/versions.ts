@@ -15,7 +15,7 @@ export const sameIds = (a: readonly string[] = [], b: readonly string[] = []): b
   a.length === b.length && a.every((id, index) => id === b[index]);
 
 /** When the content was last changed. A client that stamps an edit of its own outdates the note. */
-export const contentStampOf = ({ updatedAt, photosOnly }: Entry): string =>
+const contentStampOf = ({ updatedAt, photosOnly }: Entry): string =>
   photosOnly?.updatedAt === updatedAt ? photosOnly.contentUpdatedAt : updatedAt;
 
 /** The stamps of a version of `updatedAt` whose content is that of `source`. */

@@ -1,4 +1,5 @@
 import { foldText } from '../text/foldText';
+import { DAY_MS } from '../time/durations';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -8,7 +9,6 @@ export type DateReading = string | Partial<Record<DateOrder, string>>;
 
 const FIRST_YEAR = 1903;
 const MAX_DATE_LENGTH = 40;
-const DAY = 86_400_000;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
 // English, then the German, Dutch, French, Spanish and Italian names that start differently.
@@ -54,7 +54,7 @@ function readNamedMonth(parts: string[], thisYear: number): string | undefined {
 export function readDate(text: string, thisYear: number): DateReading | undefined {
   if (text.length > MAX_DATE_LENGTH) return undefined;
   if (/^\d{5}$/.test(text)) {
-    return new Date(SPREADSHEET_EPOCH + Number(text) * DAY).toISOString().slice(0, 10);
+    return new Date(SPREADSHEET_EPOCH + Number(text) * DAY_MS).toISOString().slice(0, 10);
   }
   const plain = foldText(text)
     .replace(WEEKDAY_OR_ORDINAL, ' ')

@@ -21,7 +21,7 @@ export const badgeDefSchema = z.object({
   title: z.string(),
 });
 
-export const earnedBadgeSchema = z.object({ badgeId: z.string().max(64), earnedAt: stampSchema });
+const earnedBadgeSchema = z.object({ badgeId: z.string().max(64), earnedAt: stampSchema });
 
 export const badgeBackupSchema = z.object({
   earned: z.array(earnedBadgeSchema).max(MAX_BADGES_PER_CALL),

@@ -10,7 +10,7 @@ export const fleetAirlineSchema = z.object({
   fleetSource: z.enum(['model-compiled', 'faa-register', 'operator']),
 });
 
-export const fleetAircraftSchema = z.object({
+const fleetAircraftSchema = z.object({
   airlineId: z.string(),
   registrationKey: z.string(),
   registrationDisplay: z.string().regex(/^[A-Z0-9-]+$/),

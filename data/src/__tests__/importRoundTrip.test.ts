@@ -1,4 +1,4 @@
-import { allRows, openCsv } from '@spotting/core/csv/csvTable';
+import { openCsv } from '@spotting/core/csv/csvTable';
 import { decodeCsv } from '@spotting/core/csv/decodeCsv';
 import { writeCsv } from '@spotting/core/csv/writeCsv';
 import { checkEntryFields, ENTRY_FIELD_NAMES, ENTRY_KINDS } from '@spotting/core/entry/fields';
@@ -70,7 +70,8 @@ it('imports its own export field for field', () => {
 it('exports no cell that a spreadsheet would run', () => {
   fc.assert(
     fc.property(logbook, (entries) => {
-      const cells = allRows(openCsv(exported(entries), { date: ['Date'] })).flatMap((r) => r.cells);
+      const batches = [...openCsv(exported(entries), { date: ['Date'] }).batches()];
+      const cells = batches.flatMap(({ rows }) => rows).flatMap((row) => row.cells);
       expect(cells.filter((cell) => /^\s*[=+\-@]/.test(cell))).toEqual([]);
     }),
     { seed: 12, numRuns: 100 },

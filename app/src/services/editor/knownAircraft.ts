@@ -1,11 +1,8 @@
-import { aircraftKeyOf, isServiceSerial } from '@spotting/core/entry/aircraft';
+import { aircraftKeyOf, isServiceSerial, OWN_ENTRY_HOLDS_MS } from '@spotting/core/entry/aircraft';
 import type { Entry } from '@spotting/core/entry/entry';
 import type { EntryFields } from '@spotting/core/entry/fields';
 import { UNLISTED } from '@spotting/core/reference/records';
 import type { AircraftLookup, ListedAircraft } from '@spotting/core/register/aircraftLookup';
-
-/** Aircraft change hands and registrations are reissued, so an entry this old yields to the lists. */
-const OWN_ENTRY_HOLDS_MS = 2 * 365.25 * 86_400_000;
 
 /** Where the editor learns about a registration. */
 export interface AircraftSources {

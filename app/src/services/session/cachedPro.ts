@@ -1,7 +1,8 @@
+import { DAY_MS } from '@spotting/core/time/durations';
 import type { User } from '@spotting/core/wire/accounts';
 
 /** A phone that is offline on renewal day cannot learn that the store has renewed. */
-const RENEWAL_GRACE_MS = 7 * 86_400_000;
+const RENEWAL_GRACE_MS = 7 * DAY_MS;
 
 /** The server's last word on Pro holds offline until it runs out. */
 export function hasPro(user: User | undefined, now: number): boolean {

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { allRows, openCsv } from '../csvTable';
+import { openCsv } from '../csvTable';
 import { checkCsvSize, decodeCsv, MAX_CSV_BYTES } from '../decodeCsv';
 import { guardCell, unguardCell, writeCsv } from '../writeCsv';
 
 const NAMES = { reg: ['Registration', 'Reg'], note: ['Note'], date: ['Date'] };
+const allRows = (table) => [...table.batches()].flatMap((batch) => batch.rows);
 const read = (text: string) => allRows(openCsv(text, NAMES));
 
 describe('bytes to text', () => {

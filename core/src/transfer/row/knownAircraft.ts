@@ -1,12 +1,10 @@
-import { isServiceSerial } from '../../entry/aircraft';
+import { isServiceSerial, OWN_ENTRY_HOLDS_MS } from '../../entry/aircraft';
 import type { EntryFields } from '../../entry/fields';
 import { UNKNOWN } from '../../entry/registration';
 import { UNLISTED } from '../../reference/records';
 import type { ListedAircraft } from '../../register/aircraftLookup';
 import type { ImportSources } from '../source';
 import type { Draft } from './draft';
-
-const OWN_ENTRY_HOLDS_MS = 2 * 365 * 86_400_000;
 
 export type KnownAircraft = Pick<EntryFields, 'aircraftTypeCode' | 'airlineId' | 'operatorName'>;
 
