@@ -18,11 +18,19 @@ const batchLabel = (file: string) => t('import.batch', { file });
 export const useUndoableImport = (): string | undefined =>
   useLastBatch(({ batch }) => (batch?.label.startsWith(batchLabel('')) ? batch.label : undefined));
 
+/** As an export does. A list or a diary mostly runs the other way. */
+function runsNewestFirst(rows: readonly ReadRow[]): boolean {
+  const times = rows.map(({ fields }) => fields.observedAt);
+  const stepsBack = times.filter((time, at) => time < (times[at - 1] ?? time)).length;
+  return stepsBack > times.filter((time, at) => time > (times[at - 1] ?? time)).length;
+}
+
 function* withIds(rows: ReadRow[], ids: Map<ReadRow, string>): Generator<number, NewEntry[]> {
   const fresh: string[] = [];
   while (fresh.length < rows.length) if (fresh.push(randomUUID()) % ROWS_PER_STEP === 0) yield 0;
   // Entries of one minute are listed by id, so sorted ids keep the order of the rows.
   fresh.sort();
+  if (runsNewestFirst(rows)) fresh.reverse();
   return rows.map((row, at) => {
     const id = fresh[at] as string;
     ids.set(row, id);

@@ -60,6 +60,15 @@ it("writes nothing until asked, removes the picker's copy, and shares an export"
   expect((await new File(uri).text()).match(/EDDK/g)).toHaveLength(12);
 });
 
+it('keeps the order of a file that runs newest first', async () => {
+  renderScreen('Import', ImportScreen);
+  const sheet = `${SHEET}N99AB,2024-05-13,Köln Bonn\n`;
+  await pick(sheet);
+  await press('Import 13 entries');
+  await screen.findByText('13 entries imported');
+  expect(entries().map(({ registrationRaw }) => registrationRaw)).toEqual(sheet.match(/N\d+AB/g));
+});
+
 it('reads the file in place on Android, and never removes one that is not a copy', async () => {
   renderScreen('Import', ImportScreen);
   const original = await pick(SHEET, Paths.document);
