@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { readDrafts } from '../editor/draftShelf';
 import { Logbook, SIGNED_OUT_OWNER } from '../logbook/logbook';
+import { keptBoard } from '../live/keptBoard';
 import { contentsOf, type LogbookContents } from '../logbook/logbookContents';
 import { deviceStorage, storedKeys } from '../storage/deviceStorage';
 import { storedValue } from '../storage/storedValue';
@@ -51,9 +52,10 @@ export async function countLeftByFreeAccount(): Promise<number> {
   return most;
 }
 
-/** Removes every value that is stored under an account's id, once its logbook has been released. */
+/** Removes every value that is stored for an account, once its logbook has been released. */
 export async function forgetAccount(userId: string, { keepEntries }: { keepEntries: boolean }) {
   const isKept = (key: string) => keepEntries && key.startsWith('damaged/');
   const keys = (await storedKeys()).filter((key) => key.includes(userId) && !isKept(key));
   if (keys.length > 0) await deviceStorage.removeMany(keys);
+  if ((await keptBoard.read())?.userId === userId) await keptBoard.erase();
 }

@@ -5,6 +5,7 @@ import { answers, FREE_USER } from '../../../test/scriptedServer';
 import { startDraft } from '../../services/editor/draft';
 import { DraftShelf, readDrafts } from '../../services/editor/draftShelf';
 import { readTracking } from '../../services/fleets/storedTracking';
+import { keptBoard } from '../../services/live/keptBoard';
 import { photoFiles } from '../../services/photos/photoFiles';
 import { endQueuedSessions } from '../../services/session/endingSessions';
 import { leftOwnerIds } from '../../services/session/leftLogbooks';
@@ -217,4 +218,11 @@ it("does not tell the next user of an account's failed sync tasks", async () => 
   useTaskFailures.setState({ badges: 'Refused.' });
   await leave();
   expect(useTaskFailures.getState()).toEqual({});
+});
+
+it('forgets the airport that a deleted account was watching', async () => {
+  await enter('watcher');
+  await keptBoard.write({ userId: 'watcher', icao: 'EHAM', receivedAt: 0, flights: [] });
+  await loseAccount();
+  expect(await keptBoard.read()).toBeUndefined();
 });
