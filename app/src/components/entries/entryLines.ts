@@ -1,3 +1,4 @@
+import { isUnidentified } from '@spotting/core/entry/aircraft';
 import type { Entry } from '@spotting/core/entry/entry';
 import type { EntryFields } from '@spotting/core/entry/fields';
 import { UNLISTED } from '@spotting/core/reference/records';
@@ -12,9 +13,13 @@ import {
   operatorLabel,
 } from '../../utils/referenceNames';
 
-/** "Airbus A319 · British Airways". */
+/** "Airbus A319 · British Airways". With no registration, the notes tell one from another. */
 export const aircraftLine = (entry: Entry): string =>
-  joinParts(aircraftTypeLabel(entry.aircraftTypeCode), operatorLabel(entry));
+  joinParts(
+    aircraftTypeLabel(entry.aircraftTypeCode),
+    operatorLabel(entry),
+    isUnidentified(entry) && entry.notes?.split('\n')[0],
+  );
 
 /** "LHR", or the name of an unlisted place. */
 export const shortPlaceOf = ({ airportIcao, placeName }: EntryFields): string =>

@@ -78,5 +78,8 @@ export async function deleteSelected(): Promise<void> {
   if (!isConfirmed) return;
   stopSelecting();
   const words = { label: t('bulk.delete.label', { count }), progress: t('bulk.deleting') };
-  if (await applyBatch(words, { change })) showUndoToast(t('bulk.deleted', { count }));
+  if (!(await applyBatch(words, { change }))) return;
+  const message = t('bulk.deleted', { count });
+  if (canRestore) showUndoToast(message);
+  else showToast({ message });
 }

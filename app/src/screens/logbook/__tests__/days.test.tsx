@@ -13,8 +13,8 @@ const at = (observedAt: string, airportIcao = 'EGLL') => ({ observedAt, airportI
 const listed = () => useLogbook.getState().entries;
 const tick = (name: string | RegExp) => fireEvent.press(screen.getByRole('checkbox', { name }));
 
-async function show(entries: LocalEntry[]) {
-  await launchWith('pro', entries);
+async function show(entries: LocalEntry[], plan: 'pro' | 'free' = 'pro') {
+  await launchWith(plan, entries);
   renderWithProviders(<LogbookScreen />);
   await act(async () => undefined);
 }
@@ -178,4 +178,20 @@ it("hands a day's text to the share sheet or the clipboard, with new aircraft ma
     'G-EUOB  A319  British Airways  14:30',
   ]);
   expect(share).toHaveBeenCalledWith({ message: text });
+});
+
+it('shows what was read of an unidentified aircraft, and no notes of another', async () => {
+  const notes = 'Read as G-EZ?A\nBehind the hangar';
+  await show([record('UNKNOWN', { notes }), record('G-EUOA', { notes })]);
+  expect(screen.getAllByText(/Read as/)).toHaveLength(1);
+  expect(screen.getByText('Airbus A319 · British Airways · Read as G-EZ?A')).toBeOnTheScreen();
+});
+
+it('offers no Undo on a delete that the free plan has no room to take back', async () => {
+  await show(records(21), 'free');
+  fireEvent(screen.getAllByTestId('entry-row')[0]!, 'longPress');
+  await press('Delete');
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!));
+  await screen.findByText('1 entry deleted');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
