@@ -185,6 +185,19 @@ test('photos come down as they are looked at, and a missing one can be retried',
   await expect(photo(2)).toBeInViewport();
   expect(fetched).not.toContain('3 full');
 
+  const screen = await phone.page.context().newCDPSession(phone.page);
+  const fingers = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...heights: number[]) =>
+    screen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: heights.map((y, id) => ({ id, x: 200, y })),
+    });
+  const shownWidth = async () => Math.round((await photo(2).boundingBox())!.width);
+  await fingers('touchStart', 350, 450);
+  await fingers('touchMove', 300, 500);
+  await expect.poll(shownWidth).toBe(2 * 390);
+  await fingers('touchEnd');
+  await expect.poll(shownWidth).toBe(390);
+
   await phone.page.mouse.move(200, 400);
   await phone.page.mouse.wheel(390, 0);
   await expect(viewer).toContainText('This photo is not in your backup yet');

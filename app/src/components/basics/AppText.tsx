@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useInks, type InkName } from '../../theme/ink';
 import { typography } from '../../theme/tokens';
@@ -8,15 +9,11 @@ export interface AppTextProps extends TextProps {
   center?: boolean;
 }
 
-export default function AppText({
-  variant = 'body',
-  color = 'text',
-  center,
-  style,
-  ...props
-}: AppTextProps) {
+function AppText({ variant = 'body', color = 'text', center, style, ...props }: AppTextProps) {
   const ink = useInks()[color];
   return <Text {...props} style={[styles[variant], ink, center && styles.center, style]} />;
 }
+
+export default memo(AppText);
 
 const styles = StyleSheet.create({ ...typography, center: { textAlign: 'center' } });

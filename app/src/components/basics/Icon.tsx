@@ -1,6 +1,7 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/FontAwesome5Free.json';
 import namesByFace from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/FontAwesome5Free_meta.json';
 import FontAwesome5 from '@expo/vector-icons/FontAwesome5';
+import { memo } from 'react';
 import { Platform, StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import { useInks, type InkName } from '../../theme/ink';
 
@@ -22,7 +23,7 @@ const OUTLINED = new Set(namesByFace.regular);
  * Decoration: the control or text beside it carries the label. It is one glyph of a font that was
  * loaded at the start. The library's component wraps that in three more, and lists show dozens.
  */
-export default function Icon({ name, size = 16, color = 'muted', outline, style }: Props) {
+function Icon({ name, size = 16, color = 'muted', outline, style }: Props) {
   const face = BRANDS.has(name) ? 'brand' : outline && OUTLINED.has(name) ? 'regular' : 'solid';
   const look = [{ fontSize: size }, useInks()[color], style, faces[face]];
   return (
@@ -31,6 +32,8 @@ export default function Icon({ name, size = 16, color = 'muted', outline, style 
     </Text>
   );
 }
+
+export default memo(Icon);
 
 const faceStyle = (face: string, weightOnIos: '400' | '700'): TextStyle => ({
   fontFamily: FontAwesome5.getFontFamily(face),

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EntryBackup } from '../../hooks/useEntryBackup';
 import { t } from '../../i18n/t';
@@ -20,7 +21,7 @@ interface Props {
   quiet?: boolean;
 }
 
-export default function BackupMark({ backup, quiet }: Props) {
+function BackupMark({ backup, quiet }: Props) {
   const { icon, iconColor, color } = LOOKS[backup];
   return (
     <View style={styles.mark}>
@@ -31,6 +32,8 @@ export default function BackupMark({ backup, quiet }: Props) {
     </View>
   );
 }
+
+export default memo(BackupMark);
 
 const styles = StyleSheet.create({
   mark: { ...row, gap: space.xs },

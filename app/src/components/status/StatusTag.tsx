@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTints } from '../../theme/ink';
 import type { Tone } from '../../theme/palettes';
@@ -14,7 +15,7 @@ interface Props {
   small?: boolean;
 }
 
-export default function StatusTag({ label, tone = 'neutral', icon, small }: Props) {
+function StatusTag({ label, tone = 'neutral', icon, small }: Props) {
   const tint = useTints()[tone];
   return (
     <View style={[styles.tag, small && styles.smallTag, tint]}>
@@ -29,6 +30,8 @@ export default function StatusTag({ label, tone = 'neutral', icon, small }: Prop
     </View>
   );
 }
+
+export default memo(StatusTag);
 
 const styles = StyleSheet.create({
   tag: {

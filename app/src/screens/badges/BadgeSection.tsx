@@ -1,4 +1,5 @@
 import type { BadgeCategory } from '@spotting/core/wire/badges';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import SectionLabel from '../../components/basics/SectionLabel';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
@@ -12,7 +13,7 @@ interface Props {
   valueOf: (metric: string) => number;
 }
 
-export default function BadgeSection({ category, valueOf }: Props) {
+function BadgeSection({ category, valueOf }: Props) {
   const { definitions, earned } = useBadges();
   const isTextLarge = useIsTextLarge();
   return (
@@ -30,6 +31,8 @@ export default function BadgeSection({ category, valueOf }: Props) {
     </>
   );
 }
+
+export default memo(BadgeSection);
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },

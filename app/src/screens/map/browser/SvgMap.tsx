@@ -1,5 +1,5 @@
 import type { Position } from '@spotting/core/map/sphere';
-import { memo, useEffect, useState, type CSSProperties } from 'react';
+import { useEffect, useState, type CSSProperties } from 'react';
 import { StyleSheet } from 'react-native';
 import Icon from '../../../components/basics/Icon';
 import StatusTag from '../../../components/status/StatusTag';
@@ -31,9 +31,6 @@ const SURFACE: CSSProperties = {
   userSelect: 'none',
 };
 const LABEL: CSSProperties = { position: 'absolute', transform: 'translate(-50%, -50%)' };
-
-// Moving the map moves the tags, but does not change them.
-const Tag = memo(StatusTag);
 
 export default function SvgMap({ size, ...props }: CanvasProps & { size: Size }) {
   const { camera, routes, labels, locations, onAreaChange, onPressLocation, onPress, onLongPress } =
@@ -68,14 +65,15 @@ export default function SvgMap({ size, ...props }: CanvasProps & { size: Size })
   return (
     <>
       <div role="group" aria-label={t('map.canvas')} style={SURFACE} {...gestures}>
-        <svg {...size}>
+        {/* Taps are matched to arcs by position, so the browser need not test every path. */}
+        <svg {...size} pointerEvents="none">
           <g transform={transform}>
             <WorldShapes routes={routes} />
           </g>
         </svg>
         {onScreen(labels).map(({ place: { key, text, spoken }, at }) => (
           <div key={key} role="img" aria-label={spoken} style={{ ...LABEL, ...at }}>
-            <Tag tone="info" label={text} />
+            <StatusTag tone="info" label={text} />
           </div>
         ))}
         {onScreen(locations).map(({ place, at }) => (

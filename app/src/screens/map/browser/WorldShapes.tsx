@@ -10,15 +10,29 @@ import { WORLD, worldPointOf } from './viewport';
 /** A script of its own, run when the map first opens. Arcs and pins do not wait for it. */
 const loadOutline = async () => (await import('./worldOutline')).worldOutline(WORLD);
 
-const RoutePath = memo(function RoutePath({ route }: { route: FlownRoute }) {
+function shapeOf(route: FlownRoute) {
   const lines = arcSegments(route.arc).map((line) =>
     line.map(worldPointOf).map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`),
   );
-  const d = lines.map((points) => `M${points.join('L')}`).join('');
+  return { d: lines.map((points) => `M${points.join('L')}`).join(''), label: describeRoute(route) };
+}
+
+const shapes = new WeakMap<FlownRoute, ReturnType<typeof shapeOf>>();
+
+/** Not a memoised component: React walks up the whole tree for each one that it skips. */
+function routePath(route: FlownRoute) {
+  const shape = shapes.get(route) ?? shapeOf(route);
+  shapes.set(route, shape);
   return (
-    <path role="img" aria-label={describeRoute(route)} d={d} vectorEffect="non-scaling-stroke" />
+    <path
+      key={route.key}
+      role="img"
+      aria-label={shape.label}
+      d={shape.d}
+      vectorEffect="non-scaling-stroke"
+    />
   );
-});
+}
 
 /** The land and the arcs, in world units. Moving the map does not draw them again. */
 export default memo(function WorldShapes({ routes }: { routes: readonly FlownRoute[] }) {
@@ -38,10 +52,7 @@ export default memo(function WorldShapes({ routes }: { routes: readonly FlownRou
         vectorEffect="non-scaling-stroke"
       />
       <g fill="none" stroke={palette.fleet.flown.ink} strokeWidth={arcWidth(routes.length)}>
-        {routes.map(
-          (route) =>
-            route.from.icao !== route.to.icao && <RoutePath key={route.key} route={route} />,
-        )}
+        {routes.filter(({ from, to }) => from.icao !== to.icao).map(routePath)}
       </g>
     </>
   );
