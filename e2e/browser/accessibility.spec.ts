@@ -9,6 +9,7 @@ import { deleteEntry, editEntry, rowsOn, syncByHand } from './support/logbookPag
 import type { Phone } from './support/phone';
 import { seedEntries } from './support/seedEntries';
 import { seedPhotos } from './support/seedPhotos';
+import { cameraJpeg, pickWith } from './support/shoot';
 
 const THEMES = [
   ['light', 'rgb(255, 255, 255)'],
@@ -101,6 +102,29 @@ async function logbookScreens(phone: Phone, user: TestUser) {
   await visit(phone, phone.button('Recently deleted'), phone.button('Restore G-XLEA'));
 }
 
+async function dayScreens(phone: Phone) {
+  await visit(phone, phone.button('Filters'), phone.button('Show entries'), 'Close');
+  await phone.tap('Logbook menu');
+  await check(phone, phone.button('Log from photos'));
+  await visit(phone, phone.button('Paste a list'), phone.field('List of aircraft'));
+
+  await phone.tap('Actions for Sun 8 Sep 2024');
+  await visit(phone, phone.button('Share as text'), phone.button('Copy'), 'Close');
+  await phone.tap('Actions for Sun 8 Sep 2024');
+  await phone.answer(/^Select/);
+  await check(phone, phone.button('Change'));
+  await phone.tap('Change');
+  await visit(phone, phone.button('Shift the times'), phone.field('Hours'), 'Close');
+  await phone.tap('Done');
+
+  await phone.tap('Actions for Sun 8 Sep 2024');
+  await pickWith(phone, 'Add photos', [await cameraJpeg('IMG_1.JPG', '2024-09-08T14:30:05')]);
+  await check(phone, phone.button(/^Attach/));
+  await visit(phone, phone.button(/^IMG_1/), phone.button('Leave out'), 'Close');
+  await phone.tap('Attach 1 photo');
+  await phone.dismissToast('1 photo attached');
+}
+
 async function otherTabs(phone: Phone) {
   await phone.openTab('Fleets');
   await check(phone, phone.button(/^Aer Lingus, /));
@@ -126,7 +150,7 @@ async function profileScreens(phone: Phone) {
   await phone.openTab('Profile');
   await check(phone, phone.text('Pro is active'));
   for (const [row, sign] of [
-    ['Edit profile', 'Display name'],
+    ['Totals', 'Entries by year'],
     ['Badges', 'badges earned'],
     ['Leaderboard', 'Your rank'],
     ['Export the logbook', 'entries to export'],
@@ -134,12 +158,32 @@ async function profileScreens(phone: Phone) {
   ] as const) {
     await visit(phone, phone.button(row), phone.text(sign));
   }
+  await visit(phone, phone.button(/^Photo storage/), phone.text('Use mobile data'), 'Close');
   await phone.tap('Import a logbook');
   await check(phone, phone.button('Choose a file'));
   await chooseFile(phone, 'Reg,Airport,Date\nD-AIMC,FRA,14/05/2024\n,FRA,15/05/2024');
   await check(phone, phone.text('Row 3'));
   await phone.tap('Import 1 entry');
   await check(phone, phone.button('Open the logbook'));
+  await phone.tap('Open the logbook');
+}
+
+async function addressScreens(phone: Phone, user: TestUser) {
+  await phone.openTab('Profile');
+  await phone.tap('Edit profile');
+  await check(phone, phone.field('Display name'));
+  await phone.tap(/^E-mail address/);
+  await check(phone, phone.field('New e-mail'));
+  // A server with no mail asks for no code.
+  await phone.page.route('**/me/email', async (route) => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), unconfirmedEmail: `new-${user.email}` };
+    await route.fulfill({ response, json });
+  });
+  await phone.field('New e-mail').fill(`new-${user.email}`);
+  await phone.field('Password').fill(user.password);
+  await phone.tap('Change address');
+  await check(phone, phone.button('Use another address'));
 }
 
 test('axe-core finds no serious fault on any screen, dark or light', async ({ phone, server }) => {
@@ -160,6 +204,8 @@ test('axe-core finds no serious fault on any screen, dark or light', async ({ ph
 
   await editorScreens(phone);
   await logbookScreens(phone, user);
+  await dayScreens(phone);
   await otherTabs(phone);
   await profileScreens(phone);
+  await addressScreens(phone, user);
 });

@@ -124,7 +124,8 @@ test('the e-mail address can be changed', async ({ phone, server }) => {
   const account = await server.signUp();
   await phone.signIn(account);
   await phone.openTab('Profile');
-  await phone.tap('E-mail address');
+  await phone.tap('Edit profile');
+  await phone.tap(/^E-mail address/);
   await phone.field('New e-mail').fill(`new-${account.email}`);
   await phone.field('Password').fill('not the password');
   await phone.tap('Change address');

@@ -93,7 +93,7 @@ test('Totals opens from Profile, and a bar shows its entries in the Logbook', as
   await seedEntries(user, [{}, { observedAt: '2024-05-14T10:00:00+01:00' }]);
   await phone.signIn(user);
   await phone.setTheme('Light');
-  await phone.tap('See totals');
+  await phone.tap('Totals');
   await expect(phone.button('2024, 2 entries, 2 new')).toBeVisible();
   await expectAccessible(phone.page, 'Totals');
   await phone.tap('May 2024, 1 entry, 1 new');

@@ -26,6 +26,7 @@ test('a missing photo is named until it arrives, and can then be kept and freed'
   await phone.tap('Sync now');
   await expect(card).toContainText('Backed up');
 
+  await phone.tap(/^Photo storage/);
   const keepAll = page.getByRole('switch', { name: 'Keep all photos on this phone' });
   const download = page.waitForResponse(/size=full/);
   await keepAll.click();

@@ -11,8 +11,18 @@ export interface Page {
   notice?: string;
 }
 
+type Link = [path: string, label: string];
+
+/** The current section is the last whose path starts the address. */
+function nav(links: Link[], url: string): Html {
+  const current = links.findLast(([path]) => url.startsWith(path))?.[0];
+  return html`<nav>
+    ${links.map(([path, label]) => html`<a href="${path}" aria-current="${String(path === current)}">${label}</a>`)}
+  </nav>`;
+}
+
 const pageSender =
-  (site: string, nav?: Html) =>
+  (site: string, links: Link[] = []) =>
   (reply: FastifyReply, { title, body, problem, notice }: Page, status = problem ? 400 : 200) => {
     const page = html`<!doctype html>
       <html lang="en">
@@ -23,7 +33,7 @@ const pageSender =
           ${STYLE}
         </head>
         <body>
-          ${nav}
+          ${links.length > 0 && nav(links, reply.request.url)}
           <main>
             <h1>${title}</h1>
             ${problem && html`<p role="alert">${problem}</p>`}
@@ -34,17 +44,14 @@ const pageSender =
     return reply.status(status).type('text/html; charset=utf-8').send(page.markup);
   };
 
-export const sendPage = pageSender(
-  "Operator's console",
-  html`<nav>
-    <a href="/admin">Fleets</a>
-    <a href="/admin/upload">Upload a CSV</a>
-    <a href="/admin/register">Register</a>
-    <a href="/admin/disagreements">Disagreements</a>
-    <a href="/admin/pro">Grant Pro</a>
-    <a href="/admin/reports">Reports</a>
-  </nav>`,
-);
+export const sendPage = pageSender("Operator's console", [
+  ['/admin', 'Fleets'],
+  ['/admin/upload', 'Upload a CSV'],
+  ['/admin/register', 'Register'],
+  ['/admin/disagreements', 'Disagreements'],
+  ['/admin/pro', 'Grant Pro'],
+  ['/admin/reports', 'Reports'],
+]);
 
 export const sendPublicPage = pageSender('Aircraft Spotting Logbook');
 
@@ -56,16 +63,18 @@ const tableRow = (cells: Cell[]) =>
   </tr>`;
 
 export const table = (headings: string[], rows: Cell[][]): Html =>
-  html`<table>
-    <thead>
-      <tr>
-        ${headings.map((heading) => html`<th scope="col">${heading}</th>`)}
-      </tr>
-    </thead>
-    <tbody>
-      ${rows.map(tableRow)}
-    </tbody>
-  </table>`;
+  html`<div class="table" tabindex="0">
+    <table>
+      <thead>
+        <tr>
+          ${headings.map((heading) => html`<th scope="col">${heading}</th>`)}
+        </tr>
+      </thead>
+      <tbody>
+        ${rows.map(tableRow)}
+      </tbody>
+    </table>
+  </div>`;
 
 /** A table under a heading, or nothing when it has no rows. */
 export const section = (title: string, headings: string[], rows: Cell[][]): Html | false =>

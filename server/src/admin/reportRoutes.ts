@@ -36,9 +36,9 @@ async function section(db: Database, kind: (typeof KINDS)[number]) {
         <p>Reports: ${reporters}, since ${since?.toISOString().slice(0, 10)}.</p>
         <form method="post" action="/admin/reports">
           ${hiddenFields({ kind, id })}
-          <label>New name <input name="name" value="${text}" /></label>
+          <label>New name <input name="name" size="40" value="${text}" /></label>
           <button name="action" value="rename">Rename</button>
-          <button name="action" value="dismiss">Keep</button>
+          <button name="action" value="dismiss" class="quiet">Keep</button>
           <button name="action" value="remove" class="danger">Remove</button>
         </form>`,
   );

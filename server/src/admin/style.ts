@@ -7,6 +7,7 @@ export const STYLE = html`<style>
     --ground: #0d1527;
     --card: #1a2744;
     --line: #2d3f63;
+    --edge: #2d3f63;
     --text: #e2e8f0;
     --bad: #f87171;
   }
@@ -16,6 +17,7 @@ export const STYLE = html`<style>
       --ground: #f4f4f5;
       --card: #fff;
       --line: #d1d5db;
+      --edge: #838b99;
       --text: #111827;
       --bad: #b91c1c;
     }
@@ -33,7 +35,36 @@ export const STYLE = html`<style>
   a {
     color: var(--accent);
   }
-  nav,
+  h1 {
+    font-size: 1.5rem;
+    line-height: 1.25;
+  }
+  h2 {
+    margin-top: 2rem;
+    font-size: 1.125rem;
+  }
+  h3 {
+    margin-bottom: -0.75rem;
+    font-size: 1rem;
+  }
+  nav {
+    display: flex;
+    flex-wrap: wrap;
+    border-bottom: 1px solid var(--line);
+  }
+  nav a {
+    padding: 0.625rem;
+    border-radius: 10px 10px 0 0;
+    color: inherit;
+    font-size: 0.9375rem;
+    font-weight: 600;
+    text-decoration: none;
+  }
+  nav a:hover,
+  nav a[aria-current='true'] {
+    background: var(--card);
+    box-shadow: inset 0 -2px var(--accent);
+  }
   form {
     display: flex;
     flex-wrap: wrap;
@@ -41,14 +72,12 @@ export const STYLE = html`<style>
     gap: 0.75rem 1rem;
     margin-bottom: 1rem;
   }
-  nav a,
   td a {
     display: inline-block;
     padding-block: 0.625rem;
   }
-  th,
   td button {
-    overflow-wrap: normal;
+    white-space: nowrap;
   }
   td form {
     margin-block: 0.25rem;
@@ -58,6 +87,7 @@ export const STYLE = html`<style>
   }
   label {
     display: grid;
+    grid-template-columns: minmax(0, 1fr);
     gap: 0.25rem;
     max-width: 100%;
   }
@@ -68,7 +98,7 @@ export const STYLE = html`<style>
     min-height: 44px;
     max-width: 100%;
     padding: 0.5rem 0.75rem;
-    border: 1px solid var(--line);
+    border: 1px solid var(--edge);
     border-radius: 10px;
     background: var(--card);
     color: inherit;
@@ -86,14 +116,21 @@ export const STYLE = html`<style>
   button:active {
     opacity: 0.65;
   }
+  button.quiet,
+  td button {
+    background: var(--card);
+    color: inherit;
+  }
   button.danger {
     background: var(--card);
     color: var(--bad);
   }
+  .table {
+    overflow-x: auto;
+  }
   table {
     width: 100%;
     border-collapse: collapse;
-    overflow-wrap: anywhere;
   }
   th,
   td {

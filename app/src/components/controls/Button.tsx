@@ -11,6 +11,7 @@ const INKS = {
   secondary: 'text',
   danger: 'on:error',
   plain: 'accent',
+  plainDanger: 'error',
 } as const satisfies Record<string, InkName>;
 
 interface Props extends TouchableProps {
@@ -50,6 +51,8 @@ export default function Button({
   );
 }
 
+const PLAIN = { minHeight: size.touch, paddingHorizontal: space.sm };
+
 const useStyles = themedStyles((palette) => ({
   button: {
     ...centered,
@@ -64,5 +67,6 @@ const useStyles = themedStyles((palette) => ({
   primary: { backgroundColor: palette.accent },
   secondary: { backgroundColor: palette.surface, borderWidth: 1, borderColor: palette.border },
   danger: { backgroundColor: palette.tones.error.tint },
-  plain: { minHeight: size.touch, paddingHorizontal: space.sm },
+  plain: PLAIN,
+  plainDanger: PLAIN,
 }));

@@ -17,12 +17,16 @@ interface Props {
   busy?: boolean;
   /** Makes the row a switch. */
   checked?: boolean;
+  /** False for a row that acts at once, and so leads nowhere. */
+  chevron?: boolean;
+  'aria-label'?: string;
   onPress?: () => void;
 }
 
 export default function SettingsRow(props: Props) {
   const { icon, label, detail, trailing, destructive, busy, checked, onPress } = props;
   const isSwitch = checked !== undefined;
+  const { chevron = !isSwitch && !destructive } = props;
   const styles = useStyles();
   const palette = usePalette();
   const content = (
@@ -41,12 +45,13 @@ export default function SettingsRow(props: Props) {
       {trailing}
       {busy && <ActivityIndicator aria-hidden color={palette.textMuted} />}
       {isSwitch && <Toggle on={checked} />}
-      {onPress && !busy && !isSwitch && <Icon name="chevron-right" size={12} />}
+      {onPress && !busy && chevron && <Icon name="chevron-right" size={12} />}
     </>
   );
   return onPress ? (
     <Touchable
       role={isSwitch ? 'switch' : 'button'}
+      aria-label={props['aria-label']}
       aria-checked={checked}
       aria-busy={busy}
       disabled={busy}

@@ -27,7 +27,10 @@ export default function MenuSheet({ items, ...sheet }: Props) {
     <Sheet {...sheet}>
       <SettingsGroup>
         {items.map(
-          (item) => item && <SettingsRow key={item.label} {...item} onPress={() => run(item)} />,
+          (item) =>
+            item && (
+              <SettingsRow key={item.label} {...item} chevron={false} onPress={() => run(item)} />
+            ),
         )}
       </SettingsGroup>
     </Sheet>

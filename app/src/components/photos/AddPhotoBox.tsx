@@ -33,6 +33,7 @@ const useStyles = themedStyles((palette) => ({
   box: {
     ...centered,
     gap: space.xs,
+    paddingHorizontal: space.xs,
     minWidth: THUMBNAIL_WIDTH,
     minHeight: THUMBNAIL_WIDTH / PHOTO_SHAPE,
     borderRadius: radius.tag,

@@ -60,7 +60,8 @@ export const account = {
   'account.appleGrantDetail':
     'Your account is deleted, but Apple could not be told. In Settings, tap your name, then Sign in with Apple, and remove this app.',
 
-  'left.title': 'Other logbooks on this phone',
+  'left.open': 'Other logbooks on this phone',
+  'left.title': 'Other logbooks',
   'left.intro': 'Each was left here by an account that signed out.',
   'left.none': 'No other logbooks',
   'left.unnamed': 'An earlier account',

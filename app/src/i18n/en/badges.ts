@@ -1,6 +1,6 @@
 export const badges = {
   'badges.title': 'Badges',
-  'badges.locked': 'Badges come with Pro',
+  'badges.locked': 'Badges are part of Pro',
   'badges.lockedDetail': 'Earn 62 badges for logging, fleets, airlines, types, streaks and travel.',
   'badges.kept': {
     one: 'Your badge is kept, and is back when Pro is.',
@@ -45,7 +45,7 @@ export const badges = {
   'badges.goal.flights': 'Log {{count}} flights that you flew on',
 
   'leaderboard.title': 'Leaderboard',
-  'leaderboard.locked': 'The leaderboard comes with Pro',
+  'leaderboard.locked': 'The leaderboard is part of Pro',
   'leaderboard.lockedDetail': 'See how you rank by aircraft, airlines, streak and badges.',
   'leaderboard.signIn': 'Sign in again to see the leaderboard',
   'leaderboard.bestStreak': 'Ranked by best streak: the most days in a row with an entry.',

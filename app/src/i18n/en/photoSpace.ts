@@ -1,5 +1,5 @@
 export const photoSpace = {
-  'photoSpace.title': 'Photos',
+  'photoSpace.title': 'Photo storage',
   'photoSpace.mobileData': 'Use mobile data for photos',
   'photoSpace.wifiOnly': 'Photos wait for Wi-Fi. Entries go on any connection',
   'photoSpace.anyConnection': 'Photos and entries go on any connection',

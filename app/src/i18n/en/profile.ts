@@ -23,10 +23,9 @@ export const profile = {
   'profile.plan.manageIn.google': 'In Google Play',
   'profile.plan.used': '{{count}} of {{limit}} free entries used',
   'profile.plan.over': 'Your {{count}} entries are kept. Adding more needs Pro.',
-  'profile.explore': 'Your spotting',
   'profile.settings': 'Settings',
   'profile.homeAirport': 'Home airport',
-  'profile.homeAirportHint': 'New entries and the map start here.',
+  'profile.homeAirportHint': 'New entries and the map start here',
   'profile.appearance': 'Appearance',
   'profile.theme.dark': 'Dark',
   'profile.theme.light': 'Light',
@@ -46,8 +45,6 @@ export const profile = {
 
   'about.title': 'About',
   'about.version': 'Version {{version}}',
-  'about.log': 'Problem log',
-  'about.log.empty': 'No crashes or failures have been recorded.',
   'about.log.share': 'Share the problem log',
   'about.log.holds': {
     one: '1 problem is recorded, with nothing from your logbook or account.',

@@ -35,7 +35,6 @@ export const syncStatus = {
   'sync.advice.offline': 'The server cannot be reached. Syncing resumes by itself.',
   'sync.advice.waitingForWifi':
     'Your entries are backed up. Photos wait for Wi-Fi to save your mobile data.',
-  'sync.advice.backedUp': 'Everything on this phone is in your backup.',
   'sync.advice.standIn': 'This development build talks to no server, so nothing is backed up.',
   'sync.waiting': '{{things}} waiting.',
   'sync.both': '{{first}} and {{second}}',

@@ -1,6 +1,5 @@
 export const totals = {
   'totals.title': 'Totals',
-  'totals.open': 'See totals',
   'totals.empty': 'Your totals start with your first entry',
   'totals.allTime': 'All time',
   'totals.soFar': '{{year}} so far',

@@ -35,7 +35,7 @@ function aircraftStatus(state: EditorState, index: LogbookIndex): Status | undef
   // Until it has a type, it may be half typed, or the serial of a service that is not chosen yet.
   const isSettled = values.aircraftTypeCode !== undefined || suggestions.length === 0;
   const isNew = isSettled && !draft.original && !registrationProblem(key);
-  return isNew ? [t('editor.new'), 'success'] : undefined;
+  return isNew ? [t('editor.new'), 'accent'] : undefined;
 }
 
 function dayStatus({ draft, values }: EditorState, index: LogbookIndex): Status {

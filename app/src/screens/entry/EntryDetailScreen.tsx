@@ -58,6 +58,7 @@ export default function EntryDetailScreen({ navigation, route }: ScreenProps<'En
               onPress={() => void deleteAndLeave()}
             />
             <Button
+              variant="secondary"
               icon="pen"
               label={t('common.edit')}
               onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}

@@ -42,12 +42,12 @@ export default function FleetsScreen() {
     <Screen
       title={t('tabs.Fleets')}
       actions={
-        <FilterChip
+<View style={styles.sort}><FilterChip
           icon="sort-amount-down"
           label={t('fleets.byProgress')}
           selected={byProgress}
           onPress={() => setByProgress(!byProgress)}
-        />
+        /></View>
       }
       scroll={false}
     >
@@ -80,6 +80,7 @@ export default function FleetsScreen() {
 }
 
 const styles = StyleSheet.create({
+  sort: { paddingRight: space.sm },
   search: { paddingHorizontal: space.gutter, paddingBottom: space.md },
   list: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
 });

@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Icon from '../../components/basics/Icon';
 import Touchable from '../../components/controls/Touchable';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
 import { usePalette } from '../../theme/themedStyles';
 import { radius, row, space } from '../../theme/tokens';
+import { formatCount } from '../../utils/formatNumber';
 import { CATCH_LOOKS } from './catchLooks';
 
 interface Props {
@@ -19,18 +21,26 @@ interface Props {
 export default function LegendKey({ state, count, isChosen, onPress }: Props) {
   const { icon, tone } = CATCH_LOOKS[state];
   const { ink, tint } = usePalette().fleet[state];
-  const label = t('fleets.legend', { state: t(`fleets.state.${state}`), count });
+  const isTextLarge = useIsTextLarge();
+  const name = t(`fleets.state.${state}`);
   return (
     <Touchable
       role="checkbox"
       aria-checked={isChosen}
-      aria-label={label}
+      aria-label={t('fleets.legend', { state: name, count })}
       onPress={onPress}
-      style={[styles.key, { backgroundColor: tint, borderColor: isChosen ? ink : tint }]}
+      style={[
+        styles.key,
+        { backgroundColor: tint, borderColor: isChosen ? ink : tint },
+        isTextLarge && styles.wide,
+      ]}
     >
       <Icon name={icon} size={11} color={`on:${tone}`} />
       <AppText variant="label" color={`on:${tone}`} style={styles.label}>
-        {label}
+        {name}
+      </AppText>
+      <AppText variant="label" color={`on:${tone}`}>
+        {formatCount(count)}
       </AppText>
     </Touchable>
   );
@@ -46,5 +56,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.field,
   },
-  label: { flexShrink: 1 },
+  wide: { flexBasis: '100%' },
+  label: { flex: 1 },
 });

@@ -42,7 +42,7 @@ export default function LocationActions({ location, onRename, onMove }: Props) {
       {onMove && (
         <Button variant="plain" icon="arrows-alt" label={t('locations.move')} onPress={onMove} />
       )}
-      <Button variant="plain" icon="trash" label={t('common.delete')} {...removal} />
+      <Button variant="plainDanger" icon="trash" label={t('common.delete')} {...removal} />
     </View>
   );
 }

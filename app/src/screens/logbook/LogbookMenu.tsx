@@ -47,7 +47,7 @@ export default function LogbookMenu() {
           label: t(asPhotos ? 'logbook.asList' : 'logbook.asPhotos'),
           onPress: () => useLogbookView.setState({ asPhotos: !asPhotos }),
         },
-        {
+        hasEntries && {
           icon: 'chart-bar',
           label: t('totals.title'),
           onPress: () => navigation.navigate('Totals'),

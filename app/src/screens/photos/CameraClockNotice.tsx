@@ -8,6 +8,7 @@ import FilterChip from '../../components/controls/FilterChip';
 import ClockField from '../../components/fields/ClockField';
 import Sheet from '../../components/overlays/Sheet';
 import Notice from '../../components/status/Notice';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
 import { shifted, type Review } from '../../services/photos/review';
 import { setClock } from '../../store/photos/reviewStore';
@@ -56,6 +57,7 @@ function ClockSheet({ review, clock, onClose }: Props & { onClose: () => void })
       secondsOnClock(`${day}T${minute}${takenAt.slice(16)}`) - secondsOnClock(takenAt);
     if (!Number.isNaN(seconds)) setShift(seconds / 60);
   };
+  const field = useIsTextLarge() ? styles.wide : styles.fill;
   const apply = () => {
     onClose();
     setClock(clock.id, shift);
@@ -78,7 +80,7 @@ function ClockSheet({ review, clock, onClose }: Props & { onClose: () => void })
           value={date}
           fallback={date}
           onChange={(picked) => setReal(picked)}
-          containerStyle={styles.fill}
+          containerStyle={field}
         />
         <ClockField
           mode="time"
@@ -86,7 +88,7 @@ function ClockSheet({ review, clock, onClose }: Props & { onClose: () => void })
           value={time}
           fallback={time}
           onChange={(picked) => setReal(date, picked)}
-          containerStyle={styles.fill}
+          containerStyle={field}
         />
       </View>
       <View style={styles.row}>
@@ -105,5 +107,6 @@ function ClockSheet({ review, clock, onClose }: Props & { onClose: () => void })
 
 const styles = StyleSheet.create({
   row: { ...row, flexWrap: 'wrap', columnGap: space.sm },
+  wide: { width: '100%' },
   fill: { flex: 1, minWidth: 136 },
 });

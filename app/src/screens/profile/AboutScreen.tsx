@@ -24,9 +24,7 @@ export default function AboutScreen() {
           </AppText>
         ) : null}
       </View>
-      <SettingsGroup>
-        <FailureLogRow />
-      </SettingsGroup>
+      <FailureLogRow />
       <SettingsGroup title={t('about.data')}>
         {credits.map(({ subject, source, licence, url }) => (
           <SettingsRow

@@ -9,6 +9,7 @@ import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../navigation/routes';
 import { changeProfile, useSession } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
+import EmailRow from './EmailRow';
 
 export default function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const displayName = useSession(({ user }) => user?.displayName ?? '');
@@ -30,7 +31,8 @@ export default function EditProfileScreen({ navigation }: ScreenProps<'EditProfi
       title={t('profile.edit')}
       footer={<SubmitButton label={t('common.save')} form={form} />}
     >
-      <DisplayNameField autoFocus {...form.field('displayName')} />
+      <DisplayNameField {...form.field('displayName')} />
+      <EmailRow />
     </FormScreen>
   );
 }

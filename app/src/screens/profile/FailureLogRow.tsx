@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import SettingsGroup from '../../components/layout/SettingsGroup';
 import SettingsRow from '../../components/layout/SettingsRow';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { t } from '../../i18n/t';
@@ -23,14 +24,15 @@ export default function FailureLogRow() {
   const { data: failures = [] } = useQuery({ queryKey: ['failures'], queryFn: readFailures });
   const sharing = useBusyAction(shareLog);
   const count = failures.length;
-  return count > 0 ? (
-    <SettingsRow
-      icon="bug"
-      label={t('about.log.share')}
-      detail={t('about.log.holds', { count })}
-      {...sharing}
-    />
-  ) : (
-    <SettingsRow icon="bug" label={t('about.log')} detail={t('about.log.empty')} />
+  if (count === 0) return null;
+  return (
+    <SettingsGroup>
+      <SettingsRow
+        icon="bug"
+        label={t('about.log.share')}
+        detail={t('about.log.holds', { count })}
+        {...sharing}
+      />
+    </SettingsGroup>
   );
 }

@@ -1,13 +1,12 @@
 import type { LogbookTally } from '@spotting/core/tally/logbookTally';
 import { streaksOf } from '@spotting/core/tally/streaks';
 import { useCallback } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import { useTally } from '../../hooks/useTally';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n/t';
-import { themedStyles } from '../../theme/themedStyles';
-import { radius, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { formatCount } from '../../utils/formatNumber';
 
 function countsOf({ entries, registrations, airlines, days }: LogbookTally, today: string) {
@@ -23,7 +22,6 @@ function countsOf({ entries, registrations, airlines, days }: LogbookTally, toda
 }
 
 export default function LogbookCounts() {
-  const styles = useStyles();
   const today = useToday();
   const counts = useTally(useCallback((tally) => countsOf(tally, today), [today]));
   return (
@@ -38,7 +36,7 @@ export default function LogbookCounts() {
             aria-label={t('profile.count', { label, value })}
             style={styles.cell}
           >
-            <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
               {formatCount(value)}
             </AppText>
             <AppText variant="meta" color="muted" center>
@@ -51,14 +49,7 @@ export default function LogbookCounts() {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  cell: {
-    flexBasis: '30%',
-    flexGrow: 1,
-    alignItems: 'center',
-    paddingVertical: space.sm,
-    borderRadius: radius.field,
-    backgroundColor: palette.background,
-  },
-}));
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: space.sm },
+  cell: { flexBasis: '30%', flexGrow: 1, alignItems: 'center' },
+});

@@ -1,42 +1,40 @@
-import { StyleSheet, View } from 'react-native';
-import AirportPicker from '../../components/pickers/AirportPicker';
-import Field from '../../components/fields/Field';
-import SectionLabel from '../../components/basics/SectionLabel';
+import { View } from 'react-native';
 import SegmentedControl from '../../components/controls/SegmentedControl';
+import SettingsGroup from '../../components/layout/SettingsGroup';
 import { t } from '../../i18n/t';
-import { setHomeAirport, useHomeAirport } from '../../store/homeAirportStore';
 import { changePreferences, THEME_CHOICES, usePreferences } from '../../store/preferencesStore';
 import { showError } from '../../store/toastStore';
+import { themedStyles } from '../../theme/themedStyles';
 import { space } from '../../theme/tokens';
+import HomeAirportRow from './HomeAirportRow';
+import PhotoSettings from './PhotoSettings';
 
-const THEMES = THEME_CHOICES.map((value) => ({ value, label: t(`profile.theme.${value}`) }));
-
-const chooseHome = (icao: string | null) => void setHomeAirport(icao).catch(showError);
+const ICONS = { dark: 'moon', light: 'sun', system: 'adjust' } as const;
+const THEMES = THEME_CHOICES.map((value) => ({
+  value,
+  icon: ICONS[value],
+  label: t(`profile.theme.${value}`),
+}));
 
 export default function PhoneSettings() {
+  const styles = useStyles();
   const theme = usePreferences((preferences) => preferences.theme);
-  const homeAirport = useHomeAirport();
   return (
-    <View style={styles.settings}>
-      <SectionLabel>{t('profile.settings')}</SectionLabel>
-      <AirportPicker
-        icon="home"
-        label={t('profile.homeAirport')}
-        hint={t('profile.homeAirportHint')}
-        value={homeAirport}
-        onChange={chooseHome}
-        onClear={() => chooseHome(null)}
-      />
-      <Field label={t('profile.appearance')}>
+    <SettingsGroup title={t('profile.settings')}>
+      <HomeAirportRow />
+      <PhotoSettings />
+      <View style={styles.themes}>
         <SegmentedControl
           label={t('profile.appearance')}
           options={THEMES}
           value={theme}
           onChange={(choice) => void changePreferences({ theme: choice }).catch(showError)}
         />
-      </Field>
-    </View>
+      </View>
+    </SettingsGroup>
   );
 }
 
-const styles = StyleSheet.create({ settings: { gap: 10, marginBottom: space.sm } });
+const useStyles = themedStyles((palette) => ({
+  themes: { padding: space.xs, borderTopWidth: 1, borderTopColor: palette.border },
+}));

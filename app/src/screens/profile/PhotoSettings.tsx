@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import SettingsGroup from '../../components/layout/SettingsGroup';
 import SettingsRow from '../../components/layout/SettingsRow';
+import Sheet from '../../components/overlays/Sheet';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { t } from '../../i18n/t';
 import { reportAs } from '../../services/diagnostics/reportFailure';
@@ -37,6 +38,7 @@ export default function PhotoSettings() {
   const { photosOnMobileData, keepAllPhotos } = usePreferences();
   const { bytes, toDownload } = usePhotoSpace();
   const freeing = useBusyAction(freeUpSpace);
+  const [isOpen, setOpen] = useState(false);
   const isFocused = useIsFocused();
   const isDownloading = keepAllPhotos && toDownload > 0;
 
@@ -46,34 +48,42 @@ export default function PhotoSettings() {
   }, [isFocused, isDownloading]);
 
   if (!hasAccount || (!isPro && bytes === 0)) return null;
+  const title = t('photoSpace.title');
+  const used = bytes > 0 ? t('photoSpace.used', { size: formatBytes(bytes) }) : undefined;
   return (
-    <SettingsGroup title={t('photoSpace.title')}>
-      <SettingsRow
-        icon="signal"
-        label={t('photoSpace.mobileData')}
-        detail={t(photosOnMobileData ? 'photoSpace.anyConnection' : 'photoSpace.wifiOnly')}
-        checked={photosOnMobileData}
-        onPress={() => change({ photosOnMobileData: !photosOnMobileData })}
-      />
-      <SettingsRow
-        icon="images"
-        label={t('photoSpace.keepAll')}
-        detail={
-          isDownloading
-            ? t('photoSpace.toDownload', { count: toDownload })
-            : t(keepAllPhotos ? 'photoSpace.keepingAll' : 'photoSpace.onDemand')
-        }
-        checked={keepAllPhotos}
-        onPress={() => change({ keepAllPhotos: !keepAllPhotos })}
-      />
-      {bytes > 0 && (
-        <SettingsRow
-          icon="broom"
-          label={t('photoSpace.free')}
-          detail={t('photoSpace.used', { size: formatBytes(bytes) })}
-          {...freeing}
-        />
-      )}
-    </SettingsGroup>
+    <>
+      <SettingsRow icon="images" label={title} detail={used} onPress={() => setOpen(true)} />
+      <Sheet visible={isOpen} title={title} onClose={() => setOpen(false)}>
+        <SettingsGroup>
+          <SettingsRow
+            icon="signal"
+            label={t('photoSpace.mobileData')}
+            detail={t(photosOnMobileData ? 'photoSpace.anyConnection' : 'photoSpace.wifiOnly')}
+            checked={photosOnMobileData}
+            onPress={() => change({ photosOnMobileData: !photosOnMobileData })}
+          />
+          <SettingsRow
+            icon="cloud-download-alt"
+            label={t('photoSpace.keepAll')}
+            detail={
+              isDownloading
+                ? t('photoSpace.toDownload', { count: toDownload })
+                : t(keepAllPhotos ? 'photoSpace.keepingAll' : 'photoSpace.onDemand')
+            }
+            checked={keepAllPhotos}
+            onPress={() => change({ keepAllPhotos: !keepAllPhotos })}
+          />
+          {bytes > 0 && (
+            <SettingsRow
+              icon="broom"
+              label={t('photoSpace.free')}
+              detail={used}
+              chevron={false}
+              {...freeing}
+            />
+          )}
+        </SettingsGroup>
+      </Sheet>
+    </>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../components/controls/Button';
 import LegalLinks from '../../components/controls/LegalLinks';
 import Screen from '../../components/layout/Screen';
 import SettingsGroup from '../../components/layout/SettingsGroup';
@@ -8,12 +7,12 @@ import ConfirmEmailNotice from '../../components/status/ConfirmEmailNotice';
 import { t } from '../../i18n/t';
 import AccountRows from './AccountRows';
 import IdentityCard from './IdentityCard';
+import LeftLogbooksRow from './LeftLogbooksRow';
 import LogbookCounts from './LogbookCounts';
 import ManageSubscriptionRow from './ManageSubscriptionRow';
 import PhoneSettings from './PhoneSettings';
-import PhotoSettings from './PhotoSettings';
 import PlanRow from './PlanRow';
-import { PROFILE_LINKS } from './profileLinks';
+import ProgressLinks from './ProgressLinks';
 import RestoreRow from './RestoreRow';
 import SyncCard from './SyncCard';
 
@@ -23,27 +22,28 @@ export default function ProfileScreen() {
     <Screen title={t('tabs.Profile')}>
       <IdentityCard>
         <LogbookCounts />
-        <Button
-          variant="secondary"
-          icon="chart-bar"
-          label={t('totals.open')}
-          onPress={() => navigation.navigate('Totals')}
-        />
+        <ProgressLinks />
       </IdentityCard>
       <ConfirmEmailNotice />
       <SyncCard />
+      <SettingsGroup>
+        <SettingsRow
+          icon="file-import"
+          label={t('import.title')}
+          onPress={() => navigation.navigate('Import')}
+        />
+        <SettingsRow
+          icon="file-export"
+          label={t('export.title')}
+          onPress={() => navigation.navigate('Export')}
+        />
+        <LeftLogbooksRow />
+      </SettingsGroup>
       <SettingsGroup title={t('profile.subscription')}>
         <PlanRow />
         <ManageSubscriptionRow />
         <RestoreRow />
       </SettingsGroup>
-
-      <SettingsGroup title={t('profile.explore')}>
-        {PROFILE_LINKS.map(({ route, ...row }) => (
-          <SettingsRow key={route} {...row} onPress={() => navigation.navigate(route)} />
-        ))}
-      </SettingsGroup>
-      <PhotoSettings />
       <PhoneSettings />
       <SettingsGroup>
         <SettingsRow

@@ -5,6 +5,12 @@ import { t } from '../../i18n/t';
 export default function RestoreRow() {
   const { restore, restoring } = useRestorePurchases();
   return (
-    <SettingsRow icon="history" label={t('paywall.restore')} busy={restoring} onPress={restore} />
+    <SettingsRow
+      icon="history"
+      label={t('paywall.restore')}
+      chevron={false}
+      busy={restoring}
+      onPress={restore}
+    />
   );
 }

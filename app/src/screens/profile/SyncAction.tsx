@@ -5,13 +5,20 @@ import type { ShownSyncState } from '../../hooks/useSyncSummary';
 import { t } from '../../i18n/t';
 import { askAboutGoneAccount } from '../../store/account/goneAccount';
 import { useSession } from '../../store/sessionStore';
-import { retrySync, syncNow, uploadPhotosNow } from '../../store/sync/syncStore';
+import { retrySync, uploadPhotosNow } from '../../store/sync/syncStore';
 
-/** The one thing that moves the backup on from this state. */
+export const WAITING_FOR_USER: readonly ShownSyncState[] = [
+  'signedOut',
+  'needsSignIn',
+  'waitingForWifi',
+  'needsPro',
+  'failed',
+];
+
+/** The one thing that moves the backup on from a state that waits for the user. */
 export default function SyncAction({ state }: { state: ShownSyncState }) {
   const navigation = useNavigation();
-  const failed = state === 'failed';
-  const sync = useBusyAction(failed ? retrySync : syncNow);
+  const retry = useBusyAction(retrySync);
   const upload = useBusyAction(uploadPhotosNow);
 
   const signIn = async () => {
@@ -35,12 +42,5 @@ export default function SyncAction({ state }: { state: ShownSyncState }) {
       />
     );
   }
-  return (
-    <Button
-      icon="sync-alt"
-      variant={failed ? 'primary' : 'secondary'}
-      label={t(failed ? 'common.retry' : 'sync.now')}
-      {...sync}
-    />
-  );
+  return <Button icon="sync-alt" label={t('common.retry')} {...retry} />;
 }

@@ -1,23 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import IconDisc from '../../components/basics/IconDisc';
+import IconButton from '../../components/controls/IconButton';
 import Card from '../../components/layout/Card';
 import SyncProgressBar from '../../components/status/SyncProgressBar';
+import { useBusyAction } from '../../hooks/useBusyAction';
 import { useSyncSummary, type SyncSummary } from '../../hooks/useSyncSummary';
 import { useTickingNow } from '../../hooks/useTickingNow';
 import { t } from '../../i18n/t';
+import { syncNow } from '../../store/sync/syncStore';
 import { radius, row, space } from '../../theme/tokens';
 import { formatAgo } from '../../utils/formatDate';
 import { joinSentences } from '../../utils/joinText';
 import { entriesAndPhotos } from './entriesAndPhotos';
-import SyncAction from './SyncAction';
+import SyncAction, { WAITING_FOR_USER } from './SyncAction';
 import TaskFailures from './TaskFailures';
 
 function explain(summary: SyncSummary) {
   const { state, waitingEntries, waitingPhotos, missingPhotos, failedEntries, reason } = summary;
   const things = state !== 'signedOut' && entriesAndPhotos(waitingEntries, waitingPhotos);
   const hasAdvice =
-    state !== 'failed' && state !== 'syncing' && state !== 'waiting' && state !== 'photosMissing';
+    state !== 'backedUp' &&
+    state !== 'failed' &&
+    state !== 'syncing' &&
+    state !== 'waiting' &&
+    state !== 'photosMissing';
   const sentences = [
     things && t('sync.waiting', { things }),
     failedEntries > 0 && t('sync.refused', { count: failedEntries }),
@@ -25,6 +32,19 @@ function explain(summary: SyncSummary) {
     missingPhotos > 0 && t('sync.photosMissing', { count: missingPhotos }),
   ];
   return joinSentences(...sentences);
+}
+
+function SyncNow() {
+  const { busy, onPress } = useBusyAction(syncNow);
+  return (
+    <IconButton
+      icon="sync-alt"
+      color="accent"
+      label={t('sync.now')}
+      disabled={busy}
+      onPress={onPress}
+    />
+  );
 }
 
 function LastSynced({ at }: { at: number }) {
@@ -40,6 +60,7 @@ export default function SyncCard() {
   const summary = useSyncSummary();
   const { state, icon, tone, title, lastSyncedAt } = summary;
   const explanation = explain(summary);
+  const needsUser = WAITING_FOR_USER.includes(state);
   // Without Pro a sync only downloads, and its time would pass for that of a backup.
   const showsTime = lastSyncedAt !== undefined && state !== 'needsPro' && state !== 'standIn';
   return (
@@ -52,6 +73,7 @@ export default function SyncCard() {
           </AppText>
           {showsTime && <LastSynced at={lastSyncedAt} />}
         </View>
+        {!needsUser && <SyncNow />}
       </View>
       {explanation ? (
         <AppText variant="small" color="muted">
@@ -60,7 +82,7 @@ export default function SyncCard() {
       ) : null}
       <TaskFailures />
       <SyncProgressBar />
-      <SyncAction state={state} />
+      {needsUser && <SyncAction state={state} />}
     </Card>
   );
 }

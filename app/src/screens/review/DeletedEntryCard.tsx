@@ -30,7 +30,7 @@ export default function DeletedEntryCard({ entry }: { entry: LocalEntry }) {
       </AppText>
       <View style={styles.footer}>
         <Button
-          variant="plain"
+          variant="plainDanger"
           label={t('deleted.erase')}
           aria-label={t('deleted.eraseNamed', { registration })}
           onPress={() => void erase([entry])}

@@ -15,7 +15,7 @@ import { joinParts } from '../../utils/joinText';
 import { aircraftTypeLabel, airportShortLabel, operatorLabel } from '../../utils/referenceNames';
 import PagedGroup from './PagedGroup';
 
-const TONES = { new: 'success', seen: 'neutral', notKnown: 'accent' } as const;
+const TONES = { new: 'accent', seen: 'neutral', notKnown: 'info' } as const;
 const MARKS = Object.keys(TONES) as AircraftMark[];
 // A list is a day or two, and is checked line by line. A table is years.
 const FIRST_OF_LIST = 60;

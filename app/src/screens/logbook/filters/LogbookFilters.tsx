@@ -18,7 +18,7 @@ function QueryField() {
 
 export default function LogbookFilters() {
   return (
-    <View>
+    <View style={styles.filters}>
       <View style={styles.search}>
         <View style={styles.field}>
           <QueryField />
@@ -35,6 +35,7 @@ export default function LogbookFilters() {
 }
 
 const styles = StyleSheet.create({
+  filters: { paddingBottom: space.xs },
   search: { ...row, gap: space.xs, paddingLeft: space.gutter, paddingRight: space.sm },
   field: { flex: 1 },
 });

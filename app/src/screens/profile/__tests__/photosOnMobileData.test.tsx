@@ -1,6 +1,7 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { button, launchWith, network, press, record } from '../../../../test/logbookSetup';
+import { renderWithProviders } from '../../../../test/render';
 import { photoFiles } from '../../../services/photos/photoFiles';
 import { useNetwork } from '../../../store/sync/networkStore';
 import { usePreferences } from '../../../store/preferencesStore';
@@ -21,7 +22,11 @@ test.each([
   ['Upload now', () => press('Upload now')],
   [
     'the setting',
-    () => act(async () => fireEvent.press(screen.getByRole('switch', { name: /mobile data/ }))),
+    async () => {
+      await act(async () => fireEvent.press(screen.getByText('Photo storage')));
+      await act(async () => fireEvent.press(screen.getByRole('switch', { name: /mobile data/ })));
+      await press('Close');
+    },
   ],
 ])('on mobile data a photo says that it waits for Wi-Fi, and %s sends it', async (_, allow) => {
   network.mockImplementation(async ({ url }) => ({
@@ -33,7 +38,7 @@ test.each([
   const photoIds = [randomUUID()];
   await photoFiles.write(photoIds[0], 'full', new Uint8Array(1));
   await launchWith('pro', [record('G-EUOA', { photoIds, unsentPhotoIds: photoIds })]);
-  render(
+  renderWithProviders(
     <>
       <SyncCard />
       <PhotoSettings />
