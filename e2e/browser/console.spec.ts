@@ -7,7 +7,7 @@ test.use({ serverEnv: { ADMIN_PASSWORD } });
 
 const SECTIONS = {
   '/admin': 'Fleets',
-  '/admin/airlines/VIR': 'Fleets',
+  '/admin/fleets/VIR': 'Fleets',
   '/admin/aircraft/GXLEA': 'Fleets',
   '/admin/aircraft/GXLEA/remove': 'Fleets',
   '/admin/upload': 'Upload a CSV',

@@ -44,7 +44,7 @@ export const photos = {
   'photos.tile.doubtful': '{{name}}, doubtful',
   'photos.tile.leftOut': '{{name}}, left out',
   'photos.doubtful': 'Doubtful',
-  'photos.has': 'Has {{count}}',
+  'photos.has': 'Has {{count}} already',
   'photos.getsNone': 'No photos',
   'photos.showAll': 'Show all {{count}}',
   'photos.full': {
