@@ -22,7 +22,13 @@ test("the console's pages mark their section, fit a small phone and pass axe", a
   server,
 }) => {
   const [author, reporter] = [await server.signUpPro(), await server.signUpPro()];
-  const place = { id: randomUUID(), airportIcao: 'EGLL', name: 'Rude words', lat: 51.47, lon: -0.45 };
+  const place = {
+    id: randomUUID(),
+    airportIcao: 'EGLL',
+    name: 'Rude words',
+    lat: 51.47,
+    lon: -0.45,
+  };
   await author.post('/locations', place);
   expect((await reporter.put(`/locations/${place.id}/report`, {})).status).toBe(200);
   const desk = await browser.newPage({

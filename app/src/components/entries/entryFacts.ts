@@ -45,8 +45,6 @@ export const FACTS: Record<Exclude<FieldName, 'dateOnly'>, Describe> = {
     label: t('entry.field.type'),
     value: typeFact(aircraftTypeCode),
   }),
-  constructionNumber: stated('constructionNumber'),
-  markings: stated('markings'),
   airportIcao: ({ airportIcao }) => ({
     label: t('entry.field.airport'),
     value: airportLabel(airportIcao),
@@ -62,5 +60,7 @@ export const FACTS: Record<Exclude<FieldName, 'dateOnly'>, Describe> = {
   }),
   flightNumber: stated('flightNumber'),
   observedAt: (entry) => ({ label: t('entry.field.observedAt'), value: timeFact(entry) }),
+  constructionNumber: stated('constructionNumber'),
+  markings: stated('markings'),
   notes: stated('notes'),
 };

@@ -42,12 +42,14 @@ export default function FleetsScreen() {
     <Screen
       title={t('tabs.Fleets')}
       actions={
-<View style={styles.sort}><FilterChip
-          icon="sort-amount-down"
-          label={t('fleets.byProgress')}
-          selected={byProgress}
-          onPress={() => setByProgress(!byProgress)}
-        /></View>
+        <View style={styles.sort}>
+          <FilterChip
+            icon="sort-amount-down"
+            label={t('fleets.byProgress')}
+            selected={byProgress}
+            onPress={() => setByProgress(!byProgress)}
+          />
+        </View>
       }
       scroll={false}
     >

@@ -106,7 +106,7 @@ function ClockSheet({ review, clock, onClose }: Props & { onClose: () => void })
 }
 
 const styles = StyleSheet.create({
-  row: { ...row, flexWrap: 'wrap', columnGap: space.sm },
+  row: { ...row, flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
   wide: { width: '100%' },
   fill: { flex: 1, minWidth: 136 },
 });

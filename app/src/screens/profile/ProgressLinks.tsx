@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Icon from '../../components/basics/Icon';
 import Touchable from '../../components/controls/Touchable';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { t } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
 import { centered, radius, space } from '../../theme/tokens';
@@ -16,6 +17,7 @@ const LINKS = [
 /** The screens that say more about the counts. */
 export default function ProgressLinks() {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   return (
     <View style={styles.links}>
@@ -24,10 +26,10 @@ export default function ProgressLinks() {
           key={route}
           aria-label={t(label)}
           onPress={() => navigation.navigate(route)}
-          style={styles.link}
+          style={[styles.link, isTextLarge && styles.wide]}
         >
           <Icon name={icon} color="accent" />
-          <AppText variant="label">{t(label)}</AppText>
+          <AppText variant="meta">{t(label)}</AppText>
         </Touchable>
       ))}
     </View>
@@ -36,12 +38,12 @@ export default function ProgressLinks() {
 
 const useStyles = themedStyles((palette) => ({
   links: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  wide: { flexBasis: '45%' },
   link: {
     ...centered,
-    minWidth: '30%',
+    flexBasis: '30%',
     flexGrow: 1,
     gap: space.xs,
-    paddingHorizontal: space.xs,
     paddingVertical: 10,
     borderRadius: radius.field,
     backgroundColor: palette.background,

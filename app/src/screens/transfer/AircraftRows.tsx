@@ -60,7 +60,7 @@ export default function AircraftRows({ preview: { reading, match } }: { preview:
               <View style={styles.tags}>
                 <StatusTag tone={TONES[mark]} label={t(`import.mark.${mark}`)} />
                 {guesses.length > 0 && (
-                  <StatusTag tone="accent" icon="question" label={t('import.mark.guess')} />
+                  <StatusTag tone="info" icon="question" label={t('import.mark.guess')} />
                 )}
               </View>
             }

@@ -30,7 +30,8 @@ const SURFACE: CSSProperties = {
   touchAction: 'none',
   userSelect: 'none',
 };
-const LABEL: CSSProperties = { position: 'absolute', transform: 'translate(-50%, -50%)' };
+// A label hangs below its place, clear of the pins that stand on it.
+const LABEL: CSSProperties = { position: 'absolute', transform: 'translate(-50%, 2px)' };
 
 export default function SvgMap({ size, ...props }: CanvasProps & { size: Size }) {
   const { camera, routes, labels, locations, onAreaChange, onPressLocation, onPress, onLongPress } =
