@@ -15,6 +15,14 @@ it.each(['a usual day', 'logged on approach', 'arrivals every 90 seconds'] as co
   (name) => expect(matchingScore(SEEDS, SHOOTS[name]).marked).toBeGreaterThanOrEqual(0.8),
 );
 
+it.each([8, 30])(
+  'finds the clock when two in five aircraft are not logged: %i entries',
+  (entries) => {
+    const habits = { ...SHOOTS['a usual day'], entries, unlogged: 0.4 };
+    expect(matchingScore(SEEDS, habits).right).toBeGreaterThanOrEqual(0.7);
+  },
+);
+
 it('still gets most right when entries are as far from their photos as from each other', () => {
   expect(matchingScore(SEEDS, hardest).right).toBeGreaterThanOrEqual(0.75);
 });

@@ -46,7 +46,12 @@ function namedScore({ start, named = [] }: Burst, timeline: Timeline, { shift, s
  * order that they are logged (the Viterbi algorithm), and a score to compare clocks by: the log
  * of how much likelier the bursts are with this clock than by chance.
  */
-export function alignBursts(bursts: readonly Burst[], timeline: Timeline, fit: Fit) {
+export function alignBursts(
+  bursts: readonly Burst[],
+  timeline: Timeline,
+  fit: Fit,
+  unlogged = UNLOGGED,
+) {
   const claimed = new Set<Sighting>();
   const unnamed: Burst[] = [];
   let score = 0;
@@ -87,7 +92,7 @@ export function alignBursts(bursts: readonly Burst[], timeline: Timeline, fit: F
         return closeness * (reached && reached.order > moment.order ? outOfOrder : first);
       });
     });
-    paths = [...next, extend(undefined, ({ shown }) => UNLOGGED + (shown ? 0 : samePass))];
+    paths = [...next, extend(undefined, ({ shown }) => unlogged + (shown ? 0 : samePass))];
     const evidence = paths.reduce((sum, { share }) => sum + share, 0);
     for (const path of paths) path.share /= evidence;
     score += Math.log(evidence / (1 + samePass));

@@ -6,6 +6,8 @@ const MINUTE = 60;
 const HOUR = 3600;
 const SPREADS = [25, 45, 80, 140];
 const USUAL_SPREAD = 80;
+/** Many spotters log only some of what they photograph, which must not hide their clock. */
+const MAYBE_UNLOGGED = 0.22;
 const PEAKS = 24;
 const FINALISTS = 3;
 /** Enough to find the clock. It keeps the search as quick for 500 photos as for 100. */
@@ -52,12 +54,15 @@ function likelyShifts(bursts: readonly Burst[], timeline: Timeline): number[] {
   return peaks.map((minute) => minute * MINUTE);
 }
 
+const scoreOf = (bursts: readonly Burst[], timeline: Timeline, fit: Fit) =>
+  alignBursts(bursts, timeline, fit, MAYBE_UNLOGGED).score;
+
 const bestFirst = <Scored extends { score: number }>(fits: Scored[]) =>
   fits.sort((a, b) => b.score - a.score);
 
 /** The best fit within a minute of `shift`. */
 export function refineFit(bursts: readonly Burst[], timeline: Timeline, shift: number) {
-  const scored = (fit: Fit) => ({ ...fit, score: alignBursts(bursts, timeline, fit).score });
+  const scored = (fit: Fit) => ({ ...fit, score: scoreOf(bursts, timeline, fit) });
   const best = (fits: Fit[]) => fits.map(scored).reduce((a, b) => (b.score > a.score ? b : a));
   const centre = best(
     [0, -20, 20, -40, 40, -60, 60].map((step) => ({ shift: shift + step, spread: USUAL_SPREAD })),
@@ -79,9 +84,7 @@ export function fitClock(
   const rough = bestFirst(
     likelyShifts(bursts, timeline).map((shift) => ({
       shift,
-      score:
-        alignBursts(bursts, timeline, { shift, spread: USUAL_SPREAD }).score -
-        suspicion(shift, stated),
+      score: scoreOf(bursts, timeline, { shift, spread: USUAL_SPREAD }) - suspicion(shift, stated),
     })),
   );
   // Some shift puts a lone burst on any entry at all.
