@@ -85,7 +85,7 @@ test('Badges and the Leaderboard lead a free spotter to the Paywall', async ({ p
   await phone.signIn(await server.signUp());
   for (const name of ['Badges', 'Leaderboard'] as const) {
     await openFromProfile(phone, name);
-    await expect(phone.text(/comes? with Pro/)).toBeVisible();
+    await expect(phone.text('part of Pro')).toBeVisible();
     await phone.tap('See Pro plans');
     await expect(phone.button(/^Restore/)).toBeVisible();
     await phone.tap(/^(Back|Close)$/);

@@ -56,6 +56,7 @@ test('a double tap restores one entry, stars one airline and saves an edit witho
     Array(3).fill({ registrationRaw: 'G-EUOA', deletedAt: new Date().toISOString() }),
   );
   await phone.signIn(user);
+  await expect(phone.button('Backup: Backed up')).toBeVisible();
   await phone.tap('Logbook menu');
   await phone.tap(/^Recently deleted/);
   await expect(phone.button('Restore G-EUOA')).toHaveCount(3);
@@ -85,6 +86,7 @@ test('"Delete for good" takes the notes off the server', async ({ phone, server 
     { registrationRaw: 'G-EUOA', notes: 'Private', deletedAt: new Date().toISOString() },
   ]);
   await phone.signIn(user);
+  await expect(phone.button('Backup: Backed up')).toBeVisible();
   await phone.tap('Logbook menu');
   await phone.tap(/^Recently deleted/);
   await phone.tap('Delete for good: G-EUOA');

@@ -30,8 +30,9 @@ const SURFACE: CSSProperties = {
   touchAction: 'none',
   userSelect: 'none',
 };
-// A label hangs below its place, clear of the pins that stand on it.
-const LABEL: CSSProperties = { position: 'absolute', transform: 'translate(-50%, 2px)' };
+const LABEL: CSSProperties = { position: 'absolute', transform: 'translate(-50%, -50%)' };
+// The words hang below their place, clear of the pins that stand on it.
+const HANGING: CSSProperties = { transform: 'translateY(60%)' };
 
 export default function SvgMap({ size, ...props }: CanvasProps & { size: Size }) {
   const { camera, routes, labels, locations, onAreaChange, onPressLocation, onPress, onLongPress } =
@@ -74,7 +75,9 @@ export default function SvgMap({ size, ...props }: CanvasProps & { size: Size })
         </svg>
         {onScreen(labels).map(({ place: { key, text, spoken }, at }) => (
           <div key={key} role="img" aria-label={spoken} style={{ ...LABEL, ...at }}>
-            <StatusTag tone="info" label={text} />
+            <div style={HANGING}>
+              <StatusTag tone="info" label={text} />
+            </div>
           </div>
         ))}
         {onScreen(locations).map(({ place, at }) => (
