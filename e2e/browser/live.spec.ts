@@ -1,6 +1,6 @@
 import { starterFleet } from '@spotting/data/starterFleets';
 import { listing, sourceTime, startFlightSource } from '../../server/test/flightSource';
-import { pick, picker, saveEntry } from './support/editor';
+import { logEntry, pick, picker, saveEntry } from './support/editor';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 import { seedEntries } from './support/seedEntries';
@@ -146,4 +146,19 @@ test('another account opens Live on its own airport', async ({ phone, server }) 
   await phone.signIn(second);
   await phone.openTab('Live');
   await expect(phone.button(/^Airport: FRA/)).toBeVisible();
+});
+
+test('Live does not spin out of sight when a save moves it to another airport', async ({
+  phone,
+  server,
+}) => {
+  await phone.signIn(await server.signUpPro());
+  await phone.openTab('Live');
+  await phone.openTab('Logbook');
+  await logEntry(phone, { registration: 'G-EUOA' });
+  await expect(phone.text('G-EUOA').first()).toBeVisible();
+  await expect.poll(() => phone.page.evaluate(() => document.getAnimations().length)).toBe(0);
+
+  await phone.openTab('Live');
+  await expect(flights(phone).first()).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FLIGHT_DIRECTIONS, type FlightDirection } from '@spotting/core/wire/live';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -20,6 +21,8 @@ import { useLiveBoard } from './useLiveBoard';
 const DIRECTIONS = FLIGHT_DIRECTIONS.map((value) => ({ value, label: t(`live.${value}`) }));
 
 function NoFlights({ icao, problem, isStarting, refresh }: ReturnType<typeof useLiveBoard>) {
+  // Nothing loads while the tab is out of sight, so its spinner would turn for ever.
+  if (!useIsFocused()) return null;
   if (!icao && !isStarting) {
     const title = t(problem === 'offline' ? 'live.offline' : 'live.noAirport');
     return <StateCard icon="broadcast-tower" title={title} message={t('live.noAirportDetail')} />;
