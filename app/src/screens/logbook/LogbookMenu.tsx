@@ -26,6 +26,7 @@ async function undo({ label, startedAt }: BatchRecord): Promise<void> {
 export default function LogbookMenu() {
   const navigation = useNavigation();
   const hasEntries = useLogbook(({ entries }) => entries.length > 0);
+  const hasPhotos = useLogbook(({ entries }) => entries.some(({ photoIds }) => photoIds[0]));
   const asPhotos = useLogbookView((view) => view.asPhotos);
   const addPhotos = useAddPhotos();
   const batch = useLastBatch((last) => last.batch);
@@ -42,7 +43,7 @@ export default function LogbookMenu() {
           label: t('select.start'),
           onPress: () => toggleSelected([]),
         },
-        hasEntries && {
+        (hasPhotos || asPhotos) && {
           icon: asPhotos ? 'list' : 'th',
           label: t(asPhotos ? 'logbook.asList' : 'logbook.asPhotos'),
           onPress: () => useLogbookView.setState({ asPhotos: !asPhotos }),

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { create } from 'zustand';
-import { onLogbookOpened } from '../../store/logbookStore';
+import { useLogbook } from '../../store/logbookStore';
 
 const useOpenSheet = create<{ sheet?: ReactElement }>(() => ({}));
 
@@ -8,8 +8,10 @@ export const openSheet = (sheet: ReactElement): void => useOpenSheet.setState({ 
 
 export const closeSheet = (): void => useOpenSheet.setState({ sheet: undefined });
 
-// A sheet holds entries, which the next account must not see.
-onLogbookOpened(closeSheet);
+// A sheet holds entries, which the next account must not see. One opened during the switch has none.
+useLogbook.subscribe(
+  ({ phase }, before) => before.phase === 'ready' && phase !== 'ready' && closeSheet(),
+);
 
 /** Draws the Logbook's one open sheet outside the list, whose rows come and go. */
 export default function OpenSheet() {

@@ -6,6 +6,7 @@ import { Share } from 'react-native';
 import { button, launchWith, press, record, records } from '../../../../test/logbookSetup';
 import { renderWithProviders } from '../../../../test/render';
 import type { LocalEntry } from '../../../services/logbook/localEntry';
+import { followSession } from '../../../store/activeLogbook';
 import { changeEntries, getEntry, useLogbook } from '../../../store/logbookStore';
 import LogbookScreen from '../LogbookScreen';
 
@@ -194,4 +195,15 @@ it('offers no Undo on a delete that the free plan has no room to take back', asy
   await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!));
   await screen.findByText('1 entry deleted');
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+it('closes a sheet as the account changes, but not one that is opened meanwhile', async () => {
+  await show(records(1));
+  await press('Logbook menu');
+  expect(screen.queryByRole('button', { name: 'Show as photos' })).toBeNull();
+  act(() => useLogbook.setState({ phase: 'switching' }));
+  expect(screen.queryByRole('button', { name: 'Paste a list' })).toBeNull();
+  await press('Logbook menu');
+  await act(followSession);
+  expect(button('Paste a list')).toBeOnTheScreen();
 });
