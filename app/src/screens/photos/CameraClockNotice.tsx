@@ -46,6 +46,7 @@ const STEPS = [
 
 function ClockSheet({ review, clock, onClose }: Props & { onClose: () => void }) {
   const [shift, setShift] = useState(clock.shiftMinutes);
+  const field = useIsTextLarge() ? styles.wide : styles.fill;
   const photo = review.photos[clock.firstShot];
   if (!photo?.takenAt) return null;
 
@@ -57,7 +58,6 @@ function ClockSheet({ review, clock, onClose }: Props & { onClose: () => void })
       secondsOnClock(`${day}T${minute}${takenAt.slice(16)}`) - secondsOnClock(takenAt);
     if (!Number.isNaN(seconds)) setShift(seconds / 60);
   };
-  const field = useIsTextLarge() ? styles.wide : styles.fill;
   const apply = () => {
     onClose();
     setClock(clock.id, shift);
