@@ -152,6 +152,17 @@ test("a kept draft saves its own change on top of the other phone's", async () =
   expect([a.conflicts(), b.conflicts()]).toEqual([0, 0]);
 });
 
+test('a delete for good that lost to an edit stays on offer when that edit is deleted', async () => {
+  const { a, b, syncFrom } = await twoPhones();
+  await a.remove();
+  await a.writer.erase([a.entry()]);
+  await b.edit({ notes: 'from B' });
+  await syncFrom('a');
+  await b.remove();
+  await syncFrom('b');
+  expect(a.entry()).toMatchObject({ notes: 'from B', lostEdits: [{ erased: true }] });
+});
+
 test('a choice can be undone after it has synced', async () => {
   const { a, b, syncFrom } = await twoPhones();
   await a.edit({ notes: 'from A' });

@@ -7,7 +7,8 @@ import { sameFields } from './versions';
 export function isContentLost(version: Entry, kept: Entry): boolean {
   const unseen = unseenEditKinds(version, kept);
   if (!version.deletedAt !== !kept.deletedAt) return unseen.size > 0;
-  return unseen.has('fields') && !kept.erased && !version.erased && !sameFields(version, kept);
+  if (kept.erased || sameFields(version, kept)) return false;
+  return unseen.has(version.erased ? 'erase' : 'fields');
 }
 
 export function isCoverLost(version: Entry, kept: Entry): boolean {
