@@ -187,7 +187,7 @@ test('when locations fail to load, the map and the list offer Retry', async ({ p
 
 test('signed out, the list of locations asks for an account', async ({ phone }) => {
   await phone.skipSignIn();
-  await phone.openTab('Map');
+  await phone.openTab('Profile');
   await phone.tap('Spotting locations');
   await phone.tap('Sign in');
   await expect(phone.button('Create account')).toBeVisible();

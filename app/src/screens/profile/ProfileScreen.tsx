@@ -28,6 +28,11 @@ export default function ProfileScreen() {
       <SyncCard />
       <SettingsGroup>
         <SettingsRow
+          icon="binoculars"
+          label={t('locations.title')}
+          onPress={() => navigation.navigate('Locations')}
+        />
+        <SettingsRow
           icon="file-import"
           label={t('import.title')}
           onPress={() => navigation.navigate('Import')}
