@@ -65,8 +65,11 @@ const MAX_SERIES_SIZE = 36 * 36;
 
 /** The fleet lists as a look-up, to go in front of the registers. */
 export function fleetLookup(index: FleetIndex): AircraftLookup {
-  const listed = ({ status: _status, ...aircraft }: FleetAircraft): ListedAircraft => ({
-    ...aircraft,
+  const listed = (aircraft: FleetAircraft): ListedAircraft => ({
+    registrationKey: aircraft.registrationKey,
+    registrationDisplay: aircraft.registrationDisplay,
+    aircraftTypeCode: aircraft.aircraftTypeCode,
+    airlineId: aircraft.airlineId,
     source: 'fleet',
   });
   const find = (key: string) => {
