@@ -10,10 +10,11 @@ interface Term {
   date?: DatePhrase;
 }
 
-// Numbers, and scripts that are written without spaces, may start in the middle of a word.
+// Numbers, and scripts that are written without spaces, may start in the middle of a word. A date
+// may not, or 2020 would find every A320-200.
 const termOf = (text: string, date?: DatePhrase): Term => ({
   anywhere: text,
-  asWord: /^[a-z]/.test(text) ? ` ${text}` : text,
+  asWord: date || /^[a-z]/.test(text) ? ` ${text}` : text,
   date,
 });
 

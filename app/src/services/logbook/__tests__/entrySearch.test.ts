@@ -118,7 +118,7 @@ describe('dates', () => {
     on('2024-05-14', { airportIcao: 'EHAM' }),
     on('2024-05-04'),
     on('2024-04-05', { flightNumber: 'BA14', notes: 'Mayday' }),
-    on('2023-05-14'),
+    on('2023-05-14', { aircraftTypeCode: 'A320' }),
   ];
 
   it.each(
@@ -134,11 +134,11 @@ describe('dates', () => {
       '2024-05-14 2024-05-04 2024-04-05': ['2024', '2024-'],
       '2024-05-04 2024-04-05': ['04/05/2024'],
       '2024-04-05': ['mayd'],
-      '': ['1999', '31 feb', '2024-13-01', 'today 2024'],
+      '': ['1999', '2020', '31 feb', '2024-13-01', 'today 2024'],
     }).flatMap(([days, queries]) => queries.map((query) => [query, days])),
   )('"%s" finds %s', (query, days) => expect(find({ query }, entries).join(' ')).toBe(days));
 
-  it.each(['14 may 2024', '2024-05-14', 'ba 2019', 'mayday', 'g-abcd ams today'])(
+  it.each(['14 may 2024', '2024-05-14', 'ba 2019', 'mayday', '20200', 'g-abcd ams today'])(
     'typing "%s" finds at each letter what a fresh search does',
     (text) => {
       for (let length = 1; length <= text.length; length++) {
