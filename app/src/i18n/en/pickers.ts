@@ -5,7 +5,7 @@ export const pickers = {
   'pickers.unlistedPlace': 'Unlisted place',
   'pickers.unlistedPlaceHint': 'A farm strip, a museum, or anywhere else',
   'pickers.airline': 'Airline',
-  'pickers.searchAirlines': 'Airline or operator',
+  'pickers.searchAirlines': 'Search airlines or operators',
   'pickers.noAirline': 'No airline',
   'pickers.noAirlineHint': 'Private, or not known',
   'pickers.otherOperator': 'Other operator',
