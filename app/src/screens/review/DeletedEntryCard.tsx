@@ -1,4 +1,5 @@
 import { RESTORE_WINDOW_DAYS } from '@spotting/core/sync/erase';
+import { DAY_MS } from '@spotting/core/time/durations';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
@@ -9,8 +10,6 @@ import { useRegistration } from '../../hooks/useRegistration';
 import { t } from '../../i18n/t';
 import { hasConflict, type LocalEntry } from '../../services/logbook/localEntry';
 import { row, space } from '../../theme/tokens';
-
-const DAY_MS = 86_400_000;
 
 function timeLeft(entry: LocalEntry, now = Date.now()): string {
   if (hasConflict(entry)) return t('deleted.keptForConflict');

@@ -1,4 +1,5 @@
 import { RESTORE_WINDOW_DAYS } from '@spotting/core/sync/erase';
+import { DAY_MS } from '@spotting/core/time/durations';
 import { create } from 'zustand';
 import { t } from '../../i18n/t';
 import { joinSteps, remainderOf, stepsOf, type BatchWrites } from '../../services/batch/batchSteps';
@@ -125,7 +126,7 @@ async function loadLastBatch(): Promise<void> {
   const { stored, show, forget } = openBatch();
   const batch = await stored.read();
   // What it deleted can be restored for only so long.
-  const isStale = batch && Date.now() - batch.startedAt > RESTORE_WINDOW_DAYS * 86_400_000;
+  const isStale = batch && Date.now() - batch.startedAt > RESTORE_WINDOW_DAYS * DAY_MS;
   if (isStale) await forget();
   else show(batch);
 }
